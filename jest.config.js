@@ -1,0 +1,34 @@
+// These packages publish untranspiled or ES-module-only code.
+const transpiledPackages = [
+  '.*react-native.*',
+  '@expo.*',
+  '@gorhom',
+  '@react-navigation',
+  '@shopify',
+  'expo.*',
+  'react-freeze',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/test/resolver.js',
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/test',
+    '<rootDir>/scripts',
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/setup.js',
+  ],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  // With an empty transform cache, a suite's first render also transpiles React Native.
+  testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${transpiledPackages.join('|')})/)`,
+  ],
+};
