@@ -27,7 +27,10 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   // With an empty transform cache, a suite's first render also transpiles React Native.
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.tsv$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${transpiledPackages.join('|')})/)`,
   ],

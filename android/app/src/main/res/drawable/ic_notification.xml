@@ -1,0 +1,13 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="24dp"
+  android:height="24dp"
+  android:viewportWidth="100"
+  android:viewportHeight="100">
+  <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="@string/logo_moon_path" />
+  <path
+    android:fillColor="#FFFFFF"
+    android:pathData="@string/logo_play_path"
+    android:strokeColor="#FFFFFF"
+    android:strokeLineJoin="round"
+    android:strokeWidth="6" />
+</vector>

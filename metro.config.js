@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+// Gradle, Xcode and `npm run bundle` all build the release bundle through this
+// file. The dev entries use dev/metro.config.js.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+if (!URL.canParse(serverUrl) || !serverUrl.startsWith('https://')) {
+  throw new Error(
+    `A release build needs an https:// address in EXPO_PUBLIC_SERVER_URL, but it is "${serverUrl}".`,
+  );
+}
+
+const config = getDefaultConfig(__dirname);
+
+// The city table is TSV.
+config.resolver.assetExts.push('tsv');
+
+module.exports = config;
