@@ -1,0 +1,116 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+interface AlertDialogProps {
+  visible: boolean;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirming?: boolean;
+  onConfirm: () => void;
+  /** Also called by the Android back button. */
+  onCancel: () => void;
+}
+
+export function AlertDialog({
+  visible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isConfirming,
+  onConfirm,
+  onCancel,
+}: AlertDialogProps) {
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+          <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
+            <Icon
+              icon={icon}
+              size={24}
+              color={isDestructive ? 'dangerText' : 'accentText'}
+            />
+          </View>
+          <AppText variant="heading" role="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+          <View style={styles.buttons}>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={() => onCancel()}
+              style={[styles.button, styles.cancelButton]}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isConfirming}
+              onPress={() => onConfirm()}
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.dialogScrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 60,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 320,
+    gap: spacing.sm,
+    padding: spacing.xxl,
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
+  icon: {
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    padding: 14,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentSelected,
+  },
+  destructiveIcon: { backgroundColor: colors.dangerSurface },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.gridGap,
+    marginTop: spacing.md,
+  },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cancelButton: { backgroundColor: colors.controlBackgroundRaised },
+});

@@ -1,0 +1,49 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+interface OfflineBannerProps {
+  message?: string;
+  isRetrying?: boolean;
+  onRetry: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OfflineBanner({
+  message = 'Showing what we saved earlier',
+  isRetrying,
+  onRetry,
+  style,
+}: OfflineBannerProps) {
+  return (
+    <Notice
+      icon={WifiOff}
+      title="You’re offline"
+      message={message}
+      style={[styles.banner, style]}
+      trailing={
+        <Button
+          label="Retry"
+          variant="link"
+          size="compact"
+          isLoading={isRetrying}
+          onPress={() => onRetry()}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

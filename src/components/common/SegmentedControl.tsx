@@ -1,0 +1,76 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { ScalePressable } from './ScalePressable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  accessibilityLabel: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const SEGMENT_INSET = 3;
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+  style,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      role="tablist"
+      aria-label={accessibilityLabel}
+      style={[styles.track, style]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <ScalePressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                align="center"
+                color={isSelected ? 'accentText' : 'textSecondary'}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </ScalePressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '25%',
+    minHeight: sizes.touchTarget,
+    padding: SEGMENT_INSET,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.accentSelected },
+});

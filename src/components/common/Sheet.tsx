@@ -1,0 +1,189 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, motion, radii, spacing } from '../../constants/theme';
+import { SheetHeader } from './SheetHeader';
+
+interface SheetProps {
+  visible: boolean;
+  /** The heading and the dialog's accessibility label. */
+  title: string;
+  /** Called by the close button, the scrim, a swipe and Android back. */
+  onClose: () => void;
+  /** Set to false while `onClose` may decline, as a swipe cannot be undone. */
+  canSwipeToClose?: boolean;
+  /** Replaces the default `SheetHeader`. */
+  header?: ReactNode;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const SPRING = {
+  damping: 32,
+  stiffness: 320,
+  mass: 1,
+  overshootClamping: true,
+};
+const TOP_MARGIN = spacing.xxl;
+
+/** `footerComponent` remounts when its identity changes, so the content travels by context. */
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  const footer = useContext(FooterContext);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+    </BottomSheetFooter>
+  );
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+function SheetBackground() {
+  return <View style={styles.background} />;
+}
+
+/** A bottom sheet as tall as its content, which scrolls and clears the keyboard. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  canSwipeToClose = true,
+  header = <SheetHeader title={title} onClose={onClose} />,
+  footer,
+  children,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isMounted, setIsMounted] = useState(visible);
+  const snapIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(snapIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+
+  useEffect(() => {
+    if (visible) {
+      setIsMounted(true);
+      sheetRef.current?.snapToIndex(0);
+      return;
+    }
+    if (!sheetRef.current) {
+      setIsMounted(false);
+      return;
+    }
+    // `close` reports nothing when called before the first layout, so a timer unmounts.
+    sheetRef.current.close({ duration: motion.collapseMs });
+    const timer = setTimeout(() => setIsMounted(false), motion.collapseMs);
+    return () => clearTimeout(timer);
+  }, [visible]);
+
+  if (!isMounted) {
+    return null;
+  }
+  const hasFooter = footer !== undefined;
+  const paddingBottom = hasFooter ? 0 : Math.max(insets.bottom, spacing.lg);
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+          <Pressable
+            testID="sheet-scrim"
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={styles.fill}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+          <View onAccessibilityEscape={onClose} style={styles.passThrough}>
+            <FooterContext.Provider value={footer}>
+              <BottomSheet
+                ref={sheetRef}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animatedIndex={snapIndex}
+                animationConfigs={SPRING}
+                topInset={insets.top + TOP_MARGIN}
+                enablePanDownToClose={canSwipeToClose}
+                onClose={visible ? onClose : undefined}
+                handleComponent={SheetHandle}
+                backgroundComponent={SheetBackground}
+                footerComponent={hasFooter ? SheetFooter : undefined}
+              >
+                <BottomSheetScrollView
+                  enableFooterMarginAdjustment={hasFooter}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  <View style={[styles.content, { paddingBottom }]}>
+                    {header}
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </FooterContext.Provider>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.sheetScrim },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.gridGap,
+    borderRadius: radii.full,
+    backgroundColor: colors.inactiveIndicator,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

@@ -1,0 +1,95 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import { colors, motion, radii, sizes, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const TONES = {
+  success: { icon: CircleCheck, color: 'success' },
+  info: { icon: Info, color: 'accentText' },
+  error: { icon: CircleAlert, color: 'dangerText' },
+} as const;
+
+interface ToastContent {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+}
+
+const TOAST_TYPE = 'message';
+
+function renderToast({
+  isVisible,
+  props: { message, tone = 'success', action },
+}: ToastConfigParams<ToastContent>) {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon {...TONES[tone]} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="link"
+          size="compact"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { [TOAST_TYPE]: renderToast };
+
+export function showToast(content: ToastContent): void {
+  Toast.show({ type: TOAST_TYPE, props: content });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+/** Draws toasts above the tab bar. Render it once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Toast
+      config={toastConfig}
+      type={TOAST_TYPE}
+      position="bottom"
+      bottomOffset={insets.bottom + sizes.tabBarHeight + spacing.lg}
+      visibilityTime={motion.toastMs}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.gridGap,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBackgroundRaised,
+    backgroundColor: colors.controlBackground,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { gradients } from '../../constants/theme';
+import { useImageSource } from '../../hooks/useImageSource';
+import type { Title } from '../../types/catalogue';
+import { getTitleGradient } from '../../utils/titleGradient';
+import { Gradient } from '../common/Gradient';
+import { Image } from '../common/Image';
+import { BackdropFallback } from './BackdropFallback';
+
+interface BackdropProps {
+  title: Title;
+  height: number;
+  /** `bottom` omits the band that keeps a header readable. */
+  scrim?: 'both' | 'bottom';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Full-width artwork that fades to black: the backdrop, else the poster, else the tint. */
+export function Backdrop({
+  title,
+  height,
+  scrim = 'both',
+  style,
+}: BackdropProps) {
+  const { source, markSourceFailed } = useImageSource([
+    title.backdropUrl,
+    title.posterUrl,
+  ]);
+
+  return (
+    <View aria-hidden style={[styles.backdrop, { height }, style]}>
+      <Gradient
+        colors={getTitleGradient(title)}
+        locations={[0.35, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+      {source === undefined ? (
+        <BackdropFallback />
+      ) : (
+        <Image key={source} source={source} onError={markSourceFailed} />
+      )}
+      {scrim === 'both' && (
+        <Gradient colors={gradients.topScrim} style={styles.topScrim} />
+      )}
+      <Gradient colors={gradients.bottomScrim} style={styles.bottomScrim} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { overflow: 'hidden', pointerEvents: 'none' },
+  topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 168 },
+  bottomScrim: {
+    position: 'absolute',
+    bottom: -1,
+    left: 0,
+    right: 0,
+    height: '50%',
+  },
+});

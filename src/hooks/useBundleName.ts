@@ -1,0 +1,13 @@
+import { usePlatforms } from '../api/platforms';
+import { isOfferViaBundle } from '../domain/offers';
+import type { Availability } from '../types/catalogue';
+import { useViewerAccess } from './useViewerAccess';
+
+/** Returns the bundle's name when the viewer reaches `offer` only through it. */
+export function useBundleName(
+  offer: Availability | undefined,
+): string | undefined {
+  const access = useViewerAccess();
+  const bundle = usePlatforms(access.region).data?.bundle;
+  return offer && isOfferViaBundle(offer, access) ? bundle?.name : undefined;
+}
