@@ -1,0 +1,26 @@
+"""The development application: the real one, plus artwork, CORS and a stand-in cloud."""
+
+from pathlib import Path
+
+from flask import Blueprint, Flask
+from flask_cors import CORS
+
+from dev.cloud_files import create_cloud_files_blueprint
+from nightreel.app import create_app
+from nightreel.bootstrap import build_services
+from nightreel.settings import Settings
+
+ARTWORK_DIRECTORY = Path(__file__).parent / "sample" / "artwork"
+CACHE_SECONDS = 3_600
+
+
+def create_dev_app(settings: Settings, cloud_directory: Path) -> Flask:
+    app = create_app(settings, build_services(settings))
+    app.config["SEND_FILE_MAX_AGE_DEFAULT"] = CACHE_SECONDS
+    app.register_blueprint(
+        Blueprint("artwork", __name__, static_folder=ARTWORK_DIRECTORY, static_url_path="/artwork")
+    )
+    app.register_blueprint(create_cloud_files_blueprint(cloud_directory))
+    # The browser preview has its own origin. A phone needs no CORS, so production sends none.
+    CORS(app, max_age=CACHE_SECONDS)
+    return app

@@ -1,0 +1,10 @@
+"""Runs migrations against the application's database."""
+
+from alembic import context
+
+from nightreel.database import Base, db, explain_database_errors
+
+with explain_database_errors(), db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,46 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+
+from nightreel.api.errors import register_error_handlers
+from nightreel.api.openapi import write_openapi_document
+from nightreel.assistant.routes import blueprint as assistant_blueprint
+from nightreel.catalogue.commands import catalogue_commands
+from nightreel.catalogue.routes import blueprint as catalogue_blueprint
+from nightreel.database import db
+from nightreel.digest.routes import blueprint as digest_blueprint
+from nightreel.recommendations.routes import blueprint as recommendations_blueprint
+from nightreel.services import EXTENSION_NAME, Services
+from nightreel.settings import Settings
+from nightreel.weather.routes import blueprint as weather_blueprint
+
+API_PREFIX = "/api/v1"
+MAX_BODY_BYTES = 1024 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
+
+BLUEPRINTS = (
+    catalogue_blueprint,
+    recommendations_blueprint,
+    assistant_blueprint,
+    digest_blueprint,
+    weather_blueprint,
+)
+
+
+def create_app(settings: Settings, services: Services) -> Flask:
+    app = Flask(__name__, static_folder=None)
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=settings.database_url, MAX_CONTENT_LENGTH=MAX_BODY_BYTES
+    )
+    app.extensions[EXTENSION_NAME] = services
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint, url_prefix=API_PREFIX)
+    app.cli.add_command(catalogue_commands)
+    app.cli.add_command(write_openapi_document)
+    return app

@@ -1,0 +1,90 @@
+"""Keeps the title index in PostgreSQL.
+
+The importer builds the index once and commits it with the rows that it describes, so every web
+process gets a consistent copy without rebuilding it or sharing a disk.
+"""
+
+import hashlib
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import tantivy
+from sqlalchemy import Connection, delete, exists, insert, select
+
+from nightreel.catalogue.index_builder import build_index
+from nightreel.catalogue.models import IndexChunkRow
+from nightreel.catalogue.state import lock_catalogue
+
+CHUNK_BYTES = 1024 * 1024
+FORMAT_SOURCE_FILES = (
+    "index_builder.py",
+    "index_schema.py",
+    "names.py",
+    "platforms.json",
+    "platforms.py",
+    "schemas.py",
+)
+
+
+def compute_index_format() -> str:
+    """Hash whatever determines the index's content, so that a release never reads a stale one."""
+    digest = hashlib.sha256(tantivy.__version__.encode())
+    for file_name in FORMAT_SOURCE_FILES:
+        digest.update(Path(__file__).with_name(file_name).read_bytes())
+    return digest.hexdigest()
+
+
+INDEX_FORMAT = compute_index_format()
+
+is_current_format = IndexChunkRow.index_format == INDEX_FORMAT
+
+
+def upload_file(connection: Connection, path: Path) -> None:
+    with path.open("rb") as file:
+        for file_offset in range(0, path.stat().st_size, CHUNK_BYTES):
+            connection.execute(
+                insert(IndexChunkRow),
+                {
+                    "index_format": INDEX_FORMAT,
+                    "file_name": path.name,
+                    "file_offset": file_offset,
+                    "content": file.read(CHUNK_BYTES),
+                },
+            )
+
+
+def store_index(connection: Connection) -> None:
+    with TemporaryDirectory() as directory:
+        build_index(connection, Path(directory))
+        for path in Path(directory).iterdir():
+            upload_file(connection, path)
+
+
+def replace_stored_index(connection: Connection) -> None:
+    """Index the catalogue tables. The caller holds the catalogue lock."""
+    connection.execute(delete(IndexChunkRow))
+    store_index(connection)
+
+
+def has_stored_index(connection: Connection) -> bool:
+    return connection.execute(select(exists().where(is_current_format))).scalar_one()
+
+
+def ensure_stored_index(connection: Connection) -> None:
+    """Build the index if there was no import yet, or the last one ran another release."""
+    if has_stored_index(connection):
+        return
+    lock_catalogue(connection)
+    if not has_stored_index(connection):
+        store_index(connection)
+
+
+def download_index(connection: Connection, directory: Path) -> None:
+    statement = (
+        select(IndexChunkRow.file_name, IndexChunkRow.content)
+        .where(is_current_format)
+        .order_by(IndexChunkRow.file_name, IndexChunkRow.file_offset)
+    )
+    for chunk in connection.execute(statement.execution_options(yield_per=1)):
+        with (directory / chunk.file_name).open("ab") as file:
+            file.write(chunk.content)

@@ -1,0 +1,79 @@
+"""The real `CatalogueSource`: a copy of the title index that follows the catalogue version."""
+
+import threading
+import time
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from nightreel.catalogue.index_storage import download_index, ensure_stored_index
+from nightreel.catalogue.schemas import BrowseQuery, FilterOptions, Health, SearchQuery, Title
+from nightreel.catalogue.state import CatalogueState, get_catalogue_state
+from nightreel.catalogue.title_index import TitleIndex
+from nightreel.database import db
+
+
+@dataclass(frozen=True)
+class LoadedIndex:
+    state: CatalogueState
+    index: TitleIndex
+
+
+def load_index() -> LoadedIndex:
+    with db.engine.begin() as connection:
+        ensure_stored_index(connection)
+    with db.engine.connect() as connection, TemporaryDirectory() as directory:
+        # One snapshot for the version and all chunks, in case an import commits meanwhile.
+        connection.execution_options(isolation_level="REPEATABLE READ")
+        download_index(connection, Path(directory))
+        return LoadedIndex(get_catalogue_state(connection), TitleIndex(Path(directory)))
+
+
+class IndexedCatalogue:
+    """Requires an application context."""
+
+    def __init__(self, check_interval_seconds: float) -> None:
+        self._check_interval_seconds = check_interval_seconds
+        self._next_check_time = 0.0
+        self._loaded: LoadedIndex | None = None
+        self._lock = threading.Lock()
+
+    def search_titles(self, query: SearchQuery) -> bytes:
+        return self._get_loaded_index().index.search_titles(query)
+
+    def browse_titles(self, query: BrowseQuery) -> bytes:
+        return self._get_loaded_index().index.browse_titles(query)
+
+    def get_titles(self, title_ids: Sequence[str], region: str) -> list[Title]:
+        return self._get_loaded_index().index.get_titles(title_ids, region)
+
+    def get_filter_options(self) -> FilterOptions:
+        return self._get_loaded_index().index.filter_options
+
+    def get_version(self) -> int:
+        return self._get_loaded_index().state.version
+
+    def get_health(self) -> Health:
+        with self._lock:
+            loaded = self._refresh_index()
+        return Health(
+            catalogue_version=loaded.state.version,
+            title_count=loaded.index.title_count,
+            is_sample=loaded.state.is_sample,
+        )
+
+    def _get_loaded_index(self) -> LoadedIndex:
+        # While one request checks the version or downloads an index, the others use this one.
+        if self._loaded and (time.monotonic() < self._next_check_time or self._lock.locked()):
+            return self._loaded
+        with self._lock:
+            return self._refresh_index()
+
+    def _refresh_index(self) -> LoadedIndex:
+        with db.engine.connect() as connection:
+            state = get_catalogue_state(connection)
+        if self._loaded is None or self._loaded.state != state:
+            self._loaded = load_index()
+        self._next_check_time = time.monotonic() + self._check_interval_seconds
+        return self._loaded

@@ -1,0 +1,171 @@
+"""Request and response models of the catalogue routes."""
+
+import datetime
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from nightreel.api.schemas import (
+    ApiModel,
+    CalendarDate,
+    CommaSeparated,
+    LanguageCode,
+    PageNumber,
+    PlatformIds,
+    RegionCode,
+    Slug,
+    TitleId,
+)
+
+MAX_BATCH_SIZE = 200
+MAX_SEARCH_LENGTH = 200
+
+TitleKind = Literal["movie", "series", "documentary", "comedy", "theatre", "concert"]
+OfferType = Literal["subscription", "free", "rent", "buy"]
+RuntimeBand = Literal["under-90", "90-120", "over-120"]
+
+
+class Availability(ApiModel):
+    platform_id: str
+    region: str
+    offer_type: OfferType
+    url: str
+    deep_link_url: str | None
+    via_bundle_id: str | None
+    added_on: datetime.date | None
+    leaving_on: datetime.date | None
+
+
+class TitleMetadata(ApiModel):
+    """The public fields of a title that are the same in every region."""
+
+    id: str
+    kind: TitleKind
+    name: str
+    year: int
+    original_name: str | None
+    imdb_id: str | None
+    poster_url: str | None
+    backdrop_url: str | None
+    tint_color: str | None
+    rating: float | None
+    vote_count: int | None
+    runtime_min: int | None
+    total_runtime_min: int | None
+    seasons: int | None
+    language: str | None
+    overview: str | None
+    age_rating: str | None
+    release_date: datetime.date | None
+    genres: list[str]
+    moods: list[str]
+    countries: list[str]
+    directors: list[str]
+    cast: list[str]
+
+
+class Title(TitleMetadata):
+    """A title with its offers in the requested region."""
+
+    availability: list[Availability]
+
+
+class TitleList(ApiModel):
+    items: list[Title]
+
+
+class TitlePage(TitleList):
+    page: int
+    has_more: bool
+
+
+class BrowsePage(TitlePage):
+    total_count: int
+
+
+class Platform(ApiModel):
+    id: str
+    name: str
+    regions: list[str]
+    deep_link_scheme: str | None
+    monogram: str
+    wordmark: str
+    mark_path: str | None = Field(description="SVG path in a 24 x 24 view box.")
+    color: str
+    gradient_end_color: str
+
+
+class Bundle(ApiModel):
+    id: str
+    name: str
+    region: str
+    platform_ids: list[str]
+
+
+class PlatformList(ApiModel):
+    items: list[Platform]
+    bundle: Bundle | None
+
+
+class Region(ApiModel):
+    code: str
+    name: str
+
+
+class RegionList(ApiModel):
+    items: list[Region]
+
+
+class Language(ApiModel):
+    code: str
+    name: str
+
+
+class FilterOptions(ApiModel):
+    genres: list[str]
+    decades: list[int]
+    languages: list[Language]
+
+
+class Health(ApiModel):
+    catalogue_version: int
+    title_count: int
+    is_sample: bool
+
+
+class RegionQuery(ApiModel):
+    region: RegionCode
+
+
+class PlatformQuery(ApiModel):
+    region: RegionCode | None = None
+
+
+class BatchQuery(RegionQuery):
+    ids: Annotated[list[TitleId], Field(max_length=MAX_BATCH_SIZE), CommaSeparated]
+
+
+class SearchQuery(RegionQuery):
+    text: str = Field(max_length=MAX_SEARCH_LENGTH)
+    page: PageNumber = 1
+
+
+class OfferQuery(RegionQuery):
+    """A page of titles, optionally limited to those that the viewer can watch on `date`."""
+
+    platform_ids: Annotated[PlatformIds, CommaSeparated] = Field(default_factory=list)
+    bundle_route: bool = False
+    date: CalendarDate = Field(default_factory=datetime.date.today)
+    page: PageNumber = 1
+
+    @property
+    def has_platform_filter(self) -> bool:
+        return bool(self.platform_ids) or self.bundle_route
+
+
+class BrowseQuery(OfferQuery):
+    kind: TitleKind | None = None
+    genre: Slug | None = None
+    decade: Annotated[int, Field(ge=1800, le=2990, multiple_of=10)] | None = None
+    language: LanguageCode | None = None
+    runtime_band: RuntimeBand | None = None

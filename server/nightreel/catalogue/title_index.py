@@ -1,0 +1,104 @@
+"""Reads one version of the title index."""
+
+from collections.abc import Sequence
+from functools import cached_property
+from pathlib import Path
+
+import tantivy
+from babel import Locale
+
+from nightreel.api.schemas import PAGE_SIZE
+from nightreel.catalogue.browse_query import build_browse_query
+from nightreel.catalogue.index_schema import build_term_query, format_term
+from nightreel.catalogue.schemas import BrowseQuery, FilterOptions, Language, SearchQuery, Title
+from nightreel.catalogue.search_query import build_search_queries
+
+LANGUAGE_NAMES = Locale("en", "GB").languages
+
+
+def render_page(items: Sequence[bytes], page: int, *, has_more: bool, suffix: bytes = b"") -> bytes:
+    return b'{"items":[%b],"page":%d,"hasMore":%b%b}' % (
+        b",".join(items),
+        page,
+        b"true" if has_more else b"false",
+        suffix,
+    )
+
+
+class TitleIndex:
+    def __init__(self, directory: Path) -> None:
+        """Map the index files into memory. `directory` may be deleted afterwards."""
+        index = tantivy.Index.open(str(directory))
+        index.config_reader(reload_policy="manual")
+        self._searcher = index.searcher()
+
+    @property
+    def title_count(self) -> int:
+        return self._searcher.num_docs
+
+    def search_titles(self, query: SearchQuery) -> bytes:
+        end = query.page * PAGE_SIZE
+        hits = []
+        for index_query in build_search_queries(query.text):
+            result = self._searcher.search(
+                index_query, limit=end + 1, count=False, weight_by_field="vote_count"
+            )
+            if hits := result.hits:
+                break
+        items = [
+            self._render_title(address, query.region) for _, address in hits[end - PAGE_SIZE : end]
+        ]
+        return render_page(items, query.page, has_more=len(hits) > end)
+
+    def browse_titles(self, query: BrowseQuery) -> bytes:
+        offset = (query.page - 1) * PAGE_SIZE
+        result = self._searcher.search(
+            build_browse_query(query),
+            limit=PAGE_SIZE,
+            offset=offset,
+            order_by_field="rank",
+            order=tantivy.Order.Asc,
+        )
+        items = [self._render_title(address, query.region) for _, address in result.hits]
+        total_count = result.count
+        return render_page(
+            items,
+            query.page,
+            has_more=total_count > offset + PAGE_SIZE,
+            suffix=b',"totalCount":%d' % total_count,
+        )
+
+    def get_titles(self, title_ids: Sequence[str], region: str) -> list[Title]:
+        return [
+            Title.model_validate_json(self._render_title(address, region))
+            for title_id in dict.fromkeys(title_ids)
+            for _, address in self._searcher.search(build_term_query("id", title_id), 1).hits
+        ]
+
+    @cached_property
+    def filter_options(self) -> FilterOptions:
+        """Genres and languages by decreasing title count; decades from the latest."""
+        return FilterOptions(
+            genres=self._list_facet_values("genre"),
+            decades=sorted(map(int, self._list_facet_values("decade")), reverse=True),
+            languages=[
+                Language(code=code, name=LANGUAGE_NAMES[code])
+                for code in self._list_facet_values("language")
+                if code in LANGUAGE_NAMES
+            ],
+        )
+
+    def _list_facet_values(self, facet_name: str) -> list[str]:
+        prefix = format_term(facet_name, "")
+        terms = self._searcher.terms_with_prefix("facets", prefix)
+        return [term.removeprefix(prefix) for term, _ in terms]
+
+    def _render_title(self, address: tantivy.DocAddress, region: str) -> bytes:
+        """Return the JSON of a `Title`, joined from the parts that the importer serialised."""
+        document = self._searcher.doc(address)
+        region_prefix = region.encode()
+        offers = b"[]"
+        for value in document["availability"]:
+            if value.startswith(region_prefix):
+                offers = value.removeprefix(region_prefix)
+        return b'%b,"availability":%b}' % (document["metadata"][0].removesuffix(b"}"), offers)

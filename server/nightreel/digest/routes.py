@@ -1,0 +1,5 @@
+"""Digest routes."""
+
+from flask import Blueprint
+
+blueprint = Blueprint("digest", __name__)

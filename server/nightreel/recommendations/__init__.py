@@ -1,0 +1,1 @@
+"""Ranking over an in-memory catalogue snapshot, and the routes that serve suggestions."""

@@ -1,0 +1,5 @@
+"""Recommendations routes."""
+
+from flask import Blueprint
+
+blueprint = Blueprint("recommendations", __name__)

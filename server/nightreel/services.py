@@ -1,0 +1,19 @@
+"""The collaborators that views depend on."""
+
+from dataclasses import dataclass
+
+from flask import current_app
+
+from nightreel.catalogue.source import CatalogueSource
+
+EXTENSION_NAME = "nightreel.services"
+
+
+@dataclass(frozen=True)
+class Services:
+    catalogue: CatalogueSource
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions[EXTENSION_NAME]
+    return services

@@ -1,0 +1,5 @@
+"""Weather routes."""
+
+from flask import Blueprint
+
+blueprint = Blueprint("weather", __name__)

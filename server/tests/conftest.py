@@ -1,0 +1,87 @@
+"""Fixtures over a real PostgreSQL database that exists for one test run."""
+
+from contextlib import contextmanager
+
+import pytest
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import Engine, delete, event
+
+from nightreel.bootstrap import build_services
+from nightreel.catalogue.models import CatalogueStateRow, TitleRow
+from nightreel.catalogue.state import increment_version
+from nightreel.database import Base, create_unpooled_engine
+from tests.support import create_migrated_database, import_titles, open_app
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def session_settings():
+    with create_migrated_database() as settings:
+        yield settings
+
+
+@pytest.fixture
+def engine(session_settings):
+    """The run's database, emptied for this test."""
+    engine = create_unpooled_engine(session_settings.database_url)
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not CatalogueStateRow.__table__:
+                connection.execute(delete(table))
+        increment_version(connection, is_sample=False)
+    return engine
+
+
+@pytest.fixture
+def settings(session_settings, engine):
+    return session_settings
+
+
+@pytest.fixture
+def services(settings):
+    return build_services(settings)
+
+
+@pytest.fixture
+def app(settings, services):
+    with open_app(settings, services) as app:
+        yield app
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def load_titles(engine):
+    """Replace the catalogue with the given feed lines, through the real importer."""
+
+    def load_titles(*titles):
+        with engine.begin() as connection:
+            connection.execute(delete(TitleRow))
+        return import_titles(engine, titles)
+
+    return load_titles
+
+
+@pytest.fixture
+def record_queries():
+    """`with record_queries() as statements:` collects the SQL that the block executes."""
+
+    @contextmanager
+    def record_queries():
+        statements = []
+
+        def record_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        event.listen(Engine, "before_cursor_execute", record_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(Engine, "before_cursor_execute", record_statement)
+
+    return record_queries

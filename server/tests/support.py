@@ -1,0 +1,39 @@
+"""Helpers for fixtures and tests that need an application or a database of their own."""
+
+import json
+from contextlib import contextmanager
+
+from dev.databases import create_temporary_database, migrate_database
+from nightreel.app import create_app
+from nightreel.bootstrap import build_services
+from nightreel.catalogue.importer import ImportOptions, import_feed
+from nightreel.database import db
+from nightreel.settings import Settings
+from tests.builders import TODAY
+
+
+@contextmanager
+def open_app(settings, services):
+    app = create_app(settings, services)
+    app.testing = True
+    try:
+        yield app
+    finally:
+        with app.app_context():
+            db.engine.dispose()
+
+
+@contextmanager
+def create_migrated_database():
+    """Yield the settings of a new database on the server that DATABASE_URL names."""
+    with create_temporary_database(Settings().database_url, "nightreel_test") as database_url:
+        settings = Settings(database_url=database_url, catalogue_check_interval_seconds=0)
+        with open_app(settings, build_services(settings)) as app:
+            migrate_database(app)
+        yield settings
+
+
+def import_titles(engine, titles, **options):
+    with engine.begin() as connection:
+        lines = map(json.dumps, titles)
+        return import_feed(connection, lines, ImportOptions(**{"today": TODAY, **options}))
