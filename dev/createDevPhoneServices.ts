@@ -1,0 +1,14 @@
+import { createPhoneServices } from '../src/services/createPhoneServices';
+import type { DevServices } from './devControls';
+import { createFakeBilling } from './fakes/fakeBilling';
+import { createLocalFileCloud } from './fakes/fakeCloud';
+import { createFakeSyncStoreFactory } from './fakes/fakeSyncStoreFactory';
+
+export function createDevPhoneServices(serverUrl: string): DevServices {
+  const phoneServices = createPhoneServices(serverUrl);
+  return {
+    ...phoneServices,
+    billing: createFakeBilling(phoneServices.clock),
+    syncStores: createFakeSyncStoreFactory(createLocalFileCloud(serverUrl)),
+  };
+}

@@ -1,0 +1,63 @@
+import { loadAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
+import type { Services } from '../src/services/services';
+import type { createFakeServices } from './fakes/createFakeServices';
+import { createFakeAssistantService } from './fakes/fakeAssistantService';
+import { createFakeWeatherSource } from './fakes/fakeWeatherSource';
+import { seedViewer, type ViewerSeed } from './seedViewer';
+import { createServiceSwitch, type ServiceSwitch } from './serviceSwitch';
+import {
+  installSimulatedNetwork,
+  type SimulatedNetwork,
+} from './simulatedNetwork';
+
+type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Both dev entries fake the services that need a store or cloud account. */
+export type DevServices = Services &
+  Pick<FakeServices, 'billing' | 'syncStores'>;
+
+/** What the dev panel and the end-to-end tests can change in a running app. */
+export interface DevControls<EntryServices extends DevServices = DevServices> {
+  services: EntryServices;
+  switches: {
+    [Name in 'assistant' | 'weather']: ServiceSwitch<
+      Services[Name],
+      FakeServices[Name]
+    >;
+  };
+  network: SimulatedNetwork;
+  loadRuntime(): Promise<AppRuntime>;
+  seedViewer(seed: ViewerSeed): Promise<void>;
+}
+
+export function createDevControls<EntryServices extends DevServices>(
+  serverUrl: string,
+  createServices: (serverUrl: string) => EntryServices,
+): DevControls<EntryServices> {
+  const network = installSimulatedNetwork(serverUrl);
+  const entryServices = createServices(serverUrl);
+  const switches = {
+    assistant: createServiceSwitch(
+      entryServices.assistant,
+      createFakeAssistantService(entryServices.catalogue),
+      'server',
+    ),
+    weather: createServiceSwitch(
+      entryServices.weather,
+      createFakeWeatherSource(),
+      'fake',
+    ),
+  };
+  const services = {
+    ...entryServices,
+    assistant: switches.assistant.service,
+    weather: switches.weather.service,
+  };
+  return {
+    services,
+    switches,
+    network,
+    loadRuntime: () => loadAppRuntime(services),
+    seedViewer: async seed => seedViewer(await loadAppRuntime(services), seed),
+  };
+}

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { App } from '../src/App';
+import { createDevPhoneServices } from './createDevPhoneServices';
+import { createDevControls } from './devControls';
+import { DevPanelModal } from './panel/DevPanelModal';
+import { readServerUrl } from './readServerUrl';
+
+const controls = createDevControls(readServerUrl(), createDevPhoneServices);
+
+function DevApp(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={controls.services} />
+      <DevPanelModal controls={controls} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(DevApp);

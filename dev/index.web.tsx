@@ -1,0 +1,43 @@
+import '@expo/metro-runtime';
+
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/App';
+import { createDevControls } from './devControls';
+import { createPreviewServices } from './preview/createPreviewServices';
+import { DesktopPreview } from './preview/DesktopPreview';
+import { loadFonts } from './preview/loadFonts';
+import { SimulatedPhone } from './preview/SimulatedPhone';
+import { readServerUrl } from './readServerUrl';
+
+const MIN_DESKTOP_WIDTH = 760;
+
+async function preparePhonePreview(): Promise<ReactElement> {
+  const controls = createDevControls(
+    window.nightreelTestSettings?.serverUrl ?? readServerUrl(),
+    createPreviewServices,
+  );
+  window.nightreelDev = controls;
+  await window.nightreelBeforeRender?.();
+  return (
+    <SimulatedPhone>
+      <App services={controls.services} />
+    </SimulatedPhone>
+  );
+}
+
+/** A wide window shows this same page in a phone-sized frame, beside the dev panel. */
+async function renderPreview(): Promise<void> {
+  const [preview] = await Promise.all([
+    window.innerWidth < MIN_DESKTOP_WIDTH ? (
+      preparePhonePreview()
+    ) : (
+      <DesktopPreview />
+    ),
+    loadFonts(),
+  ]);
+  createRoot(document.getElementById('root')!).render(preview);
+}
+
+void renderPreview();

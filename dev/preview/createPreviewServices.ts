@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCountry } from 'react-native-localize';
+
+import { createHttpServices } from '../../src/services/createHttpServices';
+import { openExpoSqliteDriver } from '../../src/services/database/expoSqliteDriver';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createLocalFileCloud } from '../fakes/fakeCloud';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { createFakeSyncStoreFactory } from '../fakes/fakeSyncStoreFactory';
+import { previewCityDirectory } from './previewCityDirectory';
+import { previewNativeViews } from './previewNativeViews';
+
+/** Uses the real service wherever it runs in a browser, and a fake elsewhere. */
+export function createPreviewServices(serverUrl: string) {
+  const fakes = createFakeServices();
+  const cloud = createLocalFileCloud(serverUrl);
+  const cloudIdPrefix = window.nightreelTestSettings?.cloudIdPrefix ?? '';
+  return {
+    ...fakes,
+    ...createHttpServices(serverUrl, fakes.clock),
+    deviceRegion: getCountry(),
+    billing: createFakeBilling(fakes.clock, localStorage),
+    cities: previewCityDirectory,
+    nativeViews: previewNativeViews,
+    openDatabaseDriver: openExpoSqliteDriver,
+    secureStorage: createFakeSecureStorage(localStorage),
+    settingsStorage: AsyncStorage,
+    syncStores: createFakeSyncStoreFactory({
+      openDirectory: cloudId => cloud.openDirectory(cloudIdPrefix + cloudId),
+    }),
+  };
+}
+
+export type PreviewServices = ReturnType<typeof createPreviewServices>;

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+import { BUILD_DIRECTORY } from '../../scripts/support/paths';
+
+/** Longer than the app's image fades, sheet springs and screen transitions. */
+const ANIMATION_DURATION_MS = 700;
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, help, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${help}: ${html}`),
+    );
+}
+
+/** Saves build/screenshots/<size>/<name>.png, and fails the test on a serious axe finding. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForFunction(() =>
+    Array.from(document.images).every(image => image.complete),
+  );
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({
+    path: path.join(
+      BUILD_DIRECTORY,
+      'screenshots',
+      test.info().project.name,
+      `${name}.png`,
+    ),
+  });
+  expect
+    .soft(await findSeriousViolations(page), `axe findings on ${name}`)
+    .toEqual([]);
+}
