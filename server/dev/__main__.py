@@ -14,7 +14,10 @@ from dev.databases import create_database_if_absent, migrate_database
 from dev.sample_loader import load_sample
 from nightreel.catalogue.feed_reader import FeedError
 from nightreel.database import db, explain_database_errors
+from nightreel.services import get_services
 from nightreel.settings import Settings
+from nightreel.weather.errors import WeatherLoadError
+from nightreel.weather.refresh import refresh_weather
 
 CLOUD_FILES_DIRECTORY = Path(__file__).parents[1] / ".cloud-files"
 
@@ -40,6 +43,11 @@ def run_dev_server(host: str, port: int, extra_titles: tuple[Path, ...]) -> None
             migrate_database(app)
             with db.engine.begin() as connection:
                 is_sample = load_sample(connection, datetime.date.today(), extra_titles)
+            if settings.metar_source:
+                refresh_weather(settings.metar_source)
+            get_services().snapshots.get_snapshot()
+    except WeatherLoadError as error:
+        raise click.ClickException(f"METAR_SOURCE is unusable. {error}") from None
     except FeedError as error:
         raise click.ClickException(f"The sample feed is invalid.\n{error}") from None
 

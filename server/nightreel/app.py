@@ -15,6 +15,7 @@ from nightreel.digest.routes import blueprint as digest_blueprint
 from nightreel.recommendations.routes import blueprint as recommendations_blueprint
 from nightreel.services import EXTENSION_NAME, Services
 from nightreel.settings import Settings
+from nightreel.weather.commands import weather_commands
 from nightreel.weather.routes import blueprint as weather_blueprint
 
 API_PREFIX = "/api/v1"
@@ -42,5 +43,6 @@ def create_app(settings: Settings, services: Services) -> Flask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
     app.cli.add_command(catalogue_commands)
+    app.cli.add_command(weather_commands)
     app.cli.add_command(write_openapi_document)
     return app

@@ -1,10 +1,13 @@
 """The composition root: builds the real services."""
 
 from nightreel.catalogue.indexed_catalogue import IndexedCatalogue
+from nightreel.recommendations.snapshot_source import create_snapshot_source
 from nightreel.services import Services
 from nightreel.settings import Settings
+from nightreel.weather.source import DatabaseWeatherSource
 
 
 def build_services(settings: Settings) -> Services:
     catalogue = IndexedCatalogue(settings.catalogue_check_interval_seconds)
-    return Services(catalogue=catalogue)
+    snapshots = create_snapshot_source(settings)
+    return Services(catalogue=catalogue, snapshots=snapshots, weather=DatabaseWeatherSource())

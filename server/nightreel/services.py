@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from flask import current_app
 
 from nightreel.catalogue.source import CatalogueSource
+from nightreel.recommendations.snapshot_source import SnapshotSource
+from nightreel.weather.source import WeatherSource
 
 EXTENSION_NAME = "nightreel.services"
 
@@ -12,6 +14,8 @@ EXTENSION_NAME = "nightreel.services"
 @dataclass(frozen=True)
 class Services:
     catalogue: CatalogueSource
+    snapshots: SnapshotSource
+    weather: WeatherSource
 
 
 def get_services() -> Services:

@@ -10,8 +10,10 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
 
     database_url: str = "postgresql+psycopg:///nightreel"
-    # Upper bound on how long a process serves the previous catalogue after an import.
+    # How often a process looks for a new import. At 0, requests wait for its indexes to be built.
     catalogue_check_interval_seconds: float = Field(default=0.25, ge=0)
+    # The path or URL of a METAR bulk CSV. Without one the weather table stays empty.
+    metar_source: str | None = None
 
     @field_validator("database_url")
     @classmethod

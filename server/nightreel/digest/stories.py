@@ -1,0 +1,87 @@
+"""Chooses and words each date's story."""
+
+from collections.abc import Callable, Mapping, Sequence
+from datetime import date
+
+import numpy as np
+
+from nightreel.digest.facts import describe_fact
+from nightreel.digest.sections import SectionDraft
+from nightreel.recommendations.eligibility import build_index_mask
+from nightreel.recommendations.selection import add_noise
+from nightreel.recommendations.viewer import Viewer
+
+TriviaReader = Callable[[Sequence[str]], Mapping[str, str]]
+"""Returns the trivia of the given title ids, for those that have some."""
+
+# Added to the viewer's scores (0 to 1). Each outweighs all of those below it together.
+REPEAT_PENALTY = 32
+EXCLUDED_PENALTY = 16
+TRIVIA_BONUS = 8
+LIKED_BONUS = 4
+PICK_BONUS = 2
+
+NOUN_BY_KIND = {"movie": "film", "documentary": "documentary", "series": "series"}
+
+
+def _choose_subjects(
+    viewer: Viewer,
+    dates: Sequence[date],
+    pick_indices: Sequence[list[int]],
+    used_ids: Sequence[str],
+) -> list[int]:
+    snapshot = viewer.snapshot
+    is_liked = build_index_mask(snapshot, viewer.liked_indices)
+    is_used = build_index_mask(snapshot, snapshot.find_indices(used_ids))
+    is_excluded = build_index_mask(
+        snapshot, snapshot.find_indices(viewer.request.excluded_title_ids)
+    )
+    scores = viewer.scores.copy()
+    # Once every story has been told, repeats come in a shuffled order.
+    shuffled_scores = add_noise(np.zeros_like(scores), 1, seed=dates[0].toordinal())
+    scores[is_used] = shuffled_scores[is_used] - REPEAT_PENALTY
+    scores[is_excluded & ~is_liked] -= EXCLUDED_PENALTY
+    scores[snapshot.has_trivia] += TRIVIA_BONUS
+    scores[is_liked] += LIKED_BONUS
+
+    subject_indices = []
+    for date_pick_indices in pick_indices:
+        date_scores = scores.copy()
+        date_scores[date_pick_indices] += PICK_BONUS
+        subject_indices.append(int(date_scores.argmax()))
+        scores[subject_indices[-1]] -= REPEAT_PENALTY
+    return subject_indices
+
+
+def _draft_story(viewer: Viewer, title_index: int, day: date, trivia: str | None) -> SectionDraft:
+    snapshot = viewer.snapshot
+    if title_index in viewer.liked_indices:
+        noun = NOUN_BY_KIND.get(snapshot.kinds.get_first_label(title_index) or "", "show")
+        label = f"{'Behind' if trivia else 'About'} a {noun} you liked"
+    else:
+        label = "Behind the scenes" if trivia else "Did you know?"
+    text = trivia or describe_fact(snapshot, title_index, rotation=day.toordinal())
+    return SectionDraft(title_index, label, snapshot.names[title_index], text)
+
+
+def choose_stories(
+    viewer: Viewer,
+    dates: Sequence[date],
+    pick_indices: Sequence[list[int]],
+    used_title_ids: Sequence[str],
+    read_trivia: TriviaReader,
+) -> list[SectionDraft | None]:
+    """Return one story per date, or None for each when the catalogue is empty.
+
+    Trivia comes before a derived fact, and within each a liked title comes before the date's pick
+    (`pick_indices`, at most one per date), which comes before any other title.
+    """
+    snapshot = viewer.snapshot
+    if snapshot.title_count == 0:
+        return [None] * len(dates)
+    subject_indices = _choose_subjects(viewer, dates, pick_indices, used_title_ids)
+    trivia_by_id = read_trivia([snapshot.ids[index] for index in subject_indices])
+    return [
+        _draft_story(viewer, index, day, trivia_by_id.get(snapshot.ids[index]))
+        for index, day in zip(subject_indices, dates, strict=True)
+    ]

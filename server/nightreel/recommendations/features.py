@@ -1,0 +1,121 @@
+"""Content features of titles. The dot product of two titles' features is their likeness."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.sparse import csc_array, csr_array, diags_array, hstack
+from Stemmer import Stemmer
+
+from nightreel.catalogue.names import split_words
+from nightreel.recommendations.arrays import FloatArray
+from nightreel.recommendations.columns import LabelColumn, LabelColumnBuilder
+from nightreel.recommendations.records import TitleRecord
+
+LEAD_CAST_COUNT = 5
+MIN_WORD_LENGTH = 4
+
+AUDIENCE_BY_AGE_RATING = {
+    **dict.fromkeys(("G", "PG", "TV-Y", "TV-Y7", "TV-Y7-FV", "TV-G", "TV-PG"), "everyone"),
+    **dict.fromkeys(("PG-13", "TV-14"), "teenagers"),
+    **dict.fromkeys(("R", "NC-17", "TV-MA"), "adults"),
+}
+
+
+@dataclass(frozen=True)
+class FeatureGroup:
+    weight: float
+    """What the group adds to the likeness of two titles whose labels are identical."""
+    uses_idf: bool
+    """Whether rare labels count for more than common ones."""
+
+
+FEATURE_GROUPS = {
+    "genres": FeatureGroup(weight=0.25, uses_idf=True),
+    "moods": FeatureGroup(weight=0.20, uses_idf=True),
+    "themes": FeatureGroup(weight=0.08, uses_idf=True),
+    "keywords": FeatureGroup(weight=0.28, uses_idf=True),
+    "overview": FeatureGroup(weight=0.20, uses_idf=True),
+    "name": FeatureGroup(weight=0.08, uses_idf=True),
+    "directors": FeatureGroup(weight=0.09, uses_idf=False),
+    "cast": FeatureGroup(weight=0.13, uses_idf=False),
+    "countries": FeatureGroup(weight=0.04, uses_idf=True),
+    "audience": FeatureGroup(weight=0.04, uses_idf=False),
+    "kind": FeatureGroup(weight=0.20, uses_idf=False),
+    "medium": FeatureGroup(weight=0.10, uses_idf=False),
+}
+
+_STEMMER = Stemmer("english")
+
+
+@dataclass(frozen=True)
+class FeatureMatrix:
+    """Titles by features, stored for access along both axes."""
+
+    by_title: csr_array
+    by_feature: csc_array
+
+    def score_catalogue(self, title_indices: Sequence[int]) -> FloatArray:
+        """Return the likeness of every title (rows) to each of `title_indices` (columns)."""
+        seeds = self.by_title[list(title_indices)]
+        feature_indices = np.unique(seeds.indices)
+        likeness = self.by_feature[:, feature_indices] @ seeds[:, feature_indices].T.toarray()
+        return np.asarray(likeness, dtype=np.float32)
+
+    def score_pairs(self, row_indices: Sequence[int], column_indices: Sequence[int]) -> FloatArray:
+        """Return the likeness of each of `row_indices` to each of `column_indices`."""
+        likeness = self.by_title[list(row_indices)] @ self.by_title[list(column_indices)].T
+        return np.asarray(likeness.toarray(), dtype=np.float32)
+
+
+def _stem_words(text: str) -> list[str]:
+    words = [word for word in split_words(text) if len(word) >= MIN_WORD_LENGTH]
+    return list(_STEMMER.stemWords(words))
+
+
+def _list_labels(record: TitleRecord, theme_ids: Sequence[str]) -> Mapping[str, Sequence[str]]:
+    return {
+        "genres": record.genres,
+        "moods": record.moods,
+        "themes": theme_ids,
+        "keywords": [keyword.lower() for keyword in record.keywords],
+        "overview": _stem_words(record.overview or ""),
+        "name": _stem_words(record.name),
+        "directors": record.directors,
+        "cast": record.cast[:LEAD_CAST_COUNT],
+        "countries": record.countries,
+        "audience": [AUDIENCE_BY_AGE_RATING.get(record.age_rating or "", "")],
+        "kind": [record.kind],
+        "medium": ["animated" if "animation" in record.genres else "live-action"],
+    }
+
+
+def _weight_column(column: LabelColumn, group: FeatureGroup) -> csr_array:
+    """Scale each title's labels so that a dot product is `group.weight` times the cosine."""
+    title_count, label_count = column.matrix.shape
+    label_weights = (
+        np.log1p(title_count / column.title_counts) if group.uses_idf else np.ones(label_count)
+    )
+    norms = np.sqrt(column.matrix @ label_weights**2)
+    title_weights = np.sqrt(group.weight) / np.where(norms > 0, norms, 1)
+    weighted = csr_array(diags_array(title_weights) @ column.matrix @ diags_array(label_weights))
+    # A label of a single title adds nothing to any pair.
+    return weighted[:, np.flatnonzero(column.title_counts > 1)].astype(np.float32)
+
+
+class FeatureMatrixBuilder:
+    def __init__(self) -> None:
+        self._builders: defaultdict[str, LabelColumnBuilder] = defaultdict(LabelColumnBuilder)
+
+    def add_title(self, record: TitleRecord, theme_ids: Sequence[str]) -> None:
+        for group_name, labels in _list_labels(record, theme_ids).items():
+            self._builders[group_name].add_title(labels)
+
+    def build_matrix(self) -> FeatureMatrix:
+        blocks = [
+            _weight_column(self._builders[group_name].build_column(), group)
+            for group_name, group in FEATURE_GROUPS.items()
+        ]
+        by_title = csr_array(hstack(blocks, format="csr"))
+        return FeatureMatrix(by_title=by_title, by_feature=by_title.tocsc())

@@ -1,0 +1,109 @@
+"""One-line reasons for a suggestion. They name only genres, moods, people and our own themes."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.recommendations.traits import (
+    SharedTraits,
+    add_article,
+    describe_traits,
+    find_shared_traits,
+    join_names,
+)
+
+MAX_NAME_COUNT = 2
+MIN_RESEMBLANCE = 0.55
+MIN_QUOTED_RATING = 7.0
+DEFAULT_NOUN_BY_KIND = {"movie": "film", "series": "series"}
+
+
+def _describe_people(snapshot: CatalogueSnapshot, title_index: int) -> str:
+    """Return "from Michael Mann" or "with Robin Williams", or "" for a title without credits."""
+    directors = snapshot.directors.get_labels(title_index)
+    cast = snapshot.cast.get_labels(title_index)
+    is_film = snapshot.kinds.get_first_label(title_index) in ("movie", "documentary")
+    if cast and not (is_film and directors):
+        return f"with {cast[0]}"
+    return f"from {join_names(directors[:MAX_NAME_COUNT])}" if directors else ""
+
+
+def _describe_shared_people(traits: SharedTraits) -> str:
+    if traits.directors:
+        return f"from {join_names(traits.directors[:MAX_NAME_COUNT])}"
+    return f"with {join_names(traits.cast[:MAX_NAME_COUNT])}" if traits.cast else ""
+
+
+def _describe_resemblance(snapshot: CatalogueSnapshot, title_index: int, seed_index: int) -> str:
+    """Return a noun phrase that is true of both titles, or "" when they share no trait."""
+    traits = find_shared_traits(snapshot, title_index, seed_index)
+    phrase = describe_traits(traits)
+    if shared_people := _describe_shared_people(traits):
+        return f"{phrase} {shared_people}"
+    if not (traits.themes or traits.moods or traits.genres):
+        return ""
+    own_people = _describe_people(snapshot, title_index)
+    is_specific = traits.themes or traits.moods
+    return phrase if is_specific or not own_people else f"{phrase}, this time {own_people}"
+
+
+def describe_similarity(
+    snapshot: CatalogueSnapshot, title_index: int, seed_index: int
+) -> str | None:
+    """Say what `title_index` shares with `seed_index`, or return None when it shares nothing."""
+    phrase = _describe_resemblance(snapshot, title_index, seed_index)
+    return f"Like {snapshot.names[seed_index]}, it’s {add_article(phrase)}." if phrase else None
+
+
+def describe_merits(snapshot: CatalogueSnapshot, title_index: int) -> str:
+    """Describe a title on its own: "A tense crime thriller from Michael Mann, rated 8.3."."""
+    traits = find_shared_traits(snapshot, title_index, title_index)
+    phrase = describe_traits(traits, DEFAULT_NOUN_BY_KIND.get(traits.kind or "", "story"))
+    sentence = f"{add_article(phrase)} {_describe_people(snapshot, title_index)}".strip()
+    rating = snapshot.ratings[title_index]
+    if rating >= MIN_QUOTED_RATING:
+        sentence += f", rated {rating:.1f}"
+    return f"{sentence[0].upper()}{sentence[1:]}."
+
+
+def find_closest_likes(
+    snapshot: CatalogueSnapshot, title_indices: Sequence[int], liked_indices: Sequence[int]
+) -> list[int | None]:
+    """For each title, return the liked title that it most resembles, or None if none is close."""
+    if not liked_indices:
+        return [None] * len(title_indices)
+    likeness = snapshot.features.score_pairs(title_indices, liked_indices)
+    likeness[np.equal.outer(title_indices, liked_indices)] = 0
+    return [
+        liked_indices[int(row.argmax())] if row.max() >= MIN_RESEMBLANCE else None
+        for row in likeness
+    ]
+
+
+def find_closest_liked(
+    snapshot: CatalogueSnapshot, title_index: int, liked_indices: Sequence[int]
+) -> int | None:
+    return find_closest_likes(snapshot, [title_index], liked_indices)[0]
+
+
+def describe_suggestions(
+    snapshot: CatalogueSnapshot, title_indices: Sequence[int], liked_indices: Sequence[int]
+) -> list[str]:
+    """Tie each title to a liked title that it resembles, or else describe it on its own."""
+
+    def describe_title(title_index: int, liked_index: int | None) -> str:
+        if liked_index is not None and (
+            phrase := _describe_resemblance(snapshot, title_index, liked_index)
+        ):
+            return f"You liked {snapshot.names[liked_index]}, and this is another {phrase}."
+        return describe_merits(snapshot, title_index)
+
+    closest_likes = find_closest_likes(snapshot, title_indices, liked_indices)
+    return list(map(describe_title, title_indices, closest_likes))
+
+
+def describe_suggestion(
+    snapshot: CatalogueSnapshot, title_index: int, liked_indices: Sequence[int]
+) -> str:
+    return describe_suggestions(snapshot, [title_index], liked_indices)[0]

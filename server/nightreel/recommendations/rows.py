@@ -1,0 +1,110 @@
+"""What each Home row holds, and in which order."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.schemas import HomeRowKind
+from nightreel.recommendations.selection import select_top
+from nightreel.recommendations.similarity import build_related_mask, score_similarity
+from nightreel.recommendations.viewer import Viewer
+
+NEW_DAY_COUNT = 30
+LEAVING_DAY_COUNT = 30
+RECENCY_WEIGHT = 0.2
+MIN_TOP_RATING = 7.0
+STAGE_KINDS = ("comedy", "theatre", "concert")
+
+PLURAL_BY_KIND = {"movie": "films", "series": "series", "documentary": "documentaries"}
+PLURAL_BY_GENRE = {
+    "comedy": "comedies",
+    "thriller": "thrillers",
+    "sci-fi": "sci-fi",
+    "crime": "crime films",
+    "romance": "romances",
+    "animation": "animation",
+    "horror": "horror",
+    "action": "action films",
+    "fantasy": "fantasy",
+    "family": "family films",
+}
+
+
+@dataclass(frozen=True)
+class RankedRow:
+    id: str
+    kind: HomeRowKind
+    heading: str
+    scores: FloatArray
+    mask: BoolArray
+    seed_index: int | None = None
+
+    def select_titles(self, count: int) -> list[int]:
+        return select_top(self.scores, self.mask, count)
+
+
+def build_new_mask(viewer: Viewer) -> BoolArray:
+    return viewer.is_eligible & (viewer.today - viewer.offer_days.added_days <= NEW_DAY_COUNT)
+
+
+def rank_new(viewer: Viewer) -> RankedRow:
+    age_in_days = viewer.today - viewer.offer_days.added_days
+    scores = (viewer.scores - RECENCY_WEIGHT * age_in_days / NEW_DAY_COUNT).astype(np.float32)
+    return RankedRow("new", "new", "New on your platforms", scores, build_new_mask(viewer))
+
+
+def rank_leaving_soon(viewer: Viewer) -> RankedRow:
+    """Soonest first. A title is leaving only when its last offer that counts ends."""
+    remaining_days = viewer.offer_days.leaving_days - viewer.today
+    scores = (viewer.scores - remaining_days).astype(np.float32)
+    mask = viewer.is_eligible & (remaining_days <= LEAVING_DAY_COUNT)
+    return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", scores, mask)
+
+
+def rank_live_on_stage(viewer: Viewer) -> RankedRow:
+    mask = viewer.is_eligible & viewer.snapshot.kinds.build_mask(STAGE_KINDS)
+    return RankedRow("live-on-stage", "live-on-stage", "Live on stage", viewer.scores, mask)
+
+
+def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
+    snapshot = viewer.snapshot
+    return RankedRow(
+        id=f"because-you-liked:{snapshot.ids[seed_index]}",
+        kind="because-you-liked",
+        heading=f"Because you liked {snapshot.names[seed_index]}",
+        scores=score_similarity(snapshot, seed_index),
+        mask=viewer.is_eligible & build_related_mask(snapshot, seed_index),
+        seed_index=seed_index,
+    )
+
+
+def rank_top_rated(viewer: Viewer, category: str) -> RankedRow:
+    """Rank one kind of `PLURAL_BY_KIND`, or the films of one genre of `PLURAL_BY_GENRE`."""
+    snapshot = viewer.snapshot
+    if category in PLURAL_BY_KIND:
+        plural, mask = PLURAL_BY_KIND[category], snapshot.kinds.build_mask([category])
+    else:
+        plural = PLURAL_BY_GENRE[category]
+        mask = snapshot.kinds.build_mask(["movie"]) & snapshot.genres.build_mask([category])
+    mask &= viewer.is_eligible & (snapshot.ratings >= MIN_TOP_RATING)
+    heading = f"Top rated {plural}"
+    return RankedRow(f"top-rated:{category}", "top-rated", heading, snapshot.quality, mask)
+
+
+RANKER_BY_ROW_ID = {
+    "new": rank_new,
+    "leaving-soon": rank_leaving_soon,
+    "live-on-stage": rank_live_on_stage,
+}
+
+
+def find_row(viewer: Viewer, row_id: str) -> RankedRow | None:
+    if row_id in RANKER_BY_ROW_ID:
+        return RANKER_BY_ROW_ID[row_id](viewer)
+    kind, _, parameter = row_id.partition(":")
+    if kind == "because-you-liked" and parameter in viewer.snapshot.index_by_id:
+        return rank_because_you_liked(viewer, viewer.snapshot.index_by_id[parameter])
+    if kind == "top-rated" and parameter in PLURAL_BY_KIND | PLURAL_BY_GENRE:
+        return rank_top_rated(viewer, parameter)
+    return None

@@ -1,0 +1,48 @@
+"""Turns scores into an ordered selection of titles."""
+
+import numpy as np
+
+from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+
+MIN_POOL_SIZE = 60
+POOL_SIZE_FACTOR = 3
+REDUNDANCY_WEIGHT = 0.25
+REDUNDANCY_DECAY = 0.9
+
+
+def select_top(scores: FloatArray, mask: BoolArray, count: int) -> list[int]:
+    """Return the indices of the `count` best titles in `mask`. Ties go to the lower index."""
+    candidates = np.flatnonzero(mask & (scores > -np.inf))
+    candidate_scores = scores[candidates]
+    if 0 < count < len(candidates):
+        is_kept = candidate_scores >= np.partition(candidate_scores, -count)[-count]
+        candidates, candidate_scores = candidates[is_kept], candidate_scores[is_kept]
+    order = np.argsort(-candidate_scores, kind="stable")[:count]
+    return [int(index) for index in candidates[order]]
+
+
+def select_varied(
+    snapshot: CatalogueSnapshot, scores: FloatArray, mask: BoolArray, count: int
+) -> list[int]:
+    """Like `select_top`, but a title loses ground for resembling those just before it.
+
+    This is maximal marginal relevance with a decaying memory. It expects `scores` to span about 1.
+    """
+    pool = select_top(scores, mask, max(count * POOL_SIZE_FACTOR, MIN_POOL_SIZE))
+    likeness = snapshot.features.score_pairs(pool, pool)
+    pool_scores = scores[pool]
+    redundancy = np.zeros(len(pool), dtype=np.float32)
+    selected = []
+    for _ in range(min(count, len(pool))):
+        best = int(np.argmax(pool_scores - REDUNDANCY_WEIGHT * redundancy))
+        selected.append(pool[best])
+        pool_scores[best] = -np.inf
+        redundancy = np.maximum(redundancy * REDUNDANCY_DECAY, likeness[best])
+    return selected
+
+
+def add_noise(scores: FloatArray, amplitude: float, seed: int) -> FloatArray:
+    """Return `scores` plus uniform noise from 0 to `amplitude`. Equal seeds give equal noise."""
+    noise = np.random.default_rng(seed % 2**64).random(len(scores), dtype=np.float32)
+    return scores + np.float32(amplitude) * noise

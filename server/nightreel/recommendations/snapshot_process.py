@@ -1,0 +1,55 @@
+"""Builds a snapshot in a child process.
+
+A thread would compete with requests for the interpreter lock (and under gevent would block them),
+and the build's temporary allocations would stay in the worker's heap.
+"""
+
+import pickle
+import subprocess
+import sys
+from collections.abc import Sequence
+from pathlib import Path
+
+from nightreel.database import create_unpooled_engine
+from nightreel.recommendations.snapshot import CatalogueSnapshot, ExtensionBuilder
+from nightreel.recommendations.snapshot_loader import load_snapshot
+
+MODULE_NAME = "nightreel.recommendations.snapshot_process"
+PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
+
+
+class SnapshotBuildError(Exception):
+    pass
+
+
+def load_snapshot_in_child_process(
+    database_url: str, extension_builders: Sequence[ExtensionBuilder[object]]
+) -> CatalogueSnapshot:
+    with subprocess.Popen(
+        [sys.executable, "-m", MODULE_NAME],
+        stdin=subprocess.PIPE,
+        stdout=subprocess.PIPE,
+        cwd=PACKAGE_PARENT_DIRECTORY,
+    ) as process:
+        assert process.stdin is not None
+        assert process.stdout is not None
+        # The URL may hold a password, which a command-line argument would expose.
+        pickle.dump((database_url, extension_builders), process.stdin)
+        process.stdin.close()
+        try:
+            snapshot: CatalogueSnapshot = pickle.load(process.stdout)
+        except (EOFError, pickle.UnpicklingError):
+            raise SnapshotBuildError(
+                f"The snapshot process exited with status {process.wait()}."
+            ) from None
+    return snapshot
+
+
+def write_snapshot() -> None:
+    database_url, extension_builders = pickle.load(sys.stdin.buffer)
+    snapshot = load_snapshot(create_unpooled_engine(database_url), extension_builders)
+    pickle.dump(snapshot, sys.stdout.buffer, protocol=pickle.HIGHEST_PROTOCOL)
+
+
+if __name__ == "__main__":
+    write_snapshot()

@@ -1,0 +1,113 @@
+"""The traits of a title that a reason may name, and their wording."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from nightreel.recommendations.columns import LabelColumn
+from nightreel.recommendations.features import LEAD_CAST_COUNT
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.recommendations.themes import THEMES
+
+MAX_MOOD_COUNT = 2
+
+NOUN_BY_KIND = {
+    "comedy": "comedy special",
+    "concert": "concert film",
+    "theatre": "stage production",
+    "documentary": "documentary",
+}
+# In both tables the first entry that applies is used.
+NOUN_BY_GENRES: dict[tuple[str, ...], str] = {
+    ("documentary",): "documentary",
+    ("reality",): "reality show",
+    ("musical",): "musical",
+    ("western",): "western",
+    ("thriller",): "thriller",
+    ("comedy", "drama"): "comedy drama",
+    ("comedy",): "comedy",
+    ("adventure",): "adventure",
+    ("mystery",): "mystery",
+    ("drama",): "drama",
+    ("fantasy",): "fantasy",
+    ("romance",): "romance",
+}
+MODIFIER_BY_GENRE = {
+    "animation": "animated",
+    "sci-fi": "sci-fi",
+    "horror": "horror",
+    "war": "war",
+    "crime": "crime",
+    "fantasy": "fantasy",
+    "sport": "sports",
+    "romance": "romantic",
+    "biography": "biographical",
+    "history": "historical",
+    "music": "music",
+    "action": "action",
+    "family": "family",
+}
+# A mood that a genre implies is left out, which avoids "a funny comedy".
+IMPLIED_MOOD_BY_GENRE = {
+    "comedy": "funny",
+    "romance": "romantic",
+    "thriller": "thrilling",
+    "horror": "scary",
+}
+
+
+@dataclass(frozen=True)
+class SharedTraits:
+    """Each list has the most telling entry first."""
+
+    kind: str | None
+    directors: list[str]
+    cast: list[str]
+    themes: list[str]
+    moods: list[str]
+    genres: list[str]
+
+
+def find_shared_traits(
+    snapshot: CatalogueSnapshot, title_index: int, other_index: int
+) -> SharedTraits:
+    """Return what two titles have in common. A title shares all of its traits with itself."""
+
+    def intersect_labels(column: LabelColumn, limit: int | None = None) -> list[str]:
+        other_labels = column.get_labels(other_index)[:limit]
+        return [label for label in column.get_labels(title_index)[:limit] if label in other_labels]
+
+    return SharedTraits(
+        kind=next(iter(intersect_labels(snapshot.kinds)), None),
+        directors=intersect_labels(snapshot.directors),
+        cast=intersect_labels(snapshot.cast, LEAD_CAST_COUNT),
+        themes=intersect_labels(snapshot.stated_themes),
+        moods=intersect_labels(snapshot.moods),
+        genres=intersect_labels(snapshot.genres),
+    )
+
+
+def join_names(names: Sequence[str]) -> str:
+    """Return "A", "A and B" or "A, B and C"."""
+    return f"{', '.join(names[:-1])} and {names[-1]}" if len(names) > 1 else "".join(names)
+
+
+def add_article(phrase: str) -> str:
+    return f"an {phrase}" if phrase[0] in "aeiou" else f"a {phrase}"
+
+
+def _name_genres(traits: SharedTraits, default_noun: str) -> str:
+    if traits.kind in NOUN_BY_KIND:
+        return NOUN_BY_KIND[traits.kind]
+    genres = set(traits.genres)
+    noun_genres = next((key for key in NOUN_BY_GENRES if genres.issuperset(key)), ())
+    genres.difference_update(noun_genres)
+    modifier = next((word for genre, word in MODIFIER_BY_GENRE.items() if genre in genres), "")
+    return f"{modifier} {NOUN_BY_GENRES.get(noun_genres, default_noun)}".strip()
+
+
+def describe_traits(traits: SharedTraits, default_noun: str = "story") -> str:
+    """Return a noun phrase without an article: "tense, stylish crime thriller about a heist"."""
+    implied_moods = {IMPLIED_MOOD_BY_GENRE.get(genre) for genre in traits.genres}
+    moods = [mood for mood in traits.moods if mood not in implied_moods][:MAX_MOOD_COUNT]
+    phrase = f"{', '.join(moods)} {_name_genres(traits, default_noun)}".strip()
+    return f"{phrase} about {THEMES[traits.themes[0]].topic}" if traits.themes else phrase

@@ -1,0 +1,48 @@
+"""One request's view of the snapshot."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+from nightreel.api.schemas import RecommendationRequest, ViewerContext
+from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.eligibility import (
+    OfferDays,
+    build_eligibility_mask,
+    find_offer_days,
+)
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.recommendations.taste import score_for_viewer
+
+
+@dataclass(frozen=True)
+class Viewer:
+    """Computes each array on first use, once per request."""
+
+    snapshot: CatalogueSnapshot
+    request: RecommendationRequest
+
+    @property
+    def context(self) -> ViewerContext:
+        return self.request.context
+
+    @property
+    def today(self) -> int:
+        """The viewer's date as an ordinal."""
+        return self.context.date.toordinal()
+
+    @cached_property
+    def liked_indices(self) -> list[int]:
+        """Most recently liked first."""
+        return self.snapshot.find_indices(self.context.liked_title_ids)
+
+    @cached_property
+    def is_eligible(self) -> BoolArray:
+        return build_eligibility_mask(self.snapshot, self.context, self.request.excluded_title_ids)
+
+    @cached_property
+    def scores(self) -> FloatArray:
+        return score_for_viewer(self.snapshot, self.liked_indices)
+
+    @cached_property
+    def offer_days(self) -> OfferDays:
+        return find_offer_days(self.snapshot, self.context)
