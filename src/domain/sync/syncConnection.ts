@@ -67,18 +67,25 @@ export const webDavLoginSchema = v.object({
   ),
 });
 
-export const syncConnectionSchema = v.variant('provider', [
+export const syncAccountSchema = v.variant('provider', [
   v.object({ provider: v.literal('icloud') }),
-  v.object({ provider: v.literal('webdav'), ...webDavLoginSchema.entries }),
+  v.object({
+    provider: v.literal('webdav'),
+    url: v.string(),
+    username: v.string(),
+  }),
 ]);
 
 export type WebDavLogin = v.InferOutput<typeof webDavLoginSchema>;
-export type SyncConnection = v.InferOutput<typeof syncConnectionSchema>;
-export type SyncProvider = SyncConnection['provider'];
+/** A connection without its password, so safe to store outside the keychain. */
+export type SyncAccount = v.InferOutput<typeof syncAccountSchema>;
+export type SyncProvider = SyncAccount['provider'];
+export type SyncConnection =
+  { provider: 'icloud' } | ({ provider: 'webdav' } & WebDavLogin);
 
-/** Identifies the cloud directory of `connection`, whatever its password. */
-export function getCloudId(connection: SyncConnection): string {
-  return connection.provider === 'icloud'
+/** Identifies the cloud directory of `account`. */
+export function getCloudId(account: SyncAccount): string {
+  return account.provider === 'icloud'
     ? 'icloud'
-    : `${connection.username}@${connection.url}`;
+    : `${account.username}@${account.url}`;
 }

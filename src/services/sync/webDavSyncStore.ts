@@ -131,7 +131,10 @@ export function createWebDavSyncStore(login: WebDavLogin): SyncStore {
         );
         return entries
           .filter(entry => entry.type === 'file')
-          .map(entry => ({ name: entry.basename, revision: entry.etag }));
+          .map(entry => ({
+            name: entry.basename,
+            revision: entry.etag ? `${entry.etag}-${entry.size}` : null,
+          }));
       }),
 
     readFile: name =>

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useStore } from 'zustand';
+
+import { useSetting } from '../../hooks/useSetting';
+import { useSyncEngine } from '../../hooks/useSyncEngine';
+import { syncStateSetting } from '../../store/syncSettings';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+
+/** The first onboarding step's link to a restore, or the news of an erase. */
+export function RestoreOffer() {
+  const navigation = useNavigation();
+  const { activeCloud } = useSetting(syncStateSetting);
+  const { eraseProblem } = useStore(useSyncEngine().activity);
+
+  if (eraseProblem) {
+    return (
+      <Notice
+        icon={CloudOff}
+        tone="info"
+        title="Erased from this phone"
+        message="We’ll erase your cloud copy as soon as we can reach it."
+      />
+    );
+  }
+  if (activeCloud?.appliedMarkerIds?.length) {
+    return (
+      <Notice
+        icon={Trash2}
+        tone="info"
+        title="Your synced data was erased"
+        message="It was erased from one of your devices. Sync is still on, for whatever you add next."
+      />
+    );
+  }
+  return (
+    <Button
+      label="Restore from your cloud"
+      icon={CloudDownload}
+      variant="link"
+      size="compact"
+      onPress={() => navigation.navigate('CloudSync')}
+    />
+  );
+}

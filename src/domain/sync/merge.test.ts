@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+
+import { getRecordKey } from '../library';
+import { mergeProfiles, mergeRecords } from './merge';
+
+function buildRecord(fields) {
+  return {
+    list: 'dismissed',
+    titleId: 'alien',
+    value: { addedAt: 1 },
+    updatedAt: 1,
+    deviceId: 'a',
+    ...fields,
+  };
+}
+
+function indexByKey(records) {
+  return new Map(records.map(record => [getRecordKey(record), record]));
+}
+
+const replicaArbitrary = fc.array(
+  fc
+    .record({
+      titleId: fc.constantFrom('alien', 'dune'),
+      updatedAt: fc.nat(3),
+      deviceId: fc.constantFrom('a', 'b', 'c'),
+    })
+    .map(buildRecord),
+);
+
+describe('mergeRecords', () => {
+  it('keeps the later write, even if it is a tombstone', () => {
+    const tombstone = buildRecord({ value: null, updatedAt: 2 });
+
+    expect(mergeRecords([[tombstone], [buildRecord()]])).toEqual([tombstone]);
+  });
+
+  it('breaks a tie in favour of the greater device id', () => {
+    const expected = buildRecord({ deviceId: 'b' });
+
+    expect(mergeRecords([[buildRecord()], [expected]])).toEqual([expected]);
+  });
+
+  it('keeps one title’s records in different lists apart', () => {
+    const records = [buildRecord(), buildRecord({ list: 'watchlist' })];
+
+    expect(mergeRecords([records])).toEqual(records);
+  });
+
+  it('gives one result for any order, grouping and repetition', () => {
+    fc.assert(
+      fc.property(
+        replicaArbitrary,
+        replicaArbitrary,
+        replicaArbitrary,
+        (first, second, third) => {
+          const regrouped = [third, mergeRecords([second, first]), second];
+
+          expect(indexByKey(mergeRecords(regrouped))).toEqual(
+            indexByKey(mergeRecords([first, second, third])),
+          );
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('mergeProfiles', () => {
+  it('keeps the latest profile and skips devices without one', () => {
+    const latest = { updatedAt: 2, deviceId: 'a' };
+
+    expect(
+      mergeProfiles([null, latest, { updatedAt: 1, deviceId: 'b' }, null]),
+    ).toBe(latest);
+  });
+});

@@ -1,0 +1,130 @@
+import type { LibraryRecord, ProfileRecord } from '../../types/records';
+import type { DeviceFile, ParsedDeviceFile } from './deviceFile';
+import { getEraseCutoff, type EraseMarker } from './eraseMarker';
+import { mergeProfiles, mergeRecords, type SyncedData } from './merge';
+
+export type CloudFile = ParsedDeviceFile & { name: string; content: string };
+
+export interface CloudSnapshot {
+  markers: readonly EraseMarker[];
+  files: readonly CloudFile[];
+}
+
+/** What one device does with one snapshot of the cloud. */
+export interface SyncPlan {
+  /** The merge of the files that have applied every marker. */
+  cloud: SyncedData;
+  /** Local data with an `updatedAt` up to this value was erased elsewhere. */
+  eraseCutoff: number;
+  appliedMarkerIds: string[];
+  /** True until this device's file holds a profile. */
+  isJoining: boolean;
+  /** Other devices' files that were skipped. */
+  damagedFileNames: string[];
+  canUpload: boolean;
+}
+
+/** Returns the content of `file` unless it is unreadable or predates an erase. */
+function getCurrentFile(
+  file: CloudFile | undefined,
+  markers: readonly EraseMarker[],
+): DeviceFile | null {
+  if (file?.status !== 'valid') {
+    return null;
+  }
+  const { appliedMarkerIds } = file.file;
+  return markers.every(marker => appliedMarkerIds.includes(marker.id))
+    ? file.file
+    : null;
+}
+
+/** `appliedMarkerIds` is null on a first sync, which adopts markers without erasing. */
+export function planSync(
+  { markers, files }: CloudSnapshot,
+  ownFileName: string,
+  appliedMarkerIds: readonly string[] | null,
+): SyncPlan {
+  const currentFiles = files.flatMap(
+    file => getCurrentFile(file, markers) ?? [],
+  );
+  const cloud = {
+    profile: mergeProfiles(currentFiles.map(file => file.profile)),
+    records: mergeRecords(currentFiles.map(file => file.records)),
+  };
+  const newMarkers = appliedMarkerIds
+    ? markers.filter(marker => !appliedMarkerIds.includes(marker.id))
+    : [];
+  const ownFile = files.find(file => file.name === ownFileName);
+  const damagedFileNames = files
+    .filter(file => file.status === 'damaged' && file !== ownFile)
+    .map(file => file.name);
+
+  return {
+    cloud,
+    eraseCutoff: getEraseCutoff(newMarkers),
+    appliedMarkerIds: [
+      ...new Set([...(appliedMarkerIds ?? []), ...markers.map(({ id }) => id)]),
+    ],
+    isJoining: !getCurrentFile(ownFile, markers)?.profile,
+    damagedFileNames,
+    // If the only profile is in a damaged file, ours would later overwrite it.
+    canUpload: cloud.profile !== null || damagedFileNames.length === 0,
+  };
+}
+
+/** The entry that onboarding writes for a liked title. */
+function isOnboardingLike(record: LibraryRecord): boolean {
+  return (
+    record.list === 'watched' &&
+    record.value?.stars === 5 &&
+    record.value.watchedOn === null &&
+    record.value.note === null
+  );
+}
+
+/** Drops onboarding likes of titles that the cloud's journal already has. */
+function dropOnboardingLikes(
+  records: readonly LibraryRecord[],
+  cloudRecords: readonly LibraryRecord[],
+): LibraryRecord[] {
+  const cloudEntries = new Map(
+    cloudRecords
+      .filter(record => record.list === 'watched')
+      .map(record => [record.titleId, record.value]),
+  );
+  return records.filter(record => {
+    const cloudEntry = cloudEntries.get(record.titleId);
+    // An equal `addedAt` means an edit of the cloud's own entry.
+    const isDuplicate =
+      cloudEntry && cloudEntry.addedAt !== record.value?.addedAt;
+    return !(isDuplicate && isOnboardingLike(record));
+  });
+}
+
+export function reconcileRecords(
+  localRecords: readonly LibraryRecord[],
+  { cloud, eraseCutoff, isJoining }: SyncPlan,
+): LibraryRecord[] {
+  const retained = localRecords.filter(
+    record => record.updatedAt > eraseCutoff,
+  );
+  return mergeRecords([
+    isJoining ? dropOnboardingLikes(retained, cloud.records) : retained,
+    cloud.records,
+  ]);
+}
+
+export function reconcileProfile(
+  localProfile: ProfileRecord | null,
+  { cloud, eraseCutoff, isJoining }: SyncPlan,
+): ProfileRecord | null {
+  if (!localProfile || localProfile.updatedAt <= eraseCutoff) {
+    return cloud.profile;
+  }
+  // A different `createdAt` means that this device's onboarding made its own.
+  const isDuplicate =
+    cloud.profile && cloud.profile.createdAt !== localProfile.createdAt;
+  return isJoining && isDuplicate
+    ? cloud.profile
+    : mergeProfiles([localProfile, cloud.profile]);
+}

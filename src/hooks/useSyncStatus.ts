@@ -1,0 +1,25 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import { getSyncStatus, type SyncStatus } from '../domain/sync/syncStatus';
+import {
+  describeSyncStatus,
+  type SyncStatusText,
+} from '../domain/sync/syncStatusText';
+import { syncStateSetting } from '../store/syncSettings';
+import { useServices } from './useServices';
+import { useSetting } from './useSetting';
+import { useSyncEngine } from './useSyncEngine';
+
+export function useSyncStatus(): { status: SyncStatus; text: SyncStatusText } {
+  const { clock } = useServices();
+  const { activeCloud } = useSetting(syncStateSetting);
+  const activity = useStore(useSyncEngine().activity);
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () =>
+    onlineManager.isOnline(),
+  );
+  const status = getSyncStatus(activeCloud, activity, isOnline);
+  const now = clock.getNow().getTime();
+  return { status, text: describeSyncStatus(status, now) };
+}

@@ -1,0 +1,101 @@
+import {
+  canHoldViewerData,
+  isDeviceFileName,
+  parseDeviceFile,
+} from '../../domain/sync/deviceFile';
+import {
+  getMarkerFileName,
+  parseMarkerFileName,
+  type EraseMarker,
+} from '../../domain/sync/eraseMarker';
+import type { CloudFile, CloudSnapshot } from '../../domain/sync/syncPlan';
+import type { SyncFileEntry, SyncStore } from '../../services/sync/syncStore';
+
+function haveSameItems<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+): boolean {
+  return (
+    first.length === second.length && first.every(item => second.includes(item))
+  );
+}
+
+function isSameSnapshot(first: CloudSnapshot, second: CloudSnapshot): boolean {
+  return (
+    haveSameItems(first.files, second.files) &&
+    haveSameItems(
+      first.markers.map(getMarkerFileName),
+      second.markers.map(getMarkerFileName),
+    )
+  );
+}
+
+/**
+ * Returns a function that reads `store`. It downloads only changed files, and
+ * resolves to its previous result, by identity, if nothing changed.
+ */
+export function createSnapshotReader(
+  store: SyncStore,
+): () => Promise<CloudSnapshot> {
+  const cache = new Map<string, { revision: string | null; file: CloudFile }>();
+  let snapshot: CloudSnapshot = { markers: [], files: [] };
+
+  async function readFile({
+    name,
+    revision,
+  }: SyncFileEntry): Promise<CloudFile | null> {
+    const cached = cache.get(name);
+    if (revision !== null && cached?.revision === revision) {
+      return cached.file;
+    }
+    const content = await store.readFile(name);
+    if (content === null) {
+      return null;
+    }
+    const file =
+      cached?.file.content === content
+        ? cached.file
+        : { name, content, ...parseDeviceFile(content) };
+    // A download that was cut short must be repeated, whatever its revision.
+    cache.set(name, {
+      revision: file.status === 'damaged' ? null : revision,
+      file,
+    });
+    return file;
+  }
+
+  return async () => {
+    const entries = await store.listFiles();
+    const files = await Promise.all(
+      entries.filter(({ name }) => isDeviceFileName(name)).map(readFile),
+    );
+    const nextSnapshot = {
+      markers: entries.flatMap(({ name }) => parseMarkerFileName(name) ?? []),
+      files: files.filter(file => file !== null),
+    };
+    if (!isSameSnapshot(snapshot, nextSnapshot)) {
+      snapshot = nextSnapshot;
+    }
+    return snapshot;
+  };
+}
+
+async function deleteViewerFiles(store: SyncStore): Promise<void> {
+  for (const { name } of await store.listFiles()) {
+    if (canHoldViewerData(name)) {
+      await store.deleteFile(name);
+    }
+  }
+}
+
+/** Safe to repeat after a failure at any step. */
+export async function eraseCloud(
+  store: SyncStore,
+  marker: EraseMarker,
+): Promise<void> {
+  // The first deletion frees space for the marker in a full cloud. The second
+  // removes what other devices uploaded before they could see the marker.
+  await deleteViewerFiles(store);
+  await store.writeFile(getMarkerFileName(marker), JSON.stringify(marker));
+  await deleteViewerFiles(store);
+}

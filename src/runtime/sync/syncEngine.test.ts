@@ -1,0 +1,301 @@
+import { createMemoryCloud } from '../../../dev/fakes/fakeCloud';
+import { WEBDAV_TEST_LOGIN } from '../../../dev/fakes/webDavTestLogin';
+import {
+  createConnectedDevice,
+  createDevice,
+  openTestDirectory,
+  syncInOrder,
+  TEST_CONNECTION,
+} from '../../../test/sync/testDevice';
+import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { citySetting } from '../../store/viewerSettings';
+import { loadAppRuntime } from '../appRuntime';
+import { updateProfile } from '../viewer';
+import { getSyncEngine } from './syncEngine';
+
+let cloud, directory, deviceA, deviceB;
+
+beforeEach(async () => {
+  cloud = createMemoryCloud();
+  directory = openTestDirectory(cloud);
+  deviceA = await createConnectedDevice(cloud);
+  deviceB = await createConnectedDevice(cloud);
+  await deviceA.saveEntry('alien', { stars: 4, note: 'The cat lives.' });
+  await syncInOrder(deviceA, deviceB, deviceA);
+});
+
+describe('syncing two devices', () => {
+  it('carries the watchlist, the journal and "not interested"', async () => {
+    await deviceA.runtime.library.applyChanges([
+      {
+        list: 'watchlist',
+        titleId: 'dune',
+        value: { addedAt: 1, alertOn: true },
+      },
+      { list: 'dismissed', titleId: 'cats', value: { addedAt: 2 } },
+    ]);
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(deviceB.runtime.library.state.getState()).toEqual(
+      deviceA.runtime.library.state.getState(),
+    );
+  });
+
+  it('carries a profile edit', async () => {
+    await updateProfile(deviceB.runtime, () => ({ platformIds: ['mubi'] }));
+
+    await syncInOrder(deviceB, deviceA);
+
+    expect(deviceA.getProfile().platformIds).toEqual(['mubi']);
+  });
+
+  it('never uploads the city', async () => {
+    const [city] = await deviceA.services.cities.loadCities();
+    await deviceA.runtime.settings.setValue(citySetting, city);
+    await deviceA.saveEntry('heat');
+
+    await syncInOrder(deviceA);
+
+    const content = await directory.readFile(deviceA.fileName);
+    expect(content).not.toContain(city.name);
+    expect(content).not.toContain(String(city.latitude));
+  });
+
+  it('removes a deleted title from both when a stale device syncs', async () => {
+    await deviceA.deleteEntry('alien');
+    await deviceB.saveEntry('heat');
+
+    await syncInOrder(deviceB, deviceA, deviceB);
+
+    expect(deviceA.getTitleIds()).toEqual(['heat']);
+    expect(deviceB.getTitleIds()).toEqual(['heat']);
+  });
+
+  it('lets a later edit win on a clock that is an hour slow', async () => {
+    deviceB.setClockOffset(-HOUR_MS);
+    await deviceB.saveEntry('alien', { stars: 2 });
+
+    await syncInOrder(deviceB, deviceA);
+
+    expect(deviceA.getJournal().get('alien').stars).toBe(2);
+  });
+
+  it('keeps an edit made while a sync is uploading', async () => {
+    const { writeFile } = directory;
+    jest
+      .spyOn(directory, 'writeFile')
+      .mockImplementationOnce(async (...args) => {
+        await deviceA.saveEntry('jaws');
+        await writeFile(...args);
+      });
+    await deviceA.saveEntry('heat');
+
+    await syncInOrder(deviceA, deviceA, deviceB);
+
+    expect(deviceB.getTitleIds()).toEqual(['alien', 'heat', 'jaws']);
+  });
+
+  it('uploads again when its file disappears from the cloud', async () => {
+    await directory.deleteFile(deviceA.fileName);
+
+    await syncInOrder(deviceA);
+
+    expect(await directory.readFile(deviceA.fileName)).toContain('alien');
+  });
+});
+
+describe('a sync with no change', () => {
+  beforeEach(() => syncInOrder(deviceA, deviceB));
+
+  it('uploads and downloads nothing', async () => {
+    const writeFile = jest.spyOn(directory, 'writeFile');
+    const readFile = jest.spyOn(directory, 'readFile');
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(writeFile).not.toHaveBeenCalled();
+    expect(readFile).not.toHaveBeenCalled();
+  });
+
+  it('uploads nothing after a restart', async () => {
+    const writeFile = jest.spyOn(directory, 'writeFile');
+    const engine = getSyncEngine(await loadAppRuntime({ ...deviceB.services }));
+
+    await engine.runSync();
+
+    expect(engine.activity.getState().problem).toBeNull();
+    expect(writeFile).not.toHaveBeenCalled();
+  });
+});
+
+describe.each(['unauthorized', 'storage-full', 'unreachable'])(
+  'when the cloud fails with "%s"',
+  fault => {
+    beforeEach(async () => {
+      deviceA.services.syncStores.setFault(fault);
+      await deviceA.saveEntry('heat');
+      await syncInOrder(deviceA);
+    });
+
+    it('reports the cause', () => {
+      expect(deviceA.getProblem()).toBe(fault);
+    });
+
+    it('delivers the change once the cloud recovers', async () => {
+      deviceA.services.syncStores.setFault(null);
+
+      await syncInOrder(deviceA, deviceB);
+
+      expect(deviceB.getTitleIds()).toEqual(['alien', 'heat']);
+    });
+  },
+);
+
+it('retries a merge that the database refused', async () => {
+  await deviceA.saveEntry('heat');
+  deviceB.driver.setReadOnly(true);
+  await syncInOrder(deviceA, deviceB);
+  expect(deviceB.getProblem()).toBe('device-error');
+
+  deviceB.driver.setReadOnly(false);
+  await syncInOrder(deviceB);
+
+  expect(deviceB.getTitleIds()).toEqual(['alien', 'heat']);
+});
+
+describe('with a truncated file', () => {
+  beforeEach(async () => {
+    const content = await directory.readFile(deviceA.fileName);
+    await directory.writeFile(deviceA.fileName, content.slice(0, -20));
+  });
+
+  it('leaves local data untouched and says why', async () => {
+    const records = deviceB.runtime.library.getRecords();
+
+    await syncInOrder(deviceB);
+
+    expect(deviceB.runtime.library.getRecords()).toEqual(records);
+    expect(deviceB.getProblem()).toBe('damaged-file');
+  });
+
+  it('still uploads this device’s changes', async () => {
+    await deviceB.saveEntry('heat');
+
+    await syncInOrder(deviceB, deviceA);
+
+    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
+  });
+
+  it('recovers when the file’s own device syncs', async () => {
+    await syncInOrder(deviceB, deviceA, deviceB);
+
+    expect(deviceB.getProblem()).toBeNull();
+  });
+
+  it('removes only that file on request', async () => {
+    await syncInOrder(deviceB);
+
+    await deviceB.engine.deleteDamagedFiles();
+
+    expect(await directory.listFiles()).toMatchObject([
+      { name: deviceB.fileName },
+    ]);
+  });
+});
+
+it('leaves local data untouched beside a file of a newer format, and says why', async () => {
+  const records = deviceB.runtime.library.getRecords();
+  await directory.writeFile(deviceA.fileName, '{"formatVersion":2}');
+
+  await syncInOrder(deviceB);
+
+  expect(deviceB.runtime.library.getRecords()).toEqual(records);
+  expect(deviceB.getProblem()).toBe('newer-format');
+});
+
+describe('a new device', () => {
+  /** Finishes onboarding later than the cloud's data was written. */
+  async function createOnboardedDevice() {
+    const device = await createDevice(cloud, { profile: null });
+    device.setClockOffset(MINUTE_MS);
+    await updateProfile(device.runtime, () => ({ firstName: 'Default' }));
+    return device;
+  }
+
+  it('restores the profile and the lists before onboarding', async () => {
+    const device = await createConnectedDevice(cloud, { profile: null });
+
+    expect(device.getProfile()).toEqual(deviceA.getProfile());
+    expect(device.getTitleIds()).toEqual(['alien']);
+  });
+
+  it('does not overwrite the cloud’s profile with its own', async () => {
+    const device = await createOnboardedDevice();
+
+    await device.engine.connectCloud(TEST_CONNECTION);
+    await syncInOrder(deviceA);
+
+    expect(deviceA.getProfile().firstName).toBe('Maya');
+    expect(device.getProfile().firstName).toBe('Maya');
+  });
+
+  it('does not overwrite a journal entry with an onboarding like', async () => {
+    const device = await createOnboardedDevice();
+    await device.saveEntry('alien', { stars: 5, addedAt: 99 });
+    await device.saveEntry('heat', { stars: 5, addedAt: 99 });
+
+    await device.engine.connectCloud(TEST_CONNECTION);
+    await syncInOrder(deviceA);
+
+    expect(deviceA.getJournal().get('alien').note).toBe('The cat lives.');
+    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
+  });
+
+  it('uploads nothing while the only profile is in damaged files', async () => {
+    await directory.writeFile(deviceA.fileName, '{');
+    await directory.writeFile(deviceB.fileName, '{');
+    const device = await createOnboardedDevice();
+
+    await device.engine.connectCloud(TEST_CONNECTION);
+
+    expect(await directory.readFile(device.fileName)).toBeNull();
+  });
+
+  it('stays disconnected after a wrong password', async () => {
+    const device = await createDevice(cloud);
+
+    await expect(
+      device.engine.connectCloud({ ...TEST_CONNECTION, password: 'wrong' }),
+    ).rejects.toMatchObject({ code: 'unauthorized' });
+    await syncInOrder(device);
+
+    expect(device.getTitleIds()).toEqual([]);
+  });
+});
+
+describe('the connection', () => {
+  it('keeps the password out of ordinary settings', () => {
+    const settingTexts = deviceA.runtime.settings.state.getState().values();
+
+    expect([...settingTexts].join()).not.toContain(WEBDAV_TEST_LOGIN.password);
+  });
+
+  it('stops uploading when turned off, and keeps both copies', async () => {
+    await deviceA.engine.disconnectCloud();
+    await deviceA.saveEntry('heat');
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
+    expect(deviceB.getTitleIds()).toEqual(['alien']);
+  });
+
+  it('forgets the password when turned off', async () => {
+    const removeItem = jest.spyOn(deviceA.services.secureStorage, 'removeItem');
+
+    await deviceA.engine.disconnectCloud();
+
+    expect(removeItem).toHaveBeenCalledTimes(1);
+  });
+});

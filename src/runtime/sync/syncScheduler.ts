@@ -1,0 +1,61 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { getNextSyncDelay } from '../../domain/sync/syncSchedule';
+import { syncStateSetting } from '../../store/syncSettings';
+import type { AppRuntime } from '../appRuntime';
+import { getSyncEngine } from './syncEngine';
+
+/**
+ * Syncs at once, after changes, on foreground and on reconnect, and polls or
+ * backs off while in the foreground. Returns a function that stops it.
+ */
+export function startSyncScheduler(runtime: AppRuntime): () => void {
+  const engine = getSyncEngine(runtime);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function hasCloudWork(): boolean {
+    const state = runtime.settings.getValue(syncStateSetting);
+    return state.activeCloud !== null || state.pendingErases.length > 0;
+  }
+
+  function runSync(): void {
+    clearTimeout(timer);
+    if (hasCloudWork()) {
+      void engine.runSync();
+    }
+  }
+
+  function scheduleNextSync(): void {
+    clearTimeout(timer);
+    const delay = getNextSyncDelay(engine.activity.getState());
+    if (delay !== null && hasCloudWork() && focusManager.isFocused()) {
+      timer = setTimeout(runSync, delay);
+    }
+  }
+
+  function handleFocusChange(isFocused: boolean): void {
+    clearTimeout(timer);
+    // Timers stop in the background, so waiting changes are sent on leaving.
+    if (isFocused || engine.activity.getState().hasUnsyncedChanges) {
+      runSync();
+    }
+  }
+
+  function handleConnectivityChange(isOnline: boolean): void {
+    if (isOnline) {
+      runSync();
+    }
+  }
+
+  const unsubscribers = [
+    engine.activity.subscribe(scheduleNextSync),
+    focusManager.subscribe(handleFocusChange),
+    onlineManager.subscribe(handleConnectivityChange),
+  ];
+  runSync();
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}

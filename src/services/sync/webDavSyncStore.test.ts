@@ -1,0 +1,73 @@
+import { describeSyncStoreContract } from '../../../test/sync/syncStoreContract';
+import { startWebDavServer } from '../../../test/sync/webDavServer';
+import { createWebDavSyncStore } from './webDavSyncStore';
+
+describe('the WebDAV store', () => {
+  let server;
+
+  beforeEach(async () => {
+    server = await startWebDavServer();
+  });
+
+  afterEach(() => server.stop());
+
+  describeSyncStoreContract(() => ({
+    createStore: () => createWebDavSyncStore(server.login),
+    setFault(fault) {
+      server.setPassword(
+        fault === 'credentials' ? 'changed' : server.login.password,
+      );
+      server.setQuota(fault === 'full-disk' ? 1000 : Infinity);
+      server.setUploadsInterrupted(fault === 'write-outage');
+    },
+    expectedErrorCodes: {
+      credentials: 'unauthorized',
+      'full-disk': 'storage-full',
+      'write-outage': 'unreachable',
+    },
+  }));
+
+  it('signs in with a password outside Latin-1', async () => {
+    const password = 'café€';
+    server.setPassword(password);
+
+    const store = createWebDavSyncStore({ ...server.login, password });
+
+    expect(await store.listFiles()).toEqual([]);
+  });
+
+  it('reports a website that is not WebDAV as an invalid address', async () => {
+    const store = createWebDavSyncStore({
+      ...server.login,
+      url: server.origin,
+    });
+
+    await expect(store.listFiles()).rejects.toMatchObject({
+      code: 'invalid-address',
+    });
+  });
+
+  it('reports a path that does not exist as an invalid address', async () => {
+    const url = `${server.login.url}/missing`;
+
+    await expect(
+      createWebDavSyncStore({ ...server.login, url }).listFiles(),
+    ).rejects.toMatchObject({ code: 'invalid-address' });
+  });
+
+  it('reports a stopped server as unreachable', async () => {
+    await server.stop();
+
+    await expect(
+      createWebDavSyncStore(server.login).listFiles(),
+    ).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  it('refuses plain HTTP outside loopback before any request', () => {
+    const url = 'http://cloud.example.com/dav';
+
+    expect(() => createWebDavSyncStore({ ...server.login, url })).toThrow(
+      'invalid-address',
+    );
+  });
+});
