@@ -33,6 +33,7 @@ export const colors = {
   posterInitial: 'rgba(255,255,255,0.09)',
   inactiveIndicator: 'rgba(255,255,255,0.35)',
   artworkOverlay: 'rgba(0,0,0,0.6)',
+  translucentControl: 'rgba(36,36,39,0.7)',
   posterDim: 'rgba(0,0,0,0.35)',
   sheetScrim: 'rgba(0,0,0,0.7)',
   dialogScrim: 'rgba(0,0,0,0.8)',

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
@@ -11,12 +12,19 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   interpolate,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +40,8 @@ interface SheetProps {
   onClose: () => void;
   /** Set to false while `onClose` may decline, as a swipe cannot be undone. */
   canSwipeToClose?: boolean;
+  /** An offset in the content to scroll into view once the sheet has opened. */
+  initialScrollOffset?: number;
   /** Replaces the default `SheetHeader`. */
   header?: ReactNode;
   /** Pinned under the scrolling content. */
@@ -46,6 +56,8 @@ const SPRING = {
   overshootClamping: true,
 };
 const TOP_MARGIN = spacing.xxl;
+/** Where `initialScrollOffset` comes to rest, as a fraction of the window's height. */
+const REVEAL_POSITION = 0.3;
 
 /** `footerComponent` remounts when its identity changes, so the content travels by context. */
 const FooterContext = createContext<ReactNode>(null);
@@ -75,12 +87,16 @@ export function Sheet({
   title,
   onClose,
   canSwipeToClose = true,
+  initialScrollOffset = 0,
   header = <SheetHeader title={title} onClose={onClose} />,
   footer,
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [isMounted, setIsMounted] = useState(visible);
   const snapIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
@@ -102,6 +118,13 @@ export function Sheet({
     const timer = setTimeout(() => setIsMounted(false), motion.collapseMs);
     return () => clearTimeout(timer);
   }, [visible]);
+
+  function revealInitialOffset(index: number) {
+    const y = initialScrollOffset - windowHeight * REVEAL_POSITION;
+    if (index === 0 && y > 0) {
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    }
+  }
 
   if (!isMounted) {
     return null;
@@ -139,11 +162,13 @@ export function Sheet({
                 topInset={insets.top + TOP_MARGIN}
                 enablePanDownToClose={canSwipeToClose}
                 onClose={visible ? onClose : undefined}
+                onChange={revealInitialOffset}
                 handleComponent={SheetHandle}
                 backgroundComponent={SheetBackground}
                 footerComponent={hasFooter ? SheetFooter : undefined}
               >
                 <BottomSheetScrollView
+                  ref={scrollRef}
                   enableFooterMarginAdjustment={hasFooter}
                   keyboardShouldPersistTaps="handled"
                 >

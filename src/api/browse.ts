@@ -1,0 +1,40 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
+import { useServices } from '../hooks/useServices';
+import type {
+  BrowseFilters,
+  BrowsePage,
+  FilterOptions,
+  ViewerAccess,
+} from '../types/catalogue';
+import { PAGINATION_OPTIONS } from './pagination';
+
+/** An `access` without platforms or bundle lists all titles. */
+export function useBrowseTitles(
+  filters: BrowseFilters,
+  access: ViewerAccess,
+): UseInfiniteQueryResult<InfiniteData<BrowsePage>> {
+  const { catalogue } = useServices();
+  return useInfiniteQuery({
+    ...PAGINATION_OPTIONS,
+    queryKey: ['browse', filters, access],
+    queryFn: ({ pageParam }) =>
+      catalogue.browseTitles(filters, access, pageParam),
+  });
+}
+
+export function useFilterOptions(): UseQueryResult<FilterOptions> {
+  const { catalogue } = useServices();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['filter-options'],
+    queryFn: () => catalogue.getFilterOptions(),
+  });
+}

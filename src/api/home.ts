@@ -1,0 +1,64 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
+import { hasAnyPlatform } from '../domain/offers';
+import { useRuntime } from '../hooks/useRuntime';
+import { useViewerAccess } from '../hooks/useViewerAccess';
+import { getRecommendationRequest } from '../runtime/viewer';
+import type { HomeRows, TitlePage } from '../types/catalogue';
+import { PAGINATION_OPTIONS } from './pagination';
+import { recommendationKeys } from './recommendationKeys';
+
+/**
+ * Refetches stale rows when the screen gains focus. The titles are
+ * unverified: filter them with `useVerifyTitle`.
+ */
+export function useHomeRows(): UseQueryResult<HomeRows> {
+  const runtime = useRuntime();
+  const access = useViewerAccess();
+  const query = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: recommendationKeys.getKey('home', access),
+    queryFn: () =>
+      runtime.services.recommendations.getHomeRows(
+        getRecommendationRequest(runtime),
+      ),
+    enabled: hasAnyPlatform(access),
+    refetchOnMount: 'always',
+  });
+  useFocusEffect(
+    useCallback(() => {
+      runtime.queryClient.refetchQueries(
+        { queryKey: recommendationKeys.getKey('home', access), stale: true },
+        { cancelRefetch: false },
+      );
+    }, [runtime, access]),
+  );
+  return query;
+}
+
+/** The titles are unverified: filter them with `useVerifyTitle`. */
+export function useHomeRowTitles(
+  rowId: string,
+): UseInfiniteQueryResult<InfiniteData<TitlePage>> {
+  const runtime = useRuntime();
+  const access = useViewerAccess();
+  return useInfiniteQuery({
+    ...PAGINATION_OPTIONS,
+    queryKey: [...recommendationKeys.getKey('row', access), rowId],
+    queryFn: ({ pageParam }) =>
+      runtime.services.recommendations.getHomeRowPage(
+        getRecommendationRequest(runtime),
+        rowId,
+        pageParam,
+      ),
+  });
+}

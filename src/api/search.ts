@@ -1,0 +1,29 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { useServices } from '../hooks/useServices';
+import type { TitlePage } from '../types/catalogue';
+import { PAGINATION_OPTIONS } from './pagination';
+
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+
+/** Each text has its own query, so a late response never replaces a newer one. */
+export function useSearchTitles(
+  text: string,
+  region: string,
+): UseInfiniteQueryResult<InfiniteData<TitlePage>> {
+  const { catalogue } = useServices();
+  const searchText = text.trim();
+  return useInfiniteQuery({
+    ...PAGINATION_OPTIONS,
+    queryKey: ['search', searchText, region],
+    queryFn: ({ pageParam, signal }) =>
+      catalogue.searchTitles(searchText, region, pageParam, signal),
+    enabled: searchText !== '',
+    placeholderData: keepPreviousData,
+  });
+}

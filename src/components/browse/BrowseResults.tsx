@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useBrowseTitles, useFilterOptions } from '../../api/browse';
+import { getPagedTitles } from '../../api/pagination';
+import { fonts, sizes, spacing } from '../../constants/theme';
+import { hasAnyPlatform } from '../../domain/offers';
+import { useViewerAccess } from '../../hooks/useViewerAccess';
+import type { BrowseFilters } from '../../types/catalogue';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { StateView } from '../common/StateView';
+import { PagedPosterGrid } from '../title/PagedPosterGrid';
+import { FilterBar } from './FilterBar';
+import {
+  buildFilterDefinitions,
+  formatResultCount,
+  hasActiveFilter,
+  type FilterName,
+} from './filterDefinitions';
+import { FilterSheet } from './FilterSheet';
+
+interface BrowseResultsProps {
+  filters: BrowseFilters;
+  onChangeFilters: (filters: BrowseFilters) => void;
+}
+
+export function BrowseResults({
+  filters,
+  onChangeFilters,
+}: BrowseResultsProps) {
+  const navigation = useNavigation();
+  const access = useViewerAccess();
+  const query = useBrowseTitles(filters, access);
+  const definitions = buildFilterDefinitions(useFilterOptions().data);
+  const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
+  const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
+  const resultCount = query.data?.pages[0]?.totalCount;
+  const isFiltered = hasActiveFilter(filters);
+  const filtersKey = JSON.stringify(filters);
+
+  const emptyView = isFiltered ? (
+    <StateView
+      illustration={SearchX}
+      title="Nothing fits all of that"
+      message="Try dropping a filter or two."
+      action={{ label: 'Clear filters', onPress: () => onChangeFilters({}) }}
+    />
+  ) : (
+    <StateView
+      illustration={SearchX}
+      title="Nothing here yet"
+      message="We have no titles for your platforms in this region."
+      action={{
+        label: 'Choose platforms',
+        onPress: () => navigation.navigate('Platforms'),
+      }}
+    />
+  );
+
+  return (
+    <>
+      <FilterBar
+        key={`bar${filtersKey}`}
+        definitions={definitions}
+        filters={filters}
+        onChange={onChangeFilters}
+        onOpenFilter={name => {
+          Keyboard.dismiss();
+          setOpenFilterName(name);
+        }}
+      />
+      <View style={styles.summary}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          aria-live="polite"
+          style={styles.summaryText}
+        >
+          {resultCount !== undefined && (
+            <>
+              <AppText variant="caption" style={styles.count}>
+                {formatResultCount(resultCount, filters.kind)}
+              </AppText>
+              {hasAnyPlatform(access)
+                ? ' on your platforms'
+                : ' in the catalogue'}
+            </>
+          )}
+        </AppText>
+        {isFiltered && (
+          <Button
+            label="Clear"
+            variant="link"
+            size="compact"
+            onPress={() => onChangeFilters({})}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
+      <PagedPosterGrid
+        key={filtersKey}
+        query={query}
+        titles={titles}
+        emptyView={emptyView}
+      />
+      <FilterSheet
+        openFilterName={openFilterName}
+        filters={filters}
+        resultCount={resultCount}
+        onChange={onChangeFilters}
+        onClose={() => setOpenFilterName(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+  },
+  summaryText: { flex: 1 },
+  count: { fontFamily: fonts.semiBold },
+  clearButton: { marginRight: -spacing.xs },
+});

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { SearchField } from '../common/SearchField';
+
+interface DebouncedSearchFieldProps {
+  /** Receives the trimmed text once typing pauses, and "" at once. */
+  onSearch: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const DEBOUNCE_MS = 120;
+
+/** Holds the typed text itself, so that a keystroke re-renders nothing else. */
+export function DebouncedSearchField({
+  onSearch,
+  style,
+}: DebouncedSearchFieldProps) {
+  const [text, setText] = useState('');
+  const searchText = text.trim();
+
+  useEffect(() => {
+    if (searchText === '') {
+      onSearch('');
+      return;
+    }
+    const timer = setTimeout(() => onSearch(searchText), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [searchText, onSearch]);
+
+  return (
+    <SearchField
+      value={text}
+      onChangeText={setText}
+      placeholder="Search films, series and more"
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { BrowseFilters } from '../../types/catalogue';
+import { FilterChip } from '../common/FilterChip';
+import type { FilterDefinition, FilterName } from './filterDefinitions';
+
+interface FilterBarProps {
+  definitions: FilterDefinition[];
+  filters: BrowseFilters;
+  onChange: (filters: BrowseFilters) => void;
+  onOpenFilter: (name: FilterName) => void;
+}
+
+/** Active filters come first, so that none hides beyond the screen's edge. */
+export function FilterBar({
+  definitions,
+  filters,
+  onChange,
+  onOpenFilter,
+}: FilterBarProps) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {definitions.flatMap(({ name, choices }) =>
+        choices
+          .filter(({ value }) => value === filters[name])
+          .map(({ label }) => (
+            <FilterChip
+              key={name}
+              label={label}
+              aria-label={`Remove filter: ${label}`}
+              isSelected
+              trailingIcon={X}
+              onPress={() => onChange({ ...filters, [name]: undefined })}
+            />
+          )),
+      )}
+      {definitions
+        .filter(({ name }) => filters[name] === undefined)
+        .map(({ name, label }) => (
+          <FilterChip
+            key={name}
+            label={label}
+            trailingIcon={ChevronDown}
+            onPress={() => onOpenFilter(name)}
+          />
+        ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+
+interface OverlayHeaderProps {
+  scrollOffset: SharedValue<number>;
+  /** The scroll offset at which the background is fully black. */
+  opaqueOffset: number;
+  /** Appears with the background. */
+  title?: string;
+  children: ReactNode;
+}
+
+const FADE_DISTANCE = 100;
+
+/** A header that floats over artwork and turns black as the screen scrolls. */
+export function OverlayHeader({
+  scrollOffset,
+  opaqueOffset,
+  title,
+  children,
+}: OverlayHeaderProps) {
+  const insets = useSafeAreaInsets();
+  const fadeRange = [Math.max(0, opaqueOffset - FADE_DISTANCE), opaqueOffset];
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp'),
+  }));
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <Animated.View aria-hidden style={[styles.background, fadeStyle]}>
+        <View style={styles.titleLine}>
+          <AppText variant="subheading" align="center" numberOfLines={1}>
+            {title}
+          </AppText>
+        </View>
+      </Animated.View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.background,
+  },
+  titleLine: {
+    justifyContent: 'center',
+    height: sizes.headerHeight,
+    paddingHorizontal: sizes.touchTarget + spacing.xxl,
+  },
+});

@@ -1,0 +1,97 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, fonts, radii, spacing } from '../../constants/theme';
+import { isOfferNew } from '../../domain/titleOffers';
+import { usePlayableOffer } from '../../hooks/usePlayableOffer';
+import { useToday } from '../../hooks/useToday';
+import type { Title } from '../../types/catalogue';
+import { describeTitle } from '../../utils/formatTitle';
+import { AppText } from '../common/AppText';
+import { Backdrop } from '../title/Backdrop';
+import { PlatformBadge } from '../title/PlatformBadge';
+import { TitleMeta } from '../title/TitleMeta';
+
+interface FeaturedSlideProps {
+  title: Title;
+  height: number;
+  /** The space kept clear for the carousel's buttons. */
+  bottomInset: number;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+const MAX_DISPLAY_NAME_LENGTH = 22;
+
+export function FeaturedSlide({
+  title,
+  height,
+  bottomInset,
+  isActive,
+  onPress,
+}: FeaturedSlideProps) {
+  const { offer, platform } = usePlayableOffer(title);
+  const today = useToday();
+  const hasArtwork = (title.backdropUrl ?? title.posterUrl) !== null;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Featured: ${describeTitle(title, platform?.name)}`}
+      tabIndex={isActive ? 0 : -1}
+      onPress={onPress}
+      style={[styles.slide, { height, paddingBottom: bottomInset }]}
+    >
+      <Backdrop title={title} height={height} style={styles.backdrop} />
+      {offer && platform && (
+        <View style={styles.platform}>
+          <PlatformBadge platform={platform} />
+          <AppText variant="captionSmall" style={styles.platformName}>
+            {isOfferNew(offer, today) ? 'New on' : 'On'} {platform.name}
+          </AppText>
+        </View>
+      )}
+      <AppText
+        variant={
+          title.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'
+        }
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+      >
+        {title.name}
+      </AppText>
+      <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+      {!hasArtwork && title.overview !== null && (
+        <AppText
+          color="textBody"
+          align="center"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+        >
+          {title.overview}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+  },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  platform: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 5,
+    paddingRight: spacing.gridGap,
+    paddingLeft: 7,
+    borderRadius: radii.full,
+    backgroundColor: colors.artworkOverlay,
+  },
+  platformName: { fontFamily: fonts.semiBold },
+});

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { useVerifyTitle } from '../../hooks/useVerifyTitle';
+import type { HomeRows } from '../../types/catalogue';
+
+const FEATURED_TITLE_COUNT = 5;
+
+/** Returns `homeRows` without the titles that fail verification, and without empty rows. */
+export function useVerifiedHomeRows(homeRows: HomeRows): HomeRows {
+  const verifyTitle = useVerifyTitle();
+  return useMemo(
+    () => ({
+      featured: homeRows.featured
+        .filter(verifyTitle)
+        .slice(0, FEATURED_TITLE_COUNT),
+      rows: homeRows.rows
+        .map(row => ({ ...row, items: row.items.filter(verifyTitle) }))
+        .filter(row => row.items.length > 0),
+    }),
+    [homeRows, verifyTitle],
+  );
+}

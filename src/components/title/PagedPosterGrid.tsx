@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { loadNextPage, type PagedTitlesQuery } from '../../api/pagination';
+import { spacing } from '../../constants/theme';
+import type { Title } from '../../types/catalogue';
+import { ErrorView } from '../common/ErrorView';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { RetryRow } from '../common/RetryRow';
+import { PosterGrid } from './PosterGrid';
+import { PosterGridSkeleton } from './PosterGridSkeleton';
+
+interface PagedPosterGridProps {
+  query: PagedTitlesQuery;
+  /** The titles of `query` to show. */
+  titles: readonly Title[];
+  emptyView: ReactElement;
+}
+
+function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
+  if (query.isFetchNextPageError) {
+    return (
+      <RetryRow
+        title="More titles didn’t load"
+        isRetrying={query.isFetching}
+        onRetry={query.fetchNextPage}
+      />
+    );
+  }
+  return query.hasNextPage ? <PosterGridSkeleton rowCount={1} /> : undefined;
+}
+
+/** A poster grid with the loading, error, offline and paging states of `query`. */
+export function PagedPosterGrid({
+  query,
+  titles,
+  emptyView,
+}: PagedPosterGridProps) {
+  if (query.isPending) {
+    return <PosterGridSkeleton style={styles.skeleton} />;
+  }
+  if (query.isLoadingError) {
+    return <ErrorView onRetry={query.refetch} />;
+  }
+  if (titles.length === 0 && !query.hasNextPage) {
+    return emptyView;
+  }
+  return (
+    <>
+      {query.isRefetchError && (
+        <OfflineBanner
+          isRetrying={query.isFetching}
+          onRetry={query.refetch}
+          style={styles.banner}
+        />
+      )}
+      <PosterGrid
+        testID="poster-grid"
+        titles={titles}
+        footer={renderFooter(query)}
+        onEndReached={() => loadNextPage(query)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: spacing.gutter },
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

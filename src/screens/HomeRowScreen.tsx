@@ -1,0 +1,61 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useHomeRowTitles } from '../api/home';
+import { getPagedTitles, loadNextPage } from '../api/pagination';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { StateView } from '../components/common/StateView';
+import { PagedPosterGrid } from '../components/title/PagedPosterGrid';
+import { spacing } from '../constants/theme';
+import { useVerifyTitle } from '../hooks/useVerifyTitle';
+import type { RootScreenProps } from '../routes/types';
+
+export function HomeRowScreen({
+  route,
+  navigation,
+}: RootScreenProps<'HomeRow'>) {
+  const query = useHomeRowTitles(route.params.rowId);
+  const verifyTitle = useVerifyTitle();
+  const titles = useMemo(
+    () => getPagedTitles(query.data).filter(verifyTitle),
+    [query.data, verifyTitle],
+  );
+
+  // A page without a verified title adds no cell, so the grid would not ask for the next.
+  useEffect(() => {
+    if (!query.data?.pages.at(-1)?.items.some(verifyTitle)) {
+      loadNextPage(query);
+    }
+  }, [query, verifyTitle]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={route.params.heading}
+        onBack={navigation.goBack}
+        style={styles.header}
+      />
+      <PagedPosterGrid
+        query={query}
+        titles={titles}
+        emptyView={
+          <StateView
+            illustration={CircleCheck}
+            title="You’re all caught up"
+            message="There’s nothing left in this row that you haven’t seen."
+            action={{
+              label: 'Back to Home',
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.sm },
+});

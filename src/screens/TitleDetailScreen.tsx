@@ -1,0 +1,42 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import { ApiError } from '../api/client';
+import { useTitle } from '../api/titles';
+import { ErrorView } from '../components/common/ErrorView';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { StateView } from '../components/common/StateView';
+import { TitleDetails } from '../components/titleDetail/TitleDetails';
+import { TitleDetailsSkeleton } from '../components/titleDetail/TitleDetailsSkeleton';
+import type { RootScreenProps } from '../routes/types';
+
+const HTTP_NOT_FOUND = 404;
+
+export function TitleDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'TitleDetail'>) {
+  const { data: title, error, refetch } = useTitle(route.params.titleId);
+
+  if (title) {
+    return <TitleDetails title={title} onBack={navigation.goBack} />;
+  }
+  const isNotFound =
+    error instanceof ApiError && error.status === HTTP_NOT_FOUND;
+
+  return (
+    <Screen hasHeaderGradient>
+      <ScreenHeader onBack={navigation.goBack} buttonVariant="overlay" />
+      {!error && <TitleDetailsSkeleton />}
+      {error && !isNotFound && <ErrorView onRetry={refetch} />}
+      {isNotFound && (
+        <StateView
+          illustration={SearchX}
+          title="We can’t find that title"
+          message="It may have left the catalogue."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
+}
