@@ -1,0 +1,20 @@
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { App } from './src/App';
+import { parseServerUrl } from './src/config/serverUrl';
+import { createPhoneServices } from './src/services/createPhoneServices';
+
+const services = createPhoneServices(
+  parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+);
+
+export function ReleaseApp() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}

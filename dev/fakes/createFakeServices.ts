@@ -1,0 +1,29 @@
+import { createFakeAssistantService } from './fakeAssistantService';
+import { createFakeBilling } from './fakeBilling';
+import { createEmptyCatalogueData } from './fakeCatalogueData';
+import { createFakeCatalogueSource } from './fakeCatalogueSource';
+import { createFakeClock } from './fakeClock';
+import { createFakeHaptics } from './fakeHaptics';
+import { createFakeRecommendationSource } from './fakeRecommendationSource';
+import { createFakeSecureStorage } from './fakeSecureStorage';
+import { createFakeSyncStoreFactory } from './fakeSyncStoreFactory';
+import { createFakeWeatherSource } from './fakeWeatherSource';
+
+/** Returns every fake, with its controls. The entry adds storage and native views. */
+export function createFakeServices() {
+  const clock = createFakeClock();
+  const catalogueData = createEmptyCatalogueData();
+  const catalogue = createFakeCatalogueSource(catalogueData);
+  return {
+    catalogueData,
+    clock,
+    assistant: createFakeAssistantService(catalogue),
+    billing: createFakeBilling(clock),
+    catalogue,
+    haptics: createFakeHaptics(),
+    recommendations: createFakeRecommendationSource(catalogueData),
+    secureStorage: createFakeSecureStorage(),
+    syncStores: createFakeSyncStoreFactory(),
+    weather: createFakeWeatherSource(),
+  };
+}

@@ -1,0 +1,129 @@
+import { ApiError } from '../../src/api/client';
+import { getPlayableOffers, hasAnyPlatform } from '../../src/domain/offers';
+import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
+import type {
+  BrowseFilters,
+  RuntimeBand,
+  Title,
+  ViewerAccess,
+} from '../../src/types/catalogue';
+import { normalizeText } from '../../src/utils/text';
+import {
+  assertReachable,
+  getPage,
+  getRegionTitles,
+  type FakeCatalogueData,
+} from './fakeCatalogueData';
+
+const languageNames: Record<string, string> = { en: 'English', fr: 'French' };
+
+function getDecade(title: Title): number {
+  return title.year - (title.year % 10);
+}
+
+function getRuntimeBand({ runtimeMin }: Title): RuntimeBand | null {
+  if (runtimeMin === null) {
+    return null;
+  }
+  if (runtimeMin < 90) {
+    return 'under-90';
+  }
+  return runtimeMin <= 120 ? '90-120' : 'over-120';
+}
+
+function matchesFilters(title: Title, filters: BrowseFilters): boolean {
+  const { kind, genre, decade, language, runtimeBand } = filters;
+  return (
+    (!kind || title.kind === kind) &&
+    (!genre || title.genres.includes(genre)) &&
+    (!decade || getDecade(title) === decade) &&
+    (!language || title.language === language) &&
+    (!runtimeBand || getRuntimeBand(title) === runtimeBand)
+  );
+}
+
+function getDistinctValues<Value>(values: Value[]): Value[] {
+  return [...new Set(values)].sort();
+}
+
+export function createFakeCatalogueSource(
+  data: FakeCatalogueData,
+): CatalogueSource {
+  async function getTitle(titleId: string, region: string): Promise<Title> {
+    const title = getRegionTitles(data, region).find(
+      ({ id }) => id === titleId,
+    );
+    if (!title) {
+      throw new ApiError(404);
+    }
+    return title;
+  }
+
+  function getAccessibleTitles(access: ViewerAccess): Title[] {
+    return getRegionTitles(data, access.region).filter(
+      title =>
+        !hasAnyPlatform(access) || getPlayableOffers(title, access).length > 0,
+    );
+  }
+
+  return {
+    getTitle,
+    async searchTitles(text, region, page) {
+      const titles = getRegionTitles(data, region).filter(title =>
+        normalizeText(title.name).includes(normalizeText(text)),
+      );
+      return getPage(titles, page);
+    },
+    async browseTitles(filters, access, page) {
+      const titles = getAccessibleTitles(access).filter(title =>
+        matchesFilters(title, filters),
+      );
+      return { ...getPage(titles, page), totalCount: titles.length };
+    },
+    async getTitlesByIds(titleIds, region) {
+      const requestedIds = new Set(titleIds);
+      return getRegionTitles(data, region).filter(({ id }) =>
+        requestedIds.has(id),
+      );
+    },
+    async getSimilarTitles(titleId, access) {
+      const { genres } = await getTitle(titleId, access.region);
+      const titles = getAccessibleTitles(access).filter(
+        title =>
+          title.id !== titleId &&
+          title.genres.some(genre => genres.includes(genre)),
+      );
+      return getPage(titles, 1);
+    },
+    async getAvailability(titleId, region) {
+      return (await getTitle(titleId, region)).availability;
+    },
+    async getPlatforms(region) {
+      assertReachable(data);
+      const { items, bundle } = data.platforms;
+      return {
+        items: items.filter(platform => platform.regions.includes(region)),
+        bundle: bundle?.region === region ? bundle : null,
+      };
+    },
+    async getRegions() {
+      assertReachable(data);
+      return data.regions;
+    },
+    async getFilterOptions() {
+      assertReachable(data);
+      const { titles } = data;
+      return {
+        genres: getDistinctValues(titles.flatMap(title => title.genres)),
+        decades: getDistinctValues(titles.map(getDecade)),
+        languages: getDistinctValues(
+          titles.flatMap(title => title.language ?? []),
+        ).map(code => ({ code, name: languageNames[code] ?? code })),
+      };
+    },
+    async isSampleCatalogue() {
+      assertReachable(data);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type {
+  HapticFeedback,
+  Haptics,
+} from '../../src/services/haptics/haptics';
+
+export interface FakeHaptics extends Haptics {
+  playedFeedback: HapticFeedback[];
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedFeedback: HapticFeedback[] = [];
+  return {
+    playedFeedback,
+    playFeedback(feedback) {
+      playedFeedback.push(feedback);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { ReleaseApp } from './App';
+
+registerRootComponent(ReleaseApp);

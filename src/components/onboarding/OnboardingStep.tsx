@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, gradients, radii, spacing } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Button, type ButtonProps } from '../common/Button';
+import { Gradient } from '../common/Gradient';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+
+interface OnboardingStepProps {
+  stepNumber: number;
+  /** A line above the pinned button. */
+  status?: string;
+  action: ButtonProps;
+  onSkip?: () => void;
+  /** The step's scrolling content. */
+  children: ReactNode;
+}
+
+const STEP_NUMBERS = [1, 2, 3, 4];
+
+export function OnboardingStep({
+  stepNumber,
+  status,
+  action,
+  onSkip,
+  children,
+}: OnboardingStepProps) {
+  const navigation = useNavigation();
+  return (
+    <Screen hasHeaderGradient>
+      <ScreenHeader
+        buttonVariant="plain"
+        onBack={navigation.goBack}
+        action={
+          onSkip && (
+            <Button
+              label="Skip"
+              variant="plain"
+              size="compact"
+              onPress={onSkip}
+              style={styles.skip}
+            />
+          )
+        }
+      >
+        <View
+          accessible
+          role="progressbar"
+          aria-label={`Step ${stepNumber} of ${STEP_NUMBERS.length}`}
+          style={styles.progress}
+        >
+          {STEP_NUMBERS.map(number => (
+            <View
+              key={number}
+              style={[
+                styles.segment,
+                number <= stepNumber && styles.completedSegment,
+              ]}
+            />
+          ))}
+        </View>
+      </ScreenHeader>
+      <View style={styles.content}>
+        {children}
+        <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
+      </View>
+      <View style={styles.footer}>
+        {status !== undefined && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            aria-live="polite"
+          >
+            {status}
+          </AppText>
+        )}
+        <Button {...action} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skip: { paddingHorizontal: spacing.xs },
+  progress: { flexDirection: 'row', gap: 6, width: '75%', maxWidth: 194 },
+  segment: {
+    flex: 1,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.controlBackgroundRaised,
+  },
+  completedSegment: { backgroundColor: colors.accent },
+  content: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xxl,
+    pointerEvents: 'none',
+  },
+  footer: {
+    gap: spacing.gridGap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

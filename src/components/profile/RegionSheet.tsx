@@ -1,0 +1,64 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { useRegions } from '../../api/platforms';
+import { Icon } from '../common/Icon';
+import { LoadingView } from '../common/LoadingView';
+import { RetryRow } from '../common/RetryRow';
+import { SettingsGroup } from '../common/SettingsGroup';
+import { SettingsRow } from '../common/SettingsRow';
+import { Sheet } from '../common/Sheet';
+import { Skeleton } from '../common/Skeleton';
+
+interface RegionSheetProps {
+  visible: boolean;
+  region: string;
+  onSelect: (region: string) => void;
+  onClose: () => void;
+}
+
+export function RegionSheet({
+  visible,
+  region,
+  onSelect,
+  onClose,
+}: RegionSheetProps) {
+  const { data: regions, isError, isFetching, refetch } = useRegions();
+
+  function selectRegion(code: string) {
+    onSelect(code);
+    onClose();
+  }
+
+  return (
+    <Sheet visible={visible} title="Your region" onClose={onClose}>
+      {regions && (
+        <SettingsGroup>
+          {regions.map(({ code, name }) => (
+            <SettingsRow
+              key={code}
+              label={name}
+              accessibilityLabel={code === region ? `${name}, selected` : name}
+              hasChevron={false}
+              trailing={
+                code === region && <Icon icon={Check} color="accentText" />
+              }
+              onPress={() => selectRegion(code)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+      {!regions && isError && (
+        <RetryRow
+          title="Couldn’t load the regions"
+          isRetrying={isFetching}
+          onRetry={refetch}
+        />
+      )}
+      {!regions && !isError && (
+        <LoadingView label="Loading regions">
+          <Skeleton height={240} />
+        </LoadingView>
+      )}
+    </Sheet>
+  );
+}

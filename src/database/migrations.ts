@@ -1,0 +1,13 @@
+import { CREATE_LIBRARY_TABLES } from './schema/001-library';
+import { CREATE_CONVERSATION_TABLES } from './schema/002-conversations';
+import { CREATE_DIGEST_TABLES } from './schema/003-digests';
+
+/**
+ * `PRAGMA user_version` holds the number of scripts applied.
+ * Append new scripts; never edit or reorder a released one.
+ */
+export const MIGRATIONS: readonly string[] = [
+  CREATE_LIBRARY_TABLES,
+  CREATE_CONVERSATION_TABLES,
+  CREATE_DIGEST_TABLES,
+];

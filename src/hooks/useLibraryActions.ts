@@ -1,0 +1,110 @@
+import { useMemo } from 'react';
+
+import { reportSaveFailure } from '../components/common/reportSaveFailure';
+import { showToast } from '../components/common/toast';
+import { buildWatchedChanges, type WatchedFields } from '../domain/library';
+import type { AppRuntime } from '../runtime/appRuntime';
+import { getProfile } from '../runtime/viewer';
+import type { Title } from '../types/catalogue';
+import type { LibraryChange } from '../types/records';
+import { useRuntime } from './useRuntime';
+
+/** Each action shows a toast with Undo or an error, and resolves to whether it was saved. */
+interface LibraryActions {
+  addToWatchlist(title: Title): Promise<boolean>;
+  removeFromWatchlist(titleId: string): Promise<boolean>;
+  /** Also adds `title` to the watchlist if it is absent. */
+  setAlert(title: Title, alertOn: boolean): Promise<boolean>;
+  saveWatchedEntry(title: Title, fields: WatchedFields): Promise<boolean>;
+  removeWatchedEntry(titleId: string): Promise<boolean>;
+  dismissTitle(title: Title): Promise<boolean>;
+  restoreTitle(titleId: string): Promise<boolean>;
+}
+
+function createLibraryActions(runtime: AppRuntime): LibraryActions {
+  const { library, titleCache, services } = runtime;
+
+  function getTimestamp(): number {
+    return services.clock.getNow().getTime();
+  }
+
+  function saveChanges(
+    message: string,
+    changes: LibraryChange[],
+    titles: Title[] = [],
+  ): Promise<boolean> {
+    async function writeChanges(): Promise<void> {
+      await titleCache.saveTitles(titles, getProfile(runtime).region);
+      const undoChanges = await library.applyChanges(changes);
+      showToast({
+        message,
+        action: {
+          label: 'Undo',
+          onPress: () => reportSaveFailure(library.applyChanges(undoChanges)),
+        },
+      });
+    }
+    return reportSaveFailure(writeChanges());
+  }
+
+  function saveWatchlistItem(
+    message: string,
+    title: Title,
+    alertOn?: boolean,
+  ): Promise<boolean> {
+    const item = library.state.getState().watchlist.get(title.id);
+    const value = {
+      addedAt: item?.addedAt ?? getTimestamp(),
+      alertOn: alertOn ?? item?.alertOn ?? false,
+    };
+    return saveChanges(
+      message,
+      [{ list: 'watchlist', titleId: title.id, value }],
+      [title],
+    );
+  }
+
+  function removeRecord(
+    message: string,
+    list: LibraryChange['list'],
+    titleId: string,
+  ): Promise<boolean> {
+    return saveChanges(message, [{ list, titleId, value: null }]);
+  }
+
+  return {
+    addToWatchlist: title =>
+      saveWatchlistItem('Added to your watchlist', title),
+    removeFromWatchlist: titleId =>
+      removeRecord('Removed from your watchlist', 'watchlist', titleId),
+    setAlert: (title, alertOn) =>
+      saveWatchlistItem(alertOn ? 'Alert on' : 'Alert off', title, alertOn),
+    saveWatchedEntry(title, fields) {
+      const lists = library.state.getState();
+      return saveChanges(
+        lists.watchlist.has(title.id)
+          ? 'Moved to Watched'
+          : 'Saved to your journal',
+        buildWatchedChanges(lists, title.id, fields, getTimestamp()),
+        [title],
+      );
+    },
+    removeWatchedEntry: titleId =>
+      removeRecord('Removed from your journal', 'watched', titleId),
+    dismissTitle(title) {
+      const value = { addedAt: getTimestamp() };
+      return saveChanges(
+        'We won’t suggest it again',
+        [{ list: 'dismissed', titleId: title.id, value }],
+        [title],
+      );
+    },
+    restoreTitle: titleId =>
+      removeRecord('Back in your suggestions', 'dismissed', titleId),
+  };
+}
+
+export function useLibraryActions(): LibraryActions {
+  const runtime = useRuntime();
+  return useMemo(() => createLibraryActions(runtime), [runtime]);
+}

@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import { Linking } from 'react-native';
+
+import { usePlatforms } from '../api/platforms';
+import { showToast } from '../components/common/toast';
+import { getWatchUrls } from '../domain/offers';
+import type { Availability } from '../types/catalogue';
+import { useProfile } from './useProfile';
+
+/** Returns false when every URL is rejected, as one is when no installed app handles it. */
+async function openFirstSupportedUrl(urls: string[]): Promise<boolean> {
+  for (const url of urls) {
+    try {
+      await Linking.openURL(url);
+      return true;
+    } catch {
+      continue;
+    }
+  }
+  return false;
+}
+
+/** Returns a function that opens an offer in the platform's app, or else on its web page. */
+export function useOpenOffer(): (offer: Availability) => Promise<void> {
+  const platforms = usePlatforms(useProfile().region).data?.items;
+  return useCallback(
+    async offer => {
+      const platform = platforms?.find(({ id }) => id === offer.platformId);
+      const urls = getWatchUrls(offer, platform?.deepLinkScheme ?? null);
+      if (!(await openFirstSupportedUrl(urls))) {
+        showToast({
+          tone: 'error',
+          message: `Couldn’t open ${platform?.name ?? 'that platform'}.`,
+        });
+      }
+    },
+    [platforms],
+  );
+}

@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+
+import { verifyTitle } from '../domain/verification';
+import type { Title } from '../types/catalogue';
+import { useLibrary } from './useLibrary';
+import { useViewerAccess } from './useViewerAccess';
+
+/** Returns `verifyTitle` bound to the viewer's current platforms and lists. */
+export function useVerifyTitle(
+  skippedTitleIds?: readonly string[],
+): (title: Title) => boolean {
+  const access = useViewerAccess();
+  const watched = useLibrary(library => library.watched);
+  const dismissed = useLibrary(library => library.dismissed);
+  return useCallback(
+    title =>
+      verifyTitle(title, { access, watched, dismissed, skippedTitleIds }),
+    [access, watched, dismissed, skippedTitleIds],
+  );
+}

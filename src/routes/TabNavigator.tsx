@@ -1,0 +1,64 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import House from 'lucide-react-native/icons/house';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { TabBar } from '../components/common/TabBar';
+import { useRuntime } from '../hooks/useRuntime';
+import { isPremiumActive } from '../runtime/subscription/entitlement';
+import { AskScreen } from '../screens/AskScreen';
+import { BrowseScreen } from '../screens/BrowseScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { renderScreenLayout } from './renderScreenLayout';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Home: House,
+  Browse: Search,
+  Ask: Sparkles,
+  Library: Bookmark,
+  Settings,
+};
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} icons={TAB_ICONS} />;
+}
+
+export function TabNavigator() {
+  const runtime = useRuntime();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen
+        name="Ask"
+        component={AskScreen}
+        listeners={({ navigation }) => ({
+          tabPress(event) {
+            if (!isPremiumActive(runtime)) {
+              event.preventDefault();
+              navigation
+                .getParent()
+                ?.navigate('Paywall', { destination: { screen: 'Ask' } });
+            }
+          },
+        })}
+      />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import { deleteAllRows } from '../database/database';
+import type { AppRuntime } from './appRuntime';
+
+/**
+ * Clears the database, caches and viewer settings. The profile goes last, so
+ * that after a failure the viewer is still in Settings and can try again.
+ */
+export async function eraseLocalData(runtime: AppRuntime): Promise<void> {
+  await runtime.queryClient.cancelQueries();
+  await runtime.library.replaceRecords(() => []);
+  await deleteAllRows(runtime.database);
+  runtime.titleCache.clearState();
+  runtime.queryClient.clear();
+  await runtime.settings.removeViewerSettings();
+}

@@ -1,0 +1,89 @@
+import { useDeferredValue, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_SEARCH_TEXT_LENGTH } from '../api/search';
+import { reportSaveFailure } from '../components/common/reportSaveFailure';
+import { SearchField } from '../components/common/SearchField';
+import { ImportOffer } from '../components/history/ImportOffer';
+import { LikeGrid } from '../components/onboarding/LikeGrid';
+import { OnboardingStep } from '../components/onboarding/OnboardingStep';
+import { StepHeading } from '../components/onboarding/StepHeading';
+import { spacing } from '../constants/theme';
+import { useLibrary } from '../hooks/useLibrary';
+import { useRuntime } from '../hooks/useRuntime';
+import {
+  completeOnboarding,
+  type OnboardingAnswers,
+} from '../runtime/completeOnboarding';
+import { formatCount } from '../utils/text';
+
+const MIN_LIKE_COUNT = 3;
+
+function formatStatus(likeCount: number, importedCount: number): string {
+  if (likeCount >= MIN_LIKE_COUNT) {
+    return `${likeCount} picked. That’s a great start.`;
+  }
+  if (importedCount > 0) {
+    return `${formatCount(importedCount, 'title')} imported. That’s a great start.`;
+  }
+  return likeCount === 0
+    ? `Pick at least ${MIN_LIKE_COUNT}`
+    : `${likeCount} picked, ${MIN_LIKE_COUNT - likeCount} to go`;
+}
+
+export function OnboardingLikesScreen() {
+  const runtime = useRuntime();
+  const { getValues } = useFormContext<OnboardingAnswers>();
+  const likeCount = useWatch<OnboardingAnswers, 'likedTitles'>({
+    name: 'likedTitles',
+  }).length;
+  const importedCount = useLibrary(
+    ({ watched, watchlist }) => watched.size + watchlist.size,
+  );
+  const [text, setText] = useState('');
+  const searchText = useDeferredValue(text);
+  const saveAnswers = () =>
+    reportSaveFailure(completeOnboarding(runtime, getValues()));
+
+  return (
+    <OnboardingStep
+      stepNumber={4}
+      status={formatStatus(likeCount, importedCount)}
+      action={{
+        label: 'Show my Home',
+        disabled: likeCount < MIN_LIKE_COUNT && importedCount === 0,
+        onPress: saveAnswers,
+      }}
+      onSkip={saveAnswers}
+    >
+      <LikeGrid
+        searchText={searchText}
+        region={getValues('selection.region')}
+        header={
+          <View style={styles.header}>
+            <StepHeading
+              title="Pick three you love"
+              message="The more you pick, the better your first night."
+            />
+            <SearchField
+              placeholder="Search films, series and more"
+              value={text}
+              onChangeText={setText}
+              maxLength={MAX_SEARCH_TEXT_LENGTH}
+            />
+            <ImportOffer />
+          </View>
+        }
+      />
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,65 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash-2';
+
+import { AppText } from '../components/common/AppText';
+import { SettingsPage } from '../components/settings/SettingsPage';
+import { TopicList, type Topic } from '../components/settings/TopicList';
+
+const TOPICS: Topic[] = [
+  {
+    icon: Smartphone,
+    title: 'Your things stay on your phone',
+    message:
+      'Your profile, lists, stars, notes and chats are stored here. We keep no copy.',
+  },
+  {
+    icon: Server,
+    title: 'What our server sees',
+    message:
+      'To answer you, it gets your region, platforms, today’s date, what you search for or look up, and which titles you’ve liked, watched or hidden. It stores none of that. Posters load from wherever the catalogue keeps them.',
+  },
+  {
+    icon: Sparkles,
+    title: 'When you ask the film expert',
+    message:
+      'It also gets your messages, your first name and a few words about the weather. It runs on our own server and forgets each chat as it replies.',
+  },
+  {
+    icon: MapPin,
+    title: 'Your city never leaves',
+    message:
+      'Your phone downloads the weather for the whole world and picks the nearest station itself.',
+  },
+  {
+    icon: Cloud,
+    title: 'Sync uses your own cloud',
+    message:
+      'If you turn it on, your profile and lists go straight to your iCloud or WebDAV storage, never through us.',
+  },
+  {
+    icon: CreditCard,
+    title: 'The store handles payment',
+    message: 'We never see your card or your store account.',
+  },
+  {
+    icon: Trash,
+    title: 'Leave whenever you like',
+    message: 'Export your library or erase everything, both from Settings.',
+  },
+];
+
+export function PrivacyScreen() {
+  return (
+    <SettingsPage title="Privacy">
+      <AppText variant="titleSmall" role="heading">
+        No account. No ads. No trackers.
+      </AppText>
+      <TopicList topics={TOPICS} />
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,106 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildTitle, buildWatchedEntry } from '../../test/builders';
+import { renderApp } from '../../test/renderApp';
+import { pressControl } from '../../test/pressControl';
+import { getProfile } from '../runtime/viewer';
+
+const rating = {
+  list: 'watched',
+  titleId: 'alien',
+  value: buildWatchedEntry(),
+} as const;
+
+function renderSettings(options = {}) {
+  return renderApp({ path: 'settings', titles: [buildTitle()], ...options });
+}
+
+test('saves a new name', async () => {
+  const { runtime } = await renderSettings();
+
+  await pressControl('button', /Maya/);
+  await userEvent.paste(
+    await screen.findByLabelText('What should we call you?'),
+    'Sam',
+  );
+
+  expect(getProfile(runtime).firstName).toBe('Sam');
+});
+
+test('adds a platform', async () => {
+  const { runtime } = await renderSettings();
+
+  await pressControl('button', 'Platforms, Netflix');
+  await pressControl('checkbox', 'Prime Video');
+
+  expect(getProfile(runtime).platformIds).toEqual(['netflix', 'prime-video']);
+});
+
+test('turns the bundle on', async () => {
+  const { runtime } = await renderSettings();
+
+  await pressControl('switch', 'Use my Sky bundle');
+
+  expect(getProfile(runtime).bundleRoute).toBe(true);
+});
+
+test('offers no bundle in a region without one', async () => {
+  await renderSettings({ profile: { region: 'US' } });
+
+  await screen.findByRole('button', { name: 'Platforms, Netflix' });
+
+  expect(screen.queryByRole('switch', { name: /bundle/ })).toBeNull();
+});
+
+test('drops the platforms and bundle that the new region lacks', async () => {
+  const { runtime } = await renderSettings({
+    profile: { platformIds: ['netflix', 'bbc-iplayer'], bundleRoute: true },
+  });
+
+  await pressControl('button', /United Kingdom/);
+  await pressControl('button', 'United States');
+
+  expect(getProfile(runtime)).toMatchObject({
+    region: 'US',
+    platformIds: ['netflix'],
+    bundleRoute: false,
+  });
+});
+
+test('says that the catalogue is a sample', async () => {
+  await renderSettings();
+
+  expect(await screen.findByText('Sample catalogue')).toBeVisible();
+});
+
+test('returns to onboarding after an erase', async () => {
+  await renderSettings({ library: [rating] });
+
+  await pressControl('button', 'Erase my data');
+  await pressControl('button', 'Erase');
+
+  expect(
+    await screen.findByRole('button', { name: 'Get started' }),
+  ).toBeVisible();
+});
+
+test('keeps the data when the erase is declined', async () => {
+  const { runtime } = await renderSettings({ library: [rating] });
+
+  await pressControl('button', 'Erase my data');
+  await pressControl('button', 'Keep it');
+
+  expect(runtime.library.state.getState().watched.size).toBe(1);
+});
+
+test('reports an erase that fails', async () => {
+  const { driver } = await renderSettings({ library: [rating] });
+  driver.setReadOnly(true);
+
+  await pressControl('button', 'Erase my data');
+  await pressControl('button', 'Erase');
+
+  expect(
+    await screen.findByText('Couldn’t erase everything. Try again.'),
+  ).toBeOnTheScreen();
+});

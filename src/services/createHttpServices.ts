@@ -1,0 +1,27 @@
+import { createApiClient } from '../api/client';
+import { createHttpAssistantService } from './assistant/httpAssistantService';
+import { createHttpCatalogueSource } from './catalogue/httpCatalogueSource';
+import type { Clock } from './clock/clock';
+import { createHttpRecommendationSource } from './recommendations/httpRecommendationSource';
+import type { Services } from './services';
+import { createHttpWeatherSource } from './weather/httpWeatherSource';
+
+type HttpServices = Pick<
+  Services,
+  'serverUrl' | 'assistant' | 'catalogue' | 'recommendations' | 'weather'
+>;
+
+/** Returns the services that the server at `serverUrl` provides. */
+export function createHttpServices(
+  serverUrl: string,
+  clock: Clock,
+): HttpServices {
+  const client = createApiClient(serverUrl);
+  return {
+    serverUrl,
+    assistant: createHttpAssistantService(client),
+    catalogue: createHttpCatalogueSource(client),
+    recommendations: createHttpRecommendationSource(client),
+    weather: createHttpWeatherSource(client, clock),
+  };
+}

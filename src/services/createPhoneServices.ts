@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCountry } from 'react-native-localize';
+
+import { createStoreBilling } from './billing/storeBilling';
+import { bundledCityDirectory } from './cities/bundledCityDirectory';
+import { systemClock } from './clock/systemClock';
+import { createHttpServices } from './createHttpServices';
+import { openExpoSqliteDriver } from './database/expoSqliteDriver';
+import { phoneHaptics } from './haptics/phoneHaptics';
+import { phoneNativeViews } from './nativeViews/phoneNativeViews';
+import { keychainSecureStorage } from './secureStorage/keychainSecureStorage';
+import type { Services } from './services';
+import { createPhoneSyncStoreFactory } from './sync/phoneSyncStoreFactory';
+
+export function createPhoneServices(serverUrl: string): Services {
+  return {
+    ...createHttpServices(serverUrl, systemClock),
+    deviceRegion: getCountry(),
+    billing: createStoreBilling(systemClock),
+    cities: bundledCityDirectory,
+    clock: systemClock,
+    haptics: phoneHaptics,
+    nativeViews: phoneNativeViews,
+    openDatabaseDriver: openExpoSqliteDriver,
+    secureStorage: keychainSecureStorage,
+    settingsStorage: AsyncStorage,
+    syncStores: createPhoneSyncStoreFactory(),
+  };
+}

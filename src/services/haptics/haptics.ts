@@ -1,0 +1,5 @@
+export type HapticFeedback = 'light' | 'success';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}

@@ -1,0 +1,34 @@
+import type { AssistantService } from './assistant/assistantService';
+import type { Billing } from './billing/billing';
+import type { CatalogueSource } from './catalogue/catalogueSource';
+import type { CityDirectory } from './cities/cityDirectory';
+import type { Clock } from './clock/clock';
+import type { DatabaseDriver } from './database/databaseDriver';
+import type { Haptics } from './haptics/haptics';
+import type { NativeViews } from './nativeViews/nativeViews';
+import type { RecommendationSource } from './recommendations/recommendationSource';
+import type { SecureStorage } from './secureStorage/secureStorage';
+import type { SettingsStorage } from './settingsStorage/settingsStorage';
+import type { SyncStoreFactory } from './sync/syncStore';
+import type { WeatherSource } from './weather/weatherSource';
+
+/** Every dependency outside the app's own code. The entry point builds it. */
+export interface Services {
+  /** The base of relative image URLs. */
+  serverUrl: string;
+  /** The ISO 3166-1 code of the device's region. */
+  deviceRegion: string;
+  assistant: AssistantService;
+  billing: Billing;
+  catalogue: CatalogueSource;
+  cities: CityDirectory;
+  clock: Clock;
+  haptics: Haptics;
+  nativeViews: NativeViews;
+  openDatabaseDriver: () => Promise<DatabaseDriver>;
+  recommendations: RecommendationSource;
+  secureStorage: SecureStorage;
+  settingsStorage: SettingsStorage;
+  syncStores: SyncStoreFactory;
+  weather: WeatherSource;
+}

@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Database } from '../database/database';
+import {
+  selectTitles,
+  upsertTitles,
+  type CachedTitle,
+} from '../database/titles';
+import type { Services } from '../services/services';
+import type { Title } from '../types/catalogue';
+
+export type CachedTitles = ReadonlyMap<string, CachedTitle>;
+
+/** The titles that lists, conversations and digests refer to, kept for offline use. */
+export interface TitleCache {
+  /** The titles loaded or saved since launch, by id. */
+  state: StoreApi<CachedTitles>;
+  saveTitles(titles: readonly Title[], region: string): Promise<void>;
+  /** Loads the stored titles among `titleIds` into `state`, without a request. */
+  loadTitles(titleIds: readonly string[]): Promise<void>;
+  /**
+   * Loads `titleIds`, then fetches those that are absent. With `maxAgeMs`, also
+   * fetches those whose availability is that old or is for another region.
+   */
+  refreshTitles(
+    titleIds: readonly string[],
+    region: string,
+    maxAgeMs?: number,
+  ): Promise<void>;
+  clearState(): void;
+}
+
+export function createTitleCache(
+  database: Database,
+  { catalogue, clock }: Services,
+): TitleCache {
+  const state = createStore<CachedTitles>(() => new Map());
+
+  function publishTitles(cachedTitles: readonly CachedTitle[]): void {
+    if (cachedTitles.length > 0) {
+      const nextState = new Map(state.getState());
+      cachedTitles.forEach(cached => nextState.set(cached.title.id, cached));
+      state.setState(nextState, true);
+    }
+  }
+
+  async function saveTitles(
+    titles: readonly Title[],
+    region: string,
+  ): Promise<void> {
+    const fetchedAt = clock.getNow().getTime();
+    const cachedTitles = titles
+      // A title taken from this cache keeps its original region and age.
+      .filter(title => title !== state.getState().get(title.id)?.title)
+      .map(title => ({ title, region, fetchedAt }));
+    if (cachedTitles.length > 0) {
+      await upsertTitles(database, cachedTitles);
+      publishTitles(cachedTitles);
+    }
+  }
+
+  async function loadTitles(titleIds: readonly string[]): Promise<void> {
+    const absentIds = titleIds.filter(id => !state.getState().has(id));
+    if (absentIds.length > 0) {
+      publishTitles(await selectTitles(database, absentIds));
+    }
+  }
+
+  async function refreshTitles(
+    titleIds: readonly string[],
+    region: string,
+    maxAgeMs?: number,
+  ): Promise<void> {
+    await loadTitles(titleIds);
+    const now = clock.getNow().getTime();
+    const staleIds = titleIds.filter(id => {
+      const cached = state.getState().get(id);
+      if (!cached || maxAgeMs === undefined) {
+        return !cached;
+      }
+      return cached.region !== region || now - cached.fetchedAt >= maxAgeMs;
+    });
+    if (staleIds.length > 0) {
+      await saveTitles(
+        await catalogue.getTitlesByIds(staleIds, region),
+        region,
+      );
+    }
+  }
+
+  return {
+    state,
+    saveTitles,
+    loadTitles,
+    refreshTitles,
+    clearState: () => state.setState(new Map(), true),
+  };
+}

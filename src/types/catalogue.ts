@@ -1,0 +1,39 @@
+import type { components, paths } from '../api/schema';
+
+type Schemas = components['schemas'];
+type BrowseQuery = paths['/api/v1/titles']['get']['parameters']['query'];
+
+export type Availability = Schemas['Availability'];
+export type BrowsePage = Schemas['BrowsePage'];
+export type Bundle = Schemas['Bundle'];
+export type FilterOptions = Schemas['FilterOptions'];
+export type HomeRow = Schemas['HomeRow'];
+export type HomeRows = Schemas['HomeRows'];
+export type Platform = Schemas['Platform'];
+export type PlatformList = Schemas['PlatformList'];
+export type RecommendationRequest = Schemas['RecommendationRequest'];
+export type Region = Schemas['Region'];
+export type Suggestion = Schemas['Suggestion'];
+export type Title = Schemas['Title'];
+export type TitleKind = Title['kind'];
+export type TitlePage = Schemas['TitlePage'];
+export type ViewerContext = Schemas['ViewerContext'];
+
+export type RuntimeBand = NonNullable<BrowseQuery['runtimeBand']>;
+
+export interface BrowseFilters {
+  kind?: TitleKind;
+  genre?: string;
+  decade?: number;
+  language?: string;
+  runtimeBand?: RuntimeBand;
+}
+
+/** Everything that determines which offers a viewer can play. */
+export interface ViewerAccess {
+  region: string;
+  platformIds: string[];
+  bundleRoute: boolean;
+  /** The viewer's local calendar date. */
+  date: string;
+}

@@ -1,0 +1,4 @@
+declare module '*.tsv' {
+  const assetModule: number;
+  export default assetModule;
+}

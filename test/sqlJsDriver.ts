@@ -1,0 +1,33 @@
+import initSqlJs from 'sql.js';
+
+import type { DatabaseDriver } from '../src/services/database/databaseDriver';
+
+export interface TestDatabaseDriver extends DatabaseDriver {
+  /** Makes SQLite reject every write, as on a full disk. */
+  setReadOnly(isReadOnly: boolean): void;
+}
+
+export async function createSqlJsDriver(): Promise<TestDatabaseDriver> {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+  return {
+    async executeScript(script) {
+      database.exec(script);
+    },
+    async runStatement(sql, parameters = []) {
+      database.run(sql, parameters);
+    },
+    async selectRows(sql, parameters = []) {
+      const statement = database.prepare(sql, parameters);
+      const rows = [];
+      while (statement.step()) {
+        rows.push(statement.getAsObject());
+      }
+      statement.free();
+      return rows as never[];
+    },
+    setReadOnly(isReadOnly) {
+      database.exec(`PRAGMA query_only = ${isReadOnly}`);
+    },
+  };
+}
