@@ -14,7 +14,10 @@ from nightreel.recommendations.columns import LabelColumn, LabelColumnBuilder
 from nightreel.recommendations.records import TitleRecord
 
 LEAD_CAST_COUNT = 5
-MIN_WORD_LENGTH = 4
+MIN_WORD_LENGTH = 3
+# A word is ignored when it occurs in more than this share of the titles, plus this margin.
+MAX_WORD_SHARE = 0.03
+WORD_COUNT_MARGIN = 10
 
 AUDIENCE_BY_AGE_RATING = {
     **dict.fromkeys(("G", "PG", "TV-Y", "TV-Y7", "TV-Y7-FV", "TV-G", "TV-PG"), "everyone"),
@@ -29,16 +32,18 @@ class FeatureGroup:
     """What the group adds to the likeness of two titles whose labels are identical."""
     uses_idf: bool
     """Whether rare labels count for more than common ones."""
+    is_text: bool = False
+    """Whether the labels are words, of which the most common carry no meaning."""
 
 
 FEATURE_GROUPS = {
-    "genres": FeatureGroup(weight=0.25, uses_idf=True),
-    "moods": FeatureGroup(weight=0.20, uses_idf=True),
-    "themes": FeatureGroup(weight=0.08, uses_idf=True),
+    "genres": FeatureGroup(weight=0.22, uses_idf=True),
+    "moods": FeatureGroup(weight=0.18, uses_idf=True),
+    "themes": FeatureGroup(weight=0.06, uses_idf=True),
     "keywords": FeatureGroup(weight=0.28, uses_idf=True),
-    "overview": FeatureGroup(weight=0.20, uses_idf=True),
-    "name": FeatureGroup(weight=0.08, uses_idf=True),
-    "directors": FeatureGroup(weight=0.09, uses_idf=False),
+    "story": FeatureGroup(weight=0.80, uses_idf=True, is_text=True),
+    "name": FeatureGroup(weight=0.08, uses_idf=True, is_text=True),
+    "directors": FeatureGroup(weight=0.12, uses_idf=False),
     "cast": FeatureGroup(weight=0.13, uses_idf=False),
     "countries": FeatureGroup(weight=0.04, uses_idf=True),
     "audience": FeatureGroup(weight=0.04, uses_idf=False),
@@ -46,7 +51,7 @@ FEATURE_GROUPS = {
     "medium": FeatureGroup(weight=0.10, uses_idf=False),
 }
 
-_STEMMER = Stemmer("english")
+_STEMMER = Stemmer("english", maxCacheSize=0)
 
 
 @dataclass(frozen=True)
@@ -70,7 +75,7 @@ class FeatureMatrix:
 
 
 def _stem_words(text: str) -> list[str]:
-    words = [word for word in split_words(text) if len(word) >= MIN_WORD_LENGTH]
+    words = [word for word in dict.fromkeys(split_words(text)) if len(word) >= MIN_WORD_LENGTH]
     return list(_STEMMER.stemWords(words))
 
 
@@ -80,7 +85,7 @@ def _list_labels(record: TitleRecord, theme_ids: Sequence[str]) -> Mapping[str, 
         "moods": record.moods,
         "themes": theme_ids,
         "keywords": [keyword.lower() for keyword in record.keywords],
-        "overview": _stem_words(record.overview or ""),
+        "story": _stem_words(f"{record.overview or ''} {record.plot or ''}"),
         "name": _stem_words(record.name),
         "directors": record.directors,
         "cast": record.cast[:LEAD_CAST_COUNT],
@@ -97,11 +102,14 @@ def _weight_column(column: LabelColumn, group: FeatureGroup) -> csr_array:
     label_weights = (
         np.log1p(title_count / column.title_counts) if group.uses_idf else np.ones(label_count)
     )
+    if group.is_text:
+        label_weights[column.title_counts > MAX_WORD_SHARE * title_count + WORD_COUNT_MARGIN] = 0
     norms = np.sqrt(column.matrix @ label_weights**2)
     title_weights = np.sqrt(group.weight) / np.where(norms > 0, norms, 1)
     weighted = csr_array(diags_array(title_weights) @ column.matrix @ diags_array(label_weights))
     # A label of a single title adds nothing to any pair.
-    return weighted[:, np.flatnonzero(column.title_counts > 1)].astype(np.float32)
+    is_kept = (column.title_counts > 1) & (label_weights > 0)
+    return weighted[:, np.flatnonzero(is_kept)].astype(np.float32)
 
 
 class FeatureMatrixBuilder:

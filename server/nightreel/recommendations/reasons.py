@@ -9,6 +9,7 @@ from nightreel.recommendations.traits import (
     SharedTraits,
     add_article,
     describe_traits,
+    end_sentence,
     find_shared_traits,
     join_names,
 )
@@ -16,7 +17,6 @@ from nightreel.recommendations.traits import (
 MAX_NAME_COUNT = 2
 MIN_RESEMBLANCE = 0.55
 MIN_QUOTED_RATING = 7.0
-DEFAULT_NOUN_BY_KIND = {"movie": "film", "series": "series"}
 
 
 def _describe_people(snapshot: CatalogueSnapshot, title_index: int) -> str:
@@ -38,11 +38,11 @@ def _describe_shared_people(traits: SharedTraits) -> str:
 def _describe_resemblance(snapshot: CatalogueSnapshot, title_index: int, seed_index: int) -> str:
     """Return a noun phrase that is true of both titles, or "" when they share no trait."""
     traits = find_shared_traits(snapshot, title_index, seed_index)
-    phrase = describe_traits(traits)
     if shared_people := _describe_shared_people(traits):
-        return f"{phrase} {shared_people}"
+        return describe_traits(traits, shared_people)
     if not (traits.themes or traits.moods or traits.genres):
         return ""
+    phrase = describe_traits(traits)
     own_people = _describe_people(snapshot, title_index)
     is_specific = traits.themes or traits.moods
     return phrase if is_specific or not own_people else f"{phrase}, this time {own_people}"
@@ -53,18 +53,18 @@ def describe_similarity(
 ) -> str | None:
     """Say what `title_index` shares with `seed_index`, or return None when it shares nothing."""
     phrase = _describe_resemblance(snapshot, title_index, seed_index)
-    return f"Like {snapshot.names[seed_index]}, it’s {add_article(phrase)}." if phrase else None
+    if not phrase:
+        return None
+    return end_sentence(f"Like {snapshot.names[seed_index]}, it’s {add_article(phrase)}")
 
 
 def describe_merits(snapshot: CatalogueSnapshot, title_index: int) -> str:
-    """Describe a title on its own: "A tense crime thriller from Michael Mann, rated 8.3."."""
+    """Describe a title by its own traits, and by its rating where that is good."""
     traits = find_shared_traits(snapshot, title_index, title_index)
-    phrase = describe_traits(traits, DEFAULT_NOUN_BY_KIND.get(traits.kind or "", "story"))
-    sentence = f"{add_article(phrase)} {_describe_people(snapshot, title_index)}".strip()
+    phrase = add_article(describe_traits(traits, _describe_people(snapshot, title_index)))
     rating = snapshot.ratings[title_index]
-    if rating >= MIN_QUOTED_RATING:
-        sentence += f", rated {rating:.1f}"
-    return f"{sentence[0].upper()}{sentence[1:]}."
+    rating_sentence = f" Rated {rating:.1f}." if rating >= MIN_QUOTED_RATING else ""
+    return f"{end_sentence(phrase[0].upper() + phrase[1:])}{rating_sentence}"
 
 
 def find_closest_likes(
@@ -96,7 +96,8 @@ def describe_suggestions(
         if liked_index is not None and (
             phrase := _describe_resemblance(snapshot, title_index, liked_index)
         ):
-            return f"You liked {snapshot.names[liked_index]}, and this is another {phrase}."
+            liked_name = snapshot.names[liked_index]
+            return end_sentence(f"You liked {liked_name}, and this is another {phrase}")
         return describe_merits(snapshot, title_index)
 
     closest_likes = find_closest_likes(snapshot, title_indices, liked_indices)

@@ -135,5 +135,5 @@ def get_similar_titles(title_id: str, query: OfferQuery) -> TitlePage:
     mask = build_related_mask(snapshot, seed_index)
     if query.has_platform_filter:
         mask &= build_availability_mask(snapshot, query)
-    scores = score_similarity(snapshot, seed_index)
+    scores = score_similarity(snapshot, seed_index, mask)
     return _build_page(snapshot, scores, mask, query.region, query.page)

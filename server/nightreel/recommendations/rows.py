@@ -69,12 +69,13 @@ def rank_live_on_stage(viewer: Viewer) -> RankedRow:
 
 def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
     snapshot = viewer.snapshot
+    mask = viewer.is_eligible & build_related_mask(snapshot, seed_index)
     return RankedRow(
         id=f"because-you-liked:{snapshot.ids[seed_index]}",
         kind="because-you-liked",
         heading=f"Because you liked {snapshot.names[seed_index]}",
-        scores=score_similarity(snapshot, seed_index),
-        mask=viewer.is_eligible & build_related_mask(snapshot, seed_index),
+        scores=score_similarity(snapshot, seed_index, mask),
+        mask=mask,
         seed_index=seed_index,
     )
 

@@ -3,6 +3,7 @@
 import numpy as np
 
 from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.selection import select_top
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 # Likeness says what a title is about. These terms add who tends to watch it: viewers of one title
@@ -13,21 +14,46 @@ POPULARITY_WEIGHT = 0.35
 POPULARITY_GAP_WEIGHT = 0.5
 RATING_WEIGHT = 0.2
 RATING_GAP_WEIGHT = 0.2
+# They weed out chance resemblances, of which a small catalogue has few.
+FULL_AUDIENCE_TITLE_COUNT = 20_000
+AUDIENCE_EXPONENT = 0.25
+
 NO_SHARED_GENRE_PENALTY = 0.15
+SHORTLIST_SIZE = 10
+SHORTLIST_LIKENESS_WEIGHT = 1.5
 
 
-def score_similarity(snapshot: CatalogueSnapshot, seed_index: int) -> FloatArray:
-    """Score every title as a follow-up to `seed_index`, which itself scores minus infinity."""
+def _score_audience(snapshot: CatalogueSnapshot, seed_index: int) -> FloatArray:
     popularity, ratings = snapshot.popularity, snapshot.rating_scores
+    scores = (
+        ERA_WEIGHT * np.exp(-np.abs(snapshot.eras - snapshot.eras[seed_index]) / ERA_SCALE)
+        + POPULARITY_WEIGHT * popularity
+        - POPULARITY_GAP_WEIGHT * np.abs(popularity - popularity[seed_index])
+        + RATING_WEIGHT * ratings
+        - RATING_GAP_WEIGHT * np.abs(ratings - ratings[seed_index])
+    )
+    size_factor = min(snapshot.title_count / FULL_AUDIENCE_TITLE_COUNT, 1) ** AUDIENCE_EXPONENT
+    return np.asarray(size_factor * scores, dtype=np.float32)
+
+
+def score_similarity(
+    snapshot: CatalogueSnapshot, seed_index: int, mask: BoolArray | None = None
+) -> FloatArray:
+    """Score every title as a follow-up to `seed_index`, which itself scores minus infinity.
+
+    Likeness and shared audience pick a shortlist from `mask` (by default, from all titles).
+    Likeness then counts for more within it, so that the closest titles lead.
+    """
+    likeness = snapshot.features.score_catalogue([seed_index])[:, 0]
+    scores = likeness + _score_audience(snapshot, seed_index)
     has_shared_genre = snapshot.genres.build_mask(snapshot.genres.get_labels(seed_index))
-    scores = snapshot.features.score_catalogue([seed_index])[:, 0]
-    scores += ERA_WEIGHT * np.exp(-np.abs(snapshot.eras - snapshot.eras[seed_index]) / ERA_SCALE)
-    scores += POPULARITY_WEIGHT * popularity
-    scores -= POPULARITY_GAP_WEIGHT * np.abs(popularity - popularity[seed_index])
-    scores += RATING_WEIGHT * ratings
-    scores -= RATING_GAP_WEIGHT * np.abs(ratings - ratings[seed_index])
-    scores -= NO_SHARED_GENRE_PENALTY * ~has_shared_genre
+    scores[~has_shared_genre] -= NO_SHARED_GENRE_PENALTY
     scores[seed_index] = -np.inf
+    if mask is None:
+        mask = np.ones(snapshot.title_count, dtype=np.bool_)
+    if shortlist := select_top(scores, mask, SHORTLIST_SIZE):
+        extra_likeness = likeness[shortlist] - likeness[shortlist].min()
+        scores[shortlist] += SHORTLIST_LIKENESS_WEIGHT * extra_likeness
     return scores
 
 

@@ -17,7 +17,11 @@ from nightreel.recommendations.priors import (
 )
 from nightreel.recommendations.records import RecordReader, TitleRecord
 from nightreel.recommendations.snapshot import CatalogueSnapshot, ExtensionBuilder
-from nightreel.recommendations.themes import THEMES, find_keyword_themes, find_overview_themes
+from nightreel.recommendations.themes import (
+    find_keyword_themes,
+    find_overview_themes,
+    select_stated_themes,
+)
 
 SCALAR_FIELDS = (
     "id",
@@ -37,7 +41,6 @@ SCALAR_FIELDS = (
 def _list_labels(record: TitleRecord) -> Mapping[str, Sequence[str]]:
     overview_themes = find_overview_themes(record.overview or "")
     keyword_themes = find_keyword_themes(record.keywords)
-    unguarded_themes = [theme_id for theme_id in keyword_themes if not THEMES[theme_id].is_guarded]
     return {
         "kinds": [record.kind],
         "languages": [record.language or ""],
@@ -48,7 +51,7 @@ def _list_labels(record: TitleRecord) -> Mapping[str, Sequence[str]]:
         "directors": record.directors,
         "cast": record.cast,
         "themes": overview_themes + keyword_themes,
-        "stated_themes": overview_themes + unguarded_themes,
+        "stated_themes": select_stated_themes(overview_themes, keyword_themes, record.genres),
     }
 
 

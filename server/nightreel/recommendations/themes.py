@@ -1,7 +1,8 @@
 """Our own list of themes, the only subject matter that a reason may name."""
 
 import tomllib
-from collections.abc import Iterable
+from collections import Counter
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from importlib.resources import files
 
@@ -14,6 +15,7 @@ class Theme:
 
     id: str
     topic: str
+    genres: frozenset[str]
     phrases: tuple[str, ...]
     tags: tuple[str, ...]
     is_guarded: bool
@@ -29,6 +31,7 @@ def _load_themes() -> dict[str, Theme]:
         theme_id: Theme(
             id=theme_id,
             topic=table["topic"],
+            genres=frozenset(table.get("genres", ())),
             phrases=tuple(table["phrases"]),
             tags=tuple(table.get("tags", ())),
             is_guarded=table.get("is_guarded", False),
@@ -38,6 +41,7 @@ def _load_themes() -> dict[str, Theme]:
 
 
 THEMES = _load_themes()
+MIN_EVIDENCE_COUNT = 2
 
 _THEME_ID_BY_TERM = {term: theme.id for theme in THEMES.values() for term in theme.terms}
 _THEME_ID_BY_PHRASE = {phrase: theme.id for theme in THEMES.values() for phrase in theme.phrases}
@@ -61,3 +65,23 @@ def find_keyword_themes(keywords: Iterable[str]) -> list[str]:
     """Return the ids of the themes with a term that equals one of `keywords`."""
     terms = (" ".join(split_words(keyword)) for keyword in keywords)
     return [_THEME_ID_BY_TERM[term] for term in terms if term in _THEME_ID_BY_TERM]
+
+
+def select_stated_themes(
+    overview_themes: Sequence[str], keyword_themes: Sequence[str], genres: Sequence[str]
+) -> list[str]:
+    """Return the themes that a reason may name, best supported first.
+
+    One mention can be in passing, so a theme needs a second one, or a genre that expects it.
+    """
+    evidence_counts = Counter([*keyword_themes, *overview_themes])
+    for theme_id in evidence_counts:
+        theme = THEMES[theme_id]
+        is_possible_twist = theme.is_guarded and theme_id not in overview_themes
+        if is_possible_twist or (theme.genres and theme.genres.isdisjoint(genres)):
+            evidence_counts[theme_id] = 0
+        elif theme.genres:
+            evidence_counts[theme_id] += 1
+    return [
+        theme_id for theme_id, count in evidence_counts.most_common() if count >= MIN_EVIDENCE_COUNT
+    ]

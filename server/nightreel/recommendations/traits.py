@@ -16,16 +16,18 @@ NOUN_BY_KIND = {
     "theatre": "stage production",
     "documentary": "documentary",
 }
+PLAIN_NOUN_BY_KIND = {"movie": "film", "series": "series"}
 # In both tables the first entry that applies is used.
 NOUN_BY_GENRES: dict[tuple[str, ...], str] = {
     ("documentary",): "documentary",
     ("reality",): "reality show",
     ("musical",): "musical",
     ("western",): "western",
+    ("sci-fi", "horror"): "sci-fi horror",
     ("thriller",): "thriller",
+    ("adventure",): "adventure",
     ("comedy", "drama"): "comedy drama",
     ("comedy",): "comedy",
-    ("adventure",): "adventure",
     ("mystery",): "mystery",
     ("drama",): "drama",
     ("fantasy",): "fantasy",
@@ -57,7 +59,7 @@ IMPLIED_MOOD_BY_GENRE = {
 
 @dataclass(frozen=True)
 class SharedTraits:
-    """Each list has the most telling entry first."""
+    """`kind` is None when the kinds differ. Lists keep the order of the first title."""
 
     kind: str | None
     directors: list[str]
@@ -95,19 +97,34 @@ def add_article(phrase: str) -> str:
     return f"an {phrase}" if phrase[0] in "aeiou" else f"a {phrase}"
 
 
-def _name_genres(traits: SharedTraits, default_noun: str) -> str:
+def end_sentence(text: str) -> str:
+    """Add a full stop, unless a name such as "Robert Downey Jr." already ends with one."""
+    return text if text.endswith(".") else f"{text}."
+
+
+def _name_genres(traits: SharedTraits, topic: str) -> str:
     if traits.kind in NOUN_BY_KIND:
         return NOUN_BY_KIND[traits.kind]
     genres = set(traits.genres)
     noun_genres = next((key for key in NOUN_BY_GENRES if genres.issuperset(key)), ())
-    genres.difference_update(noun_genres)
-    modifier = next((word for genre, word in MODIFIER_BY_GENRE.items() if genre in genres), "")
-    return f"{modifier} {NOUN_BY_GENRES.get(noun_genres, default_noun)}".strip()
+    # A modifier that the topic repeats is left out, which avoids "a war drama about a war".
+    modifiers = [
+        word
+        for genre, word in MODIFIER_BY_GENRE.items()
+        if genre in genres.difference(noun_genres) and word not in topic.lower().split()
+    ]
+    if noun_genres:
+        return " ".join([*modifiers[:1], NOUN_BY_GENRES[noun_genres]])
+    return " ".join([*modifiers[:2], PLAIN_NOUN_BY_KIND.get(traits.kind or "", "story")])
 
 
-def describe_traits(traits: SharedTraits, default_noun: str = "story") -> str:
-    """Return a noun phrase without an article: "tense, stylish crime thriller about a heist"."""
+def describe_traits(traits: SharedTraits, credit: str = "") -> str:
+    """Return a noun phrase without an article: "tense thriller from Michael Mann, about a heist".
+
+    `credit` is a phrase such as "from Michael Mann".
+    """
+    topic = THEMES[traits.themes[0]].topic if traits.themes else ""
     implied_moods = {IMPLIED_MOOD_BY_GENRE.get(genre) for genre in traits.genres}
     moods = [mood for mood in traits.moods if mood not in implied_moods][:MAX_MOOD_COUNT]
-    phrase = f"{', '.join(moods)} {_name_genres(traits, default_noun)}".strip()
-    return f"{phrase} about {THEMES[traits.themes[0]].topic}" if traits.themes else phrase
+    details = ", ".join(filter(None, [credit, topic and f"about {topic}"]))
+    return " ".join(filter(None, [", ".join(moods), _name_genres(traits, topic), details]))
