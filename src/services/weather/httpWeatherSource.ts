@@ -1,0 +1,19 @@
+import { sendRequest, type ApiClient } from '../../api/client';
+import { summarizeWeather } from '../../domain/weather';
+import type { Clock } from '../clock/clock';
+import type { WeatherSource } from './weatherSource';
+
+/** Downloads the worldwide table, the same for every viewer, and picks the station locally. */
+export function createHttpWeatherSource(
+  client: ApiClient,
+  clock: Clock,
+): WeatherSource {
+  return {
+    async getSummary(latitude, longitude) {
+      const { items } = await sendRequest(signal =>
+        client.GET('/api/v1/weather/observations', { signal }),
+      );
+      return summarizeWeather(items, { latitude, longitude }, clock.getNow());
+    },
+  };
+}
