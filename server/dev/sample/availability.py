@@ -6,7 +6,7 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from itertools import chain
 
-from dev.sample.licensing import LICENSING
+from dev.sample.licensing import LICENSING, PlatformProfile
 from nightreel.catalogue.feed_schemas import FeedOffer, FeedTitle
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID, REGIONS
 from nightreel.catalogue.schemas import OfferType
@@ -33,6 +33,21 @@ def select_title_ids(titles: Sequence[FeedTitle], share: float, seed: str) -> li
         key=lambda title_id: random.Random(f"{seed}/{title_id}").random(),
     )
     return title_ids[: round(len(title_ids) * share)]
+
+
+def select_licensed_title_ids(
+    titles: Sequence[FeedTitle], profile: PlatformProfile, seed: str
+) -> Iterator[str]:
+    """Select from each group of kinds separately, so that chance leaves no group empty."""
+    candidates = [title for title in titles if title.language not in profile.excluded_languages]
+    for kinds, share in (
+        (("movie",), profile.film_share),
+        (("series",), profile.other_share),
+        (("documentary",), profile.other_share),
+        (STAGE_KINDS, profile.other_share),
+    ):
+        group_titles = [title for title in candidates if title.kind in kinds]
+        yield from select_title_ids(group_titles, share, seed)
 
 
 def build_streaming_offer(platform_id: str, region: str) -> FeedOffer:
@@ -67,14 +82,7 @@ def generate_licensed_offers(
     for platform_id, profile in LICENSING.platforms.items():
         if region not in PLATFORMS_BY_ID[platform_id].regions:
             continue
-        candidates = [title for title in titles if title.language not in profile.excluded_languages]
-        screen_titles = [title for title in candidates if title.kind not in STAGE_KINDS]
-        stage_titles = [title for title in candidates if title.kind in STAGE_KINDS]
-        seed = f"{platform_id}/{region}"
-        title_ids = [
-            *select_title_ids(screen_titles, profile.screen_share, seed),
-            *select_title_ids(stage_titles, profile.stage_share, seed),
-        ]
+        title_ids = select_licensed_title_ids(titles, profile, f"{platform_id}/{region}")
         offer = build_streaming_offer(platform_id, region)
         for index, title_id in enumerate(title_ids):
             yield title_id, schedule_offer(offer, index, today)

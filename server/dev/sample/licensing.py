@@ -17,8 +17,8 @@ class LicensingModel(BaseModel):
 
 class PlatformProfile(LicensingModel):
     offer_type: OfferType = "subscription"
-    screen_share: float = 0
-    stage_share: float = 0
+    film_share: float = 0
+    other_share: float = 0
     excluded_languages: tuple[str, ...] = ()
 
 
