@@ -85,3 +85,12 @@ def record_queries():
             event.remove(Engine, "before_cursor_execute", record_statement)
 
     return record_queries
+
+
+@pytest.fixture
+def app_without_database(settings, tmp_path):
+    """An application whose DATABASE_URL names a socket directory where nothing listens."""
+    database_url = f"postgresql+psycopg:///nightreel?host={tmp_path}"
+    settings = settings.model_copy(update={"database_url": database_url})
+    with open_app(settings, build_services(settings)) as app:
+        yield app

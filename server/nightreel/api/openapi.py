@@ -3,7 +3,7 @@
 import inspect
 import json
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from http import HTTPStatus
 from pathlib import Path
 from typing import Any
@@ -25,6 +25,7 @@ REFERENCE_TEMPLATE = "#/components/schemas/{model}"
 PATH_ARGUMENT_PATTERN = re.compile(r"<(?:\w+:)?(\w+)>")
 
 ModelKey = tuple[type[BaseModel], JsonSchemaMode]
+SchemasByModel = Mapping[Any, JsonSchemaValue]
 ERROR_MODEL_KEY: ModelKey = (ErrorResponse, "serialization")
 
 
@@ -62,7 +63,7 @@ def describe_json(schema: JsonSchemaValue) -> dict[str, Any]:
 
 
 def describe_operation(
-    app: Flask, rule: Rule, operation: Operation, schemas: dict[ModelKey, JsonSchemaValue]
+    app: Flask, rule: Rule, operation: Operation, schemas: SchemasByModel
 ) -> dict[str, Any]:
     view = app.view_functions[rule.endpoint]
     parameters: list[dict[str, Any]] = [

@@ -5,10 +5,10 @@ process gets a consistent copy without rebuilding it or sharing a disk.
 """
 
 import hashlib
+from importlib.metadata import version
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-import tantivy
 from sqlalchemy import Connection, delete, exists, insert, select
 
 from nightreel.catalogue.index_builder import build_index
@@ -17,6 +17,7 @@ from nightreel.catalogue.state import lock_catalogue
 
 CHUNK_BYTES = 1024 * 1024
 FORMAT_SOURCE_FILES = (
+    "browse_index.py",
     "index_builder.py",
     "index_schema.py",
     "names.py",
@@ -28,7 +29,7 @@ FORMAT_SOURCE_FILES = (
 
 def compute_index_format() -> str:
     """Hash whatever determines the index's content, so that a release never reads a stale one."""
-    digest = hashlib.sha256(tantivy.__version__.encode())
+    digest = hashlib.sha256(version("tantivy").encode())
     for file_name in FORMAT_SOURCE_FILES:
         digest.update(Path(__file__).with_name(file_name).read_bytes())
     return digest.hexdigest()

@@ -40,9 +40,12 @@ def adopt_existing_ids(connection: Connection) -> None:
         .subquery()
     )
     # The offers come first, because `matches` is empty once the titles have their new ids.
-    for id_column in (feed_offers.c.title_id, feed_titles.c.id):
+    for target, id_column in (
+        (feed_offers, feed_offers.c.title_id),
+        (feed_titles, feed_titles.c.id),
+    ):
         connection.execute(
-            update(id_column.table)
+            update(target)
             .where(id_column == matches.c.feed_id)
             .values({id_column: matches.c.title_id})
         )

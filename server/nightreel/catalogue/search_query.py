@@ -3,16 +3,18 @@
 A title's score is the score of its best matching clause times the logarithm of its vote count.
 """
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 
 from tantivy import Occur, Query
 
 from nightreel.catalogue.index_schema import MAX_PREFIX_LENGTH, SCHEMA, build_term_query
-from nightreel.catalogue.names import convert_numerals, split_words, strip_article
+from nightreel.catalogue.names import ARTICLES, convert_numerals, split_words, strip_article
 
 MAX_WORD_COUNT = 20
+MAX_SHORT_TEXT_LENGTH = 2
 
 WHOLE_NAME_SCORE = 2.0
+MAIN_NAME_SCORE = 1.5
 NAME_PREFIX_SCORE = 1.0
 ALL_WORDS_SCORE = 0.8
 PERSON_SCORE = 0.8
@@ -40,52 +42,61 @@ def match_typos(field_name: str, text: str, distance: int, *, is_prefix: bool) -
     return Query.fuzzy_term_query(SCHEMA, field_name, text, distance, prefix=is_prefix)
 
 
-def build_exact_query(words: Words) -> Query:
-    """Match a whole name, the start of a name, word prefixes in any order, or a person."""
-    clauses = []
-    for spelling in {tuple(words), tuple(convert_numerals(words))}:
-        key = "".join(spelling)
-        all_words = match_all([match_prefix("word_prefixes", word) for word in spelling])
-        clauses += [
-            Query.const_score_query(build_term_query("keys", key), WHOLE_NAME_SCORE),
-            Query.const_score_query(match_prefix("key_prefixes", key), NAME_PREFIX_SCORE),
-            Query.const_score_query(all_words, ALL_WORDS_SCORE),
-            Query.const_score_query(build_term_query("people", key), PERSON_SCORE),
-        ]
-    return match_best(clauses)
+def assign_score(query: Query, score: float) -> Query:
+    return Query.const_score_query(query, score)
 
 
-def build_misspelt_name_query(words: Words, distance: int) -> Query:
+def is_short(words: Sequence[str]) -> bool:
+    """Whether the words are the start of a large share of all names."""
+    return sum(len(word) for word in words if word not in ARTICLES) <= MAX_SHORT_TEXT_LENGTH
+
+
+def match_spelling(words: Sequence[str]) -> Query:
     key = "".join(words)
+    scope = [build_term_query("is_well_known", True)] if is_short(words) else []
+    name_prefix = match_all([match_prefix("key_prefixes", key), *scope])
+    all_words = match_all([*(match_prefix("word_prefixes", word) for word in words), *scope])
     return match_best(
         [
-            Query.const_score_query(
-                match_typos("keys", key, distance, is_prefix=False), WHOLE_NAME_SCORE
-            ),
-            Query.const_score_query(
-                match_typos("keys", key, distance, is_prefix=True), NAME_PREFIX_SCORE
-            ),
+            assign_score(build_term_query("keys", key), WHOLE_NAME_SCORE),
+            assign_score(build_term_query("main_keys", key), MAIN_NAME_SCORE),
+            assign_score(name_prefix, NAME_PREFIX_SCORE),
+            assign_score(all_words, ALL_WORDS_SCORE),
+            assign_score(build_term_query("people", key), PERSON_SCORE),
         ]
     )
 
 
+def build_exact_query(words: Words) -> Query:
+    """Match a whole name, the start of a name, word prefixes in any order, or a person."""
+    spellings = {tuple(words), tuple(convert_numerals(words))}
+    return match_best([match_spelling(spelling) for spelling in spellings])
+
+
 def build_one_typo_query(words: Words) -> Query:
-    if len("".join(words)) < MIN_LENGTH_FOR_ONE_TYPO:
+    """Match a whole name, or the start of one, with one typo."""
+    key = "".join(words)
+    if len(key) < MIN_LENGTH_FOR_ONE_TYPO:
         return Query.empty_query()
-    return build_misspelt_name_query(words, 1)
+    return match_best(
+        [
+            assign_score(match_typos("keys", key, 1, is_prefix=False), WHOLE_NAME_SCORE),
+            assign_score(match_typos("keys", key, 1, is_prefix=True), NAME_PREFIX_SCORE),
+        ]
+    )
 
 
 def build_loose_query(words: Words) -> Query:
-    """Match a name with two typos, or words in any order with a typo in each."""
+    """Match a whole name with two typos, or words in any order with a typo in each."""
     word_queries = [
         match_prefix("word_prefixes", word)
         if len(word) < MIN_LENGTH_FOR_ONE_TYPO
         else match_typos("words", word, 1, is_prefix=True)
         for word in strip_article(words)
     ]
-    clauses = [Query.const_score_query(match_all(word_queries), ALL_WORDS_SCORE)]
-    if len("".join(words)) >= MIN_LENGTH_FOR_TWO_TYPOS:
-        clauses.append(build_misspelt_name_query(words, 2))
+    clauses = [assign_score(match_all(word_queries), ALL_WORDS_SCORE)]
+    if len(key := "".join(words)) >= MIN_LENGTH_FOR_TWO_TYPOS:
+        clauses.append(assign_score(match_typos("keys", key, 2, is_prefix=False), WHOLE_NAME_SCORE))
     return match_best(clauses)
 
 
@@ -100,7 +111,7 @@ def build_query_with_year(build_query: QueryBuilder, words: Words) -> Query:
     """Read a final year both as part of the name ("blade runner 2049") and as the title's year."""
     if not ends_with_year(words):
         return build_query(words)
-    in_year = Query.const_score_query(match_prefix("year_prefixes", words[-1]), 0)
+    in_year = assign_score(match_prefix("year_prefixes", words[-1]), 0)
     return match_best([build_query(words), match_all([build_query(words[:-1]), in_year])])
 
 

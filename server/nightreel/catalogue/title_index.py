@@ -8,21 +8,34 @@ import tantivy
 from babel import Locale
 
 from nightreel.api.schemas import PAGE_SIZE
-from nightreel.catalogue.browse_query import build_browse_query
-from nightreel.catalogue.index_schema import build_term_query, format_term
+from nightreel.catalogue.browse_index import BrowseIndex
+from nightreel.catalogue.index_schema import build_term_query
 from nightreel.catalogue.schemas import BrowseQuery, FilterOptions, Language, SearchQuery, Title
 from nightreel.catalogue.search_query import build_search_queries
 
 LANGUAGE_NAMES = Locale("en", "GB").languages
 
 
-def render_page(items: Sequence[bytes], page: int, *, has_more: bool, suffix: bytes = b"") -> bytes:
+def render_page(
+    items: Sequence[bytes], page: int, *, has_more: bool, extra_fields: bytes = b""
+) -> bytes:
+    """Return the JSON of a `TitlePage` whose titles are already serialised."""
     return b'{"items":[%b],"page":%d,"hasMore":%b%b}' % (
         b",".join(items),
         page,
         b"true" if has_more else b"false",
-        suffix,
+        extra_fields,
     )
+
+
+def list_addresses_by_rank(searcher: tantivy.Searcher) -> list[tantivy.DocAddress]:
+    result = searcher.search(
+        tantivy.Query.all_query(),
+        limit=max(searcher.num_docs, 1),
+        order_by_field="rank",
+        order=tantivy.Order.Asc,
+    )
+    return [address for _, address in result.hits]
 
 
 class TitleIndex:
@@ -31,6 +44,8 @@ class TitleIndex:
         index = tantivy.Index.open(str(directory))
         index.config_reader(reload_policy="manual")
         self._searcher = index.searcher()
+        self._addresses_by_rank = list_addresses_by_rank(self._searcher)
+        self._browse_index = BrowseIndex(directory)
 
     @property
     def title_count(self) -> int:
@@ -51,22 +66,14 @@ class TitleIndex:
         return render_page(items, query.page, has_more=len(hits) > end)
 
     def browse_titles(self, query: BrowseQuery) -> bytes:
-        offset = (query.page - 1) * PAGE_SIZE
-        result = self._searcher.search(
-            build_browse_query(query),
-            limit=PAGE_SIZE,
-            offset=offset,
-            order_by_field="rank",
-            order=tantivy.Order.Asc,
-        )
-        items = [self._render_title(address, query.region) for _, address in result.hits]
-        total_count = result.count
-        return render_page(
-            items,
-            query.page,
-            has_more=total_count > offset + PAGE_SIZE,
-            suffix=b',"totalCount":%d' % total_count,
-        )
+        ranks = self._browse_index.find_ranks(query)
+        end = query.page * PAGE_SIZE
+        items = [
+            self._render_title(self._addresses_by_rank[rank], query.region)
+            for rank in ranks[end - PAGE_SIZE : end]
+        ]
+        total_count = b',"totalCount":%d' % len(ranks)
+        return render_page(items, query.page, has_more=len(ranks) > end, extra_fields=total_count)
 
     def get_titles(self, title_ids: Sequence[str], region: str) -> list[Title]:
         return [
@@ -79,19 +86,14 @@ class TitleIndex:
     def filter_options(self) -> FilterOptions:
         """Genres and languages by decreasing title count; decades from the latest."""
         return FilterOptions(
-            genres=self._list_facet_values("genre"),
-            decades=sorted(map(int, self._list_facet_values("decade")), reverse=True),
+            genres=self._browse_index.list_facet_values("genre"),
+            decades=sorted(map(int, self._browse_index.list_facet_values("decade")), reverse=True),
             languages=[
                 Language(code=code, name=LANGUAGE_NAMES[code])
-                for code in self._list_facet_values("language")
+                for code in self._browse_index.list_facet_values("language")
                 if code in LANGUAGE_NAMES
             ],
         )
-
-    def _list_facet_values(self, facet_name: str) -> list[str]:
-        prefix = format_term(facet_name, "")
-        terms = self._searcher.terms_with_prefix("facets", prefix)
-        return [term.removeprefix(prefix) for term, _ in terms]
 
     def _render_title(self, address: tantivy.DocAddress, region: str) -> bytes:
         """Return the JSON of a `Title`, joined from the parts that the importer serialised."""
