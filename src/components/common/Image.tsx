@@ -21,7 +21,7 @@ const FADE_TIMING = {
 };
 
 function resolveSource(source: string | number, serverUrl: string) {
-  if (typeof source === 'number') {
+  if (typeof source !== 'string') {
     return source;
   }
   return { uri: source.startsWith('/') ? `${serverUrl}${source}` : source };

@@ -1,13 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { PosterStack } from '../title/PosterStack';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -21,8 +17,6 @@ interface StateViewProps {
   secondaryAction?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** An empty or failed screen. It fills its parent and scrolls if it must. */
 export function StateView({
   illustration,
@@ -31,7 +25,7 @@ export function StateView({
   action,
   secondaryAction,
 }: StateViewProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ScrollView

@@ -10,7 +10,8 @@ import { Image } from '../common/Image';
 import { PosterFrame } from './PosterFrame';
 
 interface PosterCollageProps {
-  height: number;
+  /** Omit it to size the collage with `style`. */
+  height?: number;
   style?: StyleProp<ViewStyle>;
 }
 
