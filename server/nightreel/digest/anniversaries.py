@@ -24,7 +24,6 @@ MONTH_START_DAYS = np.cumsum([0, 31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30], dt
 FILM_BONUS = 0.3
 LIKED_BONUS = 0.2
 ROUND_AGE_BONUS = 0.05
-EXCLUDED_PENALTY = 1
 REPEAT_PENALTY = 2
 YEAR_ONLY_NOISE = 0.3
 
@@ -57,7 +56,7 @@ def _score_titles(viewer: Viewer) -> FloatArray:
     scores = snapshot.quality.copy()
     scores[snapshot.kinds.build_mask(["movie"])] += FILM_BONUS
     scores[viewer.liked_indices] += LIKED_BONUS
-    scores[snapshot.find_indices(viewer.request.excluded_title_ids)] -= EXCLUDED_PENALTY
+    scores[viewer.is_excluded] = -np.inf
     return scores
 
 

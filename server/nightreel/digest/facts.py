@@ -93,4 +93,4 @@ def describe_fact(snapshot: CatalogueSnapshot, title_index: int, rotation: int) 
     for write_fact in FACT_WRITERS[offset:] + FACT_WRITERS[:offset]:
         if fact := write_fact(snapshot, title_index):
             return fact
-    return f"It dates from {snapshot.years[title_index]}. {describe_merits(snapshot, title_index)}"
+    return describe_merits(snapshot, title_index)

@@ -7,7 +7,6 @@ import numpy as np
 
 from nightreel.recommendations.arrays import BoolArray, FloatArray
 from nightreel.recommendations.eligibility import (
-    build_availability_mask,
     build_index_mask,
     build_unseen_mask,
 )
@@ -24,12 +23,9 @@ PICK_PENALTY = 100
 
 def _build_date_masks(viewer: Viewer, dates: Sequence[date]) -> list[BoolArray]:
     """Return the eligible titles of each date, since offers begin and end between them."""
-    snapshot, context = viewer.snapshot, viewer.context
-    is_unseen = build_unseen_mask(snapshot, context, viewer.request.excluded_title_ids)
-    return [
-        is_unseen & build_availability_mask(snapshot, context.model_copy(update={"date": day}))
-        for day in dates
-    ]
+    excluded_title_ids = viewer.request.excluded_title_ids
+    is_unseen = build_unseen_mask(viewer.snapshot, viewer.context, excluded_title_ids)
+    return [is_unseen & viewer.offers.build_mask(day) for day in dates]
 
 
 def _score_picks(viewer: Viewer, is_used: BoolArray, dates: Sequence[date]) -> FloatArray:

@@ -15,8 +15,7 @@ TriviaReader = Callable[[Sequence[str]], Mapping[str, str]]
 """Returns the trivia of the given title ids, for those that have some."""
 
 # Added to the viewer's scores (0 to 1). Each outweighs all of those below it together.
-REPEAT_PENALTY = 32
-EXCLUDED_PENALTY = 16
+REPEAT_PENALTY = 16
 TRIVIA_BONUS = 8
 LIKED_BONUS = 4
 PICK_BONUS = 2
@@ -33,14 +32,11 @@ def _choose_subjects(
     snapshot = viewer.snapshot
     is_liked = build_index_mask(snapshot, viewer.liked_indices)
     is_used = build_index_mask(snapshot, snapshot.find_indices(used_ids))
-    is_excluded = build_index_mask(
-        snapshot, snapshot.find_indices(viewer.request.excluded_title_ids)
-    )
     scores = viewer.scores.copy()
     # Once every story has been told, repeats come in a shuffled order.
     shuffled_scores = add_noise(np.zeros_like(scores), 1, seed=dates[0].toordinal())
     scores[is_used] = shuffled_scores[is_used] - REPEAT_PENALTY
-    scores[is_excluded & ~is_liked] -= EXCLUDED_PENALTY
+    scores[viewer.is_excluded] = -np.inf
     scores[snapshot.has_trivia] += TRIVIA_BONUS
     scores[is_liked] += LIKED_BONUS
 
@@ -71,13 +67,13 @@ def choose_stories(
     used_title_ids: Sequence[str],
     read_trivia: TriviaReader,
 ) -> list[SectionDraft | None]:
-    """Return one story per date, or None for each when the catalogue is empty.
+    """Return one story per date, or None for each when every title is excluded.
 
     Trivia comes before a derived fact, and within each a liked title comes before the date's pick
     (`pick_indices`, at most one per date), which comes before any other title.
     """
     snapshot = viewer.snapshot
-    if snapshot.title_count == 0:
+    if viewer.is_excluded.all():
         return [None] * len(dates)
     subject_indices = _choose_subjects(viewer, dates, pick_indices, used_title_ids)
     trivia_by_id = read_trivia([snapshot.ids[index] for index in subject_indices])

@@ -10,7 +10,7 @@ import numpy as np
 
 from nightreel.api.schemas import ViewerContext
 from nightreel.recommendations.arrays import BoolArray, IntArray
-from nightreel.recommendations.offers import EMPTY_OFFER_TABLE, UNKNOWN_ADDED_DAY
+from nightreel.recommendations.offers import EMPTY_OFFER_TABLE
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 
@@ -28,40 +28,53 @@ class OfferScope(Protocol):
 
 
 @dataclass(frozen=True)
-class OfferDays:
-    """Per title, the latest days (as ordinals) among the offers that count."""
+class ViewerOffers:
+    """The offers on a viewer's platforms, whatever their dates. Days are ordinals."""
 
+    title_count: int
+    title_indices: IntArray
     added_days: IntArray
     leaving_days: IntArray
 
+    def build_mask(self, day: date) -> BoolArray:
+        """Return which titles have an offer on `day`."""
+        mask = np.zeros(self.title_count, dtype=np.bool_)
+        mask[self.title_indices[self._find_current(day)]] = True
+        return mask
 
-def _select_offers(
-    snapshot: CatalogueSnapshot, scope: OfferScope
-) -> tuple[IntArray, IntArray, IntArray]:
-    """Return the title index, added day and leaving day of each offer that counts."""
+    def find_added_days(self, day: date) -> IntArray:
+        """Return each title's latest arrival among its offers on `day`, or 0 when unknown."""
+        return self._find_latest(self.added_days, day)
+
+    def find_leaving_days(self, day: date) -> IntArray:
+        """Return the day on which the last of each title's offers on `day` ends."""
+        return self._find_latest(self.leaving_days, day)
+
+    def _find_current(self, day: date) -> BoolArray:
+        return (self.added_days <= day.toordinal()) & (day.toordinal() <= self.leaving_days)
+
+    def _find_latest(self, offer_days: IntArray, day: date) -> IntArray:
+        is_current = self._find_current(day)
+        latest_days = np.zeros(self.title_count, dtype=np.int32)
+        np.maximum.at(latest_days, self.title_indices[is_current], offer_days[is_current])
+        return latest_days
+
+
+def select_offers(snapshot: CatalogueSnapshot, scope: OfferScope) -> ViewerOffers:
     offers = snapshot.offers_by_region.get(scope.region, EMPTY_OFFER_TABLE)
-    today = scope.date.toordinal()
-    is_counted = offers.platforms.build_mask(scope.platform_ids)
+    is_reachable = offers.platforms.build_mask(scope.platform_ids)
     if scope.bundle_route:
-        is_counted |= offers.is_in_bundle
-    is_counted &= (offers.added_days <= today) & (today <= offers.leaving_days)
-    return (
-        offers.title_indices[is_counted],
-        offers.added_days[is_counted],
-        offers.leaving_days[is_counted],
+        is_reachable |= offers.is_in_bundle
+    offer_indices = np.flatnonzero(is_reachable)
+    return ViewerOffers(
+        title_count=snapshot.title_count,
+        title_indices=offers.title_indices[offer_indices],
+        added_days=offers.added_days[offer_indices],
+        leaving_days=offers.leaving_days[offer_indices],
     )
 
 
-def find_offer_days(snapshot: CatalogueSnapshot, scope: OfferScope) -> OfferDays:
-    title_indices, offer_added_days, offer_leaving_days = _select_offers(snapshot, scope)
-    added_days = np.full(snapshot.title_count, UNKNOWN_ADDED_DAY, dtype=np.int32)
-    leaving_days = np.zeros(snapshot.title_count, dtype=np.int32)
-    np.maximum.at(added_days, title_indices, offer_added_days)
-    np.maximum.at(leaving_days, title_indices, offer_leaving_days)
-    return OfferDays(added_days, leaving_days)
-
-
-def build_index_mask(snapshot: CatalogueSnapshot, title_indices: list[int] | IntArray) -> BoolArray:
+def build_index_mask(snapshot: CatalogueSnapshot, title_indices: list[int]) -> BoolArray:
     mask = np.zeros(snapshot.title_count, dtype=np.bool_)
     mask[title_indices] = True
     return mask
@@ -69,8 +82,7 @@ def build_index_mask(snapshot: CatalogueSnapshot, title_indices: list[int] | Int
 
 def build_availability_mask(snapshot: CatalogueSnapshot, scope: OfferScope) -> BoolArray:
     """Return which titles have an offer that counts on `scope.date`."""
-    title_indices, _, _ = _select_offers(snapshot, scope)
-    return build_index_mask(snapshot, title_indices)
+    return select_offers(snapshot, scope).build_mask(scope.date)
 
 
 def build_unseen_mask(

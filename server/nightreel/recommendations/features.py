@@ -1,5 +1,6 @@
 """Content features of titles. The dot product of two titles' features is their likeness."""
 
+import re
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
@@ -8,13 +9,12 @@ import numpy as np
 from scipy.sparse import csc_array, csr_array, diags_array, hstack
 from Stemmer import Stemmer
 
-from nightreel.catalogue.names import split_words
 from nightreel.recommendations.arrays import FloatArray
 from nightreel.recommendations.columns import LabelColumn, LabelColumnBuilder
 from nightreel.recommendations.records import TitleRecord
 
 LEAD_CAST_COUNT = 5
-MIN_WORD_LENGTH = 3
+WORD_PATTERN = re.compile(r"\w{3,}")
 # A word is ignored when it occurs in more than this share of the titles, plus this margin.
 MAX_WORD_SHARE = 0.03
 WORD_COUNT_MARGIN = 10
@@ -75,8 +75,7 @@ class FeatureMatrix:
 
 
 def _stem_words(text: str) -> list[str]:
-    words = [word for word in dict.fromkeys(split_words(text)) if len(word) >= MIN_WORD_LENGTH]
-    return list(_STEMMER.stemWords(words))
+    return list(_STEMMER.stemWords(dict.fromkeys(WORD_PATTERN.findall(text.lower()))))
 
 
 def _list_labels(record: TitleRecord, theme_ids: Sequence[str]) -> Mapping[str, Sequence[str]]:

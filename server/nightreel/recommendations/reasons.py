@@ -61,7 +61,8 @@ def describe_similarity(
 def describe_merits(snapshot: CatalogueSnapshot, title_index: int) -> str:
     """Describe a title by its own traits, and by its rating where that is good."""
     traits = find_shared_traits(snapshot, title_index, title_index)
-    phrase = add_article(describe_traits(traits, _describe_people(snapshot, title_index)))
+    credit = _describe_people(snapshot, title_index) or f"from {snapshot.years[title_index]}"
+    phrase = add_article(describe_traits(traits, credit))
     rating = snapshot.ratings[title_index]
     rating_sentence = f" Rated {rating:.1f}." if rating >= MIN_QUOTED_RATING else ""
     return f"{end_sentence(phrase[0].upper() + phrase[1:])}{rating_sentence}"

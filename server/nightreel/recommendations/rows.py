@@ -45,20 +45,19 @@ class RankedRow:
 
 
 def build_new_mask(viewer: Viewer) -> BoolArray:
-    return viewer.is_eligible & (viewer.today - viewer.offer_days.added_days <= NEW_DAY_COUNT)
+    return viewer.is_eligible & (viewer.days_since_arrival <= NEW_DAY_COUNT)
 
 
 def rank_new(viewer: Viewer) -> RankedRow:
-    age_in_days = viewer.today - viewer.offer_days.added_days
-    scores = (viewer.scores - RECENCY_WEIGHT * age_in_days / NEW_DAY_COUNT).astype(np.float32)
+    age_penalties = RECENCY_WEIGHT * viewer.days_since_arrival / NEW_DAY_COUNT
+    scores = (viewer.scores - age_penalties).astype(np.float32)
     return RankedRow("new", "new", "New on your platforms", scores, build_new_mask(viewer))
 
 
 def rank_leaving_soon(viewer: Viewer) -> RankedRow:
     """Soonest first. A title is leaving only when its last offer that counts ends."""
-    remaining_days = viewer.offer_days.leaving_days - viewer.today
-    scores = (viewer.scores - remaining_days).astype(np.float32)
-    mask = viewer.is_eligible & (remaining_days <= LEAVING_DAY_COUNT)
+    scores = (viewer.scores - viewer.days_until_leaving).astype(np.float32)
+    mask = viewer.is_eligible & (viewer.days_until_leaving <= LEAVING_DAY_COUNT)
     return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", scores, mask)
 
 

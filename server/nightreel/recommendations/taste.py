@@ -9,6 +9,8 @@ from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 # The closest liked title keeps a viewer's minority interests alive; the mean rewards their habits.
 CLOSEST_LIKE_SHARE = 0.6
+# Two unrelated titles of one kind reach the first value; close relatives reach the second.
+BASE_LIKENESS = 0.3
 FULL_LIKENESS = 0.9
 TASTE_SHARE = 0.55
 
@@ -20,7 +22,8 @@ def score_taste(snapshot: CatalogueSnapshot, liked_indices: Sequence[int]) -> Fl
     likeness = np.ascontiguousarray(snapshot.features.score_catalogue(liked_indices).T)
     scores = CLOSEST_LIKE_SHARE * likeness.max(axis=0)
     scores += (1 - CLOSEST_LIKE_SHARE) * likeness.mean(axis=0)
-    return np.asarray(np.minimum(scores / FULL_LIKENESS, 1), dtype=np.float32)
+    scores = (scores - BASE_LIKENESS) / (FULL_LIKENESS - BASE_LIKENESS)
+    return np.asarray(np.clip(scores, 0, 1), dtype=np.float32)
 
 
 def score_for_viewer(snapshot: CatalogueSnapshot, liked_indices: Sequence[int]) -> FloatArray:

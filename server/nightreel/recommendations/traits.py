@@ -23,7 +23,7 @@ NOUN_BY_GENRES: dict[tuple[str, ...], str] = {
     ("reality",): "reality show",
     ("musical",): "musical",
     ("western",): "western",
-    ("sci-fi", "horror"): "sci-fi horror",
+    ("sci-fi", "horror"): "horror",
     ("thriller",): "thriller",
     ("adventure",): "adventure",
     ("comedy", "drama"): "comedy drama",
@@ -106,15 +106,16 @@ def _name_genres(traits: SharedTraits, topic: str) -> str:
     if traits.kind in NOUN_BY_KIND:
         return NOUN_BY_KIND[traits.kind]
     genres = set(traits.genres)
-    noun_genres = next((key for key in NOUN_BY_GENRES if genres.issuperset(key)), ())
-    # A modifier that the topic repeats is left out, which avoids "a war drama about a war".
+    noun = next((noun for key, noun in NOUN_BY_GENRES.items() if genres.issuperset(key)), "")
+    # A modifier that the noun or topic repeats is left out: no "war drama about the Cold War".
+    used_words = f"{noun} {topic}".lower().split()
     modifiers = [
         word
         for genre, word in MODIFIER_BY_GENRE.items()
-        if genre in genres.difference(noun_genres) and word not in topic.lower().split()
+        if genre in genres and genre not in used_words
     ]
-    if noun_genres:
-        return " ".join([*modifiers[:1], NOUN_BY_GENRES[noun_genres]])
+    if noun:
+        return " ".join([*modifiers[:1], noun])
     return " ".join([*modifiers[:2], PLAIN_NOUN_BY_KIND.get(traits.kind or "", "story")])
 
 

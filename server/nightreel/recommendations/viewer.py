@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from nightreel.api.schemas import RecommendationRequest, ViewerContext
-from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.arrays import BoolArray, FloatArray, IntArray
 from nightreel.recommendations.eligibility import (
-    OfferDays,
+    ViewerOffers,
     build_eligibility_mask,
-    find_offer_days,
+    build_index_mask,
+    select_offers,
 )
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 from nightreel.recommendations.taste import score_for_viewer
@@ -36,6 +37,12 @@ class Viewer:
         return self.snapshot.find_indices(self.context.liked_title_ids)
 
     @cached_property
+    def is_excluded(self) -> BoolArray:
+        """The excluded titles that are not also liked."""
+        title_ids = set(self.request.excluded_title_ids).difference(self.context.liked_title_ids)
+        return build_index_mask(self.snapshot, self.snapshot.find_indices(title_ids))
+
+    @cached_property
     def is_eligible(self) -> BoolArray:
         return build_eligibility_mask(self.snapshot, self.context, self.request.excluded_title_ids)
 
@@ -44,5 +51,13 @@ class Viewer:
         return score_for_viewer(self.snapshot, self.liked_indices)
 
     @cached_property
-    def offer_days(self) -> OfferDays:
-        return find_offer_days(self.snapshot, self.context)
+    def offers(self) -> ViewerOffers:
+        return select_offers(self.snapshot, self.context)
+
+    @cached_property
+    def days_since_arrival(self) -> IntArray:
+        return self.today - self.offers.find_added_days(self.context.date)
+
+    @cached_property
+    def days_until_leaving(self) -> IntArray:
+        return self.offers.find_leaving_days(self.context.date) - self.today

@@ -1,0 +1,27 @@
+from datetime import date, timedelta
+
+from dev.sample_loader import load_sample
+from tests.recommendations.api import fetch_json
+
+LEAP_YEAR_DATES = [date(2028, 1, 1) + timedelta(days=offset) for offset in range(366)]
+
+
+def test_the_sample_gives_three_sections_on_all_366_dates(client, engine):
+    with engine.begin() as connection:
+        load_sample(connection, LEAP_YEAR_DATES[0])
+
+    digests = []
+    for start in range(0, len(LEAP_YEAR_DATES), 31):
+        body = {
+            "dates": [day.isoformat() for day in LEAP_YEAR_DATES[start : start + 31]],
+            "usedPickTitleIds": [digest["picks"][0]["title"]["id"] for digest in digests],
+            "usedStoryTitleIds": [digest["story"]["title"]["id"] for digest in digests],
+        }
+        digests += fetch_json(client, "/digests", body=body)["items"]
+
+    complete_dates = [
+        digest["date"]
+        for digest in digests
+        if digest["picks"] and digest["anniversary"] and digest["story"]
+    ]
+    assert complete_dates == [day.isoformat() for day in LEAP_YEAR_DATES]

@@ -1,0 +1,76 @@
+from tests.builders import build_offer, build_title, format_day
+from tests.recommendations.api import list_ids
+
+
+def get_similar(client, title_id, **query):
+    return client.get(f"/api/v1/titles/{title_id}/similar", query_string={"region": "US", **query})
+
+
+def fetch_similar_ids(client, title_id, **query):
+    return list_ids(get_similar(client, title_id, **query).json["items"])
+
+
+def test_lists_related_titles_closest_first_without_the_title_itself(client, load_titles):
+    load_titles(
+        build_title("alien", genres=["horror", "sci-fi"], directors=["Ridley Scott"]),
+        build_title("gravity", genres=["drama", "sci-fi"]),
+        build_title("notting-hill", genres=["romance"]),
+        build_title("prometheus", genres=["horror", "sci-fi"], directors=["Ridley Scott"]),
+    )
+
+    assert fetch_similar_ids(client, "alien") == ["prometheus", "gravity"]
+
+
+def test_a_shared_story_breaks_a_tie(client, load_titles):
+    load_titles(
+        build_title("jaws", genres=["thriller"], plot="A shark stalks the beaches."),
+        build_title("duel", genres=["thriller"], plot="A lorry chases a salesman."),
+        build_title("the-shallows", genres=["thriller"], plot="Sharks circle off a beach."),
+    )
+
+    assert fetch_similar_ids(client, "jaws") == ["the-shallows", "duel"]
+
+
+def test_a_well_known_title_is_followed_by_a_well_known_one(client, load_titles):
+    load_titles(
+        build_title("alien", genres=["horror"], voteCount=900_000),
+        build_title("obscure", genres=["horror"], voteCount=150),
+        build_title("the-thing", genres=["horror"], voteCount=400_000),
+    )
+
+    assert fetch_similar_ids(client, "alien") == ["the-thing", "obscure"]
+
+
+def test_includes_unavailable_titles_without_a_platform_filter(client, load_titles):
+    load_titles(
+        build_title("alien", genres=["horror"]),
+        build_title("the-thing", genres=["horror"], availability=[]),
+    )
+
+    assert fetch_similar_ids(client, "alien") == ["the-thing"]
+
+
+def test_a_platform_filter_keeps_current_offers_only(client, load_titles):
+    horror = {"genres": ["horror"]}
+    load_titles(
+        build_title("alien", **horror),
+        build_title("current", **horror),
+        build_title("elsewhere", availability=[build_offer("hulu")], **horror),
+        build_title("gone", availability=[build_offer(leavingOn=format_day(-1))], **horror),
+    )
+
+    similar_ids = fetch_similar_ids(client, "alien", platformIds="netflix", date=format_day())
+
+    assert similar_ids == ["current"]
+
+
+def test_a_title_with_no_details_has_no_similar_titles(client, load_titles):
+    load_titles(build_title("bare"), build_title("alien", genres=["horror"]))
+
+    assert fetch_similar_ids(client, "bare") == []
+
+
+def test_an_unknown_title_is_not_found(client):
+    response = get_similar(client, "zorblax")
+
+    assert (response.status_code, response.json["error"]["code"]) == (404, "title_not_found")
