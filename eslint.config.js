@@ -106,10 +106,7 @@ module.exports = [
     files: RELEASE_FILES,
     ignores: TEST_FILES,
     rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { patterns: RELEASE_IMPORTS },
-      ],
+      'no-restricted-imports': ['error', { patterns: RELEASE_IMPORTS }],
       'no-restricted-globals': [
         'error',
         ...HERMES_MISSING_GLOBALS,
@@ -132,7 +129,7 @@ module.exports = [
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
-      '@typescript-eslint/no-restricted-imports': [
+      'no-restricted-imports': [
         'error',
         { patterns: [...RELEASE_IMPORTS, ...DOMAIN_IMPORTS] },
       ],

@@ -12,6 +12,7 @@ const transpiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  moduleNameMapper: { '\\.(png|webp)$': '<rootDir>/test/assetModuleId.js' },
   resolver: '<rootDir>/test/resolver.js',
   roots: [
     '<rootDir>/src',
@@ -24,6 +25,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/setup.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
   // With an empty transform cache, a suite's first render also transpiles React Native.
   testTimeout: 60_000,

@@ -11,6 +11,8 @@ if (!URL.canParse(serverUrl) || !serverUrl.startsWith('https://')) {
 
 const config = getDefaultConfig(__dirname);
 
+// Cached modules have the address inlined, and Expo keeps its cache when CI is set.
+config.cacheVersion = serverUrl;
 // The city table is TSV.
 config.resolver.assetExts.push('tsv');
 

@@ -1,5 +1,6 @@
 // Replaces libraries that need native code with the mocks that they publish.
 // A library that only one phone service imports is mocked in that service's test.
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -22,4 +23,12 @@ jest.mock('expo-crypto', () => {
     getRandomValues: typedArray => webcrypto.getRandomValues(typedArray),
     randomUUID: () => webcrypto.randomUUID(),
   };
+});
+
+// TanStack Query's five-minute garbage collection timers would keep Jest from exiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
 });

@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline text field grows with its content, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

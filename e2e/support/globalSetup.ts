@@ -35,7 +35,12 @@ async function startApiServer(): Promise<RunningServer> {
   const child = spawnPythonModule(
     'dev',
     ['--temporary-database', ...fixtureArguments],
-    { HOST, PORT: String(port), RATELIMIT_ENABLED: 'false' },
+    {
+      HOST,
+      METAR_SOURCE: path.join(FIXTURE_DIRECTORY, 'metars.csv'),
+      PORT: String(port),
+      RATELIMIT_ENABLED: 'false',
+    },
   );
   await waitForUrl(`${url}/api/v1/health`, child);
   return { url, stop: () => stopProcess(child) };

@@ -1,0 +1,2 @@
+// Metro resolves an imported asset to a numeric module id.
+module.exports = 1;
