@@ -20,6 +20,8 @@ test('the four steps', async ({ device, page }) => {
 
   await pressButton(page, 'Continue');
   await page.getByLabel('Type your city').fill('Mans');
+  await captureScreen(page, 'onboarding-city-search');
+
   await pressButton(page, 'Mansfield, England');
   await captureScreen(page, 'onboarding-city');
 

@@ -55,6 +55,7 @@ export function OnboardingNameScreen({
           onChangeText={field.onChange}
           returnKeyType="next"
           onSubmitEditing={openNextStep}
+          style={styles.field}
         />
         <Button label="Get started" onPress={openNextStep} />
         <View>
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
+  field: { marginTop: spacing.md },
   collage: { position: 'absolute', top: 0, left: 0, right: 0 },
   promise: {
     flexDirection: 'row',

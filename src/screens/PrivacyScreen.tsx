@@ -57,7 +57,7 @@ export function PrivacyScreen() {
   return (
     <SettingsPage title="Privacy">
       <AppText variant="titleSmall" role="heading">
-        No account. No ads. No trackers.
+        No account. No ads.{'\n'}No trackers.
       </AppText>
       <TopicList topics={TOPICS} />
     </SettingsPage>

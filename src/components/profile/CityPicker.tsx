@@ -34,6 +34,7 @@ export function CityPicker({ city, region, onChange }: CityPickerProps) {
 
   function selectCity(selectedCity: City) {
     Keyboard.dismiss();
+    setText('');
     onChange(selectedCity);
   }
 

@@ -12,7 +12,7 @@ import { SettingsRow } from '../common/SettingsRow';
 import { showToast } from '../common/toast';
 
 const SYNCED_SCOPE =
-  'Your profile, lists, ratings and chats will be removed from this phone, your cloud and the devices that sync with it.';
+  'Your profile, lists and ratings will be removed from this phone, your cloud and your synced devices, along with this phone’s chats.';
 const LOCAL_SCOPE =
   'Your profile, lists, ratings and chats will be removed from this phone. Sync is off, so any cloud copy stays.';
 
