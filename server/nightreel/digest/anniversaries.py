@@ -1,5 +1,6 @@
 """Finds each date's anniversary: a release on that day, else that week, month or year."""
 
+import calendar
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -8,122 +9,120 @@ import numpy as np
 from babel.dates import format_date
 
 from nightreel.digest.sections import SectionDraft
-from nightreel.recommendations.arrays import BoolArray, FloatArray, IntArray
+from nightreel.recommendations.arrays import DateArray, FloatArray, IntArray
 from nightreel.recommendations.reasons import describe_merits
 from nightreel.recommendations.selection import add_noise, select_top
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 from nightreel.recommendations.viewer import Viewer
 
 WEEK_RADIUS_DAYS = 3
-DAYS_IN_YEAR = 365.2425
+MEAN_DAYS_IN_YEAR = 365.2425
 # Calendar days are numbered as in a leap year, so that 29 February has a number of its own.
-LEAP_YEAR = 2000
 DAYS_IN_LEAP_YEAR = 366
 MONTH_START_DAYS = np.cumsum([0, 31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30], dtype=np.int32)
 
 FILM_BONUS = 0.3
 LIKED_BONUS = 0.2
 ROUND_AGE_BONUS = 0.05
-REPEAT_PENALTY = 2
 YEAR_ONLY_NOISE = 0.3
+# Scores span less than 2, so a fresh release from this month beats a repeat from this week.
+WEEK_BONUS = 2
+REPEAT_PENALTY = 4
 
 
 @dataclass(frozen=True)
-class _Releases:
-    """One element per title with a release date."""
-
-    title_indices: IntArray
-    months: IntArray
-    calendar_days: IntArray
-    ordinals: IntArray
-
-
-def _list_releases(snapshot: CatalogueSnapshot) -> _Releases:
-    title_indices = np.flatnonzero(~np.isnat(snapshot.release_dates)).astype(np.int32)
-    dates = snapshot.release_dates[title_indices]
-    month_starts = dates.astype("datetime64[M]")
-    month_indices = month_starts.astype(np.int32) % 12
-    return _Releases(
-        title_indices=title_indices,
-        months=month_indices + 1,
-        calendar_days=MONTH_START_DAYS[month_indices] + (dates - month_starts).astype(np.int32),
-        ordinals=dates.astype(np.int32) + date(1970, 1, 1).toordinal(),
-    )
+class _Anniversary:
+    title_index: int
+    label_prefix: str
+    age: int
 
 
 def _score_titles(viewer: Viewer) -> FloatArray:
-    snapshot = viewer.snapshot
-    scores = snapshot.quality.copy()
-    scores[snapshot.kinds.build_mask(["movie"])] += FILM_BONUS
+    scores = viewer.snapshot.quality.copy()
+    scores[viewer.snapshot.kinds.build_mask(["movie"])] += FILM_BONUS
     scores[viewer.liked_indices] += LIKED_BONUS
     scores[viewer.is_excluded] = -np.inf
     return scores
 
 
-class _AnniversaryFinder:
-    def __init__(self, viewer: Viewer) -> None:
-        self._snapshot = viewer.snapshot
-        self._releases = _list_releases(viewer.snapshot)
-        self._scores = _score_titles(viewer)
+def _number_calendar_days(dates: DateArray) -> IntArray:
+    month_starts = dates.astype("datetime64[M]")
+    start_days = MONTH_START_DAYS[month_starts.astype(np.int32) % 12]
+    return np.asarray(start_days + (dates - month_starts).astype(np.int32), dtype=np.int32)
 
-    def find_on_day(self, day: date) -> SectionDraft | None:
-        return self._find_release(day, self._measure_distances(day) == 0, "On this day · {year}")
 
-    def find_nearby(self, day: date) -> SectionDraft | None:
-        is_this_week = self._measure_distances(day) <= WEEK_RADIUS_DAYS
-        is_this_month = self._releases.months == day.month
-        return (
-            self._find_release(day, is_this_week, "This week in {year}")
-            or self._find_release(day, is_this_month, "This month in {year}")
-            or self._find_year(day)
+def _plan_month(
+    snapshot: CatalogueSnapshot, title_scores: FloatArray, year: int, month: int
+) -> dict[date, _Anniversary]:
+    """Spread the releases over a whole month, so that no date depends on which were requested."""
+    days = [date(year, month, number + 1) for number in range(calendar.monthrange(year, month)[1])]
+    title_indices = np.flatnonzero(~np.isnat(snapshot.release_dates))
+    # Days from the first of the month to each anniversary, negative just before it.
+    offsets = _number_calendar_days(snapshot.release_dates[title_indices])
+    offsets += WEEK_RADIUS_DAYS - MONTH_START_DAYS[month - 1]
+    offsets = offsets % DAYS_IN_LEAP_YEAR - WEEK_RADIUS_DAYS
+    is_nearby = offsets < len(days) + WEEK_RADIUS_DAYS
+    title_indices, offsets = title_indices[is_nearby], offsets[is_nearby]
+
+    elapsed_days = np.datetime64(days[0]) - snapshot.release_dates[title_indices]
+    ages = np.rint((elapsed_days.astype(np.int32) + offsets) / MEAN_DAYS_IN_YEAR).astype(np.int32)
+    scores = title_scores[title_indices]
+    scores[ages % 5 == 0] += ROUND_AGE_BONUS
+    scores[ages < 1] = -np.inf
+    is_this_month = (offsets >= 0) & (offsets < len(days))
+
+    plan = {}
+    # Exact days go first, so that the other days prefer titles that have no day of their own.
+    for offset, day in enumerate(days):
+        for best in select_top(scores, offsets == offset, 1):
+            plan[day] = _Anniversary(int(title_indices[best]), "On this day ·", int(ages[best]))
+            scores[best] -= REPEAT_PENALTY
+    for day in sorted(set(days).difference(plan)):
+        is_this_week = np.abs(offsets - (day.day - 1)) <= WEEK_RADIUS_DAYS
+        day_scores = np.where(is_this_week, scores + WEEK_BONUS, scores)
+        for best in select_top(day_scores, is_this_week | is_this_month, 1):
+            label_prefix = "This week in" if is_this_week[best] else "This month in"
+            plan[day] = _Anniversary(int(title_indices[best]), label_prefix, int(ages[best]))
+            scores[best] -= REPEAT_PENALTY
+    return plan
+
+
+def _draft_dated_section(snapshot: CatalogueSnapshot, anniversary: _Anniversary) -> SectionDraft:
+    title_index = anniversary.title_index
+    release_date: date = snapshot.release_dates[title_index].item()
+    release_day = format_date(release_date, "d MMMM y", locale="en_GB")
+    return SectionDraft(
+        title_index,
+        label=f"{anniversary.label_prefix} {release_date.year}",
+        headline=f"{snapshot.names[title_index]} turns {anniversary.age}",
+        text=f"It came out on {release_day}. {describe_merits(snapshot, title_index)}",
+    )
+
+
+def _draft_year_section(
+    snapshot: CatalogueSnapshot, title_scores: FloatArray, day: date
+) -> SectionDraft | None:
+    scores = add_noise(title_scores, YEAR_ONLY_NOISE, seed=day.toordinal())
+    for title_index in select_top(scores, snapshot.years < day.year, 1):
+        year = int(snapshot.years[title_index])
+        return SectionDraft(
+            title_index,
+            label=f"Back in {year}",
+            headline=f"{snapshot.names[title_index]} turns {day.year - year} this year",
+            text=describe_merits(snapshot, title_index),
         )
-
-    def _measure_distances(self, day: date) -> IntArray:
-        """Return the days between `day` and each release's anniversary, across New Year too."""
-        calendar_day = day.replace(year=LEAP_YEAR).timetuple().tm_yday - 1
-        distances = np.abs(self._releases.calendar_days - calendar_day)
-        return np.asarray(np.minimum(distances, DAYS_IN_LEAP_YEAR - distances), dtype=np.int32)
-
-    def _find_release(self, day: date, mask: BoolArray, label: str) -> SectionDraft | None:
-        title_indices = self._releases.title_indices[mask]
-        ages = np.rint((day.toordinal() - self._releases.ordinals[mask]) / DAYS_IN_YEAR)
-        scores = self._scores[title_indices]
-        scores[ages % 5 == 0] += ROUND_AGE_BONUS
-        for best in select_top(scores, ages >= 1, 1):
-            title_index = int(title_indices[best])
-            release_date: date = self._snapshot.release_dates[title_index].item()
-            return self._draft_section(
-                title_index,
-                label.format(year=release_date.year),
-                f"turns {ages[best]:.0f}",
-                f"It came out on {format_date(release_date, 'd MMMM y', locale='en_GB')}.",
-            )
-        return None
-
-    def _find_year(self, day: date) -> SectionDraft | None:
-        scores = add_noise(self._scores, YEAR_ONLY_NOISE, seed=day.toordinal())
-        for title_index in select_top(scores, self._snapshot.years < day.year, 1):
-            year = int(self._snapshot.years[title_index])
-            predicate = f"turns {day.year - year} this year"
-            opening = f"It came out in {year}."
-            return self._draft_section(title_index, f"Back in {year}", predicate, opening)
-        return None
-
-    def _draft_section(
-        self, title_index: int, label: str, predicate: str, opening: str
-    ) -> SectionDraft:
-        self._scores[title_index] -= REPEAT_PENALTY
-        headline = f"{self._snapshot.names[title_index]} {predicate}"
-        text = f"{opening} {describe_merits(self._snapshot, title_index)}"
-        return SectionDraft(title_index, label, headline, text)
+    return None
 
 
 def find_anniversaries(viewer: Viewer, dates: Sequence[date]) -> list[SectionDraft | None]:
     """Return one anniversary per date, or None where no title is a year old."""
-    finder = _AnniversaryFinder(viewer)
-    # Exact days go first, so that a nearby day prefers a title that has no day of its own.
-    exact_sections = [finder.find_on_day(day) for day in dates]
+    snapshot, scores = viewer.snapshot, _score_titles(viewer)
+    plan: dict[date, _Anniversary] = {}
+    for year, month in {(day.year, day.month) for day in dates}:
+        plan |= _plan_month(snapshot, scores, year, month)
     return [
-        section or finder.find_nearby(day)
-        for day, section in zip(dates, exact_sections, strict=True)
+        _draft_dated_section(snapshot, plan[day])
+        if day in plan
+        else _draft_year_section(snapshot, scores, day)
+        for day in dates
     ]

@@ -21,6 +21,8 @@ from nightreel.recommendations.selection import add_noise, select_varied
 from nightreel.recommendations.viewer import Viewer
 
 FEATURED_COUNT = 10
+# The app shows this many. The rest replace any that fail its verification.
+SHOWN_FEATURED_COUNT = 5
 FEATURED_BACKDROP_BONUS = 0.3
 FEATURED_ARRIVAL_BONUS = 0.1
 FEATURED_DAILY_NOISE = 0.12
@@ -94,12 +96,15 @@ def lay_out_home(viewer: Viewer) -> HomeLayout:
     genre_rows = [rank_top_rated(viewer, genre) for genre in _select_genres(viewer)]
 
     indices_by_row_id = {row.id: row.select_titles(ROW_SIZE) for row in (new_row, leaving_row)}
+    hero_indices = featured_indices[:SHOWN_FEATURED_COUNT]
+    # The new row sits under the carousel, so it opens with other titles.
+    indices_by_row_id[new_row.id].sort(key=lambda index: index in hero_indices)
     # The closest matches to a liked title belong in its row even when they are also news.
     shown_indices: set[int] = set()
     for row in liked_rows:
         indices_by_row_id[row.id] = _fill_row(row, shown_indices, MIN_ROW_SIZE)
         shown_indices.update(indices_by_row_id[row.id])
-    shown_indices.update(featured_indices, *indices_by_row_id.values())
+    shown_indices.update(hero_indices, *indices_by_row_id.values())
     for row in (stage_row, *kind_rows):
         indices_by_row_id[row.id] = _fill_row(row, shown_indices, MIN_ROW_SIZE)
         shown_indices.update(indices_by_row_id[row.id])

@@ -55,6 +55,7 @@ def _list_candidates(
 
 def rank_tonight(viewer: Viewer) -> list[Candidate]:
     scores = add_noise(viewer.scores, TONIGHT_DAILY_NOISE, seed=viewer.today)
+    scores /= 1 + TONIGHT_DAILY_NOISE
     title_indices = select_varied(viewer.snapshot, scores, viewer.is_eligible, SUGGESTION_COUNT)
     reasons = describe_suggestions(viewer.snapshot, title_indices, viewer.liked_indices)
     return _list_candidates(title_indices, reasons, scores)

@@ -42,6 +42,7 @@ def _load_themes() -> dict[str, Theme]:
 
 THEMES = _load_themes()
 MIN_EVIDENCE_COUNT = 2
+MAX_STATED_THEME_COUNT = 2
 
 _THEME_ID_BY_TERM = {term: theme.id for theme in THEMES.values() for term in theme.terms}
 _THEME_ID_BY_PHRASE = {phrase: theme.id for theme in THEMES.values() for phrase in theme.phrases}
@@ -83,5 +84,7 @@ def select_stated_themes(
         elif theme.genres:
             evidence_counts[theme_id] += 1
     return [
-        theme_id for theme_id, count in evidence_counts.most_common() if count >= MIN_EVIDENCE_COUNT
+        theme_id
+        for theme_id, count in evidence_counts.most_common(MAX_STATED_THEME_COUNT)
+        if count >= MIN_EVIDENCE_COUNT
     ]

@@ -124,6 +124,16 @@ def test_an_anniversary_states_the_release_date(client, load_titles):
     assert digest["anniversary"]["text"].startswith("It came out on 25 May 1979.")
 
 
+def test_an_anniversary_does_not_depend_on_the_other_requested_dates(client, load_titles):
+    load_titles(*(build_release(f"film-{year}", f"{year}-05-25") for year in range(1980, 1984)))
+    dates = ["2026-05-22", "2026-05-23", "2026-05-24"]
+
+    together = [digest["anniversary"] for digest in fetch_digests(client, dates=dates)]
+    apart = [fetch_digests(client, dates=[date])[0]["anniversary"] for date in dates]
+
+    assert together == apart
+
+
 def test_the_day_before_an_anniversary_takes_another_title(client, load_titles):
     load_titles(build_release("alien", "1979-05-25"), build_release("jaws", "1975-05-27"))
 

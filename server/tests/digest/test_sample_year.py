@@ -1,14 +1,14 @@
 from datetime import date, timedelta
 
-from dev.sample_loader import load_sample
+from dev.sample import build_sample_feed
 from tests.recommendations.api import fetch_json
+from tests.support import import_titles
 
 LEAP_YEAR_DATES = [date(2028, 1, 1) + timedelta(days=offset) for offset in range(366)]
 
 
 def test_the_sample_gives_three_sections_on_all_366_dates(client, engine):
-    with engine.begin() as connection:
-        load_sample(connection, LEAP_YEAR_DATES[0])
+    import_titles(engine, build_sample_feed(LEAP_YEAR_DATES[0]), today=LEAP_YEAR_DATES[0])
 
     digests = []
     for start in range(0, len(LEAP_YEAR_DATES), 31):
