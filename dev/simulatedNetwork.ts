@@ -22,10 +22,11 @@ function waitUnlessAborted(
   signal?: AbortSignal | null,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    setTimeout(resolve, durationMs);
-    signal?.addEventListener('abort', () =>
-      reject(new Error('Request aborted')),
-    );
+    const timer = setTimeout(resolve, durationMs);
+    signal?.addEventListener('abort', () => {
+      clearTimeout(timer);
+      reject(new Error('Request aborted'));
+    });
   });
 }
 

@@ -21,7 +21,6 @@ export function DesktopPreview(): ReactElement {
   const { width, height, cornerRadius } =
     PHONE_MODELS.find(model => formatPhoneSize(model) === size) ?? MEDIUM_PHONE;
   const availableHeight = useWindowDimensions().height - 2 * spacing.xxl;
-  const scale = Math.min(1, availableHeight / height);
 
   return (
     <View style={styles.page}>
@@ -31,9 +30,8 @@ export function DesktopPreview(): ReactElement {
         style={{
           ...frameStyle,
           width,
-          height,
+          height: Math.min(height, availableHeight),
           borderRadius: cornerRadius,
-          scale,
         }}
         onLoad={event =>
           setControls(event.currentTarget.contentWindow?.nightreelDev)
