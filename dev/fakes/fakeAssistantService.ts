@@ -13,11 +13,12 @@ export const FAKE_ASSISTANT_MODES = [
   'no-response',
 ] as const;
 
-export type FakeAssistantMode = (typeof FAKE_ASSISTANT_MODES)[number];
+type FakeAssistantMode = (typeof FAKE_ASSISTANT_MODES)[number];
 
 export interface FakeAssistantService extends AssistantService {
   /** Every request received, oldest first. */
   requests: AssistantRequest[];
+  getMode(): FakeAssistantMode;
   setMode(mode: FakeAssistantMode): void;
   /** Answers the next request with the canned reply overridden by `fields`. */
   enqueueReply(fields: Partial<AssistantReply>): void;
@@ -70,6 +71,7 @@ export function createFakeAssistantService(
       }
       return { ...(await buildCannedReply(request)), ...queuedReplies.shift() };
     },
+    getMode: () => mode,
     setMode(nextMode) {
       mode = nextMode;
     },

@@ -2,9 +2,10 @@ import type { WeatherSource } from '../../src/services/weather/weatherSource';
 
 export const FAKE_WEATHER_MODES = ['fixed', 'failure', 'no-response'] as const;
 
-export type FakeWeatherMode = (typeof FAKE_WEATHER_MODES)[number];
+type FakeWeatherMode = (typeof FAKE_WEATHER_MODES)[number];
 
 export interface FakeWeatherSource extends WeatherSource {
+  getMode(): FakeWeatherMode;
   setMode(mode: FakeWeatherMode): void;
 }
 
@@ -17,6 +18,7 @@ export function createFakeWeatherSource(): FakeWeatherSource {
       }
       return mode === 'fixed' ? 'rain, 12°C' : new Promise<never>(() => {});
     },
+    getMode: () => mode,
     setMode(nextMode) {
       mode = nextMode;
     },

@@ -23,7 +23,7 @@ export interface VerifiedReply {
 
 const NOTHING_FOUND_REPLY: VerifiedReply = {
   content: {
-    text: 'I looked twice, and found nothing fitting on your platforms. Loosen the brief a little and I’ll try again.',
+    text: 'I found nothing fitting on your platforms. Loosen the brief a little and I’ll look again.',
     cards: [],
     subjectTitleIds: [],
     followUpPrompts: [],

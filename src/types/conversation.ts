@@ -4,7 +4,7 @@ export type AssistantReply = components['schemas']['AssistantReply'];
 export type AssistantRequest = components['schemas']['AssistantRequest'];
 export type ReplyCard = AssistantReply['cards'][number];
 
-export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_MESSAGE_LENGTH = 5000;
 
 /** What a message displays. The lists are empty in a viewer's message. */
 export interface MessageContent {

@@ -30,6 +30,11 @@ export const getSendingMessageIds = memoizeByReference((_runtime: AppRuntime) =>
   createStore<Record<string, string | undefined>>(() => ({})),
 );
 
+/** Unsent text by conversation id, kept while the viewer is on another screen. */
+export const getDrafts = memoizeByReference(
+  (_runtime: AppRuntime) => new Map<string, string>(),
+);
+
 function createMessage(
   runtime: AppRuntime,
   role: Message['role'],

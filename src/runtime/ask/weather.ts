@@ -6,12 +6,14 @@ import { citySetting } from '../../store/viewerSettings';
 import type { City } from '../../types/city';
 import type { AppRuntime } from '../appRuntime';
 
+export const WEATHER_KEY = ['weather'];
+
 const MAX_SUMMARY_AGE_MS = HOUR_MS;
 
 /** Never persisted, because its key holds the city's coordinates. */
 export function getWeatherQuery(weather: WeatherSource, city: City | null) {
   return queryOptions({
-    queryKey: ['weather', city?.latitude, city?.longitude],
+    queryKey: [...WEATHER_KEY, city?.latitude, city?.longitude],
     queryFn: city
       ? () => weather.getSummary(city.latitude, city.longitude)
       : skipToken,

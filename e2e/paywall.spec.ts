@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+
+import { getComposer, openAskTab, setBillingState } from './support/ask';
+import { test } from './support/fixtures';
+
+test('check 5: a free viewer meets the paywall, and the trial opens the chat', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {} });
+
+  await openAskTab(page);
+  await expect(page.getByText('7 days free')).toBeVisible();
+  await expect(getComposer(page)).toBeHidden();
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+
+  await expect(getComposer(page)).toBeVisible();
+});
+
+test('check 6: a viewer whose trial was used sees no trial badge', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({
+    viewer: {},
+    beforeRender: () => setBillingState(page, 'trial-used'),
+  });
+
+  await openAskTab(page);
+
+  await expect(page.getByRole('button', { name: 'Subscribe' })).toBeVisible();
+  await expect(page.getByText(/days free|free trial/)).toHaveCount(0);
+});
+
+test('a purchase begun from Title detail ends in the question about that title', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
+  await page.getByRole('button', { name: /Is it worth my evening/ }).click();
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+
+  await expect(getComposer(page)).toHaveValue(
+    'Is Dune (2021) worth my evening?',
+  );
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect(page.getByTestId('assistant-message')).toContainText('Dune');
+});

@@ -1,0 +1,86 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import {
+  buildConversationList,
+  type ConversationListItem,
+} from '../../domain/conversationList';
+import { useOpenAsk } from '../../hooks/useOpenAsk';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
+import { getConversationSummariesQuery } from '../../runtime/ask/conversationQueries';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { StateView } from '../common/StateView';
+import { TitleRowsSkeleton } from '../title/TitleRowsSkeleton';
+import { ConversationRow } from './ConversationRow';
+
+function renderItem({ item }: ListRenderItemInfo<ConversationListItem>) {
+  return item.type === 'heading' ? (
+    <AppText
+      variant="overline"
+      color="textTertiary"
+      role="heading"
+      style={styles.heading}
+    >
+      {item.key}
+    </AppText>
+  ) : (
+    <ConversationRow summary={item.summary} dateLabel={item.dateLabel} />
+  );
+}
+
+export function ConversationList() {
+  const today = useToday();
+  const query = useQuery(getConversationSummariesQuery(useRuntime()));
+  const newConversationAction = {
+    label: 'New conversation',
+    icon: SquarePen,
+    onPress: useOpenAsk(),
+  };
+
+  if (query.isPending) {
+    return <TitleRowsSkeleton rowCount={4} />;
+  }
+  if (query.isError) {
+    return (
+      <StateView
+        illustration={MessagesSquare}
+        title="Couldn’t load your chats"
+        message="They are stored on this phone, and nothing is lost."
+        action={{ label: 'Try again', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <StateView
+        illustration={MessagesSquare}
+        title="No conversations yet"
+        message="Your chats are kept on this phone, ready to pick up where you left off."
+        action={newConversationAction}
+      />
+    );
+  }
+  return (
+    <>
+      <FlashList
+        data={buildConversationList(query.data, today)}
+        renderItem={renderItem}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      <Button {...newConversationAction} style={styles.newButton} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
+  newButton: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useSetting } from '../../hooks/useSetting';
+import { hasSentMessageSetting } from '../../store/askSettings';
+import { AppText } from '../common/AppText';
+
+/** Says what a message sends, until the viewer has sent one. */
+export function DataDisclosure() {
+  if (useSetting(hasSentMessageSetting)) {
+    return null;
+  }
+  return (
+    <AppText
+      variant="captionSmall"
+      color="textTertiary"
+      align="center"
+      maxFontSizeMultiplier={1.4}
+      style={styles.disclosure}
+    >
+      Asking sends your message, first name, viewing history, platforms, country
+      and weather. Never your city.
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  disclosure: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

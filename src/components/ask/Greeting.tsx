@@ -1,0 +1,95 @@
+import { focusManager } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import CloudSnow from 'lucide-react-native/icons/cloud-snow';
+import Cloudy from 'lucide-react-native/icons/cloudy';
+import Haze from 'lucide-react-native/icons/haze';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { WeatherObservation } from '../../domain/weather';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { useWeatherSummary } from '../../hooks/useWeatherSummary';
+import { getWeekday } from '../../utils/calendarDate';
+import { joinMeta } from '../../utils/formatTitle';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const WEATHER_ICONS: Record<WeatherObservation['condition'], LucideIcon> = {
+  clear: SunMoon,
+  cloudy: Cloudy,
+  rain: CloudRain,
+  snow: CloudSnow,
+  thunderstorm: CloudLightning,
+  fog: CloudFog,
+  haze: Haze,
+};
+
+function findWeatherIcon(summary: string | null): LucideIcon | undefined {
+  return Object.entries(WEATHER_ICONS).find(([condition]) =>
+    summary?.startsWith(condition),
+  )?.[1];
+}
+
+function getSalutation(hour: number): string {
+  if (hour >= 17 || hour < 5) {
+    return 'Evening';
+  }
+  return hour < 12 ? 'Morning' : 'Afternoon';
+}
+
+export function Greeting() {
+  const { clock } = useServices();
+  const { firstName } = useProfile();
+  const weekday = getWeekday(useToday());
+  const weather = useWeatherSummary();
+  const weatherIcon = findWeatherIcon(weather);
+  const isShortWindow = useIsShortWindow();
+  const salutation = useSyncExternalStore(focusManager.subscribe, () =>
+    getSalutation(clock.getNow().getHours()),
+  );
+
+  return (
+    <View style={styles.greeting}>
+      <View style={styles.moment}>
+        {weatherIcon && (
+          <Icon icon={weatherIcon} size={14} color="accentText" />
+        )}
+        <AppText variant="overline" color="accentText" style={styles.overline}>
+          {joinMeta([weekday, weather])}
+        </AppText>
+      </View>
+      <AppText
+        variant={isShortWindow ? 'titleSmall' : 'title'}
+        role="heading"
+        align="center"
+      >
+        {firstName ? `${salutation}, ${firstName}` : salutation}.{'\n'}
+        What’s the mood?
+      </AppText>
+      {!isShortWindow && (
+        <AppText color="textSecondary" align="center">
+          Ask me anything about film.{'\n'}I’m honest, and I never spoil.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { gap: spacing.sm },
+  moment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  overline: { flexShrink: 1 },
+});

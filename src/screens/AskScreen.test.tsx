@@ -1,0 +1,208 @@
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { buildTitle, buildWatchedEntry } from '../../test/builders';
+import { createTestRuntime } from '../../test/createTestRuntime';
+import { launchApp } from '../../test/renderApp';
+import { refreshEntitlement } from '../runtime/subscription/entitlement';
+import { updateProfile } from '../runtime/viewer';
+import { hasSentMessageSetting } from '../store/askSettings';
+import { MAX_MESSAGE_LENGTH } from '../types/conversation';
+
+const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky'].map(name =>
+  buildTitle({ name }),
+);
+
+async function launchAsSubscriber({ path = 'ask', ...options } = {}) {
+  const testRuntime = await createTestRuntime({ titles: TITLES, ...options });
+  testRuntime.services.billing.setState('active');
+  await refreshEntitlement(testRuntime.runtime);
+  await launchApp(testRuntime.services, path);
+  return testRuntime;
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function typeMessage(text) {
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Message'),
+    text,
+  );
+}
+
+async function startChat(options) {
+  const testRuntime = await launchAsSubscriber(options);
+  await pressButton('70s horror');
+  await screen.findByRole('button', { name: 'Skip: Alien' });
+  return testRuntime;
+}
+
+function waitForCardRemoval(titleName) {
+  return waitFor(() =>
+    expect(screen.queryByLabelText(`Skip: ${titleName}`)).not.toBeOnTheScreen(),
+  );
+}
+
+describe('the Ask tab', () => {
+  test('says what is sent until the first message has gone', async () => {
+    await launchAsSubscriber();
+    await screen.findByText(/Never your city/);
+
+    await pressButton('70s horror');
+    await pressButton('New conversation');
+
+    await screen.findByText(/Evening, Maya/);
+    expect(screen.queryByText(/Never your city/)).not.toBeOnTheScreen();
+  });
+
+  test('offers a prompt from the latest liked title', async () => {
+    const value = buildWatchedEntry({ stars: 5 });
+    await launchAsSubscriber({
+      library: [{ list: 'watched', titleId: 'heat', value }],
+    });
+
+    await pressButton('Like Heat');
+
+    expect(
+      await screen.findByRole('heading', {
+        name: 'Something like Heat (1979)',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['blank', '  \n '],
+    ['too long', 'a'.repeat(MAX_MESSAGE_LENGTH + 1)],
+  ])('does not send a message that is %s', async (_name, text) => {
+    await launchAsSubscriber();
+    await typeMessage(text);
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('keeps the text of a message that cannot be stored', async () => {
+    const { driver } = await launchAsSubscriber();
+    await typeMessage('A comedy');
+    driver.setReadOnly(true);
+
+    await pressButton('Send');
+
+    await screen.findByText('Couldn’t save that. Try again.');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('A comedy');
+  });
+});
+
+describe('a conversation', () => {
+  test('adds a card’s title to the watchlist', async () => {
+    const { runtime } = await startChat();
+
+    await pressButton('Watchlist: Heat');
+
+    await screen.findByRole('button', { name: 'Saved: Heat' });
+    expect(runtime.library.state.getState().watchlist.has('heat')).toBe(true);
+  });
+
+  test('brings a skipped card back on Undo', async () => {
+    await startChat();
+    await pressButton('Skip: Heat');
+    await waitForCardRemoval('Heat');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Skip: Heat')).toBeOnTheScreen();
+  });
+
+  test('hides stored cards once their platform is dropped', async () => {
+    const { runtime } = await startChat();
+
+    await act(() => updateProfile(runtime, () => ({ platformIds: ['hulu'] })));
+
+    await waitFor(() =>
+      expect(screen.queryAllByTestId('suggestion-card').length).toBe(0),
+    );
+  });
+
+  test('sends a follow-up chip as a message', async () => {
+    await startChat();
+    await pressButton('More like these');
+
+    expect(await screen.findByLabelText('Skip: Rocky')).toBeOnTheScreen();
+  });
+
+  test('marks a refused message failed, and answers it on Retry', async () => {
+    const { services } = await launchAsSubscriber();
+    services.assistant.setMode('refusal');
+    await pressButton('70s horror');
+    await screen.findByText('No reply came through');
+
+    services.assistant.setMode('canned');
+    await pressButton('Retry');
+
+    await screen.findByLabelText('Skip: Alien');
+    expect(screen.queryByText('No reply came through')).not.toBeOnTheScreen();
+  });
+
+  test('keeps a draft while the viewer is on another screen', async () => {
+    await startChat();
+    await typeMessage('Half a thou');
+
+    await pressButton('Back');
+    await pressButton('Conversations');
+    await pressButton(/^70s horror/);
+
+    expect(await screen.findByDisplayValue('Half a thou')).toBeOnTheScreen();
+  });
+
+  test('gives way to the paywall when Premium ends', async () => {
+    const { services } = await startChat();
+
+    await act(async () => services.billing.setState('expired'));
+
+    expect(await screen.findByText('Nightreel Premium')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Skip: Alien')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a question from Title detail', () => {
+  test('waits in the composer when it is the viewer’s first message', async () => {
+    const { services } = await launchAsSubscriber({ path: 'titles/heat' });
+
+    await pressButton(/^Is it worth my evening/);
+
+    await screen.findByDisplayValue('Is Heat (1979) worth my evening?');
+    expect(screen.getByText(/Never your city/)).toBeOnTheScreen();
+    expect(services.assistant.requests).toEqual([]);
+  });
+
+  test('is sent at once, and only once, after that', async () => {
+    const { runtime, services } = await launchAsSubscriber({
+      path: 'titles/heat',
+    });
+    await runtime.settings.setValue(hasSentMessageSetting, true);
+
+    await pressButton(/^Is it worth my evening/);
+
+    await screen.findByTestId('assistant-message');
+    expect(services.assistant.requests).toMatchObject([
+      { originalRequest: 'Is Heat (1979) worth my evening?' },
+    ]);
+  });
+});
+
+test('a deleted conversation leaves the list, and Undo brings it back', async () => {
+  await startChat();
+  await pressButton('Back');
+  await pressButton('Conversations');
+
+  await pressButton('Delete: 70s horror');
+  await screen.findByText('No conversations yet');
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Today · 3 titles')).toBeOnTheScreen();
+});

@@ -1,0 +1,106 @@
+import { StackActions, useFocusEffect } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
+import { Screen } from '../components/common/Screen';
+import { CheckoutForm } from '../components/subscription/CheckoutForm';
+import { PremiumPitch } from '../components/subscription/PremiumPitch';
+import { PosterCollage } from '../components/title/PosterCollage';
+import { sizes, spacing } from '../constants/theme';
+import { useCheckout } from '../hooks/useCheckout';
+import { useEntitlement } from '../hooks/useEntitlement';
+import { useOpenAsk } from '../hooks/useOpenAsk';
+import { useRestorePurchases } from '../hooks/useRestorePurchases';
+import type { RootScreenProps } from '../routes/types';
+
+export function PaywallScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Paywall'>) {
+  const destination = route.params?.destination;
+  const insets = useSafeAreaInsets();
+  const checkout = useCheckout();
+  const openAsk = useOpenAsk();
+  const { isPremium } = useEntitlement();
+  const { startRestore, isRestoring } = useRestorePurchases();
+
+  // A purchase, a restore and a later approval all end here.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPremium) {
+        return;
+      }
+      if (!destination) {
+        navigation.goBack();
+      } else if (destination.screen === 'Ask') {
+        openAsk();
+      } else {
+        navigation.dispatch(
+          StackActions.replace(destination.screen, destination.params),
+        );
+      }
+    }, [destination, isPremium, navigation, openAsk]),
+  );
+
+  return (
+    <Screen edges={['bottom']}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View
+          style={[
+            styles.artwork,
+            { minHeight: insets.top + sizes.headerHeight },
+          ]}
+        >
+          <PosterCollage style={styles.collage} />
+        </View>
+        <View style={styles.offer}>
+          <PremiumPitch trialPeriod={checkout.trialPeriod} />
+          <CheckoutForm checkout={checkout} />
+        </View>
+        <View style={styles.links}>
+          <Button
+            label="Restore purchases"
+            variant="plain"
+            size="compact"
+            isLoading={isRestoring}
+            onPress={startRestore}
+          />
+          {(['Terms', 'Privacy'] as const).map(screen => (
+            <Button
+              key={screen}
+              label={screen}
+              variant="plain"
+              size="compact"
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <IconButton
+        icon={X}
+        variant="overlay"
+        accessibilityLabel="Close"
+        onPress={() => navigation.goBack()}
+        style={[styles.closeButton, { top: insets.top + 6 }]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  artwork: { flexGrow: 1 },
+  collage: { position: 'absolute', inset: 0, bottom: -spacing.xxl },
+  offer: { gap: spacing.xxl, paddingHorizontal: spacing.gutter },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  closeButton: { position: 'absolute', right: spacing.lg },
+});
