@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { startCloudFileServer } from '../../test/sync/cloudFileServer';
 import { describeSyncStoreContract } from '../../test/sync/syncStoreContract';
+import { createLocalFileCloud, createMemoryCloud } from './fakeCloud';
 import { createFakeSyncStoreFactory } from './fakeSyncStoreFactory';
 import { WEBDAV_TEST_LOGIN } from './webDavTestLogin';
 
@@ -8,14 +12,30 @@ const ERROR_CODES = {
   'write-outage': 'unreachable',
 };
 
-describe('the fake store', () => {
-  describeSyncStoreContract(() => {
-    const factory = createFakeSyncStoreFactory();
-    return {
-      createStore: () =>
-        factory.createStore({ provider: 'webdav', ...WEBDAV_TEST_LOGIN }),
-      setFault: fault => factory.setFault(ERROR_CODES[fault] ?? null),
-      expectedErrorCodes: ERROR_CODES,
-    };
+function createHarness(cloud) {
+  const factory = createFakeSyncStoreFactory(cloud);
+  const login = { ...WEBDAV_TEST_LOGIN, username: randomUUID() };
+  return {
+    createStore: () => factory.createStore({ provider: 'webdav', ...login }),
+    setFault: fault => factory.setFault(ERROR_CODES[fault] ?? null),
+    expectedErrorCodes: ERROR_CODES,
+  };
+}
+
+describe('the fake store in memory', () => {
+  describeSyncStoreContract(() => createHarness(createMemoryCloud()));
+});
+
+describe('the fake store on local files', () => {
+  let server;
+
+  beforeAll(async () => {
+    server = await startCloudFileServer();
   });
+
+  afterAll(() => server.stop());
+
+  describeSyncStoreContract(() =>
+    createHarness(createLocalFileCloud(server.url)),
+  );
 });

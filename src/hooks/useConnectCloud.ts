@@ -10,9 +10,8 @@ import { useSyncEngine } from './useSyncEngine';
 
 interface CloudConnector {
   isConnecting: boolean;
-  /** Why the latest attempt failed. */
-  problem: SyncProblem | null;
-  connectCloud(connection: SyncConnection): Promise<void>;
+  /** Resolves to the reason for a failure, or to null once connected. */
+  connectCloud(connection: SyncConnection): Promise<SyncProblem | null>;
 }
 
 // Not a TanStack mutation, whose cache would keep the password in its variables.
@@ -20,25 +19,27 @@ export function useConnectCloud(): CloudConnector {
   const { settings } = useRuntime();
   const engine = useSyncEngine();
   const [isConnecting, setIsConnecting] = useState(false);
-  const [problem, setProblem] = useState<SyncProblem | null>(null);
 
-  async function connectCloud(connection: SyncConnection): Promise<void> {
+  async function connectCloud(
+    connection: SyncConnection,
+  ): Promise<SyncProblem | null> {
     const isRestoring = settings.getValue(profileSetting) === null;
     setIsConnecting(true);
-    setProblem(null);
     try {
       await engine.connectCloud(connection);
     } catch (error) {
-      setProblem(getSyncProblem(error));
+      return getSyncProblem(error);
+    } finally {
+      setIsConnecting(false);
     }
-    setIsConnecting(false);
 
     const profile = settings.getValue(profileSetting);
     if (isRestoring && profile) {
       const name = profile.firstName && `, ${profile.firstName}`;
       showToast({ message: `Welcome back${name}. Your lists are here.` });
     }
+    return null;
   }
 
-  return { isConnecting, problem, connectCloud };
+  return { isConnecting, connectCloud };
 }

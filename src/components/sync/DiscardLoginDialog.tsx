@@ -30,7 +30,7 @@ export function DiscardLoginDialog({
       visible={leaveAction !== null}
       icon={CloudOff}
       title="Leave without connecting?"
-      message="The details that you typed won’t be kept."
+      message="What you typed won’t be kept."
       cancelLabel="Stay"
       confirmLabel="Leave"
       onConfirm={leaveScreen}

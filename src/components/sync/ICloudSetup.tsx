@@ -1,28 +1,40 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import type { SyncProblem } from '../../domain/sync/syncStatus';
+import { PROBLEM_TEXTS } from '../../domain/sync/syncStatusText';
 import { useConnectCloud } from '../../hooks/useConnectCloud';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { SyncProblemNotice } from './SyncProblemNotice';
+import { Notice } from '../common/Notice';
 
 export function ICloudSetup({ submitLabel }: { submitLabel: string }) {
-  const { isConnecting, problem, connectCloud } = useConnectCloud();
+  const { isConnecting, connectCloud } = useConnectCloud();
+  const [problem, setProblem] = useState<SyncProblem | null>(null);
+
   return (
     <View style={styles.setup}>
-      {problem && <SyncProblemNotice problem={problem} />}
+      {problem && (
+        <Notice
+          icon={CloudAlert}
+          title={PROBLEM_TEXTS[problem].title}
+          message={PROBLEM_TEXTS[problem].message}
+        />
+      )}
       <Button
         label={submitLabel}
         isLoading={isConnecting}
-        onPress={() => connectCloud({ provider: 'icloud' })}
+        onPress={() => connectCloud({ provider: 'icloud' }).then(setProblem)}
       />
       <AppText variant="caption" color="textSecondary" align="center">
-        iCloud reaches your Apple devices. For Android too, choose WebDAV.
+        Have an Android device too? Choose WebDAV.
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  setup: { gap: spacing.md },
+  setup: { gap: spacing.md, paddingBottom: spacing.sm },
 });

@@ -36,7 +36,7 @@ export function SyncHero({ icon, tone, title, message }: SyncHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.sm },
+  hero: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   icon: {
     marginBottom: spacing.sm,
     padding: spacing.xl,

@@ -19,7 +19,7 @@ export function SyncedDataGroup() {
   return (
     <SettingsGroup
       title="What syncs"
-      footer="Your city and your chats stay on this phone."
+      footer="Your city and your chats are never synced."
     >
       {LIST_ROWS.map(({ list, icon, label }) => (
         <SettingsRow

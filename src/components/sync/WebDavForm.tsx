@@ -10,12 +10,12 @@ import {
   webDavLoginSchema,
   type WebDavLogin,
 } from '../../domain/sync/syncConnection';
+import { PROBLEM_TEXTS } from '../../domain/sync/syncStatusText';
 import { useConnectCloud } from '../../hooks/useConnectCloud';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { TextField, type TextFieldProps } from '../common/TextField';
 import { DiscardLoginDialog } from './DiscardLoginDialog';
-import { SyncProblemNotice } from './SyncProblemNotice';
 
 interface LoginFieldProps extends TextFieldProps {
   control: Control<WebDavLogin>;
@@ -45,9 +45,9 @@ interface WebDavFormProps {
 }
 
 export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
-  const { isConnecting, problem, connectCloud } = useConnectCloud();
+  const { isConnecting, connectCloud } = useConnectCloud();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: valibotResolver(webDavLoginSchema),
     defaultValues: {
       url: account?.url ?? '',
@@ -55,9 +55,17 @@ export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
       password: '',
     },
   });
-  const submitLogin = handleSubmit(login =>
-    connectCloud({ provider: 'webdav', ...login }),
-  );
+  const submitLogin = handleSubmit(async login => {
+    const problem = await connectCloud({ provider: 'webdav', ...login });
+    if (problem) {
+      const { title, message } = PROBLEM_TEXTS[problem];
+      setError(
+        problem === 'unauthorized' ? 'password' : 'url',
+        { message: `${title}. ${message}` },
+        { shouldFocus: true },
+      );
+    }
+  });
 
   return (
     <View style={styles.form}>
@@ -66,7 +74,7 @@ export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
         name="url"
         label="Server address"
         placeholder="cloud.example.com/remote.php/webdav"
-        hint="Your cloud’s WebDAV address. Nextcloud shows it in Files settings."
+        hint="Nextcloud shows it in Files settings › WebDAV."
         inputMode="url"
         returnKeyType="next"
         submitBehavior="submit"
@@ -85,7 +93,7 @@ export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
         control={control}
         name="password"
         label="Password"
-        hint="Kept in this phone’s keychain. An app password is safest."
+        hint="Kept in this phone’s keychain."
         autoComplete="current-password"
         secureTextEntry={!isPasswordVisible}
         returnKeyType="go"
@@ -103,7 +111,6 @@ export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
           />
         }
       />
-      {problem && <SyncProblemNotice problem={problem} />}
       <Button
         label={submitLabel}
         isLoading={isConnecting}

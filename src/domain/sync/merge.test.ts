@@ -68,10 +68,15 @@ describe('mergeRecords', () => {
 
 describe('mergeProfiles', () => {
   it('keeps the latest profile and skips devices without one', () => {
-    const latest = { updatedAt: 2, deviceId: 'a' };
+    const latest = { createdAt: 1, updatedAt: 2, deviceId: 'a' };
 
     expect(
-      mergeProfiles([null, latest, { updatedAt: 1, deviceId: 'b' }, null]),
+      mergeProfiles([
+        null,
+        latest,
+        { createdAt: 1, updatedAt: 1, deviceId: 'b' },
+        null,
+      ]),
     ).toBe(latest);
   });
 });

@@ -34,12 +34,25 @@ export function mergeRecords(
   return [...latestRecords.values()];
 }
 
+/** A later `createdAt` is another device's onboarding, which must not win. */
+function isPreferredProfile(
+  candidate: ProfileRecord,
+  current: ProfileRecord,
+): boolean {
+  return candidate.createdAt === current.createdAt
+    ? isNewer(candidate, current)
+    : candidate.createdAt < current.createdAt;
+}
+
+/** Keeps the last write of the profile that was created first. */
 export function mergeProfiles(
   profiles: readonly (ProfileRecord | null)[],
 ): ProfileRecord | null {
   return profiles.reduce(
-    (latest, profile) =>
-      profile && (!latest || isNewer(profile, latest)) ? profile : latest,
+    (current, profile) =>
+      profile && (!current || isPreferredProfile(profile, current))
+        ? profile
+        : current,
     null,
   );
 }

@@ -117,7 +117,7 @@ export function describeSyncStatus(
       return {
         label: 'Synced',
         title: `Synced ${formatAge(now - status.syncedAt)}`,
-        message: 'Changes sync by themselves while Nightreel is open.',
+        message: 'Your changes sync automatically.',
       };
     case 'problem':
       return PROBLEM_TEXTS[status.problem];

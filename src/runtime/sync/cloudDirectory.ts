@@ -30,13 +30,17 @@ function isSameSnapshot(first: CloudSnapshot, second: CloudSnapshot): boolean {
   );
 }
 
-/**
- * Returns a function that reads `store`. It downloads only changed files, and
- * resolves to its previous result, by identity, if nothing changed.
- */
-export function createSnapshotReader(
-  store: SyncStore,
-): () => Promise<CloudSnapshot> {
+interface SnapshotReader {
+  /**
+   * Downloads only changed files, and resolves to the previous snapshot, by
+   * identity, if nothing changed.
+   */
+  readSnapshot(): Promise<CloudSnapshot>;
+  /** Spares the next read from parsing a file that this device uploaded. */
+  cacheUpload(file: CloudFile): void;
+}
+
+export function createSnapshotReader(store: SyncStore): SnapshotReader {
   const cache = new Map<string, { revision: string | null; file: CloudFile }>();
   let snapshot: CloudSnapshot = { markers: [], files: [] };
 
@@ -64,7 +68,7 @@ export function createSnapshotReader(
     return file;
   }
 
-  return async () => {
+  async function readSnapshot(): Promise<CloudSnapshot> {
     const entries = await store.listFiles();
     const files = await Promise.all(
       entries.filter(({ name }) => isDeviceFileName(name)).map(readFile),
@@ -77,6 +81,11 @@ export function createSnapshotReader(
       snapshot = nextSnapshot;
     }
     return snapshot;
+  }
+
+  return {
+    readSnapshot,
+    cacheUpload: file => cache.set(file.name, { revision: null, file }),
   };
 }
 

@@ -215,10 +215,9 @@ it('leaves local data untouched beside a file of a newer format, and says why', 
 });
 
 describe('a new device', () => {
-  /** Finishes onboarding later than the cloud's data was written. */
-  async function createOnboardedDevice() {
+  async function createOnboardedDevice(clockOffsetMs = MINUTE_MS) {
     const device = await createDevice(cloud, { profile: null });
-    device.setClockOffset(MINUTE_MS);
+    device.setClockOffset(clockOffsetMs);
     await updateProfile(device.runtime, () => ({ firstName: 'Default' }));
     return device;
   }
@@ -230,13 +229,27 @@ describe('a new device', () => {
     expect(device.getTitleIds()).toEqual(['alien']);
   });
 
-  it('does not overwrite the cloud’s profile with its own', async () => {
+  it.each([MINUTE_MS, -HOUR_MS])(
+    'does not overwrite the cloud’s profile with a clock offset of %d ms',
+    async clockOffsetMs => {
+      const device = await createOnboardedDevice(clockOffsetMs);
+
+      await device.engine.connectCloud(TEST_CONNECTION);
+      await syncInOrder(deviceA);
+
+      expect(deviceA.getProfile().firstName).toBe('Maya');
+      expect(device.getProfile().firstName).toBe('Maya');
+    },
+  );
+
+  it('does not overwrite a profile that the cloud lists late', async () => {
     const device = await createOnboardedDevice();
-
+    const listFiles = jest.spyOn(directory, 'listFiles').mockResolvedValue([]);
     await device.engine.connectCloud(TEST_CONNECTION);
-    await syncInOrder(deviceA);
+    listFiles.mockRestore();
 
-    expect(deviceA.getProfile().firstName).toBe('Maya');
+    await syncInOrder(deviceA, device);
+
     expect(device.getProfile().firstName).toBe('Maya');
   });
 

@@ -55,7 +55,7 @@ export function createSyncSession({
   isActive,
 }: SyncSessionOptions): SyncSession {
   const ownFileName = getDeviceFileName(deviceId);
-  const readSnapshot = createSnapshotReader(store);
+  const { readSnapshot, cacheUpload } = createSnapshotReader(store);
   let lastSync: CompletedSync | null = null;
 
   function hasUnsyncedChanges(): boolean {
@@ -101,14 +101,16 @@ export function createSyncSession({
 
     const lists = library.state.getState();
     const profile = settings.getValue(profileSetting);
-    const content = serializeDeviceFile({
+    const file = {
       appliedMarkerIds: plan.appliedMarkerIds,
       profile,
       records: library.getRecords(),
-    });
+    };
+    const content = serializeDeviceFile(file);
     const ownFile = snapshot.files.find(({ name }) => name === ownFileName);
     if (isActive() && plan.canUpload && content !== ownFile?.content) {
       await store.writeFile(ownFileName, content);
+      cacheUpload({ name: ownFileName, content, status: 'valid', file });
       return { snapshot: null, plan, lists, profile };
     }
     return { snapshot, plan, lists, profile };

@@ -1,0 +1,149 @@
+import { expect } from '@playwright/test';
+
+import { WEBDAV_TEST_LOGIN } from '../../dev/fakes/webDavTestLogin';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  eraseAllData,
+  fillWebDavForm,
+  goBack,
+  openCloudSync,
+  restoreFromCloud,
+  setNetworkState,
+  turnOnSync,
+} from '../support/sync';
+
+const VIEWER = {
+  watchlist: [{ titleId: 'dune-2021' }, { titleId: 'jaws-1975' }],
+  watched: [{ titleId: 'alien-1979', stars: 5 }],
+};
+
+async function setFault(page, fault) {
+  await page.evaluate(
+    code => window.nightreelDev.services.syncStores.setFault(code),
+    fault,
+  );
+}
+
+async function syncWithFault(page, fault) {
+  await setFault(page, fault);
+  await page.getByRole('button', { name: /^(Sync now|Try again)$/ }).click();
+}
+
+async function syncWithOtherFile(page, content) {
+  await page.evaluate(
+    ([login, text]) =>
+      window.nightreelDev.services.syncStores
+        .createStore({ provider: 'webdav', ...login })
+        .writeFile('device-other.json', text),
+    [WEBDAV_TEST_LOGIN, content],
+  );
+  await syncWithFault(page, null);
+}
+
+async function captureWithText(page, text, name) {
+  await page.getByText(text).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+test('sync setup', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER });
+  await openCloudSync(page);
+  await captureWithText(page, 'Sync with iCloud', 'sync-setup-icloud');
+
+  await setFault(page, 'signed-out');
+  await page.getByRole('button', { name: 'Sync with iCloud' }).click();
+  await captureWithText(page, 'iCloud Drive is off', 'sync-setup-signed-out');
+  await setFault(page, null);
+
+  await page.getByRole('tab', { name: 'WebDAV' }).click();
+  await captureScreen(page, 'sync-setup-webdav');
+
+  const connectButton = page.getByRole('button', { name: 'Connect' });
+  await page.getByLabel('Server address').fill('http://cloud.example.com');
+  await connectButton.click();
+  await captureWithText(page, 'Enter your password.', 'sync-setup-invalid');
+
+  await fillWebDavForm(page, { password: 'wrong' });
+  await connectButton.click();
+  await captureWithText(page, 'refused the password', 'sync-setup-refused');
+
+  await goBack(page);
+  await captureWithText(page, 'Leave without', 'sync-setup-leave');
+});
+
+test('sync connected', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER });
+  await turnOnSync(page, {
+    url: 'https://nextcloud.the-featherstonehaugh-family.example.com/dav',
+    username: 'maya.featherstonehaugh@example.com',
+  });
+  await captureWithText(page, 'Synced just now', 'sync-synced');
+
+  await setNetworkState(page, 'offline');
+  await captureWithText(page, 'You’re offline', 'sync-offline');
+  await setNetworkState(page, 'online');
+
+  await page.getByRole('button', { name: 'Turn off sync' }).click();
+  await captureWithText(page, 'Turn off sync?', 'sync-turn-off');
+  await page.getByRole('button', { name: 'Keep it on' }).click();
+
+  await goBack(page);
+  await captureWithText(page, 'Erase my data', 'sync-settings-row');
+
+  await page.getByRole('button', { name: 'Erase my data' }).click();
+  await captureWithText(page, 'Erase all your data?', 'sync-erase');
+});
+
+test('sync problems', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER });
+  await turnOnSync(page);
+
+  await syncWithOtherFile(page, '{"formatVersion":');
+  await captureWithText(page, 'A sync file is damaged', 'sync-damaged-file');
+
+  await syncWithOtherFile(page, '{"formatVersion":2}');
+  await captureWithText(page, 'Update Nightreel', 'sync-newer-format');
+
+  await syncWithFault(page, 'unreachable');
+  await captureWithText(page, 'Can’t reach your cloud', 'sync-unreachable');
+
+  await syncWithFault(page, 'unauthorized');
+  await captureWithText(page, 'refused the password', 'sync-password');
+});
+
+test('sync restore', async ({ device, page }) => {
+  await device.openApp();
+  await page.getByRole('button', { name: 'Restore from your cloud' }).click();
+  await captureWithText(page, 'Restore from iCloud', 'sync-restore');
+  await goBack(page);
+
+  await restoreFromCloud(page);
+  await captureWithText(page, 'Nothing to restore', 'sync-restore-empty');
+});
+
+test('sync erase', async ({ device, page, secondDevice }) => {
+  await device.openApp({ viewer: VIEWER });
+  await turnOnSync(page);
+  await goBack(page);
+  await secondDevice.openApp();
+  await restoreFromCloud(secondDevice.page);
+  await expect(secondDevice.page.getByText('Welcome back')).toBeVisible();
+
+  await setNetworkState(page, 'offline');
+  await eraseAllData(page);
+  await captureWithText(page, 'Erased from this phone', 'sync-erase-pending');
+
+  await page.evaluate(() => window.nightreelDev.seedViewer({}));
+  await openCloudSync(page);
+  await captureWithText(page, 'isn’t erased yet', 'sync-erase-waiting');
+
+  await setNetworkState(page, 'online');
+  await expect(page.getByText('isn’t erased yet')).toBeHidden();
+  await secondDevice.restartApp();
+  await captureWithText(
+    secondDevice.page,
+    'Your synced data was erased',
+    'sync-erased-elsewhere',
+  );
+});

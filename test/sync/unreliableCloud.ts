@@ -1,0 +1,54 @@
+import { createMemoryCloud } from '../../dev/fakes/fakeCloud';
+import { isDeviceFileName } from '../../src/domain/sync/deviceFile';
+import {
+  SyncStoreError,
+  type SyncStore,
+} from '../../src/services/sync/syncStore';
+
+interface CloudConditions {
+  /** How many requests succeed before an outage begins. */
+  requestBudget: number;
+  /** Hides an uploaded device file until `deliverUpload`, as iCloud may. */
+  isUploadDelayed: boolean;
+}
+
+export function createUnreliableCloud() {
+  const directory = createMemoryCloud().openDirectory('');
+  const delayedUploads = new Map<string, string>();
+  const conditions = { requestBudget: Infinity, isUploadDelayed: false };
+
+  async function sendRequest<Result>(request: () => Promise<Result>) {
+    conditions.requestBudget -= 1;
+    if (conditions.requestBudget < 0) {
+      throw new SyncStoreError('unreachable');
+    }
+    return request();
+  }
+
+  async function writeFile(name: string, content: string) {
+    if (conditions.isUploadDelayed && isDeviceFileName(name)) {
+      delayedUploads.set(name, content);
+    } else {
+      await directory.writeFile(name, content);
+    }
+  }
+
+  return {
+    openDirectory: (): SyncStore => ({
+      listFiles: () => sendRequest(directory.listFiles),
+      readFile: name => sendRequest(() => directory.readFile(name)),
+      writeFile: (name, content) => sendRequest(() => writeFile(name, content)),
+      deleteFile: name => sendRequest(() => directory.deleteFile(name)),
+    }),
+    setConditions({ requestBudget, isUploadDelayed }: CloudConditions) {
+      Object.assign(conditions, { requestBudget, isUploadDelayed });
+    },
+    async deliverUpload(name: string) {
+      const content = delayedUploads.get(name);
+      if (content !== undefined) {
+        delayedUploads.delete(name);
+        await directory.writeFile(name, content);
+      }
+    },
+  };
+}
