@@ -1,5 +1,8 @@
 """The composition root: builds the real services."""
 
+from nightreel.assistant.catalogue_index import build_assistant_index
+from nightreel.assistant.editorial import read_editorials
+from nightreel.assistant.engine import AssistantEngine
 from nightreel.catalogue.indexed_catalogue import IndexedCatalogue
 from nightreel.recommendations.snapshot_source import create_snapshot_source
 from nightreel.services import Services
@@ -9,5 +12,10 @@ from nightreel.weather.source import DatabaseWeatherSource
 
 def build_services(settings: Settings) -> Services:
     catalogue = IndexedCatalogue(settings.catalogue_check_interval_seconds)
-    snapshots = create_snapshot_source(settings)
-    return Services(catalogue=catalogue, snapshots=snapshots, weather=DatabaseWeatherSource())
+    snapshots = create_snapshot_source(settings, extension_builders=[build_assistant_index])
+    return Services(
+        catalogue=catalogue,
+        snapshots=snapshots,
+        assistant=AssistantEngine(catalogue, snapshots, read_editorials),
+        weather=DatabaseWeatherSource(),
+    )

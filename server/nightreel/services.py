@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from nightreel.assistant.service import AssistantService
 from nightreel.catalogue.source import CatalogueSource
 from nightreel.recommendations.snapshot_source import SnapshotSource
 from nightreel.weather.source import WeatherSource
@@ -15,6 +16,7 @@ EXTENSION_NAME = "nightreel.services"
 class Services:
     catalogue: CatalogueSource
     snapshots: SnapshotSource
+    assistant: AssistantService
     weather: WeatherSource
 
 

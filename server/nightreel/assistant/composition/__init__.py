@@ -1,0 +1,1 @@
+"""Stage 4: words the reply. It never reads `plot` or `keywords`."""

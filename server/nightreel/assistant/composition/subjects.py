@@ -1,0 +1,63 @@
+"""What every reply about a named title says: which title is meant, and if it can be watched."""
+
+from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
+from nightreel.recommendations.eligibility import build_availability_mask
+from nightreel.recommendations.reasons import describe_merits
+
+# A namesake with a smaller share of the chosen title's votes is not worth a mention.
+MIN_NAMESAKE_VOTE_SHARE = 0.02
+
+
+def _find_notable_namesake(context: ReplyContext) -> int | None:
+    vote_counts = context.viewer.snapshot.vote_counts
+    for subject in context.request.subjects[:1]:
+        for index in subject.namesake_indices:
+            if vote_counts[index] >= MIN_NAMESAKE_VOTE_SHARE * vote_counts[subject.title_index]:
+                return index
+    return None
+
+
+def describe_assumption(context: ReplyContext) -> str:
+    """Say which of several titles with one name the reply is about."""
+    if context.request.is_follow_up or (other_index := _find_notable_namesake(context)) is None:
+        return ""
+    snapshot, index = context.viewer.snapshot, context.request.subject_indices[0]
+    return context.phrases.render_phrase(
+        "subject.assumption",
+        title=snapshot.names[index],
+        year=snapshot.years[index],
+        other_year=snapshot.years[other_index],
+    )
+
+
+def list_namesake_prompts(context: ReplyContext, entry: str) -> list[str]:
+    if context.request.is_follow_up or (index := _find_notable_namesake(context)) is None:
+        return []
+    snapshot = context.viewer.snapshot
+    return context.phrases.list_prompts(
+        entry, title=f"{snapshot.names[index]} ({snapshot.years[index]})"
+    )
+
+
+def is_watched(context: ReplyContext, details: TitleDetails) -> bool:
+    viewer = context.viewer.context
+    return (
+        details.title.id in viewer.watched_title_ids or details.title.id in viewer.liked_title_ids
+    )
+
+
+def describe_status(context: ReplyContext, details: TitleDetails) -> str:
+    """Explain why the title has no card."""
+    if is_watched(context, details):
+        return context.phrases.render_phrase("subject.watched")
+    if not build_availability_mask(context.viewer.snapshot, context.viewer.context)[details.index]:
+        return context.phrases.render_phrase("subject.unavailable")
+    return ""
+
+
+def build_subject_cards(context: ReplyContext, subjects: list[TitleDetails]) -> dict[int, str]:
+    return {
+        details.index: describe_merits(context.viewer.snapshot, details.index)
+        for details in subjects
+        if context.viewer.is_eligible[details.index]
+    }

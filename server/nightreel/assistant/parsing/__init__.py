@@ -1,0 +1,1 @@
+"""Stage 1: turns a conversation into a typed `Request`."""

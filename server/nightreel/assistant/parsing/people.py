@@ -1,0 +1,134 @@
+"""Finds the directors and actors that a message names."""
+
+from dataclasses import dataclass
+
+from nightreel.assistant.parsing.cues import NAME_CUES
+from nightreel.assistant.parsing.utterance import Span, Utterance
+from nightreel.assistant.parsing.vocabulary import find_phrases, list_content_positions
+from nightreel.assistant.request import Condition, Criterion
+from nightreel.assistant.retrieval.name_index import NameIndex, find_closest_key
+from nightreel.assistant.terms import is_common_word
+from nightreel.catalogue.names import build_name_key
+
+MAX_NAME_LENGTH = 4
+MAX_FUZZY_SEARCH_COUNT = 3
+MIN_SURNAME_LENGTH = 4
+
+
+@dataclass(frozen=True)
+class PersonMatch:
+    span: Span
+    name: str
+
+
+def _list_keys(utterance: Utterance, span: Span) -> tuple[str, str]:
+    """Return the key of `span` with and without a possessive ending."""
+    key = build_name_key(utterance.get_source(span))
+    return key, key.removesuffix("s")
+
+
+def find_full_names(utterance: Utterance, names: NameIndex) -> list[PersonMatch]:
+    content_positions = set(list_content_positions(utterance, find_phrases(utterance)))
+    matches: list[PersonMatch] = []
+    for start in range(len(utterance.tokens)):
+        if (matches and start < matches[-1].span.end) or utterance.get_word(start) in (
+            "a",
+            "an",
+            "the",
+        ):
+            continue
+        for end in range(start + MAX_NAME_LENGTH, start + 1, -1):
+            span = Span(start, end)
+            if not utterance.is_available(span) or content_positions.isdisjoint(span.positions):
+                continue
+            keys = _list_keys(utterance, span)
+            name = names.person_by_key.get(keys[0]) or names.person_by_key.get(keys[1])
+            if name and " " in name and utterance.get_word(end - 1) not in ("s", "a", "i"):
+                matches.append(PersonMatch(span, name))
+                break
+    return matches
+
+
+def has_person_cue(utterance: Utterance, span: Span) -> bool:
+    has_lead = span.start in utterance.find_ends(NAME_CUES["person_lead"])
+    return has_lead or utterance.matches_at(NAME_CUES["person_tail"], span.end)
+
+
+def _list_content_runs(utterance: Utterance) -> list[Span]:
+    runs: list[Span] = []
+    for position in list_content_positions(utterance, find_phrases(utterance)):
+        if runs and runs[-1].end == position and not utterance.tokens[position].starts_clause:
+            runs[-1] = Span(runs[-1].start, position + 1)
+        else:
+            runs.append(Span(position, position + 1))
+    return [run for run in runs if len(run.positions) <= MAX_NAME_LENGTH]
+
+
+def _match_partial_name(utterance: Utterance, span: Span, names: NameIndex) -> str | None:
+    """Resolve a surname or a misspelt name."""
+    keys = _list_keys(utterance, span)
+    words = utterance.get_words(span)
+    is_rare = not all(map(is_common_word, words))
+    is_required = span.start in utterance.find_ends(NAME_CUES["required_person_lead"])
+    is_cued = has_person_cue(utterance, span)
+    is_capitalised = utterance.tokens[span.start].is_capitalised
+    if (
+        not (is_rare or is_required or (is_cued and is_capitalised))
+        or len(keys[0]) < MIN_SURNAME_LENGTH
+    ):
+        return None
+    if name := names.person_by_surname.get(keys[0]) or names.person_by_surname.get(keys[1]):
+        return name
+    if len(words) > 1:
+        return names.person_by_key.get(find_closest_key(keys[0], names.person_keys) or "")
+    surname = (
+        find_closest_key(keys[0], list(names.person_by_surname)) if is_cued and is_rare else None
+    )
+    return (
+        names.person_by_surname.get(surname or "")
+        if len(keys[0]) > MIN_SURNAME_LENGTH + 2
+        else None
+    )
+
+
+def _build_criterion(utterance: Utterance, match: PersonMatch) -> Criterion:
+    directed = Condition(has={"directors": [match.name]})
+    acted = Condition(has={"cast": [match.name]})
+    is_director = match.span.start in utterance.find_ends(NAME_CUES["director_lead"])
+    if is_director or utterance.matches_at(NAME_CUES["director_tail"], match.span.end):
+        return Criterion("person", f"directed by {match.name}", (directed,))
+    if match.span.start in utterance.find_ends(NAME_CUES["actor_lead"]):
+        return Criterion("person", f"starring {match.name}", (acted,))
+    if utterance.get_word(match.span.start - 1) == "with":
+        return Criterion("person", f"with {match.name}", (acted, directed))
+    return Criterion("person", f"from {match.name}", (directed, acted))
+
+
+def consume_people(utterance: Utterance, names: NameIndex) -> list[tuple[Span, Criterion]]:
+    criteria = []
+
+    def consume_person(match: PersonMatch) -> None:
+        criteria.append((match.span, _build_criterion(utterance, match)))
+        utterance.consume(match.span, "PERSON")
+
+    for match in find_full_names(utterance, names):
+        consume_person(match)
+    for span in _list_content_runs(utterance)[:MAX_FUZZY_SEARCH_COUNT]:
+        if name := _match_partial_name(utterance, span, names):
+            consume_person(PersonMatch(span, name))
+    return criteria
+
+
+def consume_unknown_person(utterance: Utterance) -> str:
+    """Return the name after "starring" or "directed by" that no known person has consumed."""
+    required_starts = utterance.find_ends(NAME_CUES["required_person_lead"])
+    for span in _list_content_runs(utterance):
+        tokens = utterance.tokens[span.start : span.end]
+        is_full_name = (
+            len(tokens) > 1 and has_person_cue(utterance, span) and tokens[-1].is_capitalised
+        )
+        if span.start in required_starts or is_full_name:
+            name = utterance.get_source(span)
+            utterance.consume(span, "PERSON")
+            return name
+    return ""

@@ -1,0 +1,68 @@
+"""Criteria from the vocabulary, and free-text subjects such as "about a lighthouse keeper"."""
+
+from nightreel.assistant.parsing.cues import TOPIC_CUES
+from nightreel.assistant.parsing.utterance import Span, Utterance
+from nightreel.assistant.parsing.vocabulary import PhraseMatch, find_phrases, list_content_positions
+from nightreel.assistant.request import Condition, Criterion
+
+FREE_TOPIC_LABEL = "on that subject"
+# Inside "about ...", a word of another group is part of the subject: "about a dark secret".
+GROUPS_INSIDE_TOPIC = ("topic", "genre", "origin", "platform", "kind")
+
+
+def build_free_topic(words: list[str]) -> Criterion:
+    """The label leaves `words` out, since repeating them would confirm a detail of a plot."""
+    return Criterion("topic", FREE_TOPIC_LABEL, (Condition(words=" ".join(words)),))
+
+
+def _find_topic_spans(utterance: Utterance, cue: str) -> list[Span]:
+    spans = []
+    for start in sorted(utterance.find_ends(TOPIC_CUES[cue])):
+        clause_end = utterance.find_clause_end(start - 1)
+        ends = (
+            end for end in range(start, clause_end) if utterance.matches_at(TOPIC_CUES["end"], end)
+        )
+        spans.append(Span(start, next(ends, clause_end)))
+    return spans
+
+
+def _find_modifier_spans(utterance: Utterance, phrases: list[PhraseMatch]) -> list[Span]:
+    """Return the words before a kind or genre, as in "a lighthouse film"."""
+    return [
+        Span(match.span.start - 1, match.span.start)
+        for match in phrases
+        if match.criterion
+        and match.criterion.group in ("kind", "genre")
+        and not utterance.tokens[match.span.start].starts_clause
+    ]
+
+
+def consume_phrases(utterance: Utterance) -> list[tuple[Span, Criterion]]:
+    topic_spans = _find_topic_spans(utterance, "lead")
+    topic_positions = {position for span in topic_spans for position in span.positions}
+    phrases = [
+        match
+        for match in find_phrases(utterance)
+        if match.span.start not in topic_positions
+        or match.criterion is None
+        or match.criterion.group in GROUPS_INSIDE_TOPIC
+    ]
+    topic_spans += _find_topic_spans(utterance, "weak_lead") + _find_modifier_spans(
+        utterance, phrases
+    )
+    criteria = [(match.span, match.criterion) for match in phrases if match.criterion]
+    for match in phrases:
+        utterance.consume(match.span)
+    for topic_span in topic_spans:
+        positions = [
+            position
+            for position in list_content_positions(utterance, [])
+            if position in topic_span.positions
+        ]
+        if positions:
+            span = Span(positions[0], positions[-1] + 1)
+            criteria.append(
+                (span, build_free_topic([utterance.get_word(position) for position in positions]))
+            )
+            utterance.consume(span)
+    return criteria

@@ -1,0 +1,172 @@
+"""The phrases that name a criterion, and how they are found in a message."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from pydantic import TypeAdapter
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from nightreel.assistant.parsing.utterance import Span, Utterance
+from nightreel.assistant.request import Condition, Criterion
+from nightreel.assistant.resources import read_toml, split_list
+from nightreel.assistant.terms import is_common_word
+from nightreel.catalogue.platforms import PLATFORMS_BY_ID
+from nightreel.recommendations.themes import THEMES
+
+WORD_LISTS = read_toml("words.toml")
+FILLER_WORDS = frozenset(WORD_LISTS["filler"].split())
+MIN_CORRECTED_LENGTH = 5
+MIN_TWICE_CORRECTED_LENGTH = 9
+# "What's on now?" does not name the platform NOW.
+AMBIGUOUS_PLATFORM_IDS = ("now",)
+
+Entry = tuple[list[str], Criterion | None]
+"""Phrases and their criterion. The criterion of an ignored phrase is None."""
+
+
+@dataclass(frozen=True)
+class PhraseMatch:
+    span: Span
+    criterion: Criterion | None
+
+
+def _list_theme_entries() -> Iterator[Entry]:
+    for theme in THEMES.values():
+        for term in theme.terms:
+            conditions = (
+                Condition(has={"stated_themes": [theme.id]}, words=term),
+                Condition(has={"themes": [theme.id]}, words=term),
+                Condition(has={"themes": [theme.id]}),
+            )
+            yield [term], Criterion("topic", f"about {theme.topic}", conditions)
+
+
+def _list_platform_entries() -> Iterator[Entry]:
+    for platform in PLATFORMS_BY_ID.values():
+        phrases = split_list(WORD_LISTS["platform_phrases"].get(platform.id, ""))
+        if platform.id not in AMBIGUOUS_PLATFORM_IDS:
+            phrases.append(f"on {platform.name}")
+        condition = Condition(platform_id=platform.id)
+        yield phrases, Criterion("platform", f"on {platform.name}", (condition,))
+
+
+def _list_origin_entries() -> Iterator[Entry]:
+    table = read_toml("origins.toml")
+    for origin in table["origins"]:
+        countries = origin["countries"]
+        conditions = [Condition(has={"countries": countries})]
+        if languages := origin.get("languages"):
+            conditions = [
+                Condition(has={"languages": languages}),
+                Condition(only={"countries": countries}, missing="languages"),
+                Condition(
+                    has={"countries": countries},
+                    lacks={
+                        "countries": [
+                            code for code in table["english_countries"] if code not in countries
+                        ]
+                    },
+                    missing="languages",
+                ),
+            ]
+        else:
+            conditions.insert(0, Condition(only={"countries": countries}))
+        yield split_list(origin["phrases"]), Criterion("origin", origin["label"], tuple(conditions))
+    foreign_conditions = (
+        Condition(present="languages", lacks={"languages": ["en"]}),
+        Condition(
+            missing="languages",
+            present="countries",
+            lacks={"countries": table["english_countries"]},
+        ),
+    )
+    foreign = Criterion(
+        "origin", "foreign-language", foreign_conditions, negated_label="no subtitles"
+    )
+    yield split_list(table["foreign_phrases"]), foreign
+
+
+def _list_declared_entries() -> Iterator[Entry]:
+    tables = read_toml("criteria.toml")
+    yield split_list(tables.pop("ignored_phrases")), None
+    adapter = TypeAdapter(Criterion)
+    for group, entries in tables.items():
+        for entry in entries:
+            yield (
+                split_list(entry.pop("phrases")),
+                adapter.validate_python({"group": group, **entry}),
+            )
+
+
+def _build_vocabulary() -> dict[tuple[str, ...], Criterion | None]:
+    """A later source overrides an earlier one."""
+    sources = (
+        _list_theme_entries,
+        _list_platform_entries,
+        _list_origin_entries,
+        _list_declared_entries,
+    )
+    return {
+        tuple(token.word for token in Utterance(phrase).tokens): criterion
+        for list_entries in sources
+        for phrases, criterion in list_entries()
+        for phrase in phrases
+    }
+
+
+_CRITERION_BY_PHRASE = _build_vocabulary()
+_MAX_PHRASE_LENGTH = max(map(len, _CRITERION_BY_PHRASE))
+_PHRASE_WORDS = frozenset(word for phrase in _CRITERION_BY_PHRASE for word in phrase)
+_CORRECTIONS = [*sorted(_PHRASE_WORDS), *sorted(FILLER_WORDS)]
+
+
+def get_criterion(phrase: str) -> Criterion:
+    criterion = _CRITERION_BY_PHRASE[tuple(phrase.split())]
+    if criterion is None:
+        raise KeyError(f"phrase {phrase!r} is ignored and has no criterion")
+    return criterion
+
+
+def is_filler(word: str) -> bool:
+    return word in FILLER_WORDS or word[0].isdigit() or len(word) == 1
+
+
+def _match_longest_phrase(utterance: Utterance, start: int) -> PhraseMatch | None:
+    if not {utterance.get_word(start), utterance.get_word(start).removesuffix("s")} & _PHRASE_WORDS:
+        return None
+    for end in range(min(start + _MAX_PHRASE_LENGTH, len(utterance.tokens)), start, -1):
+        *words, last_word = utterance.get_words(Span(start, end))
+        for phrase in ((*words, last_word), (*words, last_word.removesuffix("s"))):
+            if phrase in _CRITERION_BY_PHRASE and end <= utterance.find_clause_end(start):
+                return PhraseMatch(Span(start, end), _CRITERION_BY_PHRASE[phrase])
+    return None
+
+
+def find_phrases(utterance: Utterance) -> list[PhraseMatch]:
+    """Return the longest phrases that do not overlap, from left to right."""
+    matches: list[PhraseMatch] = []
+    for start in range(len(utterance.tokens)):
+        is_free = not matches or start >= matches[-1].span.end
+        if is_free and (match := _match_longest_phrase(utterance, start)):
+            matches.append(match)
+    return matches
+
+
+def list_content_positions(utterance: Utterance, phrases: list[PhraseMatch]) -> list[int]:
+    """Return the positions of the words that are not filler, consumed or part of `phrases`."""
+    covered = {position for match in phrases for position in match.span.positions}
+    return [
+        position
+        for position, token in enumerate(utterance.tokens)
+        if not (token.is_consumed or position in covered or is_filler(token.word))
+    ]
+
+
+def find_correction(word: str) -> str | None:
+    """Return the vocabulary word that `word` misspells: "comdey" gives "comedy"."""
+    if len(word) < MIN_CORRECTED_LENGTH or word in _PHRASE_WORDS or is_common_word(word):
+        return None
+    max_edit_count = 2 if len(word) >= MIN_TWICE_CORRECTED_LENGTH else 1
+    match = process.extractOne(word, _CORRECTIONS, scorer=OSA.distance, score_cutoff=max_edit_count)
+    return match[0] if match and match[0][0] == word[0] else None

@@ -1,0 +1,1 @@
+"""Stage 3: orders the retrieved titles."""

@@ -1,0 +1,81 @@
+"""Ranks titles against a remembered scene."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+import numpy as np
+
+from nightreel.assistant.catalogue_index import get_text_index
+from nightreel.assistant.request import Request
+from nightreel.recommendations.arrays import FloatArray
+from nightreel.recommendations.eligibility import build_index_mask
+from nightreel.recommendations.selection import select_top
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+
+MAX_GUESS_COUNT = 3
+# Coefficients of a log-linear model of which title is meant, tuned on the development scenes.
+TEXT_WEIGHT = 3.0
+YEAR_DISTANCE_WEIGHT = 0.85
+GENRE_WEIGHT = 1.5
+KIND_WEIGHT = 2.0
+FAME_WEIGHT = 0.41
+MAX_FAME = 9.0
+# The lead of the first guess over the second.
+MIN_CERTAIN_MARGIN = 4.0
+MIN_LIKELY_MARGIN = 1.5
+MIN_LIKELY_COVERAGE = 0.4
+MAX_RUNNER_UP_GAP = 6.0
+
+Confidence = Literal["certain", "likely", "unsure"]
+
+
+@dataclass(frozen=True)
+class Guesses:
+    title_indices: list[int]
+    confidence: Confidence
+
+
+def _score_years(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
+    """Penalise titles outside the years mentioned. Memory is vague, so none is ruled out."""
+    bounds = [item.any_of[0] for item in request.select_criteria("era")]
+    years = snapshot.years
+    first_year = min((bound.at_least.get("years", 0) for bound in bounds), default=0)
+    last_year = max((bound.at_most.get("years", np.inf) for bound in bounds), default=np.inf)
+    distances = np.maximum(np.maximum(first_year - years, years - last_year), 0)
+    return np.asarray(-np.log1p(distances), dtype=np.float32)
+
+
+def _score_hints(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
+    genres = [
+        label for item in request.select_criteria("genre") for label in item.list_labels("genres")
+    ]
+    kinds = [
+        label for item in request.select_criteria("kind") for label in item.list_labels("kinds")
+    ]
+    scores = (
+        YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
+        + GENRE_WEIGHT * snapshot.genres.count_matches(genres)
+        + KIND_WEIGHT
+        * (snapshot.kinds.build_mask(kinds) * 1.0 + snapshot.kinds.build_mask(["movie", *kinds]))
+        + FAME_WEIGHT * np.minimum(np.log1p(snapshot.vote_counts), MAX_FAME)
+    )
+    return np.asarray(scores, dtype=np.float32)
+
+
+def rank_guesses(snapshot: CatalogueSnapshot, request: Request) -> Guesses:
+    matches = get_text_index(snapshot).match_text(request.description)
+    scores = TEXT_WEIGHT * matches.scores + _score_hints(snapshot, request)
+    is_candidate = (matches.scores > 0) & ~build_index_mask(
+        snapshot, list(request.rejected_indices)
+    )
+    title_indices = select_top(scores, is_candidate, MAX_GUESS_COUNT)
+    if not title_indices:
+        return Guesses([], "unsure")
+    best, *others = title_indices
+    margin = scores[best] - scores[others[0]] if others else MIN_CERTAIN_MARGIN
+    if margin < MIN_LIKELY_MARGIN or matches.coverage[best] < MIN_LIKELY_COVERAGE:
+        return Guesses(title_indices, "unsure")
+    plausible = [
+        index for index in title_indices if scores[best] - scores[index] <= MAX_RUNNER_UP_GAP
+    ]
+    return Guesses(plausible, "certain" if margin >= MIN_CERTAIN_MARGIN else "likely")

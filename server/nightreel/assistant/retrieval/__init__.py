@@ -1,0 +1,1 @@
+"""Stage 2: finds the titles that satisfy a request."""

@@ -1,0 +1,82 @@
+"""Tests every title against a criterion."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from nightreel.assistant.catalogue_index import get_text_index
+from nightreel.assistant.request import Condition, Criterion, LabelField, NumberField
+from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.columns import LabelColumn
+from nightreel.recommendations.eligibility import build_availability_mask
+from nightreel.recommendations.viewer import Viewer
+
+
+def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
+    column: LabelColumn = getattr(viewer.snapshot, field_name)
+    return column
+
+
+def _get_numbers(viewer: Viewer, field_name: NumberField) -> FloatArray:
+    if field_name == "days_since_arrival":
+        numbers = viewer.today - viewer.offer_days.added_days
+    elif field_name == "days_until_departure":
+        numbers = viewer.offer_days.leaving_days - viewer.today
+    else:
+        numbers = getattr(viewer.snapshot, field_name)
+    return np.asarray(numbers, dtype=np.float32)
+
+
+def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
+    snapshot = viewer.snapshot
+    mask = np.ones(snapshot.title_count, dtype=np.bool_)
+    for field_name, labels in condition.has.items():
+        mask &= _get_column(viewer, field_name).build_mask(labels)
+    for field_name, labels in condition.has_all.items():
+        mask &= _get_column(viewer, field_name).count_matches(labels) == len(labels)
+    for field_name, labels in condition.only.items():
+        column = _get_column(viewer, field_name)
+        mask &= column.is_present & (column.count_matches(labels) == np.diff(column.offsets))
+    for field_name, labels in condition.lacks.items():
+        mask &= ~_get_column(viewer, field_name).build_mask(labels)
+    for number_field, minimum in condition.at_least.items():
+        mask &= _get_numbers(viewer, number_field) >= np.float32(minimum)
+    for number_field, maximum in condition.at_most.items():
+        mask &= _get_numbers(viewer, number_field) <= np.float32(maximum)
+    if condition.present:
+        mask &= _get_column(viewer, condition.present).is_present
+    if condition.missing:
+        mask &= ~_get_column(viewer, condition.missing).is_present
+    if condition.words:
+        mask &= get_text_index(snapshot).build_subject_mask(condition.words)
+    if condition.platform_id:
+        scope = {"platform_ids": [condition.platform_id], "bundle_route": False}
+        mask &= build_availability_mask(snapshot, viewer.context.model_copy(update=scope))
+    return mask
+
+
+def grade_criterion(
+    viewer: Viewer, criterion: Criterion, requested: Sequence[Criterion] = ()
+) -> FloatArray:
+    """Return 0 for a title that fails `criterion`, and up to 1 by the first condition it meets.
+
+    A negation spares the genres in `requested`, so that "horror, but not scary" is answerable.
+    """
+    if criterion.is_negated:
+        spared = [
+            condition for item in requested if not item.is_negated for condition in item.any_of
+        ]
+        extra_conditions = [item for item in criterion.negated_any_of if item not in spared]
+        masks = [
+            _build_condition_mask(viewer, item) for item in (*criterion.any_of, *extra_conditions)
+        ]
+        return np.asarray(~np.logical_or.reduce(masks), dtype=np.float32)
+    grades = np.zeros(viewer.snapshot.title_count, dtype=np.float32)
+    # Conditions for titles without moods or a language rank among themselves.
+    for missing in {condition.missing for condition in criterion.any_of}:
+        conditions = [condition for condition in criterion.any_of if condition.missing == missing]
+        for rank, condition in enumerate(conditions):
+            np.maximum(
+                grades, _build_condition_mask(viewer, condition) / np.float32(rank + 1), out=grades
+            )
+    return grades

@@ -1,0 +1,91 @@
+"""BM25 over the text of every title."""
+
+from collections import Counter
+from dataclasses import dataclass
+from itertools import chain
+
+import numpy as np
+from scipy.sparse import csc_array, csr_array
+from sklearn.feature_extraction.text import CountVectorizer
+
+from nightreel.assistant.terms import extract_terms, get_term_weight
+from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.recommendations.records import RecordReader, TitleRecord
+
+BM25_K1 = 1.2
+BM25_B = 0.85
+BM25_K3 = 2.0
+INDEXED_CAST_COUNT = 6
+# A subject of more terms is a description: a title need not match every one of them.
+MAX_EXACT_TERM_COUNT = 2
+MIN_SUBJECT_COVERAGE = 0.65
+
+
+@dataclass(frozen=True)
+class TextMatches:
+    scores: FloatArray
+    coverage: FloatArray
+    """The share of the query's weight that each title matches, from 0 to 1."""
+
+
+@dataclass(frozen=True)
+class TextIndex:
+    column_by_term: dict[str, int]
+    full_text: csc_array
+    """Titles by terms: the BM25 term frequency factor of the summary, plot and credits."""
+    summaries: csc_array
+    """Titles by terms: whether the overview or a keyword has the term."""
+
+    def match_text(self, text: str) -> TextMatches:
+        """Score every title, on a scale that grows with the square root of the query's length."""
+        term_counts = Counter(extract_terms(text))
+        total_weight = max(sum(map(get_term_weight, term_counts)), 1)
+        terms = [term for term in term_counts if term in self.column_by_term]
+        weights = np.array([get_term_weight(term) for term in terms], dtype=np.float32)
+        counts = np.array([term_counts[term] for term in terms], dtype=np.float32)
+        columns = self.full_text[:, [self.column_by_term[term] for term in terms]]
+        scores = columns @ (weights * counts * (BM25_K3 + 1) / (counts + BM25_K3))
+        columns.data[:] = 1
+        return TextMatches(
+            scores=np.asarray(scores / total_weight**0.5, dtype=np.float32),
+            coverage=np.asarray(columns @ weights / total_weight, dtype=np.float32),
+        )
+
+    def build_subject_mask(self, words: str) -> BoolArray:
+        """Return which titles are about `words`, as opposed to mentioning them in passing."""
+        terms = set(extract_terms(words))
+        if len(terms) > MAX_EXACT_TERM_COUNT:
+            return self.match_text(words).coverage >= MIN_SUBJECT_COVERAGE
+        columns = [self.column_by_term[term] for term in terms if term in self.column_by_term]
+        return np.asarray(self.summaries[:, columns].sum(axis=1) >= max(len(terms), 1))
+
+
+def _join_summary(record: TitleRecord) -> str:
+    return " ".join([record.overview or "", *record.keywords])
+
+
+def _join_full_text(record: TitleRecord) -> str:
+    people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
+    return " ".join([record.name, _join_summary(record), record.plot or "", *people])
+
+
+def _saturate_counts(counts: csr_array) -> csc_array:
+    lengths = counts.sum(axis=1)
+    # Weighted by length, so that titles without a plot do not make every plot look long.
+    mean_length = np.average(lengths, weights=lengths + 1)
+    norms = BM25_K1 * (1 - BM25_B + BM25_B * lengths / mean_length)
+    counts.data *= (BM25_K1 + 1) / (counts.data + np.repeat(norms, np.diff(counts.indptr)))
+    return counts.tocsc()
+
+
+def build_text_index(read_records: RecordReader) -> TextIndex:
+    vectorizer = CountVectorizer(analyzer=extract_terms, dtype=np.float32)
+    # CountVectorizer refuses an empty vocabulary, so one extra row always supplies a term.
+    full_texts = chain(map(_join_full_text, read_records()), ["film"])
+    counts = csr_array(vectorizer.fit_transform(full_texts))
+    summaries = vectorizer.transform(chain(map(_join_summary, read_records()), [""]))
+    return TextIndex(
+        column_by_term={term: int(column) for term, column in vectorizer.vocabulary_.items()},
+        full_text=_saturate_counts(counts)[:-1],
+        summaries=csc_array(summaries[:-1], dtype=np.bool_),
+    )

@@ -1,0 +1,57 @@
+"""Request and response models of the assistant route."""
+
+from typing import Annotated, Literal
+
+from pydantic import Field, field_validator
+
+from nightreel.api.schemas import ApiModel, RecommendationRequest, TitleId
+from nightreel.catalogue.schemas import Title
+
+MAX_MESSAGE_LENGTH = 5000
+MAX_MESSAGE_COUNT = 40
+MAX_CARD_COUNT = 8
+
+Intent = Literal["recommend", "similar", "opinion", "identify", "fact", "chat"]
+MessageText = Annotated[str, Field(max_length=MAX_MESSAGE_LENGTH)]
+
+
+class ChatMessage(ApiModel):
+    role: Literal["user", "assistant"]
+    text: MessageText
+    card_title_ids: list[TitleId] = Field(
+        default_factory=list,
+        max_length=MAX_CARD_COUNT,
+        description="The cards that the viewer saw, in order.",
+    )
+
+
+class AssistantRequest(RecommendationRequest):
+    original_request: MessageText
+    messages: list[ChatMessage] = Field(
+        min_length=1,
+        max_length=MAX_MESSAGE_COUNT,
+        description="Oldest first. The last message is the one to answer.",
+    )
+
+    @field_validator("messages")
+    @classmethod
+    def check_last_role(cls, messages: list[ChatMessage]) -> list[ChatMessage]:
+        if messages[-1].role != "user":
+            raise ValueError("the last message must have the role 'user'")
+        return messages
+
+
+class AssistantCard(ApiModel):
+    title_id: str
+    reason: str
+
+
+class AssistantReply(ApiModel):
+    intent: Intent
+    text: str
+    cards: list[AssistantCard] = Field(max_length=MAX_CARD_COUNT, description="Best first.")
+    subject_title_ids: list[str] = Field(
+        description="The titles asked about or, for `identify`, up to three guesses, best first."
+    )
+    follow_up_prompts: list[str]
+    titles: list[Title] = Field(description="Every card and subject title.")
