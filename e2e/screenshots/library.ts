@@ -1,0 +1,137 @@
+import { expect } from '@playwright/test';
+
+import { addDays, toCalendarDate } from '../../src/utils/calendarDate';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  getTitleRow,
+  openWatchedTab,
+  seedLargeJournal,
+  swipeHorizontally,
+} from '../support/library';
+
+const TODAY = toCalendarDate(new Date());
+const LONG_TITLE_ID = 'the-phantom-of-the-opera-at-the-royal-albert-hall-2011';
+
+const WATCHLIST = [
+  { titleId: 'whiplash-2014', alertOn: true },
+  { titleId: 'jaws-1975', alertOn: true },
+  { titleId: 'black-swan-2010' },
+  { titleId: 'severance-2022', alertOn: true },
+  { titleId: LONG_TITLE_ID },
+  { titleId: 'ali-wong-baby-cobra-2016' },
+  { titleId: 'hamilton-2020' },
+];
+
+const WATCHED = [
+  ['spirited-away-2001', 1, 5, 'The train scene. Every single time.'],
+  ['the-bear-2022', 2, 4, 'Stressful in the best way, and I would go back.'],
+  ['interstellar-2014', 3, 5],
+  [LONG_TITLE_ID, 4, null],
+  ['parasite-2019', 35, 5],
+  ['heat-1995', 40, 4],
+  ['fargo-1996', 70, 4],
+  ['coco-2017', 100, 3],
+  ['drive-2011', 101, 4],
+  ['arrival-2016', 102, 5],
+  ['amelie-2001', 160, 4],
+  ['rocky-1976', 220, 3],
+  ['psycho-1960', 222, 4],
+  ['cats-2019', 280, 1],
+].map(([titleId, ageInDays, stars, note = null]) => ({
+  titleId,
+  watchedOn: addDays(TODAY, -ageInDays),
+  stars,
+  note,
+}));
+
+const VIEWER = { watchlist: WATCHLIST, watched: WATCHED };
+
+test('watchlist', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await expect(getTitleRow(page, 'Whiplash')).toBeVisible();
+  await captureScreen(page, 'library-watchlist');
+
+  await swipeHorizontally(getTitleRow(page, 'Whiplash'), 110);
+  await captureScreen(page, 'library-swipe-watched');
+
+  await swipeHorizontally(getTitleRow(page, 'Jaws'), -110);
+  await captureScreen(page, 'library-swipe-remove');
+
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByText('Removed from your watchlist')).toBeVisible();
+  await captureScreen(page, 'library-removed');
+});
+
+test('sort and filter', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await captureScreen(page, 'library-sort');
+
+  await page.getByRole('button', { name: 'Leaving soon' }).click();
+  await page.getByRole('checkbox', { name: 'On my platforms' }).click();
+  await captureScreen(page, 'library-filtered');
+
+  await page.getByRole('button', { name: 'Search your watchlist' }).click();
+  await page.getByRole('searchbox').fill('zardoz');
+  await captureScreen(page, 'library-no-matches');
+});
+
+test('journal', async ({ device, page }) => {
+  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await openWatchedTab(page);
+  await captureScreen(page, 'library-watched');
+});
+
+test('large journal', async ({ device, page }) => {
+  await device.openApp({
+    viewer: {},
+    path: '/library',
+    beforeRender: () => seedLargeJournal(page, 5000),
+  });
+  await openWatchedTab(page);
+  await captureScreen(page, 'library-watched-large');
+});
+
+test('empty lists', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/library' });
+  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+  await captureScreen(page, 'library-empty');
+
+  await openWatchedTab(page);
+  await captureScreen(page, 'library-watched-empty');
+});
+
+test('absent titles', async ({ device, page }) => {
+  await device.openApp({
+    viewer: {
+      watchlist: [{ titleId: 'withdrawn-1999' }, ...WATCHLIST],
+      watched: [
+        { titleId: 'unsynced-2001', stars: 4, watchedOn: TODAY },
+        ...WATCHED,
+      ],
+    },
+    path: '/library',
+  });
+  await expect(page.getByText('No longer listed')).toBeVisible();
+  await captureScreen(page, 'library-unlisted-title');
+
+  await page.evaluate(() => window.nightreelDev.network.setState('slow'));
+  await openWatchedTab(page);
+  await captureScreen(page, 'library-loading-title');
+
+  await page.evaluate(() => window.nightreelDev.network.setState('offline'));
+  await expect(page.getByText('Not loaded yet')).toBeVisible();
+  await captureScreen(page, 'library-offline');
+});
+
+for (const [name, dismissed] of [
+  ['not-interested', WATCHLIST],
+  ['not-interested-empty', []],
+]) {
+  test(name, async ({ device, page }) => {
+    await device.openApp({ viewer: { dismissed }, path: '/settings' });
+    await page.getByRole('button', { name: /^Not interested/ }).click();
+    await captureScreen(page, name);
+  });
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import type { JournalTotals } from '../../domain/journalTotals';
+import { formatRating } from '../../utils/formatTitle';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { MonthlyBars } from './MonthlyBars';
+
+/** A longer value no longer fits a third of a 320-point screen in the large type. */
+const MAX_LARGE_VALUE_LENGTH = 4;
+
+export function JournalTotalsCard({ totals }: { totals: JournalTotals }) {
+  const { titleCount, hourCount, averageStars, months } = totals;
+  const figures = [
+    {
+      value: titleCount.toLocaleString('en-GB'),
+      unit: titleCount === 1 ? 'title' : 'titles',
+    },
+    {
+      value: hourCount.toLocaleString('en-GB'),
+      unit: hourCount === 1 ? 'hour' : 'hours',
+    },
+    {
+      value: averageStars === null ? '–' : formatRating(averageStars),
+      unit: 'average stars',
+    },
+  ];
+  const hasLongValue = figures.some(
+    ({ value }) => value.length > MAX_LARGE_VALUE_LENGTH,
+  );
+
+  return (
+    <Card tone="accent" testID="journal-totals" style={styles.card}>
+      <View style={styles.figures}>
+        {figures.map(({ value, unit }, index) => (
+          <View
+            key={index}
+            accessible
+            style={[styles.figure, index > 0 && styles.dividedFigure]}
+          >
+            <AppText
+              variant={hasLongValue ? 'titleSmall' : 'title'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {value}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {unit}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <MonthlyBars months={months} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.lg,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.xs,
+    padding: spacing.lg,
+  },
+  figures: { flexDirection: 'row' },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
+  dividedFigure: {
+    paddingLeft: spacing.md,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+});

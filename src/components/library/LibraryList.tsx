@@ -1,0 +1,91 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { spacing } from '../../constants/theme';
+import type { LibraryItem } from '../../domain/libraryItems';
+import type { ListTitles } from '../../hooks/useListTitles';
+import { AppText } from '../common/AppText';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { OpenRowContext } from './SwipeableRow';
+
+interface LibraryListProps {
+  items: LibraryItem[];
+  titles: ListTitles;
+  header: ReactNode;
+  emptyView?: ReactElement;
+  /** Return a memoised row, because any change to the list calls this for every visible item. */
+  renderRow: (titleId: string) => ReactElement | null;
+}
+
+function getItemKey(item: LibraryItem): string {
+  return `${item.type}/${item.type === 'title' ? item.titleId : item.label}`;
+}
+
+export function LibraryList({
+  items,
+  titles,
+  header,
+  emptyView,
+  renderRow,
+}: LibraryListProps) {
+  const openRowRef = useRef<SwipeableMethods>(null);
+
+  function renderItem({ item }: ListRenderItemInfo<LibraryItem>) {
+    if (item.type === 'title') {
+      return renderRow(item.titleId);
+    }
+    return (
+      <AppText
+        variant="overline"
+        color="textTertiary"
+        role="heading"
+        style={styles.heading}
+      >
+        {item.label}
+      </AppText>
+    );
+  }
+
+  function closeOpenRow() {
+    openRowRef.current?.close();
+    openRowRef.current = null;
+  }
+
+  return (
+    <OpenRowContext value={openRowRef}>
+      <FlashList
+        testID="library-list"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={item => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={closeOpenRow}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={emptyView}
+        ListHeaderComponent={
+          <View>
+            {titles.absence === 'offline' && (
+              <OfflineBanner
+                message="Some titles haven’t loaded yet"
+                onRetry={titles.refetch}
+                style={styles.banner}
+              />
+            )}
+            {header}
+          </View>
+        }
+      />
+    </OpenRowContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+});

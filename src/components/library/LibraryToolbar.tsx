@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Button } from '../common/Button';
+import { FilterChip } from '../common/FilterChip';
+import { Icon } from '../common/Icon';
+import { ScalePressable } from '../common/ScalePressable';
+import { SearchField } from '../common/SearchField';
+import type { LibraryFilterControl } from './useLibraryFilter';
+
+interface LibraryToolbarProps {
+  filter: LibraryFilterControl;
+  searchLabel: string;
+  sortChip: ReactNode;
+}
+
+export function LibraryToolbar({
+  filter: { text, isPlayableOnly, isSearchOpen, updateFilter },
+  searchLabel,
+  sortChip,
+}: LibraryToolbarProps) {
+  return (
+    <View>
+      {isSearchOpen && (
+        <View style={styles.searchLine}>
+          <SearchField
+            autoFocus
+            placeholder={searchLabel}
+            value={text}
+            onChangeText={nextText => updateFilter({ text: nextText })}
+            style={styles.searchField}
+          />
+          <Button
+            label="Cancel"
+            variant="link"
+            size="compact"
+            onPress={() => updateFilter({ text: '', isSearchOpen: false })}
+          />
+        </View>
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {!isSearchOpen && (
+          <ScalePressable
+            aria-label={searchLabel}
+            onPress={() => updateFilter({ isSearchOpen: true })}
+            style={styles.searchTarget}
+          >
+            <View style={styles.searchPill}>
+              <Icon icon={Search} size={sizes.iconSmall} />
+            </View>
+          </ScalePressable>
+        )}
+        {sortChip}
+        <FilterChip
+          role="checkbox"
+          aria-checked={isPlayableOnly}
+          label="On my platforms"
+          isSelected={isPlayableOnly}
+          leadingIcon={isPlayableOnly ? Check : undefined}
+          onPress={() => updateFilter({ isPlayableOnly: !isPlayableOnly })}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  searchField: { flex: 1 },
+  chips: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  searchTarget: { width: sizes.touchTarget, paddingVertical: spacing.xs },
+  searchPill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: 36,
+    borderRadius: radii.full,
+    backgroundColor: colors.controlBackground,
+  },
+});

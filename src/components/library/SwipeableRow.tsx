@@ -1,0 +1,151 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colors, motion } from '../../constants/theme';
+import { Collapsible } from '../common/Collapsible';
+import { SwipeAction } from './SwipeAction';
+
+/** Holds the list's open row, which closes when another one opens. */
+export const OpenRowContext =
+  createContext<RefObject<SwipeableMethods | null> | null>(null);
+
+interface SwipeableRowProps {
+  titleId: string;
+  onRemove: () => Promise<unknown>;
+  /** Adds a "Watched" action on the leading edge. */
+  onMarkWatched?: () => void;
+  /** Receives the props that offer the same actions to screen readers. */
+  children: (actionProps: AccessibilityProps) => ReactNode;
+}
+
+interface RowState {
+  titleId: string;
+  phase: 'closed' | 'revealed' | 'removing';
+  /** A new key remounts the swipeable, whose own `reset` leaves its tap gesture enabled. */
+  key: number;
+}
+
+const REMOVE_ACTION = { name: 'remove', label: 'Remove' };
+const WATCHED_ACTION = { name: 'markWatched', label: 'Mark watched' };
+
+function resetRow(state: RowState, titleId: string): RowState {
+  const key = state.phase === 'closed' ? state.key : state.key + 1;
+  return { titleId, phase: 'closed', key };
+}
+
+export function SwipeableRow({
+  titleId,
+  onRemove,
+  onMarkWatched,
+  children,
+}: SwipeableRowProps) {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const openRowRef = useContext(OpenRowContext);
+  const [state, setState] = useState<RowState>({
+    titleId,
+    phase: 'closed',
+    key: 0,
+  });
+  // The list recycles a row for another title.
+  if (state.titleId !== titleId) {
+    setState(resetRow(state, titleId));
+  }
+  const isRevealed = state.phase !== 'closed';
+
+  function changePhase(from: RowState['phase'], to: RowState['phase']) {
+    setState(current =>
+      current.phase === from ? { ...current, phase: to } : current,
+    );
+  }
+
+  function revealActions() {
+    changePhase('closed', 'revealed');
+    if (openRowRef && openRowRef.current !== swipeableRef.current) {
+      openRowRef.current?.close();
+      openRowRef.current = swipeableRef.current;
+    }
+  }
+
+  function removeRow() {
+    changePhase(state.phase, 'removing');
+    setTimeout(async () => {
+      await onRemove();
+      // Reopens the row after a failed write, and readies it for Undo.
+      setState(current => resetRow(current, current.titleId));
+    }, motion.collapseMs);
+  }
+
+  function markWatched() {
+    swipeableRef.current?.close();
+    onMarkWatched?.();
+  }
+
+  function renderRemoveAction() {
+    return (
+      <SwipeAction
+        label="Remove"
+        icon={Trash}
+        isDestructive
+        isRevealed={isRevealed}
+        onPress={removeRow}
+      />
+    );
+  }
+
+  function renderWatchedAction() {
+    return (
+      <SwipeAction
+        label="Watched"
+        icon={Check}
+        isRevealed={isRevealed}
+        onPress={markWatched}
+      />
+    );
+  }
+
+  return (
+    <Collapsible key={state.key} isCollapsed={state.phase === 'removing'}>
+      <Swipeable
+        ref={swipeableRef}
+        overshootFriction={8}
+        onSwipeableOpenStartDrag={revealActions}
+        onSwipeableWillOpen={revealActions}
+        onSwipeableClose={() => changePhase('revealed', 'closed')}
+        renderRightActions={renderRemoveAction}
+        renderLeftActions={onMarkWatched && renderWatchedAction}
+        childrenContainerStyle={isRevealed ? styles.revealedRow : styles.row}
+      >
+        <View style={isRevealed && styles.inertContent}>
+          {children({
+            accessibilityActions: onMarkWatched
+              ? [WATCHED_ACTION, REMOVE_ACTION]
+              : [REMOVE_ACTION],
+            onAccessibilityAction: ({ nativeEvent }) =>
+              nativeEvent.actionName === REMOVE_ACTION.name
+                ? removeRow()
+                : markWatched(),
+          })}
+        </View>
+      </Swipeable>
+    </Collapsible>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: colors.background },
+  revealedRow: { backgroundColor: colors.surface },
+  // A swipe, or a tap on an open row, must not also press the content.
+  inertContent: { pointerEvents: 'box-only' },
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { useDeferredValue, useMemo } from 'react';
+
+import {
+  buildWatchlistItems,
+  WATCHLIST_SORTS,
+} from '../../domain/libraryItems';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useLibraryActions } from '../../hooks/useLibraryActions';
+import {
+  AVAILABILITY_MAX_AGE_MS,
+  useListTitles,
+} from '../../hooks/useListTitles';
+import { useSetting } from '../../hooks/useSetting';
+import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { watchlistSortSetting } from '../../store/librarySettings';
+import { StateView } from '../common/StateView';
+import { AbsentTitleRow } from './AbsentTitleRow';
+import { LibraryList } from './LibraryList';
+import { LibraryToolbar } from './LibraryToolbar';
+import { NoMatchesView } from './NoMatchesView';
+import { SortChip } from './SortChip';
+import { useLibraryFilter } from './useLibraryFilter';
+import { WATCHLIST_POSTER_WIDTH, WatchlistRow } from './WatchlistRow';
+
+export function Watchlist() {
+  const navigation = useNavigation();
+  const watchlist = useLibrary(library => library.watchlist);
+  const { removeFromWatchlist } = useLibraryActions();
+  const access = useViewerAccess();
+  const sort = useSetting(watchlistSortSetting);
+  const filter = useLibraryFilter();
+  const titles = useListTitles(watchlist, AVAILABILITY_MAX_AGE_MS);
+  const { findTitle } = titles;
+  const { isPlayableOnly } = filter;
+  const text = useDeferredValue(filter.text);
+  const items = useMemo(
+    () =>
+      buildWatchlistItems(watchlist, {
+        text,
+        isPlayableOnly,
+        sort,
+        access,
+        findTitle,
+      }),
+    [watchlist, text, isPlayableOnly, sort, access, findTitle],
+  );
+
+  function renderRow(titleId: string) {
+    const title = findTitle(titleId);
+    return title ? (
+      <WatchlistRow title={title} />
+    ) : (
+      <AbsentTitleRow
+        absence={titles.absence ?? 'loading'}
+        posterWidth={WATCHLIST_POSTER_WIDTH}
+        onRemove={() => removeFromWatchlist(titleId)}
+      />
+    );
+  }
+
+  if (watchlist.size === 0) {
+    return (
+      <StateView
+        illustration={BookmarkPlus}
+        title="Nothing saved yet"
+        message="Add a title and ring its bell. We’ll tell you when it arrives, or before it leaves."
+        action={{
+          label: 'Browse titles',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
+        }}
+      />
+    );
+  }
+  return (
+    <LibraryList
+      items={items}
+      titles={titles}
+      renderRow={renderRow}
+      emptyView={<NoMatchesView filter={filter} />}
+      header={
+        <LibraryToolbar
+          filter={filter}
+          searchLabel="Search your watchlist"
+          sortChip={
+            <SortChip setting={watchlistSortSetting} sorts={WATCHLIST_SORTS} />
+          }
+        />
+      }
+    />
+  );
+}

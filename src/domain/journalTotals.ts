@@ -1,0 +1,70 @@
+import type { Title } from '../types/catalogue';
+import type { Library } from '../types/records';
+import { parseCalendarDate, toCalendarDate } from '../utils/calendarDate';
+
+const MONTH_COUNT = 12;
+
+export interface MonthlyCount {
+  /** The month's first day. */
+  startDate: string;
+  titleCount: number;
+}
+
+export interface JournalTotals {
+  titleCount: number;
+  hourCount: number;
+  /** `null` when no entry is rated. */
+  averageStars: number | null;
+  /** The last twelve months, ending with the current one. */
+  months: MonthlyCount[];
+}
+
+/** Returns the minutes that all of `title` takes. A series' `runtimeMin` is one episode, so it does not count. */
+export function getTotalRuntime(title: Title): number | null {
+  const isEpisodic = title.kind === 'series' || title.seasons !== null;
+  return title.totalRuntimeMin ?? (isEpisodic ? null : title.runtimeMin);
+}
+
+export function getMonthStart(calendarDate: string): string {
+  return `${calendarDate.slice(0, 7)}-01`;
+}
+
+function listRecentMonthStarts(today: string): string[] {
+  const date = parseCalendarDate(today);
+  return Array.from({ length: MONTH_COUNT }, (_, index) => {
+    const month = date.getMonth() - (MONTH_COUNT - 1) + index;
+    return toCalendarDate(new Date(date.getFullYear(), month, 1, 12));
+  });
+}
+
+export function computeJournalTotals(
+  watched: Library['watched'],
+  findTitle: (titleId: string) => Title | undefined,
+  today: string,
+): JournalTotals {
+  const countByMonth = new Map<string, number>();
+  let minuteCount = 0;
+  let starSum = 0;
+  let ratedCount = 0;
+  watched.forEach(({ watchedOn, stars }, titleId) => {
+    const title = findTitle(titleId);
+    minuteCount += (title && getTotalRuntime(title)) ?? 0;
+    if (stars !== null) {
+      starSum += stars;
+      ratedCount += 1;
+    }
+    if (watchedOn !== null) {
+      const startDate = getMonthStart(watchedOn);
+      countByMonth.set(startDate, (countByMonth.get(startDate) ?? 0) + 1);
+    }
+  });
+  return {
+    titleCount: watched.size,
+    hourCount: Math.round(minuteCount / 60),
+    averageStars: ratedCount > 0 ? starSum / ratedCount : null,
+    months: listRecentMonthStarts(today).map(startDate => ({
+      startDate,
+      titleCount: countByMonth.get(startDate) ?? 0,
+    })),
+  };
+}
