@@ -1,9 +1,15 @@
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import getPort from 'get-port';
 
 import { loadEnvironmentFile } from './support/environment';
 import { spawnExpo } from './support/expo';
-import { runScript, stopProcess, waitForUrl } from './support/processes';
+import {
+  runScript,
+  stopProcess,
+  waitForExit,
+  waitForUrl,
+} from './support/processes';
 import { spawnPythonModule } from './support/python';
 
 /** Returns the port that the variable `name` sets, after checking that it is free. */
@@ -31,35 +37,37 @@ async function runDevelopmentServers(): Promise<void> {
   const serverUrl = `http://${host}:${serverPort}`;
   const previewUrl = `http://localhost:${previewPort}`;
 
-  const server = spawnPythonModule('dev', [], {
-    HOST: host,
-    PORT: String(serverPort),
-  });
-  const metro = spawnExpo(['start', 'dev', '--port', String(previewPort)], {
-    EXPO_PUBLIC_SERVER_URL: serverUrl,
-  });
+  const children: ChildProcess[] = [];
 
-  async function superviseProcesses(): Promise<never> {
-    const firstExit = Promise.race([
-      once(server, 'exit').then(() => 'The server'),
-      once(metro, 'exit').then(() => 'Metro'),
-    ]);
+  async function startProcesses(): Promise<never> {
+    const server = spawnPythonModule('dev', [], {
+      HOST: host,
+      PORT: String(serverPort),
+    });
+    children.push(server);
     await waitForUrl(`${serverUrl}/api/v1/health`, server);
+
+    const metro = spawnExpo(['start', 'dev', '--port', String(previewPort)], {
+      EXPO_PUBLIC_SERVER_URL: serverUrl,
+    });
+    children.push(metro);
     await waitForUrl(`${previewUrl}/status`, metro);
+
     console.log(
       `\n  Preview  ${previewUrl}\n  Server   ${serverUrl}\n\nPress Ctrl-C to stop.\n`,
     );
-    throw new Error(`${await firstExit} stopped.`);
+    await Promise.race(children.map(waitForExit));
+    throw new Error('The server or Metro exited. The cause is printed above.');
   }
 
   try {
     await Promise.race([
       once(process, 'SIGINT'),
       once(process, 'SIGTERM'),
-      superviseProcesses(),
+      startProcesses(),
     ]);
   } finally {
-    await Promise.all([server, metro].map(stopProcess));
+    await Promise.all(children.map(stopProcess));
   }
 }
 

@@ -50,11 +50,11 @@ async function startPreviewServer(): Promise<RunningServer> {
   await waitForSuccess(
     spawnExpo([
       'export',
-      'dev',
       '--platform',
       'web',
       '--output-dir',
       PREVIEW_DIRECTORY,
+      'dev',
     ]),
     'expo export',
   );
