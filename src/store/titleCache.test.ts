@@ -57,3 +57,12 @@ test('refetches a title that was cached for another region', async () => {
 
   expect(getOffers(runtime)).toEqual([offer]);
 });
+
+test('drops the offers of a title that has left the catalogue', async () => {
+  const { runtime } = await createTestRuntime();
+  await runtime.titleCache.saveTitles([alien], 'GB');
+
+  await runtime.titleCache.refreshTitles([alien.id], 'GB', 0);
+
+  expect(getOffers(runtime)).toEqual([]);
+});

@@ -80,12 +80,17 @@ export function createTitleCache(
       }
       return cached.region !== region || now - cached.fetchedAt >= maxAgeMs;
     });
-    if (staleIds.length > 0) {
-      await saveTitles(
-        await catalogue.getTitlesByIds(staleIds, region),
-        region,
-      );
+    if (staleIds.length === 0) {
+      return;
     }
+    const titles = await catalogue.getTitlesByIds(staleIds, region);
+    const fetchedIds = new Set(titles.map(title => title.id));
+    // A title that has left the catalogue keeps its name in lists, without offers.
+    const withdrawnTitles = staleIds
+      .filter(id => !fetchedIds.has(id))
+      .flatMap(id => state.getState().get(id) ?? [])
+      .map(({ title }) => ({ ...title, availability: [] }));
+    await saveTitles([...titles, ...withdrawnTitles], region);
   }
 
   return {
