@@ -34,6 +34,7 @@ export const colors = {
   inactiveIndicator: 'rgba(255,255,255,0.35)',
   artworkOverlay: 'rgba(0,0,0,0.6)',
   translucentControl: 'rgba(36,36,39,0.7)',
+  moon: '#ffe9c7',
   posterDim: 'rgba(0,0,0,0.35)',
   sheetScrim: 'rgba(0,0,0,0.7)',
   dialogScrim: 'rgba(0,0,0,0.8)',
@@ -152,6 +153,10 @@ export const motion = {
   carouselIntervalMs: 7000,
   skeletonSweepMs: 1500,
   toastMs: 4000,
+} as const;
+
+export const shadows = {
+  floating: '0 6px 24px 6px rgba(0,0,0,0.7)',
 } as const;
 
 export const DISABLED_OPACITY = 0.4;

@@ -54,7 +54,7 @@ export function FilterSheet({
       visible={openFilterName !== null}
       title={TITLE}
       onClose={onClose}
-      initialScrollOffset={openSectionOffset}
+      revealOffset={openSectionOffset}
       header={
         <SheetHeader
           title={TITLE}

@@ -22,8 +22,8 @@ export interface FilterDefinition {
 
 const RUNTIME_BAND_LABELS: Record<RuntimeBand, string> = {
   'under-90': 'Under 90 min',
-  '90-120': '90–120 min',
-  'over-120': 'Over 120 min',
+  '90-120': '90–120',
+  'over-120': 'Over 120',
 };
 
 const KIND_NOUNS: Record<TitleKind, [singular: string, plural: string]> = {

@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
 
+import { MAX_SEARCH_TEXT_LENGTH } from '../../api/search';
 import { spacing } from '../../constants/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -19,8 +20,6 @@ interface SearchFieldProps extends Omit<
   icon?: LucideIcon;
 }
 
-const MAX_SEARCH_LENGTH = 100;
-
 export function SearchField({ icon = Search, ...props }: SearchFieldProps) {
   return (
     <TextField
@@ -30,7 +29,7 @@ export function SearchField({ icon = Search, ...props }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      maxLength={MAX_SEARCH_LENGTH}
+      maxLength={MAX_SEARCH_TEXT_LENGTH}
       minHeight={48}
       leading={<Icon icon={icon} color="textTertiary" />}
       trailing={

@@ -18,7 +18,7 @@ interface SettingsRowProps {
   icon?: LucideIcon;
   description?: string;
   value?: string;
-  /** Replaces the chevron's neighbour `value` with any view. */
+  /** A view before the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Makes the whole row a switch. */

@@ -6,21 +6,19 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
-import {
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -40,8 +38,8 @@ interface SheetProps {
   onClose: () => void;
   /** Set to false while `onClose` may decline, as a swipe cannot be undone. */
   canSwipeToClose?: boolean;
-  /** An offset in the content to scroll into view once the sheet has opened. */
-  initialScrollOffset?: number;
+  /** An offset in the content to scroll into view when the sheet or the keyboard opens. */
+  revealOffset?: number;
   /** Replaces the default `SheetHeader`. */
   header?: ReactNode;
   /** Pinned under the scrolling content. */
@@ -56,21 +54,15 @@ const SPRING = {
   overshootClamping: true,
 };
 const TOP_MARGIN = spacing.xxl;
-/** Where `initialScrollOffset` comes to rest, as a fraction of the window's height. */
-const REVEAL_POSITION = 0.3;
+const REVEAL_MARGIN = 64;
 
 /** `footerComponent` remounts when its identity changes, so the content travels by context. */
 const FooterContext = createContext<ReactNode>(null);
 
 function SheetFooter(props: BottomSheetFooterProps) {
   const footer = useContext(FooterContext);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
 
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
 }
 
 function SheetHandle() {
@@ -87,13 +79,13 @@ export function Sheet({
   title,
   onClose,
   canSwipeToClose = true,
-  initialScrollOffset = 0,
+  revealOffset = 0,
   header = <SheetHeader title={title} onClose={onClose} />,
   footer,
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const [footerHeight, setFooterHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -119,18 +111,34 @@ export function Sheet({
     return () => clearTimeout(timer);
   }, [visible]);
 
-  function revealInitialOffset(index: number) {
-    const y = initialScrollOffset - windowHeight * REVEAL_POSITION;
-    if (index === 0 && y > 0) {
+  const scrollToRevealOffset = useCallback(() => {
+    const y = revealOffset - REVEAL_MARGIN;
+    if (y > 0) {
       scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
     }
-  }
+  }, [revealOffset, isMotionReduced]);
+
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener(
+      'keyboardDidShow',
+      scrollToRevealOffset,
+    );
+    return () => subscription.remove();
+  }, [scrollToRevealOffset]);
 
   if (!isMounted) {
     return null;
   }
-  const hasFooter = footer !== undefined;
-  const paddingBottom = hasFooter ? 0 : Math.max(insets.bottom, spacing.lg);
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
+  const paddingBottom = footer === undefined ? bottomInset : footerHeight;
+  const footerView = (
+    <View
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomInset }]}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <Modal
@@ -151,7 +159,7 @@ export function Sheet({
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
           <View onAccessibilityEscape={onClose} style={styles.passThrough}>
-            <FooterContext.Provider value={footer}>
+            <FooterContext.Provider value={footerView}>
               <BottomSheet
                 ref={sheetRef}
                 accessible={false}
@@ -162,14 +170,13 @@ export function Sheet({
                 topInset={insets.top + TOP_MARGIN}
                 enablePanDownToClose={canSwipeToClose}
                 onClose={visible ? onClose : undefined}
-                onChange={revealInitialOffset}
+                onChange={index => index === 0 && scrollToRevealOffset()}
                 handleComponent={SheetHandle}
                 backgroundComponent={SheetBackground}
-                footerComponent={hasFooter ? SheetFooter : undefined}
+                footerComponent={footer === undefined ? undefined : SheetFooter}
               >
                 <BottomSheetScrollView
                   ref={scrollRef}
-                  enableFooterMarginAdjustment={hasFooter}
                   keyboardShouldPersistTaps="handled"
                 >
                   <View style={[styles.content, { paddingBottom }]}>

@@ -8,7 +8,14 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { colors, motion, radii, sizes, spacing } from '../../constants/theme';
+import {
+  colors,
+  motion,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.controlBackgroundRaised,
     backgroundColor: colors.controlBackground,
+    boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 });

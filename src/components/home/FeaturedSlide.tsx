@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
 import { isOfferNew } from '../../domain/titleOffers';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import { useToday } from '../../hooks/useToday';
 import type { Title } from '../../types/catalogue';
@@ -31,6 +32,8 @@ export function FeaturedSlide({
 }: FeaturedSlideProps) {
   const { offer, platform } = usePlayableOffer(title);
   const today = useToday();
+  const isNameLong = title.name.length > MAX_DISPLAY_NAME_LENGTH;
+  const isShortWindow = useIsShortWindow();
   const hasArtwork = (title.backdropUrl ?? title.posterUrl) !== null;
 
   return (
@@ -51,21 +54,20 @@ export function FeaturedSlide({
         </View>
       )}
       <AppText
-        variant={
-          title.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'
-        }
+        variant={isNameLong ? 'title' : 'display'}
         align="center"
         numberOfLines={2}
-        adjustsFontSizeToFit
+        style={isNameLong ? styles.longName : styles.name}
       >
         {title.name}
       </AppText>
       <TitleMeta title={title} fields={['year', 'genre', 'length']} />
-      {!hasArtwork && title.overview !== null && (
+      {!hasArtwork && !isShortWindow && title.overview !== null && (
         <AppText
+          variant="caption"
           color="textBody"
           align="center"
-          numberOfLines={3}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >
           {title.overview}
@@ -93,5 +95,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.artworkOverlay,
   },
+  // A line limit clips the text's box, so these leave room for descenders.
+  name: { lineHeight: 47, marginVertical: -2 },
+  longName: { lineHeight: 36 },
   platformName: { fontFamily: fonts.semiBold },
 });

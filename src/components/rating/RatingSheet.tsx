@@ -1,4 +1,3 @@
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,13 +8,13 @@ import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { useToday } from '../../hooks/useToday';
 import type { Title } from '../../types/catalogue';
 import { MAX_NOTE_LENGTH } from '../../types/records';
-import { AlertDialog } from '../common/AlertDialog';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { SheetHeader } from '../common/SheetHeader';
 import { TextField } from '../common/TextField';
 import { Poster } from '../title/Poster';
+import { DiscardPrompt } from './DiscardPrompt';
 import { StarPicker } from './StarPicker';
 import { WatchedDateField } from './WatchedDateField';
 
@@ -31,6 +30,8 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
   const storedEntry = useLibrary(library => library.watched.get(title.id));
   const [entry] = useState(storedEntry);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const [noteOffset, setNoteOffset] = useState(0);
   const { saveWatchedEntry, removeWatchedEntry } = useLibraryActions();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: {
@@ -79,19 +80,27 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
           onClose={requestClose}
         />
       }
+      revealOffset={isNoteFocused ? noteOffset : 0}
       footer={
-        <View style={styles.footer}>
-          {formState.errors.root && (
-            <AppText variant="caption" color="dangerText" role="alert">
-              {formState.errors.root.message}
-            </AppText>
-          )}
-          <Button
-            label={entry ? 'Save changes' : 'Save to journal'}
-            isLoading={formState.isSubmitting}
-            onPress={() => saveEntry()}
+        isConfirmingDiscard ? (
+          <DiscardPrompt
+            onKeep={() => setIsConfirmingDiscard(false)}
+            onDiscard={onClose}
           />
-        </View>
+        ) : (
+          <View style={styles.footer}>
+            {formState.errors.root && (
+              <AppText variant="caption" color="dangerText" role="alert">
+                {formState.errors.root.message}
+              </AppText>
+            )}
+            <Button
+              label={entry ? 'Save changes' : 'Save to journal'}
+              isLoading={formState.isSubmitting}
+              onPress={() => saveEntry()}
+            />
+          </View>
+        )
       }
     >
       <Controller
@@ -108,23 +117,27 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
           <WatchedDateField value={field.value} onChange={field.onChange} />
         )}
       />
-      <Controller
-        control={control}
-        name="note"
-        render={({ field }) => (
-          <TextField
-            label="Note"
-            isLabelHidden
-            isOnSheet
-            multiline
-            minHeight={76}
-            maxLength={MAX_NOTE_LENGTH}
-            placeholder="Add a note for your journal"
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
+      <View onLayout={event => setNoteOffset(event.nativeEvent.layout.y)}>
+        <Controller
+          control={control}
+          name="note"
+          render={({ field }) => (
+            <TextField
+              label="Note"
+              isLabelHidden
+              isOnSheet
+              multiline
+              minHeight={76}
+              maxLength={MAX_NOTE_LENGTH}
+              placeholder="Add a note for your journal"
+              value={field.value}
+              onChangeText={field.onChange}
+              onFocus={() => setIsNoteFocused(true)}
+              onBlur={() => setIsNoteFocused(false)}
+            />
+          )}
+        />
+      </View>
       {entry && (
         <Button
           label="Remove from journal"
@@ -133,20 +146,6 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
           onPress={() => closeWhenSaved(removeWatchedEntry(title.id))}
         />
       )}
-      <AlertDialog
-        visible={isConfirmingDiscard}
-        icon={PencilOff}
-        title="Discard your note?"
-        message="What you’ve typed hasn’t been saved yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep writing"
-        isDestructive
-        onCancel={() => setIsConfirmingDiscard(false)}
-        onConfirm={() => {
-          setIsConfirmingDiscard(false);
-          onClose();
-        }}
-      />
     </Sheet>
   );
 }

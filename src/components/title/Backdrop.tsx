@@ -27,16 +27,17 @@ export function Backdrop({
     title.backdropUrl,
     title.posterUrl,
   ]);
+  const gradient = getTitleGradient(title);
 
   return (
     <View aria-hidden style={[styles.backdrop, { height }, style]}>
       <Gradient
-        colors={getTitleGradient(title)}
+        colors={gradient}
         locations={[0.35, 1]}
         style={StyleSheet.absoluteFill}
       />
       {source === undefined ? (
-        <BackdropFallback />
+        <BackdropFallback titleId={title.id} skyColor={gradient[0]} />
       ) : (
         <Image key={source} source={source} onError={markSourceFailed} />
       )}

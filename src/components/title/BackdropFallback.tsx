@@ -1,28 +1,85 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
+import { selectByTitleId } from '../../utils/titleGradient';
 
-const RING_RADII = [16, 25, 35, 46, 58, 71];
+/** Each scene is a moon and three silhouettes, farthest first, in a 100 × 130 box. */
+const SCENES = [
+  {
+    moon: { cx: 50, cy: 50, r: 19 },
+    layers: [
+      'M0 58Q14 50 28 60T58 64T100 54V130H0Z',
+      'M0 70Q22 60 44 69T100 66V130H0Z',
+      'M0 76Q30 84 58 75T100 79V130H0Z',
+    ],
+  },
+  {
+    moon: { cx: 62, cy: 46, r: 15 },
+    layers: [
+      'M0 62L13 47L22 56L33 44L50 63L62 56L72 62L88 48L100 59V130H0Z',
+      'M0 66L9 60L26 72L41 62L57 73L77 61L100 73V130H0Z',
+      'M0 80L18 73L40 81L66 75L84 80L100 76V130H0Z',
+    ],
+  },
+  {
+    moon: { cx: 42, cy: 48, r: 17 },
+    layers: [
+      'M0 52H7V44H14V57H21V51H27V63H36V58H42V65H53V59H60V62H66V47H69V41H70V47H74V56H82V49H90V58H95V46H100V130H0Z',
+      'M0 62H10V57H17V68H29V64H35V71H48V67H57V72H69V63H78V68H86V60H94V66H100V130H0Z',
+      'M0 74H13V78H24V73H33V80H60V77H73V80H82V73H92V77H100V130H0Z',
+    ],
+  },
+];
+const HALO_SCALES = [1.3, 1.7, 2.2];
+const LAYER_OPACITIES = [0.45, 0.45, 0.6];
+const STARS = [
+  { cx: 9, cy: 34 },
+  { cx: 18, cy: 27 },
+  { cx: 24, cy: 39 },
+  { cx: 57, cy: 21 },
+  { cx: 73, cy: 26 },
+  { cx: 84, cy: 37 },
+  { cx: 93, cy: 31 },
+];
 
-/** Rings of projector light, drawn over the gradient of a title without artwork. */
-export function BackdropFallback() {
+interface BackdropFallbackProps {
+  titleId: string;
+  skyColor: string;
+}
+
+/** A night scene for a title without artwork. */
+export function BackdropFallback({ titleId, skyColor }: BackdropFallbackProps) {
+  const { moon, layers } = selectByTitleId(titleId, SCENES);
+
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 100 120"
+        viewBox="0 0 100 130"
         preserveAspectRatio="xMidYMid slice"
       >
-        {RING_RADII.map(radius => (
+        {STARS.map(star => (
+          <Circle key={star.cx} {...star} r={0.25} fill={colors.moon} />
+        ))}
+        {HALO_SCALES.map(scale => (
           <Circle
-            key={radius}
-            cx={50}
-            cy={50}
-            r={radius}
-            fill={colors.textPrimary}
-            fillOpacity={0.035}
+            key={scale}
+            {...moon}
+            r={moon.r * scale}
+            fill={colors.moon}
+            fillOpacity={0.06}
+          />
+        ))}
+        <Circle {...moon} fill={colors.moon} fillOpacity={0.92} />
+        <Path d={layers[0]} fill={skyColor} />
+        {layers.map((path, index) => (
+          <Path
+            key={path}
+            d={path}
+            fill={colors.background}
+            fillOpacity={LAYER_OPACITIES[index]}
           />
         ))}
       </Svg>

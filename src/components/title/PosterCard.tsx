@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import type { Title } from '../../types/catalogue';
-import { describeTitle } from '../../utils/formatTitle';
+import { describeTitle, formatLength } from '../../utils/formatTitle';
+import { AppText } from '../common/AppText';
 import { ScalePressable } from '../common/ScalePressable';
 import { PlatformBadge } from './PlatformBadge';
 import { Poster } from './Poster';
@@ -16,8 +17,8 @@ interface PosterCardProps {
   width?: number;
 }
 
-/** Narrower cards have no room for the length beside the rating. */
-const MIN_WIDTH_FOR_LENGTH = 104;
+/** The card widths, at normal text size, at which a length fits beside the rating. */
+const MIN_WIDTH_FOR_RUNTIME = 106;
 const MIN_WIDTH_FOR_SEASONS = 124;
 
 /** A poster with its platform, rating and length. It opens Title detail. */
@@ -27,8 +28,12 @@ export const PosterCard = memo(function MemoizedPosterCard({
 }: PosterCardProps) {
   const openTitle = useOpenTitle();
   const { platform } = usePlayableOffer(title);
-  const minWidth = title.seasons ? MIN_WIDTH_FOR_SEASONS : MIN_WIDTH_FOR_LENGTH;
-  const isSingleLine = width >= minWidth || title.rating === null;
+  const textWidth = width / Math.max(1, useWindowDimensions().fontScale);
+  const isSingleLine = textWidth >= MIN_WIDTH_FOR_RUNTIME;
+  const lengthField =
+    title.seasons && title.runtimeMin && textWidth < MIN_WIDTH_FOR_SEASONS
+      ? 'episodeLength'
+      : 'length';
 
   return (
     <ScalePressable
@@ -42,10 +47,21 @@ export const PosterCard = memo(function MemoizedPosterCard({
         {platform && <PlatformBadge platform={platform} />}
         <TitleMeta
           title={title}
-          fields={isSingleLine ? ['length'] : []}
+          fields={isSingleLine ? [lengthField] : []}
           isCompact
         />
       </View>
+      {!isSingleLine && (
+        <AppText
+          variant="captionSmall"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.secondLine}
+        >
+          {formatLength(title)}
+        </AppText>
+      )}
     </ScalePressable>
   );
 });
@@ -56,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    height: 20,
+    minHeight: 20,
   },
+  secondLine: { marginTop: -6 },
 });

@@ -19,6 +19,7 @@ const FIELD_FORMATTERS = {
   kind: (title: Title) => KIND_LABELS[title.kind],
   genre: ({ genres: [genre] }: Title) => genre && formatGenre(genre),
   length: formatLength,
+  episodeLength: ({ runtimeMin }: Title) => runtimeMin && `${runtimeMin}m/ep`,
   ageRating: (title: Title) => title.ageRating,
 };
 
@@ -41,7 +42,7 @@ export function TitleMeta({
   const details = joinMeta(fields.map(field => FIELD_FORMATTERS[field](title)));
   const separator = isCompact ? ' ' : META_SEPARATOR;
   const variant = isCompact ? 'captionSmall' : 'caption';
-  const maxFontSizeMultiplier = isCompact ? 1.2 : 2;
+  const maxFontSizeMultiplier = isCompact ? 1.4 : 2;
 
   return (
     <View style={[styles.line, style]}>

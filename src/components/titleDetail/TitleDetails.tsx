@@ -37,9 +37,7 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
   const insets = useSafeAreaInsets();
   const offers = getPlatformOffers(title, useViewerAccess());
   const isPlayable = offers.some(offer => offer.isPlayable);
-  const backdropHeight = useBackdropHeight(
-    (title.backdropUrl ?? title.posterUrl) !== null,
-  );
+  const backdropHeight = useBackdropHeight();
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),

@@ -9,7 +9,7 @@ import { SUMMARY_OVERLAP, useBackdropHeight } from './useBackdropHeight';
 /** Sits under a `ScreenHeader`. */
 export function TitleDetailsSkeleton() {
   const headerHeight = useSafeAreaInsets().top + sizes.headerHeight;
-  const paddingTop = useBackdropHeight(true) - SUMMARY_OVERLAP - headerHeight;
+  const paddingTop = useBackdropHeight() - SUMMARY_OVERLAP - headerHeight;
 
   return (
     <LoadingView label="Loading details" style={[styles.body, { paddingTop }]}>

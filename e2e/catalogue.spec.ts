@@ -1,0 +1,241 @@
+import { expect } from '@playwright/test';
+
+import {
+  getButton,
+  getPosterLabels,
+  scrollList,
+  waitForPersistedHome,
+} from './support/catalogue';
+import { test } from './support/fixtures';
+import { setNetworkState } from './support/sync';
+
+const OKJA_PATH = '/titles/okja-2017';
+
+function getFirstResult(page) {
+  return page.getByTestId('title-row').first();
+}
+
+test('check 1: after onboarding with two platforms, Home shows only their titles', async ({
+  device,
+  page,
+}) => {
+  await device.openApp();
+  await getButton(page, 'Get started').click();
+  await page.getByRole('checkbox', { name: 'Netflix' }).click();
+  await page.getByRole('checkbox', { name: 'Disney+' }).click();
+  await getButton(page, 'Continue').click();
+  await expect(page.getByLabel('Type your city')).toBeVisible();
+  await getButton(page, 'Skip').click();
+  await expect(page.getByText('Pick three you love')).toBeVisible();
+  await getButton(page, 'Skip').click();
+
+  const rows = page.getByTestId('home-rows');
+  await expect(rows.getByText('Live on stage')).toBeAttached();
+  await expect(rows.getByText('New on your platforms')).toBeAttached();
+  const labels = await getPosterLabels(rows);
+  const platformNames = new Set(labels.map(label => label.split(', on ')[1]));
+  expect([...platformNames].sort()).toEqual(['Disney+', 'Netflix']);
+});
+
+test('check 2: Watch opens the title in the platform’s app', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: OKJA_PATH });
+  await device.installApp('nflx');
+
+  await getButton(page, 'Watch on Netflix').click();
+
+  await expect
+    .poll(device.getOpenedUrls)
+    .toEqual(['nflx://www.netflix.com/title/80091936']);
+});
+
+test('check 2: Watch opens the title’s web page when the app is absent', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: OKJA_PATH });
+
+  await getButton(page, 'Watch on Netflix').click();
+
+  await expect
+    .poll(device.getOpenedUrls)
+    .toEqual(['https://www.netflix.com/title/80091936']);
+});
+
+test('check 12: Browse filtered to 1970s horror shows only 1970s horror', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+  await getButton(page, 'Genre').click();
+  await page.getByRole('checkbox', { name: 'Horror' }).click();
+  await page.getByRole('checkbox', { name: '1970s' }).click();
+  await getButton(page, /^Show \d+ titles?$/).click();
+
+  const cards = page.getByTestId('poster-grid').getByTestId('poster-card');
+  await expect(cards.first()).toBeVisible();
+  for (const card of await cards.all()) {
+    await card.click();
+    const detail = page.getByTestId('title-detail');
+    await expect(detail.getByText(/· 197\d ·/)).toBeVisible();
+    await expect(detail.getByText(/(^|· )Horror( ·|$)/)).toBeVisible();
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('Browse loads the next page on scroll', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+  const grid = page.getByTestId('poster-grid');
+  await grid.hover();
+  const secondPage = page.waitForResponse(/\/titles\?.*page=2/);
+
+  await page.mouse.wheel(0, 1200);
+
+  const { items } = await (await secondPage).json();
+  await expect(grid.getByLabel(`${items[0].name},`).first()).toBeAttached();
+});
+
+test('Search ranks the intended title first', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+
+  for (const [text, expectedText] of [
+    ['amelie', 'Amélie'],
+    ['walle', 'WALL·E'],
+    ['1917', '1917'],
+    ['godfather', /The Godfather\s*\d/],
+    ['intersteller', 'Interstellar'],
+    ['dune 1984', /Dune.*1984/],
+  ]) {
+    await page.getByRole('searchbox').fill(text);
+    await expect(getFirstResult(page)).toContainText(expectedText);
+    await getButton(page, 'Clear search').click();
+  }
+});
+
+test('Search treats symbols as text', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+
+  for (const text of ['M*A*S*H', '100%', 'a_b', "'", '&', '🎬', '\0']) {
+    await page.getByRole('searchbox').fill(text);
+    await expect(
+      getFirstResult(page).or(page.getByText('No luck with that one')),
+    ).toBeVisible();
+    await getButton(page, 'Clear search').click();
+  }
+});
+
+test('a slow answer to an earlier search leaves the newer results', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+  const slowRoute = new Promise(resolve =>
+    page.route(/\/search\?.*text=al(&|$)/, resolve),
+  );
+  await page.getByRole('searchbox').fill('al');
+  const route = await slowRoute;
+  await page.getByRole('searchbox').fill('alien');
+  await expect(getFirstResult(page)).toContainText('Alien');
+  const results = await page.getByTestId('title-row').allInnerTexts();
+
+  await route.fulfill({ response: await route.fetch() });
+
+  expect(await page.getByTestId('title-row').allInnerTexts()).toEqual(results);
+});
+
+for (const [situation, titleId] of [
+  ['offered only in another region', 'paris-texas-1984'],
+  ['whose offer has ended', 'the-third-man-1949'],
+]) {
+  test(`a title ${situation} is not on the viewer’s platforms`, async ({
+    device,
+    page,
+  }) => {
+    await device.openApp({ viewer: {}, path: `/titles/${titleId}` });
+
+    await expect(page.getByText('Not on your platforms')).toBeVisible();
+    await expect(getButton(page, /^Watch on/)).toBeHidden();
+  });
+}
+
+test('a title only for rent says so, and has no Watch button', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/titles/local-hero-1983' });
+
+  await expect(
+    page.getByRole('link', { name: 'Prime Video, Rent' }),
+  ).toBeVisible();
+  await expect(getButton(page, /^Watch on/)).toBeHidden();
+});
+
+test('a swipe shows the next featured title without opening it', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {} });
+  await expect(getButton(page, /Showing 1 of 5/)).toBeVisible();
+
+  await page.mouse.move(340, 220);
+  await page.mouse.down();
+  await page.mouse.move(60, 220, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(getButton(page, /Showing 2 of 5/)).toBeVisible();
+  await expect(page.getByTestId('title-detail')).toBeHidden();
+});
+
+test('a rating leaves the rows in place on return to Home', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {} });
+  const rows = page.getByTestId('home-rows');
+  const heading = rows.getByRole('heading', { name: 'Leaving soon' });
+  await expect(heading).toBeAttached();
+  await scrollList(rows, 700);
+  const card = rows
+    .getByTestId('poster-rail')
+    .nth(1)
+    .getByTestId('poster-card')
+    .first();
+  await card.scrollIntoViewIfNeeded();
+  const headingBox = await heading.boundingBox();
+  await card.click();
+  await getButton(page, 'Mark watched').click();
+  await page.getByRole('radio', { name: '5 stars' }).click();
+  await getButton(page, 'Save to journal').click();
+  const refetch = page.waitForResponse('**/recommendations/home');
+
+  await getButton(page, 'Back').click();
+  await (await refetch).finished();
+
+  expect(await heading.boundingBox()).toEqual(headingBox);
+  await scrollList(rows, 0);
+  await expect(rows.getByText(/^Because you liked/)).toBeAttached();
+});
+
+for (const networkState of ['offline', 'refusing', 'slow'] as const) {
+  test(`Home shows cached rows after a restart when the network is ${networkState}`, async ({
+    device,
+    page,
+  }) => {
+    await device.openApp({ viewer: {} });
+    const firstCard = page.getByTestId('poster-card').first();
+    await expect(firstCard).toHaveAccessibleName(/, on /);
+    const firstLabel = await firstCard.getAttribute('aria-label');
+    await waitForPersistedHome(page);
+
+    await device.restartApp({
+      beforeRender: () => setNetworkState(page, networkState),
+    });
+
+    await expect(firstCard).toHaveAccessibleName(firstLabel);
+    await expect(page.getByText('You’re offline')).toBeVisible({
+      timeout: 15_000,
+    });
+  });
+}

@@ -1,0 +1,190 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  getButton,
+  scrollList,
+  waitForPersistedHome,
+} from '../support/catalogue';
+import { test } from '../support/fixtures';
+import { setNetworkState } from '../support/sync';
+
+const viewer = { watched: [{ titleId: 'interstellar-2014', stars: 5 }] };
+const LONG_NAME_PATH = '/titles/the-englishman-who-went-up-a-hill-1995';
+
+function holdRequests(page, urlPattern) {
+  return page.route(urlPattern, () => {});
+}
+
+async function removeArtwork(page) {
+  await page.route('**/api/v1/**', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      /"(posterUrl|backdropUrl|tintColor)":\s*"[^"]*"/g,
+      '"$1":null',
+    );
+    await route.fulfill({ response, body });
+  });
+}
+
+test('Home', async ({ device, page }) => {
+  await device.openApp({ viewer });
+  await expect(page.getByText('New on your platforms')).toBeAttached();
+  await captureScreen(page, 'home');
+
+  await scrollList(page.getByTestId('home-rows'), 780);
+  await captureScreen(page, 'home-scrolled');
+
+  await getButton(page, 'See all: Because you liked Interstellar').click();
+  await expect(page.getByTestId('poster-grid')).toBeVisible();
+  await captureScreen(page, 'home-row');
+
+  await waitForPersistedHome(page);
+  await device.restartApp({
+    beforeRender: () => setNetworkState(page, 'offline'),
+  });
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'home-offline');
+});
+
+test('Home while loading', async ({ device, page }) => {
+  await holdRequests(page, '**/recommendations/home');
+  await device.openApp({ viewer });
+  await expect(page.getByLabel('Loading Home')).toBeVisible();
+  await captureScreen(page, 'home-loading');
+});
+
+test('Home without platforms', async ({ device, page }) => {
+  await device.openApp({ viewer: { profile: { platformIds: [] } } });
+  await expect(page.getByText('Where do you watch?')).toBeVisible();
+  await captureScreen(page, 'home-no-platforms');
+});
+
+test('an unreachable server', async ({ device, page }) => {
+  await device.openApp({
+    viewer: {},
+    beforeRender: () => setNetworkState(page, 'offline'),
+  });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'home-error');
+
+  await page.getByRole('tab', { name: 'Browse' }).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'browse-error');
+
+  await page.getByRole('searchbox').fill('st');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'search-error');
+});
+
+test('Browse', async ({ device, page }) => {
+  await device.openApp({ viewer, path: '/browse' });
+  await getButton(page, 'Type').click();
+  await page.getByRole('checkbox', { name: 'Film' }).click();
+  await expect(getButton(page, /^Show \d+ films/)).toBeVisible();
+  await captureScreen(page, 'browse-filters');
+
+  await getButton(page, /^Show \d+ films/).click();
+  await captureScreen(page, 'browse');
+
+  await getButton(page, 'Language').click();
+  await captureScreen(page, 'browse-filters-language');
+
+  await page.getByRole('checkbox', { name: 'Korean' }).click();
+  await page.getByRole('checkbox', { name: 'Theatre' }).click();
+  await getButton(page, 'No matches').click();
+  await captureScreen(page, 'browse-empty');
+});
+
+test('Browse while loading', async ({ device, page }) => {
+  await holdRequests(page, /\/api\/v1\/(titles|search)\?/);
+  await device.openApp({ viewer, path: '/browse' });
+  await expect(page.getByLabel('Loading titles')).toBeVisible();
+  await captureScreen(page, 'browse-loading');
+
+  await page.getByRole('searchbox').fill('st');
+  await expect(getButton(page, 'Type')).toBeHidden();
+  await captureScreen(page, 'search-loading');
+});
+
+test('Search', async ({ device, page }) => {
+  await device.openApp({ viewer, path: '/browse' });
+  await page.getByRole('searchbox').fill('st');
+  await expect(page.getByTestId('search-results')).toBeVisible();
+  await captureScreen(page, 'search');
+
+  await page.getByRole('searchbox').fill('zzqqxx');
+  await expect(page.getByText('No luck with that one')).toBeVisible();
+  await captureScreen(page, 'search-empty');
+
+  await page.getByRole('searchbox').fill('the');
+  await expect(page.getByTestId('search-results')).toBeVisible();
+  await setNetworkState(page, 'refusing');
+  await expect(async () => {
+    await page.getByTestId('title-row').first().hover({ force: true });
+    await page.mouse.wheel(0, 5000);
+    await expect(getButton(page, 'Retry')).toBeInViewport({
+      ratio: 1,
+      timeout: 500,
+    });
+  }).toPass();
+  await captureScreen(page, 'search-retry-row');
+});
+
+test('Title detail and the rating sheet', async ({ device, page }) => {
+  await device.openApp({ viewer, path: '/titles/blade-runner-1982' });
+  await expect(getButton(page, 'Mark watched')).toBeVisible();
+  await captureScreen(page, 'title-detail');
+
+  await getButton(page, 'Mark watched').click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await captureScreen(page, 'rating-sheet');
+
+  await page.getByRole('textbox', { name: 'Note' }).fill('All that rain.');
+  await getButton(page, /^Watched on/).click();
+  await captureScreen(page, 'rating-sheet-date');
+
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'rating-sheet-discard');
+
+  await getButton(page, 'Keep writing').click();
+  await getButton(page, 'Save to journal').click();
+  await expect(page.getByText('Your rating')).toBeVisible();
+  await captureScreen(page, 'title-detail-watched');
+
+  await page.getByText('More like this').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'title-detail-scrolled');
+});
+
+test('a title on another platform', async ({ device, page }) => {
+  await device.openApp({ viewer, path: '/titles/severance-2022' });
+  await getButton(page, 'Watchlist').click();
+  await captureScreen(page, 'title-detail-unavailable');
+});
+
+test('a long name without details', async ({ device, page }) => {
+  await device.openApp({
+    viewer: { profile: { bundleRoute: true } },
+    path: LONG_NAME_PATH,
+  });
+  await expect(page.getByText('via Sky')).toBeVisible();
+  await captureScreen(page, 'title-detail-long-name');
+});
+
+test('Title detail while loading', async ({ device, page }) => {
+  await holdRequests(page, '**/titles/dune-2021?*');
+  await device.openApp({ viewer, path: '/titles/dune-2021' });
+  await expect(page.getByLabel('Loading details')).toBeVisible();
+  await captureScreen(page, 'title-detail-loading');
+});
+
+test('a catalogue without artwork', async ({ device, page }) => {
+  await removeArtwork(page);
+  await device.openApp({ viewer });
+  await expect(page.getByText('New on your platforms')).toBeAttached();
+  await captureScreen(page, 'home-no-artwork');
+
+  await page.getByRole('tab', { name: 'Browse' }).click();
+  await expect(page.getByTestId('poster-grid')).toBeVisible();
+  await captureScreen(page, 'browse-no-artwork');
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+
+interface DiscardPromptProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+/** Asks inside the sheet, so that the note stays in view and no modal covers another. */
+export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
+  return (
+    <View style={styles.prompt}>
+      <AppText variant="subheading" role="alert" align="center">
+        Discard your note?
+      </AppText>
+      <View style={styles.buttons}>
+        <Button
+          label="Keep writing"
+          variant="secondary"
+          onPress={() => onKeep()}
+          style={styles.button}
+        />
+        <Button
+          label="Discard"
+          variant="destructive"
+          onPress={() => onDiscard()}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: spacing.md },
+  buttons: { flexDirection: 'row', gap: spacing.gridGap },
+  button: { flex: 1 },
+});

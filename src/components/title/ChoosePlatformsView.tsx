@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { hasAnyPlatform } from '../../domain/offers';
+import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { StateView } from '../common/StateView';
+
+/** Stands in for suggestions when the viewer has no platforms, or nothing unseen on them. */
+export function ChoosePlatformsView() {
+  const navigation = useNavigation();
+  const action = {
+    label: 'Choose platforms',
+    onPress: () => navigation.navigate('Platforms'),
+  };
+
+  return hasAnyPlatform(useViewerAccess()) ? (
+    <StateView
+      illustration={['casablanca', 'whiplash', 'alien']}
+      title="Nothing new to suggest"
+      message="There’s nothing unseen on your platforms just now. Add another to widen the choice."
+      action={action}
+    />
+  ) : (
+    <StateView
+      illustration={['jaws', 'dune', 'stopMakingSense']}
+      title="Where do you watch?"
+      message="Choose your platforms and this page fills with things you can play right now."
+      action={action}
+    />
+  );
+}

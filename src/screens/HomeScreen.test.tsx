@@ -1,0 +1,190 @@
+import {
+  act,
+  fireEventAsync,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+
+import { buildOffer, buildTitle, buildWatchedEntry } from '../../test/builders';
+import { createTestRuntime } from '../../test/createTestRuntime';
+import { launchApp, renderApp } from '../../test/renderApp';
+
+const alien = buildTitle({ name: 'Alien' });
+const heat = buildTitle({ name: 'Heat' });
+const jaws = buildTitle({ name: 'Jaws' });
+
+function getCardNames() {
+  return screen
+    .queryAllByTestId('poster-card')
+    .map(card => card.props.accessibilityLabel.split(',')[0]);
+}
+
+function waitForCards(expectedNames) {
+  return waitFor(() => expect(getCardNames()).toEqual(expectedNames));
+}
+
+function pullToRefresh() {
+  const { refreshControl } = screen.getByTestId('home-rows').props;
+  return act(() => refreshControl.props.onRefresh());
+}
+
+function scrollRowsTo(y) {
+  return fireEventAsync.scroll(screen.getByTestId('home-rows'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 390, height: 2000 },
+      layoutMeasurement: { width: 390, height: 800 },
+    },
+  });
+}
+
+test('loads all rows with one request', async () => {
+  const { services } = await createTestRuntime({ titles: [alien, heat] });
+  const getHomeRows = jest.spyOn(services.recommendations, 'getHomeRows');
+  const getTitle = jest.spyOn(services.catalogue, 'getTitle');
+
+  await launchApp(services);
+
+  await waitForCards(['Alien', 'Heat']);
+  expect(getHomeRows).toHaveBeenCalledTimes(1);
+  expect(getTitle).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['on another platform', { platformId: 'prime-video' }],
+  ['only for rent', { offerType: 'rent' }],
+  ['gone since yesterday', { leavingOn: '2026-11-25' }],
+])('hides a title that is %s', async (_case, offerFields) => {
+  const hiddenTitle = { ...heat, availability: [buildOffer(offerFields)] };
+
+  await renderApp({ titles: [hiddenTitle, alien] });
+
+  await waitForCards(['Alien']);
+  expect(screen.getByLabelText(/^Featured: Alien/)).toBeOnTheScreen();
+});
+
+test('hides a title as soon as it is watched', async () => {
+  const { runtime } = await renderApp({ titles: [alien, heat] });
+  await waitForCards(['Alien', 'Heat']);
+
+  await act(() =>
+    runtime.library.applyChanges([
+      { list: 'watched', titleId: alien.id, value: buildWatchedEntry() },
+    ]),
+  );
+
+  expect(getCardNames()).toEqual(['Heat']);
+});
+
+test('shows a skeleton until the first response', async () => {
+  const { services } = await createTestRuntime();
+  services.recommendations.getHomeRows = () => new Promise(() => {});
+
+  await launchApp(services);
+
+  expect(await screen.findByLabelText('Loading Home')).toBeOnTheScreen();
+});
+
+test('leads a viewer without platforms to Platforms', async () => {
+  await renderApp({ profile: { platformIds: [] } });
+
+  await userEvent.press(await screen.findByText('Choose platforms'));
+
+  expect(await screen.findByLabelText('Netflix')).toBeOnTheScreen();
+});
+
+test('says so when there is nothing to suggest', async () => {
+  await renderApp({ titles: [] });
+
+  expect(await screen.findByText('Nothing new to suggest')).toBeOnTheScreen();
+});
+
+test('loads the rows on retry after an error', async () => {
+  const { services } = await createTestRuntime({ titles: [alien] });
+  services.catalogueData.isReachable = false;
+  await launchApp(services);
+  const retryButton = await screen.findByText('Try again');
+  services.catalogueData.isReachable = true;
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findAllByLabelText(/^Alien.*on Netflix/)).toHaveLength(1);
+});
+
+test('keeps the rows under the offline banner when a refresh fails', async () => {
+  const { services } = await renderApp({ titles: [alien] });
+  await waitForCards(['Alien']);
+  services.catalogueData.isReachable = false;
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  expect(getCardNames()).toEqual(['Alien']);
+});
+
+test('shows the cached rows while a request is in flight', async () => {
+  const { services } = await renderApp({ titles: [alien] });
+  await waitForCards(['Alien']);
+  await screen.unmountAsync();
+  services.recommendations.getHomeRows = () => new Promise(() => {});
+
+  await launchApp(services);
+
+  await waitForCards(['Alien']);
+});
+
+test('holds a new response until the viewer scrolls back to the top', async () => {
+  const { services, runtime } = await renderApp({ titles: [alien] });
+  await waitForCards(['Alien']);
+  await scrollRowsTo(600);
+  services.catalogueData.titles = [jaws, alien];
+
+  await pullToRefresh();
+  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+  expect(getCardNames()).toEqual(['Alien']);
+
+  await scrollRowsTo(0);
+  await waitForCards(['Jaws', 'Alien']);
+});
+
+test('re-renders no list when the carousel moves', async () => {
+  await renderApp({ titles: [alien, heat, jaws] });
+  await screen.findByLabelText(/^Alien.*on Netflix/);
+  const rowsProps = screen.getByTestId('home-rows').props;
+  const railProps = screen.getByTestId('poster-rail').props;
+
+  await userEvent.press(screen.getByLabelText(/Next featured title/));
+  await screen.findByLabelText(/Showing 2 of 3/);
+
+  expect(screen.getByTestId('home-rows').props.ListHeaderComponent).toBe(
+    rowsProps.ListHeaderComponent,
+  );
+  expect(screen.getByTestId('poster-rail').props).toBe(railProps);
+});
+
+test('opens all titles of a row', async () => {
+  await renderApp({ titles: [alien, heat] });
+
+  await userEvent.press(await screen.findByLabelText(/^See all/));
+
+  const grid = await screen.findByTestId('poster-grid');
+  expect(within(grid).getAllByTestId('poster-card')).toHaveLength(2);
+});
+
+test('skips a page of a row in which no title passes verification', async () => {
+  const rentals = Array.from({ length: 20 }, (_, index) =>
+    buildTitle({
+      name: `Rental ${index}`,
+      availability: [buildOffer({ offerType: 'rent' })],
+    }),
+  );
+  const { services } = await renderApp({ titles: [alien] });
+  const seeAllButton = await screen.findByLabelText(/^See all/);
+  services.catalogueData.titles = [...rentals, heat];
+
+  await userEvent.press(seeAllButton);
+
+  expect(await screen.findByLabelText(/^Heat/)).toBeOnTheScreen();
+});

@@ -1,0 +1,143 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildOffer, buildTitle, buildWatchedEntry } from '../../test/builders';
+import { createTestRuntime } from '../../test/createTestRuntime';
+import { launchApp, renderApp } from '../../test/renderApp';
+
+const alien = buildTitle();
+const PATH = `titles/${alien.id}`;
+
+async function renderDetail(titleFields = {}, options = {}) {
+  const testRuntime = await renderApp({
+    titles: [{ ...alien, ...titleFields }],
+    path: PATH,
+    ...options,
+  });
+  await screen.findByRole('heading', { name: 'Alien' });
+  return testRuntime;
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('opens the deep link of the viewer’s platform', async () => {
+  await renderDetail({
+    availability: [
+      buildOffer({ platformId: 'prime-video' }),
+      buildOffer({ deepLinkUrl: 'nflx://title/1' }),
+    ],
+  });
+
+  await pressButton('Watch on Netflix');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('nflx://title/1');
+});
+
+test('lists the other platforms of a title that the viewer cannot play', async () => {
+  await renderDetail({
+    availability: [buildOffer({ platformId: 'prime-video' })],
+  });
+
+  expect(screen.getByText('Not on your platforms')).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Prime Video' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Watch on/ })).toBeNull();
+});
+
+test.each([
+  ['Rent', [{ offerType: 'rent' }]],
+  ['Buy', [{ offerType: 'buy' }]],
+  ['Rent or buy', [{ offerType: 'buy' }, { offerType: 'rent' }]],
+  ['Free', [{ offerType: 'free' }]],
+  ['Leaves 30 Nov', [{ leavingOn: '2026-11-30' }]],
+])('labels an offer "%s"', async (expectedLabel, offers) => {
+  await renderDetail({ availability: offers.map(buildOffer) });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('names the bundle through which the viewer has an offer', async () => {
+  await renderDetail(
+    { availability: [buildOffer({ viaBundleId: 'sky' })] },
+    { profile: { platformIds: [], bundleRoute: true } },
+  );
+
+  expect(await screen.findByText('via Sky')).toBeOnTheScreen();
+});
+
+test('adds the title to the watchlist', async () => {
+  await renderDetail();
+
+  await pressButton('Watchlist');
+
+  expect(await screen.findByText('In watchlist')).toBeOnTheScreen();
+});
+
+test('shows the rating that the viewer saves', async () => {
+  await renderDetail();
+
+  await pressButton('Mark watched');
+  await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+  await pressButton('Save to journal');
+
+  expect(await screen.findByLabelText('4 out of 5 stars')).toBeOnTheScreen();
+});
+
+test('hides the title from suggestions, and restores it', async () => {
+  const { runtime } = await renderDetail();
+  const getDismissedIds = () => [
+    ...runtime.library.state.getState().dismissed.keys(),
+  ];
+
+  await pressButton('Not interested');
+  await waitFor(() => expect(getDismissedIds()).toEqual([alien.id]));
+
+  await pressButton('Restore');
+  await waitFor(() => expect(getDismissedIds()).toEqual([]));
+});
+
+test('leaves watched titles out of the similar ones', async () => {
+  const [jaws, carrie] = ['Jaws', 'Carrie'].map(name => buildTitle({ name }));
+
+  await renderApp({
+    titles: [alien, jaws, carrie],
+    library: [
+      { list: 'watched', titleId: jaws.id, value: buildWatchedEntry() },
+    ],
+    path: PATH,
+  });
+
+  await screen.findByText('More like this');
+  expect(screen.getByTestId('poster-card')).toHaveAccessibleName(/^Carrie/);
+});
+
+test('asks the assistant for its opinion by name and year', async () => {
+  const { services } = await createTestRuntime({ titles: [alien] });
+  services.billing.setState('active');
+  await launchApp(services, PATH);
+
+  await pressButton(/Is it worth my evening/);
+
+  expect(
+    await screen.findAllByText('Is Alien (1979) worth my evening?'),
+  ).not.toHaveLength(0);
+});
+
+test('says so when the catalogue lacks the title', async () => {
+  await renderApp({ path: 'titles/zorblax-9' });
+
+  expect(await screen.findByText('We can’t find that title')).toBeOnTheScreen();
+});
+
+test('loads the title on retry after an error', async () => {
+  const { services } = await createTestRuntime({ titles: [alien] });
+  services.catalogueData.isReachable = false;
+  await launchApp(services, PATH);
+  const retryButton = await screen.findByText('Try again');
+  services.catalogueData.isReachable = true;
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByRole('heading', { name: 'Alien' })).toBeVisible();
+});
