@@ -37,9 +37,6 @@ class LabelColumn:
     def get_first_label(self, title_index: int) -> str | None:
         return next(iter(self.get_labels(title_index)), None)
 
-    def get_title_count(self, label: str) -> int:
-        return len(self._get_title_indices(label))
-
     def count_matches(self, labels: Iterable[str]) -> FloatArray:
         """Return how many of `labels` each title has."""
         match_counts = np.zeros(len(self.offsets) - 1, dtype=np.float32)

@@ -7,13 +7,11 @@ from functools import partial
 from typing import Protocol
 
 from sqlalchemy import create_engine
-from sqlalchemy.exc import SQLAlchemyError
 
 from nightreel.database import ENGINE_OPTIONS, create_unpooled_engine
 from nightreel.recommendations.snapshot import CatalogueSnapshot, ExtensionBuilder
 from nightreel.recommendations.snapshot_loader import load_snapshot, read_catalogue_version
 from nightreel.recommendations.snapshot_process import (
-    SnapshotBuildError,
     load_snapshot_in_child_process,
 )
 from nightreel.settings import Settings
@@ -70,7 +68,8 @@ class PollingSnapshotSource:
                 if self._read_version() != self.get_snapshot().version:
                     self._snapshot = self._load_snapshot()
                 delay_seconds = self._poll_interval_seconds
-            except (SQLAlchemyError, SnapshotBuildError, OSError) as error:
+            # Any error that ended this loop would leave the process on an old catalogue for good.
+            except Exception as error:
                 logger.error("The catalogue snapshot was not refreshed (%s).", type(error).__name__)
                 delay_seconds = self._poll_interval_seconds * RETRY_INTERVAL_FACTOR
 
