@@ -218,6 +218,31 @@ test('a rating leaves the rows in place on return to Home', async ({
   await expect(rows.getByText(/^Because you liked/)).toBeAttached();
 });
 
+test('a swipe down closes a sheet', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: OKJA_PATH });
+  await getButton(page, 'Mark watched').click();
+  await page.getByText('How was Okja?').hover();
+
+  await page.mouse.down();
+  await page.mouse.move(195, 830, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a press on the scrim asks before it discards a note', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: OKJA_PATH });
+  await getButton(page, 'Mark watched').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('That pig.');
+
+  await page.getByTestId('sheet-scrim').click({ position: { x: 195, y: 150 } });
+
+  await expect(page.getByText('Discard your note?')).toBeVisible();
+});
+
 for (const networkState of ['offline', 'refusing', 'slow'] as const) {
   test(`Home shows cached rows after a restart when the network is ${networkState}`, async ({
     device,

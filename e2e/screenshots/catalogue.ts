@@ -123,7 +123,7 @@ test('Search', async ({ device, page }) => {
   await expect(async () => {
     await page.getByTestId('title-row').first().hover({ force: true });
     await page.mouse.wheel(0, 5000);
-    await expect(getButton(page, 'Retry')).toBeInViewport({
+    await expect(page.getByText('Check your connection.')).toBeInViewport({
       ratio: 1,
       timeout: 500,
     });

@@ -34,6 +34,7 @@ export function HomeRowScreen({
     <Screen>
       <ScreenHeader
         title={route.params.heading}
+        maxTitleLines={2}
         onBack={navigation.goBack}
         style={styles.header}
       />

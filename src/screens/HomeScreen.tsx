@@ -1,29 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useHomeRows } from '../api/home';
 import { usePlatforms } from '../api/platforms';
 import { recommendationKeys } from '../api/recommendationKeys';
 import { ErrorView } from '../components/common/ErrorView';
 import { OfflineBanner } from '../components/common/OfflineBanner';
-import { StateView } from '../components/common/StateView';
 import { HomeFeed } from '../components/home/HomeFeed';
 import { HomeMessage } from '../components/home/HomeMessage';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
+import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
 import { hasAnyPlatform } from '../domain/offers';
 import { useVerifyTitle } from '../hooks/useVerifyTitle';
 import { useViewerAccess } from '../hooks/useViewerAccess';
 import { formatSavedTime } from '../utils/formatSavedTime';
 
 export function HomeScreen() {
-  const navigation = useNavigation();
   const access = useViewerAccess();
   const verifyTitle = useVerifyTitle();
   const platforms = usePlatforms(access.region);
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useHomeRows();
-  const choosePlatforms = {
-    label: 'Choose platforms',
-    onPress: () => navigation.navigate('Platforms'),
-  };
 
   function refreshHome() {
     return Promise.all([refetch(), platforms.isError && platforms.refetch()]);
@@ -32,12 +25,7 @@ export function HomeScreen() {
   if (!hasAnyPlatform(access)) {
     return (
       <HomeMessage>
-        <StateView
-          illustration={['jaws', 'dune', 'stopMakingSense']}
-          title="Where do you watch?"
-          message="Choose your platforms and this page fills with things you can play right now."
-          action={choosePlatforms}
-        />
+        <ChoosePlatformsView />
       </HomeMessage>
     );
   }
@@ -75,12 +63,7 @@ export function HomeScreen() {
   }
   return (
     <HomeMessage>
-      <StateView
-        illustration={['casablanca', 'whiplash', 'alien']}
-        title="Nothing new to suggest"
-        message="There’s nothing unseen on your platforms just now. Add another to widen the choice."
-        action={choosePlatforms}
-      />
+      <ChoosePlatformsView />
     </HomeMessage>
   );
 }

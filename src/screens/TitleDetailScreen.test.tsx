@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildOffer, buildTitle, buildWatchedEntry } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const alien = buildTitle();
@@ -18,10 +19,6 @@ async function renderDetail(titleFields = {}, options = {}) {
   return testRuntime;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('opens the deep link of the viewer’s platform', async () => {
   await renderDetail({
     availability: [
@@ -30,7 +27,7 @@ test('opens the deep link of the viewer’s platform', async () => {
     ],
   });
 
-  await pressButton('Watch on Netflix');
+  await pressControl('button', 'Watch on Netflix');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('nflx://title/1');
 });
@@ -69,7 +66,7 @@ test('names the bundle through which the viewer has an offer', async () => {
 test('adds the title to the watchlist', async () => {
   await renderDetail();
 
-  await pressButton('Watchlist');
+  await pressControl('button', 'Watchlist');
 
   expect(await screen.findByText('In watchlist')).toBeOnTheScreen();
 });
@@ -77,9 +74,9 @@ test('adds the title to the watchlist', async () => {
 test('shows the rating that the viewer saves', async () => {
   await renderDetail();
 
-  await pressButton('Mark watched');
+  await pressControl('button', 'Mark watched');
   await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
-  await pressButton('Save to journal');
+  await pressControl('button', 'Save to journal');
 
   expect(await screen.findByLabelText('4 out of 5 stars')).toBeOnTheScreen();
 });
@@ -90,10 +87,10 @@ test('hides the title from suggestions, and restores it', async () => {
     ...runtime.library.state.getState().dismissed.keys(),
   ];
 
-  await pressButton('Not interested');
+  await pressControl('button', 'Not interested');
   await waitFor(() => expect(getDismissedIds()).toEqual([alien.id]));
 
-  await pressButton('Restore');
+  await pressControl('button', 'Restore');
   await waitFor(() => expect(getDismissedIds()).toEqual([]));
 });
 
@@ -117,11 +114,11 @@ test('asks the assistant for its opinion by name and year', async () => {
   services.billing.setState('active');
   await launchApp(services, PATH);
 
-  await pressButton(/Is it worth my evening/);
+  await pressControl('button', /Is it worth my evening/);
 
   expect(
-    await screen.findAllByText('Is Alien (1979) worth my evening?'),
-  ).not.toHaveLength(0);
+    await screen.findByDisplayValue('Is Alien (1979) worth my evening?'),
+  ).toBeOnTheScreen();
 });
 
 test('says so when the catalogue lacks the title', async () => {

@@ -1,4 +1,3 @@
-import { LANGUAGE_NAMES } from '../constants/languageNames';
 import type { Title, TitleKind } from '../types/catalogue';
 import { capitalizeText, formatCount } from './text';
 
@@ -40,11 +39,6 @@ export function formatRating(rating: number): string {
 
 export function formatGenre(genreId: string): string {
   return capitalizeText(genreId);
-}
-
-/** Returns `null` for a `languageCode` that is absent or has no known name. */
-export function formatLanguage(languageCode: string | null): string | null {
-  return LANGUAGE_NAMES[languageCode ?? ''] ?? null;
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -4,23 +4,16 @@ import type { Title } from '../types/catalogue';
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1009;
 
-/** Returns the same one of `options` for the same `titleId`. */
-export function selectByTitleId<Option>(
+/** Returns the same fallback gradient for the same `titleId`. */
+export function getFallbackGradient(
   titleId: string,
-  options: readonly Option[],
-): Option {
+): readonly [string, string] {
   const hash = [...titleId].reduce(
     (sum, character) =>
       (sum * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
-  return options[hash % options.length]!;
-}
-
-export function getFallbackGradient(
-  titleId: string,
-): readonly [string, string] {
-  return selectByTitleId(titleId, fallbackGradients);
+  return fallbackGradients[hash % fallbackGradients.length]!;
 }
 
 /** Returns a gradient from the title's tint, or its fallback colour, to black. */

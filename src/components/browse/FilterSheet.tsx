@@ -46,19 +46,24 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps) {
   const options = useFilterOptions();
-  const [openSectionOffset, setOpenSectionOffset] = useState(0);
+  const [openSectionOffset, setOpenSectionOffset] = useState<number>();
   const definitions = buildFilterDefinitions(options.data);
+
+  function closeSheet() {
+    setOpenSectionOffset(undefined);
+    onClose();
+  }
 
   return (
     <Sheet
       visible={openFilterName !== null}
       title={TITLE}
-      onClose={onClose}
+      onClose={closeSheet}
       revealOffset={openSectionOffset}
       header={
         <SheetHeader
           title={TITLE}
-          onClose={onClose}
+          onClose={closeSheet}
           action={
             <Button
               label="Reset"
@@ -74,7 +79,7 @@ export function FilterSheet({
         <Button
           label={getSubmitLabel(filters, resultCount)}
           variant={resultCount === 0 ? 'secondary' : 'primary'}
-          onPress={() => onClose()}
+          onPress={closeSheet}
         />
       }
     >
@@ -93,7 +98,9 @@ export function FilterSheet({
               }
               onLayout={({ nativeEvent }) => {
                 if (isOpenFilter) {
-                  setOpenSectionOffset(nativeEvent.layout.y);
+                  setOpenSectionOffset(
+                    offset => offset ?? nativeEvent.layout.y,
+                  );
                 }
               }}
             />

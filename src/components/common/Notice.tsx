@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { spacing, type ColorName } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -28,6 +34,9 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
+/** With less room, at normal text size, `trailing` moves under the text. */
+const MIN_TEXT_WIDTH = 100;
+
 export function Notice({
   icon,
   title,
@@ -38,13 +47,14 @@ export function Notice({
   style,
   children,
 }: NoticeProps) {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const Container = isEmbedded ? View : Card;
 
   return (
     <Container style={[styles.notice, style]}>
       <View style={[styles.row, trailing !== undefined && styles.centeredRow]}>
         <Icon icon={icon} color={ICON_COLORS[tone]} />
-        <View aria-live="polite" style={styles.text}>
+        <View aria-live="polite" style={[styles.text, { flexBasis }]}>
           <AppText variant={trailing === undefined ? 'subheading' : 'label'}>
             {title}
           </AppText>
@@ -63,7 +73,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: 14 },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   centeredRow: { alignItems: 'center' },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, gap: 2 },
 });

@@ -12,6 +12,7 @@ interface ScreenHeaderProps {
   /** With `onBack` or `onClose` the title is small and centred, else large. */
   onBack?: () => void;
   onClose?: () => void;
+  maxTitleLines?: number;
   buttonVariant?: IconButtonVariant;
   action?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +24,7 @@ export function ScreenHeader({
   title,
   onBack,
   onClose,
+  maxTitleLines = 1,
   buttonVariant = 'filled',
   action,
   style,
@@ -54,7 +56,8 @@ export function ScreenHeader({
           <AppText
             variant="subheading"
             role="heading"
-            numberOfLines={1}
+            align="center"
+            numberOfLines={maxTitleLines}
             style={styles.centeredTitle}
           >
             {title}

@@ -2,11 +2,9 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetFooterProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useRef,
@@ -15,20 +13,17 @@ import {
 } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  KeyboardAvoidingView,
-  KeyboardEvents,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, spacing } from '../../constants/theme';
 import { SheetHeader } from './SheetHeader';
+import { useRevealOffset } from './useRevealOffset';
 
 interface SheetProps {
   visible: boolean;
@@ -54,7 +49,6 @@ const SPRING = {
   overshootClamping: true,
 };
 const TOP_MARGIN = spacing.xxl;
-const REVEAL_MARGIN = 64;
 
 /** `footerComponent` remounts when its identity changes, so the content travels by context. */
 const FooterContext = createContext<ReactNode>(null);
@@ -86,9 +80,9 @@ export function Sheet({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isMotionReduced = useReducedMotion();
+  const [isOpen, setIsOpen] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollRef = useRevealOffset(isOpen ? revealOffset : 0);
   const [isMounted, setIsMounted] = useState(visible);
   const snapIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
@@ -101,6 +95,7 @@ export function Sheet({
       sheetRef.current?.snapToIndex(0);
       return;
     }
+    setIsOpen(false);
     if (!sheetRef.current) {
       setIsMounted(false);
       return;
@@ -110,21 +105,6 @@ export function Sheet({
     const timer = setTimeout(() => setIsMounted(false), motion.collapseMs);
     return () => clearTimeout(timer);
   }, [visible]);
-
-  const scrollToRevealOffset = useCallback(() => {
-    const y = revealOffset - REVEAL_MARGIN;
-    if (y > 0) {
-      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    }
-  }, [revealOffset, isMotionReduced]);
-
-  useEffect(() => {
-    const subscription = KeyboardEvents.addListener(
-      'keyboardDidShow',
-      scrollToRevealOffset,
-    );
-    return () => subscription.remove();
-  }, [scrollToRevealOffset]);
 
   if (!isMounted) {
     return null;
@@ -170,7 +150,7 @@ export function Sheet({
                 topInset={insets.top + TOP_MARGIN}
                 enablePanDownToClose={canSwipeToClose}
                 onClose={visible ? onClose : undefined}
-                onChange={index => index === 0 && scrollToRevealOffset()}
+                onChange={index => setIsOpen(index === 0)}
                 handleComponent={SheetHandle}
                 backgroundComponent={SheetBackground}
                 footerComponent={footer === undefined ? undefined : SheetFooter}

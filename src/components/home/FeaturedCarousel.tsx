@@ -134,7 +134,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  buttons: { flexDirection: 'row', gap: spacing.gridGap, maxWidth: '100%' },
-  button: { flexShrink: 1, minWidth: 135 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.gridGap,
+    maxWidth: '100%',
+  },
+  button: { minWidth: 135 },
   dotsSpace: { height: spacing.xxl },
 });

@@ -2,7 +2,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
 import { isOfferNew } from '../../domain/titleOffers';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import { useToday } from '../../hooks/useToday';
 import type { Title } from '../../types/catalogue';
@@ -22,6 +21,8 @@ interface FeaturedSlideProps {
 }
 
 const MAX_DISPLAY_NAME_LENGTH = 22;
+/** How far the scrim reaches above the buttons. */
+const SCRIM_RISE = 200;
 
 export function FeaturedSlide({
   title,
@@ -33,8 +34,6 @@ export function FeaturedSlide({
   const { offer, platform } = usePlayableOffer(title);
   const today = useToday();
   const isNameLong = title.name.length > MAX_DISPLAY_NAME_LENGTH;
-  const isShortWindow = useIsShortWindow();
-  const hasArtwork = (title.backdropUrl ?? title.posterUrl) !== null;
 
   return (
     <Pressable
@@ -44,7 +43,12 @@ export function FeaturedSlide({
       onPress={onPress}
       style={[styles.slide, { height, paddingBottom: bottomInset }]}
     >
-      <Backdrop title={title} height={height} style={styles.backdrop} />
+      <Backdrop
+        title={title}
+        height={height}
+        bottomScrimHeight={bottomInset + SCRIM_RISE}
+        style={styles.backdrop}
+      />
       {offer && platform && (
         <View style={styles.platform}>
           <PlatformBadge platform={platform} />
@@ -62,17 +66,6 @@ export function FeaturedSlide({
         {title.name}
       </AppText>
       <TitleMeta title={title} fields={['year', 'genre', 'length']} />
-      {!hasArtwork && !isShortWindow && title.overview !== null && (
-        <AppText
-          variant="caption"
-          color="textBody"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        >
-          {title.overview}
-        </AppText>
-      )}
     </Pressable>
   );
 }

@@ -36,6 +36,6 @@ export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.gridGap },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -2,7 +2,6 @@ import {
   fireEvent,
   fireEventAsync,
   screen,
-  userEvent,
   waitFor,
 } from '@testing-library/react-native';
 
@@ -12,6 +11,7 @@ import {
   TEST_TODAY,
 } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
+import { pressControl } from '../../../test/pressControl';
 import { renderWithRuntime } from '../../../test/renderApp';
 import { RatingSheet } from './RatingSheet';
 
@@ -36,14 +36,6 @@ async function renderSheet(entry?) {
   };
 }
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
-function pressStar(name) {
-  return userEvent.press(screen.getByRole('radio', { name }));
-}
-
 function typeNote(text) {
   return fireEventAsync.changeText(screen.getByLabelText('Note'), text);
 }
@@ -55,9 +47,9 @@ function pressAndroidBack() {
 test('saves the stars, the trimmed note and today’s date', async () => {
   const { getEntry, onClose } = await renderSheet();
 
-  await pressStar('4 stars');
+  await pressControl('radio', '4 stars');
   await typeNote(' Terrifying. ');
-  await pressButton('Save to journal');
+  await pressControl('button', 'Save to journal');
 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(getEntry()).toMatchObject({
@@ -70,9 +62,9 @@ test('saves the stars, the trimmed note and today’s date', async () => {
 test('saves an entry without stars or a date', async () => {
   const { getEntry } = await renderSheet();
 
-  await pressButton(/Watched on/);
-  await pressButton('Date unknown');
-  await pressButton('Save to journal');
+  await pressControl('button', /Watched on/);
+  await pressControl('button', 'Date unknown');
+  await pressControl('button', 'Save to journal');
 
   await waitFor(() =>
     expect(getEntry()).toMatchObject({ stars: null, watchedOn: null }),
@@ -82,14 +74,14 @@ test('saves an entry without stars or a date', async () => {
 test('saves the local calendar date of a picked time', async () => {
   const { getEntry } = await renderSheet();
 
-  await pressButton(/Watched on/);
-  await pressButton('Pick a date');
+  await pressControl('button', /Watched on/);
+  await pressControl('button', 'Pick a date');
   fireEvent(
     screen.getByTestId('native-date-time-picker'),
     'change',
     new Date(2026, 6, 20, 23, 30),
   );
-  await pressButton('Save to journal');
+  await pressControl('button', 'Save to journal');
 
   await waitFor(() => expect(getEntry()?.watchedOn).toBe('2026-07-20'));
 });
@@ -97,8 +89,8 @@ test('saves the local calendar date of a picked time', async () => {
 test('keeps the note and the unknown date of an entry whose stars change', async () => {
   const { getEntry } = await renderSheet(storedEntry);
 
-  await pressStar('3 stars');
-  await pressButton('Save changes');
+  await pressControl('radio', '3 stars');
+  await pressControl('button', 'Save changes');
 
   await waitFor(() => expect(getEntry()).toEqual({ ...storedEntry, stars: 3 }));
 });
@@ -106,7 +98,7 @@ test('keeps the note and the unknown date of an entry whose stars change', async
 test('clears the rating when the chosen star is pressed again', async () => {
   await renderSheet(storedEntry);
 
-  await pressStar('5 stars');
+  await pressControl('radio', '5 stars');
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
@@ -114,7 +106,7 @@ test('clears the rating when the chosen star is pressed again', async () => {
 test('removes an entry', async () => {
   const { getEntry } = await renderSheet(storedEntry);
 
-  await pressButton('Remove from journal');
+  await pressControl('button', 'Remove from journal');
 
   await waitFor(() => expect(getEntry()).toBeUndefined());
 });
@@ -132,7 +124,7 @@ test('keeps a typed note when the viewer declines to discard it', async () => {
 
   await typeNote('Half a thought');
   await pressAndroidBack();
-  await pressButton('Keep writing');
+  await pressControl('button', 'Keep writing');
 
   expect(onClose).not.toHaveBeenCalled();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
@@ -142,8 +134,8 @@ test('closes without saving when the viewer discards a typed note', async () => 
   const { getEntry, onClose } = await renderSheet();
 
   await typeNote('Half a thought');
-  await pressButton('Close');
-  await pressButton('Discard');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Discard');
 
   expect(onClose).toHaveBeenCalled();
   expect(getEntry()).toBeUndefined();
@@ -154,7 +146,7 @@ test('stays open with the note when saving fails', async () => {
   await driver.setReadOnly(true);
 
   await typeNote('Terrifying.');
-  await pressButton('Save to journal');
+  await pressControl('button', 'Save to journal');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/didn’t save/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Terrifying.');

@@ -13,6 +13,8 @@ interface BackdropProps {
   height: number;
   /** `bottom` omits the band that keeps a header readable. */
   scrim?: 'both' | 'bottom';
+  /** Raise it where text covers more than the lowest third. */
+  bottomScrimHeight?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function Backdrop({
   title,
   height,
   scrim = 'both',
+  bottomScrimHeight = height / 2,
   style,
 }: BackdropProps) {
   const { source, markSourceFailed } = useImageSource([
@@ -37,14 +40,17 @@ export function Backdrop({
         style={StyleSheet.absoluteFill}
       />
       {source === undefined ? (
-        <BackdropFallback titleId={title.id} skyColor={gradient[0]} />
+        <BackdropFallback genres={title.genres} skyColor={gradient[0]} />
       ) : (
         <Image key={source} source={source} onError={markSourceFailed} />
       )}
       {scrim === 'both' && (
         <Gradient colors={gradients.topScrim} style={styles.topScrim} />
       )}
-      <Gradient colors={gradients.bottomScrim} style={styles.bottomScrim} />
+      <Gradient
+        colors={gradients.bottomScrim}
+        style={[styles.bottomScrim, { height: bottomScrimHeight }]}
+      />
     </View>
   );
 }
@@ -52,11 +58,5 @@ export function Backdrop({
 const styles = StyleSheet.create({
   backdrop: { overflow: 'hidden', pointerEvents: 'none' },
   topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 168 },
-  bottomScrim: {
-    position: 'absolute',
-    bottom: -1,
-    left: 0,
-    right: 0,
-    height: '50%',
-  },
+  bottomScrim: { position: 'absolute', bottom: -1, left: 0, right: 0 },
 });

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
-import { selectByTitleId } from '../../utils/titleGradient';
 
 /** Each scene is a moon and three silhouettes, farthest first, in a 100 × 130 box. */
-const SCENES = [
-  {
+const SCENES = {
+  hills: {
     moon: { cx: 50, cy: 50, r: 19 },
     layers: [
       'M0 58Q14 50 28 60T58 64T100 54V130H0Z',
@@ -14,7 +13,7 @@ const SCENES = [
       'M0 76Q30 84 58 75T100 79V130H0Z',
     ],
   },
-  {
+  mountains: {
     moon: { cx: 62, cy: 46, r: 15 },
     layers: [
       'M0 62L13 47L22 56L33 44L50 63L62 56L72 62L88 48L100 59V130H0Z',
@@ -22,7 +21,7 @@ const SCENES = [
       'M0 80L18 73L40 81L66 75L84 80L100 76V130H0Z',
     ],
   },
-  {
+  skyline: {
     moon: { cx: 42, cy: 48, r: 17 },
     layers: [
       'M0 52H7V44H14V57H21V51H27V63H36V58H42V65H53V59H60V62H66V47H69V41H70V47H74V56H82V49H90V58H95V46H100V130H0Z',
@@ -30,7 +29,9 @@ const SCENES = [
       'M0 74H13V78H24V73H33V80H60V77H73V80H82V73H92V77H100V130H0Z',
     ],
   },
-];
+};
+const MOUNTAIN_GENRES = ['adventure', 'fantasy', 'history', 'war', 'western'];
+const SKYLINE_GENRES = ['action', 'crime', 'music', 'sci-fi', 'thriller'];
 const HALO_SCALES = [1.3, 1.7, 2.2];
 const LAYER_OPACITIES = [0.45, 0.45, 0.6];
 const STARS = [
@@ -44,13 +45,22 @@ const STARS = [
 ];
 
 interface BackdropFallbackProps {
-  titleId: string;
+  genres: readonly string[];
   skyColor: string;
 }
 
+function selectScene(genres: readonly string[]) {
+  if (genres.some(genre => MOUNTAIN_GENRES.includes(genre))) {
+    return SCENES.mountains;
+  }
+  return genres.some(genre => SKYLINE_GENRES.includes(genre))
+    ? SCENES.skyline
+    : SCENES.hills;
+}
+
 /** A night scene for a title without artwork. */
-export function BackdropFallback({ titleId, skyColor }: BackdropFallbackProps) {
-  const { moon, layers } = selectByTitleId(titleId, SCENES);
+export function BackdropFallback({ genres, skyColor }: BackdropFallbackProps) {
+  const { moon, layers } = selectScene(genres);
 
   return (
     <View style={StyleSheet.absoluteFill}>

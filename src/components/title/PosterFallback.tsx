@@ -98,7 +98,7 @@ export function PosterFallback({ title, width }: PosterFallbackProps) {
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0 },
   thumbnail: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-  initial: { position: 'absolute', top: 0, right: '-6%' },
+  initial: { position: 'absolute', top: 0, right: 0 },
   kind: { marginBottom: 'auto' },
   rule: { height: 2, backgroundColor: colors.accent },
   name: { fontFamily: fonts.headingBold },

@@ -18,7 +18,9 @@ const FIELD_FORMATTERS = {
   year: (title: Title) => title.year,
   kind: (title: Title) => KIND_LABELS[title.kind],
   genre: ({ genres: [genre] }: Title) => genre && formatGenre(genre),
-  length: formatLength,
+  // A no-break space keeps "5 seasons" on one line.
+  length: (title: Title) =>
+    formatLength(title)?.replace(' season', '\u00a0season'),
   episodeLength: ({ runtimeMin }: Title) => runtimeMin && `${runtimeMin}m/ep`,
   ageRating: (title: Title) => title.ageRating,
 };

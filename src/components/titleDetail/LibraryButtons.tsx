@@ -30,5 +30,5 @@ export function LibraryButtons({ title }: { title: Title }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
-  button: { flexGrow: 1, minWidth: '47%' },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.xs },
 });

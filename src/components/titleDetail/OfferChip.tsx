@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../api/platforms';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { formatLeavingDate } from '../../domain/availabilityWindow';
 import type { PlatformOffer } from '../../domain/titleOffers';
 import { useBundleName } from '../../hooks/useBundleName';
 import { useOpenOffer } from '../../hooks/useOpenOffer';
 import { useToday } from '../../hooks/useToday';
-import { formatShortDate } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';
 import { capitalizeText } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -39,7 +39,7 @@ export function OfferChip({ platformOffer }: { platformOffer: PlatformOffer }) {
   const terms = joinMeta([
     getPaymentLabel(platformOffer),
     bundleName && `via ${bundleName}`,
-    offer.leavingOn && `Leaves ${formatShortDate(offer.leavingOn, today)}`,
+    offer.leavingOn && `Leaves ${formatLeavingDate(offer.leavingOn, today)}`,
   ]);
 
   return (

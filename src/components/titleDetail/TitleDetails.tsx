@@ -58,7 +58,11 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <Backdrop title={title} height={backdropHeight} />
+        <Backdrop
+          title={title}
+          height={backdropHeight}
+          bottomScrimHeight={2 * SUMMARY_OVERLAP}
+        />
         <View style={styles.body}>
           <TitleSummary title={title} />
           <View style={styles.group}>

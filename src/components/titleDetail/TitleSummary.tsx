@@ -1,13 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFilterOptions } from '../../api/browse';
 import { spacing, type TextVariant } from '../../constants/theme';
 import type { Title } from '../../types/catalogue';
-import {
-  formatGenre,
-  formatLanguage,
-  joinMeta,
-  KIND_LABELS,
-} from '../../utils/formatTitle';
+import { formatGenre, joinMeta, KIND_LABELS } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
 import { Poster } from '../title/Poster';
 import { TitleMeta } from '../title/TitleMeta';
@@ -26,9 +22,10 @@ function getNameVariant(name: string): TextVariant {
 }
 
 export function TitleSummary({ title }: { title: Title }) {
+  const languages = useFilterOptions().data?.languages;
   const genresAndLanguage = joinMeta([
     ...title.genres.slice(0, MAX_GENRE_COUNT).map(formatGenre),
-    formatLanguage(title.language),
+    languages?.find(({ code }) => code === title.language)?.name,
   ]);
 
   return (

@@ -1,0 +1,35 @@
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type RefObject } from 'react';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const TOP_MARGIN = 64;
+
+/**
+ * Returns the ref for a sheet's scroll view, and scrolls `offset` into view
+ * when it changes and when the keyboard opens. An `offset` of 0 does nothing.
+ */
+export function useRevealOffset(
+  offset: number,
+): RefObject<BottomSheetScrollViewMethods | null> {
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    const y = offset - TOP_MARGIN;
+    if (y <= 0) {
+      return;
+    }
+    function scrollToOffset() {
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    }
+    scrollToOffset();
+    const subscription = KeyboardEvents.addListener(
+      'keyboardDidShow',
+      scrollToOffset,
+    );
+    return () => subscription.remove();
+  }, [offset, isMotionReduced]);
+
+  return scrollRef;
+}
