@@ -61,11 +61,10 @@ class FeatureMatrix:
     by_title: csr_array
     by_feature: csc_array
 
-    def score_catalogue(self, title_indices: Sequence[int]) -> FloatArray:
-        """Return the likeness of every title (rows) to each of `title_indices` (columns)."""
-        seeds = self.by_title[list(title_indices)]
-        feature_indices = np.unique(seeds.indices)
-        likeness = self.by_feature[:, feature_indices] @ seeds[:, feature_indices].T.toarray()
+    def score_catalogue(self, title_index: int) -> FloatArray:
+        """Return the likeness of every title to `title_index`."""
+        span = slice(self.by_title.indptr[title_index], self.by_title.indptr[title_index + 1])
+        likeness = self.by_feature[:, self.by_title.indices[span]] @ self.by_title.data[span]
         return np.asarray(likeness, dtype=np.float32)
 
     def score_pairs(self, row_indices: Sequence[int], column_indices: Sequence[int]) -> FloatArray:

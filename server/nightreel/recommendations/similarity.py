@@ -44,7 +44,7 @@ def score_similarity(
     Likeness and shared audience pick a shortlist from `mask` (by default, from all titles).
     Likeness then counts for more within it, so that the closest titles lead.
     """
-    likeness = snapshot.features.score_catalogue([seed_index])[:, 0]
+    likeness = snapshot.features.score_catalogue(seed_index)
     scores = likeness + _score_audience(snapshot, seed_index)
     has_shared_genre = snapshot.genres.build_mask(snapshot.genres.get_labels(seed_index))
     scores[~has_shared_genre] -= NO_SHARED_GENRE_PENALTY

@@ -19,9 +19,13 @@ def score_taste(snapshot: CatalogueSnapshot, liked_indices: Sequence[int]) -> Fl
     """Return each title's likeness to `liked_indices`, from 0 to 1. No likes give all zeros."""
     if not liked_indices:
         return np.zeros(snapshot.title_count, dtype=np.float32)
-    likeness = np.ascontiguousarray(snapshot.features.score_catalogue(liked_indices).T)
-    scores = CLOSEST_LIKE_SHARE * likeness.max(axis=0)
-    scores += (1 - CLOSEST_LIKE_SHARE) * likeness.mean(axis=0)
+    # One title at a time keeps the working arrays in the CPU cache on a large catalogue.
+    closest, total = np.zeros((2, snapshot.title_count), dtype=np.float32)
+    for liked_index in liked_indices:
+        likeness = snapshot.features.score_catalogue(liked_index)
+        np.maximum(closest, likeness, out=closest)
+        total += likeness
+    scores = CLOSEST_LIKE_SHARE * closest + (1 - CLOSEST_LIKE_SHARE) * total / len(liked_indices)
     scores = (scores - BASE_LIKENESS) / (FULL_LIKENESS - BASE_LIKENESS)
     return np.asarray(np.clip(scores, 0, 1), dtype=np.float32)
 
