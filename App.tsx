@@ -5,11 +5,13 @@ import {
 
 import { App } from './src/App';
 import { parseServerUrl } from './src/config/serverUrl';
+import { defineBackgroundTask } from './src/runtime/notifications/backgroundTask';
 import { createPhoneServices } from './src/services/createPhoneServices';
 
 const services = createPhoneServices(
   parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
 );
+defineBackgroundTask(services);
 
 export function ReleaseApp() {
   return (

@@ -6,12 +6,14 @@ import {
 } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
+import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
 import { createDevPhoneServices } from './createDevPhoneServices';
 import { createDevControls } from './devControls';
 import { DevPanelModal } from './panel/DevPanelModal';
 import { readServerUrl } from './readServerUrl';
 
 const controls = createDevControls(readServerUrl(), createDevPhoneServices);
+defineBackgroundTask(controls.services);
 
 function DevApp(): ReactElement {
   return (

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
 import { createDevControls } from './devControls';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { DesktopPreview } from './preview/DesktopPreview';
 import { loadFonts } from './preview/loadFonts';
+import { NotificationBanners } from './preview/NotificationBanners';
 import { SimulatedPhone } from './preview/SimulatedPhone';
 import { readServerUrl } from './readServerUrl';
 
@@ -18,11 +20,13 @@ async function preparePhonePreview(): Promise<ReactElement> {
     window.nightreelTestSettings?.serverUrl ?? readServerUrl(),
     createPreviewServices,
   );
+  defineBackgroundTask(controls.services);
   window.nightreelDev = controls;
   await window.nightreelBeforeRender?.();
   return (
     <SimulatedPhone>
       <App services={controls.services} />
+      <NotificationBanners notifier={controls.services.notifier} />
     </SimulatedPhone>
   );
 }

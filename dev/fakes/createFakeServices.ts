@@ -1,9 +1,11 @@
 import { createFakeAssistantService } from './fakeAssistantService';
+import { createFakeBackgroundRefresh } from './fakeBackgroundRefresh';
 import { createFakeBilling } from './fakeBilling';
 import { createEmptyCatalogueData } from './fakeCatalogueData';
 import { createFakeCatalogueSource } from './fakeCatalogueSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeRecommendationSource } from './fakeRecommendationSource';
 import { createFakeSecureStorage } from './fakeSecureStorage';
 import { createFakeSyncStoreFactory } from './fakeSyncStoreFactory';
@@ -18,9 +20,11 @@ export function createFakeServices() {
     catalogueData,
     clock,
     assistant: createFakeAssistantService(catalogue),
+    backgroundRefresh: createFakeBackgroundRefresh(),
     billing: createFakeBilling(clock),
     catalogue,
     haptics: createFakeHaptics(),
+    notifier: createFakeNotifier(clock),
     recommendations: createFakeRecommendationSource(catalogueData),
     secureStorage: createFakeSecureStorage(),
     syncStores: createFakeSyncStoreFactory(),

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Wordmark } from '../../src/components/common/Wordmark';
 import { colors, spacing } from '../../src/constants/theme';
 import { DevPanel } from '../panel/DevPanel';
+import { NotificationSection } from '../panel/NotificationSection';
 import { PanelChoice } from '../panel/PanelChoice';
 import { PanelSection } from '../panel/PanelSection';
 import { formatPhoneSize, MEDIUM_PHONE, PHONE_MODELS } from './phoneModels';
@@ -41,6 +42,7 @@ export function DesktopPreview(): ReactElement {
         <Wordmark size={32} />
         {controls && (
           <DevPanel controls={controls}>
+            <NotificationSection controls={controls} />
             <PanelSection title="Phone">
               <PanelChoice
                 label="Screen size"

@@ -6,10 +6,12 @@ import { openExpoSqliteDriver } from '../../src/services/database/expoSqliteDriv
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createLocalFileCloud } from '../fakes/fakeCloud';
+import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { createFakeSyncStoreFactory } from '../fakes/fakeSyncStoreFactory';
 import { previewCityDirectory } from './previewCityDirectory';
 import { previewNativeViews } from './previewNativeViews';
+import { resumeApp } from './resumeApp';
 
 /** Uses the real service wherever it runs in a browser, and a fake elsewhere. */
 export function createPreviewServices(serverUrl: string) {
@@ -23,7 +25,9 @@ export function createPreviewServices(serverUrl: string) {
     billing: createFakeBilling(fakes.clock, localStorage),
     cities: previewCityDirectory,
     nativeViews: previewNativeViews,
+    notifier: createFakeNotifier(fakes.clock, localStorage),
     openDatabaseDriver: openExpoSqliteDriver,
+    resumeApp,
     secureStorage: createFakeSecureStorage(localStorage),
     settingsStorage: AsyncStorage,
     syncStores: createFakeSyncStoreFactory({

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCountry } from 'react-native-localize';
 
+import { phoneBackgroundRefresh } from './backgroundRefresh/phoneBackgroundRefresh';
 import { createStoreBilling } from './billing/storeBilling';
 import { bundledCityDirectory } from './cities/bundledCityDirectory';
 import { systemClock } from './clock/systemClock';
@@ -8,6 +9,7 @@ import { createHttpServices } from './createHttpServices';
 import { openExpoSqliteDriver } from './database/expoSqliteDriver';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phoneNativeViews } from './nativeViews/phoneNativeViews';
+import { createPhoneNotifier } from './notifier/phoneNotifier';
 import { keychainSecureStorage } from './secureStorage/keychainSecureStorage';
 import type { Services } from './services';
 import { createPhoneSyncStoreFactory } from './sync/phoneSyncStoreFactory';
@@ -16,11 +18,13 @@ export function createPhoneServices(serverUrl: string): Services {
   return {
     ...createHttpServices(serverUrl, systemClock),
     deviceRegion: getCountry(),
+    backgroundRefresh: phoneBackgroundRefresh,
     billing: createStoreBilling(systemClock),
     cities: bundledCityDirectory,
     clock: systemClock,
     haptics: phoneHaptics,
     nativeViews: phoneNativeViews,
+    notifier: createPhoneNotifier(),
     openDatabaseDriver: openExpoSqliteDriver,
     secureStorage: keychainSecureStorage,
     settingsStorage: AsyncStorage,

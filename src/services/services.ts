@@ -1,4 +1,5 @@
 import type { AssistantService } from './assistant/assistantService';
+import type { BackgroundRefresh } from './backgroundRefresh/backgroundRefresh';
 import type { Billing } from './billing/billing';
 import type { CatalogueSource } from './catalogue/catalogueSource';
 import type { CityDirectory } from './cities/cityDirectory';
@@ -6,6 +7,7 @@ import type { Clock } from './clock/clock';
 import type { DatabaseDriver } from './database/databaseDriver';
 import type { Haptics } from './haptics/haptics';
 import type { NativeViews } from './nativeViews/nativeViews';
+import type { Notifier } from './notifier/notifier';
 import type { RecommendationSource } from './recommendations/recommendationSource';
 import type { SecureStorage } from './secureStorage/secureStorage';
 import type { SettingsStorage } from './settingsStorage/settingsStorage';
@@ -19,12 +21,14 @@ export interface Services {
   /** The ISO 3166-1 code of the device's region. */
   deviceRegion: string;
   assistant: AssistantService;
+  backgroundRefresh: BackgroundRefresh;
   billing: Billing;
   catalogue: CatalogueSource;
   cities: CityDirectory;
   clock: Clock;
   haptics: Haptics;
   nativeViews: NativeViews;
+  notifier: Notifier;
   openDatabaseDriver: () => Promise<DatabaseDriver>;
   recommendations: RecommendationSource;
   secureStorage: SecureStorage;
