@@ -61,13 +61,15 @@ export function AbsentTitleRow({
           )}
         </View>
       )}
-      <IconButton
-        icon={Trash}
-        variant="plain"
-        iconColor="textTertiary"
-        accessibilityLabel="Remove this title"
-        onPress={() => onRemove()}
-      />
+      {absence !== 'loading' && (
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          iconColor="textTertiary"
+          accessibilityLabel="Remove this title"
+          onPress={() => onRemove()}
+        />
+      )}
       <RowDivider posterWidth={posterWidth} />
     </View>
   );

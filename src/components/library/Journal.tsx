@@ -76,7 +76,7 @@ export function Journal() {
       <StateView
         illustration={NotebookPen}
         title="Your journal starts here"
-        message="Mark a title as watched and rate it. We’ll learn your taste, and never suggest it again."
+        message="Rate what you’ve watched. We’ll learn your taste and never suggest it again."
         action={{
           label: 'Browse titles',
           onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),

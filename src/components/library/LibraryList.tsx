@@ -1,14 +1,13 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { spacing } from '../../constants/theme';
 import type { LibraryItem } from '../../domain/libraryItems';
 import type { ListTitles } from '../../hooks/useListTitles';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { OpenRowContext } from './SwipeableRow';
+import { OpenRowContext, type SwipeableRef } from './SwipeableRow';
 
 interface LibraryListProps {
   items: LibraryItem[];
@@ -18,6 +17,9 @@ interface LibraryListProps {
   /** Return a memoised row, because any change to the list calls this for every visible item. */
   renderRow: (titleId: string) => ReactElement | null;
 }
+
+/** A fast fling mounts extra rows, which would otherwise stay mounted. */
+const MAX_RECYCLED_ROW_COUNT = 10;
 
 function getItemKey(item: LibraryItem): string {
   return `${item.type}/${item.type === 'title' ? item.titleId : item.label}`;
@@ -30,7 +32,7 @@ export function LibraryList({
   emptyView,
   renderRow,
 }: LibraryListProps) {
-  const openRowRef = useRef<SwipeableMethods>(null);
+  const openRowRef = useRef<SwipeableRef>(null);
 
   function renderItem({ item }: ListRenderItemInfo<LibraryItem>) {
     if (item.type === 'title') {
@@ -49,7 +51,7 @@ export function LibraryList({
   }
 
   function closeOpenRow() {
-    openRowRef.current?.close();
+    openRowRef.current?.current?.close();
     openRowRef.current = null;
   }
 
@@ -62,6 +64,7 @@ export function LibraryList({
         keyExtractor={getItemKey}
         getItemType={item => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={closeOpenRow}

@@ -8,7 +8,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,17 +17,22 @@ import { colors, motion } from '../../constants/theme';
 import { Collapsible } from '../common/Collapsible';
 import { SwipeAction } from './SwipeAction';
 
+/** The methods change on every render, so a row is identified by their ref. */
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 /** Holds the list's open row, which closes when another one opens. */
 export const OpenRowContext =
-  createContext<RefObject<SwipeableMethods | null> | null>(null);
+  createContext<RefObject<SwipeableRef | null> | null>(null);
 
 interface SwipeableRowProps {
   titleId: string;
   onRemove: () => Promise<unknown>;
   /** Adds a "Watched" action on the leading edge. */
   onMarkWatched?: () => void;
-  /** Receives the props that offer the same actions to screen readers. */
-  children: (actionProps: AccessibilityProps) => ReactNode;
+  /** Receives props for `TitleRow`, which offer the same actions to screen readers. */
+  children: (
+    actionProps: AccessibilityProps & { onPress?: () => void },
+  ) => ReactNode;
 }
 
 interface RowState {
@@ -72,9 +77,9 @@ export function SwipeableRow({
 
   function revealActions() {
     changePhase('closed', 'revealed');
-    if (openRowRef && openRowRef.current !== swipeableRef.current) {
-      openRowRef.current?.close();
-      openRowRef.current = swipeableRef.current;
+    if (openRowRef && openRowRef.current !== swipeableRef) {
+      openRowRef.current?.current?.close();
+      openRowRef.current = swipeableRef;
     }
   }
 
@@ -127,17 +132,17 @@ export function SwipeableRow({
         renderLeftActions={onMarkWatched && renderWatchedAction}
         childrenContainerStyle={isRevealed ? styles.revealedRow : styles.row}
       >
-        <View style={isRevealed && styles.inertContent}>
-          {children({
-            accessibilityActions: onMarkWatched
-              ? [WATCHED_ACTION, REMOVE_ACTION]
-              : [REMOVE_ACTION],
-            onAccessibilityAction: ({ nativeEvent }) =>
-              nativeEvent.actionName === REMOVE_ACTION.name
-                ? removeRow()
-                : markWatched(),
-          })}
-        </View>
+        {children({
+          // The end of a swipe, or a tap that closes the row, must not open the title.
+          onPress: isRevealed ? () => {} : undefined,
+          accessibilityActions: onMarkWatched
+            ? [WATCHED_ACTION, REMOVE_ACTION]
+            : [REMOVE_ACTION],
+          onAccessibilityAction: ({ nativeEvent }) =>
+            nativeEvent.actionName === REMOVE_ACTION.name
+              ? removeRow()
+              : markWatched(),
+        })}
       </Swipeable>
     </Collapsible>
   );
@@ -146,6 +151,4 @@ export function SwipeableRow({
 const styles = StyleSheet.create({
   row: { backgroundColor: colors.background },
   revealedRow: { backgroundColor: colors.surface },
-  // A swipe, or a tap on an open row, must not also press the content.
-  inertContent: { pointerEvents: 'box-only' },
 });

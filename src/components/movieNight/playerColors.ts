@@ -1,0 +1,2 @@
+/** Indexed by `Player`. */
+export const PLAYER_COLORS = ['playerOne', 'playerTwo'] as const;

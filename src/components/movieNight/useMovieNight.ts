@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+
+import {
+  findUndoIndex,
+  getMovieNightStage,
+  type MovieNightAction,
+  type MovieNightStage,
+} from '../../domain/movieNight';
+import {
+  AVAILABILITY_MAX_AGE_MS,
+  useListTitles,
+  type ListTitles,
+} from '../../hooks/useListTitles';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useVerifyTitle } from '../../hooks/useVerifyTitle';
+import { dispatchMovieNightAction } from '../../runtime/suggestions/movieNightGame';
+import type { MovieNight, MovieNightChoice } from '../../types/movieNight';
+import { reportSaveFailure } from '../common/reportSaveFailure';
+
+export interface MovieNightControl {
+  /** `null` while the dealt titles load from the cache. */
+  stage: MovieNightStage | null;
+  findTitle: ListTitles['findTitle'];
+  /** The choice that the last action removed, so that its card can slide back. */
+  undoneChoice: MovieNightChoice | null;
+  /** Resolves to whether the action was saved. */
+  dispatchAction: (action: MovieNightAction) => Promise<boolean>;
+  /** Absent when there is no choice to undo. */
+  undoChoice?: () => void;
+}
+
+export function useMovieNight(game: MovieNight): MovieNightControl {
+  const runtime = useRuntime();
+  const verifyTitle = useVerifyTitle();
+  const [undoneChoice, setUndoneChoice] = useState<MovieNightChoice | null>(
+    null,
+  );
+  const dealtIds = useMemo(() => new Set(game.batches.flat()), [game.batches]);
+  const { findTitle, absence } = useListTitles(
+    dealtIds,
+    AVAILABILITY_MAX_AGE_MS,
+  );
+
+  function isEligible(titleId: string): boolean {
+    const title = findTitle(titleId);
+    return title !== undefined && verifyTitle(title);
+  }
+
+  function dispatchAction(action: MovieNightAction): Promise<boolean> {
+    setUndoneChoice(
+      action.type === 'undo' ? game.choices[action.choiceIndex]! : null,
+    );
+    return reportSaveFailure(dispatchMovieNightAction(runtime, action));
+  }
+
+  const choiceIndex = findUndoIndex(game, isEligible);
+  return {
+    stage: absence === 'loading' ? null : getMovieNightStage(game, isEligible),
+    findTitle,
+    undoneChoice,
+    dispatchAction,
+    undoChoice:
+      choiceIndex === null
+        ? undefined
+        : () => dispatchAction({ type: 'undo', choiceIndex }),
+  };
+}

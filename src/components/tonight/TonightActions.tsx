@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useLibraryActions } from '../../hooks/useLibraryActions';
+import { useRatingSheet } from '../../hooks/useRatingSheet';
+import type { Title } from '../../types/catalogue';
+import { Button } from '../common/Button';
+import { WatchButton } from '../title/WatchButton';
+import { WatchlistButton } from '../title/WatchlistButton';
+
+interface TonightActionsProps {
+  title: Title;
+  onSkip: () => void;
+}
+
+export function TonightActions({ title, onSkip }: TonightActionsProps) {
+  const { dismissTitle } = useLibraryActions();
+  const openRatingSheet = useRatingSheet();
+  const size = useIsShortWindow() ? 'compact' : 'regular';
+
+  return (
+    <View style={styles.actions}>
+      <WatchButton title={title} size={size} />
+      <View style={[styles.row, styles.secondRow]}>
+        <Button
+          label="Another"
+          icon={Shuffle}
+          variant="secondary"
+          size={size}
+          onPress={() => onSkip()}
+          style={styles.button}
+        />
+        <WatchlistButton title={title} size={size} style={styles.button} />
+      </View>
+      <View style={styles.row}>
+        <Button
+          label="Seen it"
+          icon={Check}
+          variant="plain"
+          size="compact"
+          onPress={() => openRatingSheet(title)}
+          style={styles.button}
+        />
+        <Button
+          label="Not interested"
+          icon={EyeOff}
+          variant="plain"
+          size="compact"
+          onPress={() => dismissTitle(title)}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
+  secondRow: { marginTop: spacing.gridGap, marginBottom: spacing.xs },
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});

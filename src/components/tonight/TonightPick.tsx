@@ -1,0 +1,131 @@
+import { useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useOpenTitle } from '../../hooks/useOpenTitle';
+import { useToday } from '../../hooks/useToday';
+import type { Suggestion } from '../../types/catalogue';
+import { getWeekday } from '../../utils/calendarDate';
+import { describeTitle } from '../../utils/formatTitle';
+import { capitalizeText } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { LogoMark } from '../common/LogoMark';
+import { ScalePressable } from '../common/ScalePressable';
+import { Screen } from '../common/Screen';
+import { Backdrop } from '../title/Backdrop';
+import { TitleMeta } from '../title/TitleMeta';
+import { TonightActions } from './TonightActions';
+import { TonightHeader } from './TonightHeader';
+
+interface TonightPickProps {
+  pick: Suggestion;
+  /** Its backdrop loads behind the current one, so that "Another" shows it at once. */
+  nextPick?: Suggestion;
+  banner?: ReactNode;
+  onSkip: () => void;
+}
+
+const MAX_DISPLAY_NAME_LENGTH = 26;
+/** The text starts at this fraction of the backdrop's height, where the scrim is 75% black. */
+const TEXT_POSITION = 0.76;
+const MIN_BACKDROP_HEIGHT = 200;
+
+export function TonightPick({
+  pick: { title, reason },
+  nextPick,
+  banner,
+  onSkip,
+}: TonightPickProps) {
+  const openTitle = useOpenTitle();
+  const weekday = capitalizeText(getWeekday(useToday()));
+  const isShortWindow = useIsShortWindow();
+  const windowHeight = useWindowDimensions().height;
+  const [bodyTop, setBodyTop] = useState(0);
+  const [textOffset, setTextOffset] = useState(windowHeight / 2);
+  const backdropHeight = Math.max(
+    MIN_BACKDROP_HEIGHT,
+    (bodyTop + textOffset) / TEXT_POSITION,
+  );
+  const isLongName = title.name.length > MAX_DISPLAY_NAME_LENGTH;
+  const regularVariant = isLongName ? 'title' : 'display';
+  const shortWindowVariant = isLongName ? 'heading' : 'title';
+
+  return (
+    <Screen>
+      {[...(nextPick ? [nextPick.title] : []), title].map(backdropTitle => (
+        <Backdrop
+          key={backdropTitle.id}
+          title={backdropTitle}
+          height={backdropHeight}
+          style={styles.backdrop}
+        />
+      ))}
+      <TonightHeader />
+      {banner}
+      <ScrollView
+        alwaysBounceVertical={false}
+        onLayout={event => setBodyTop(event.nativeEvent.layout.y)}
+        contentContainerStyle={styles.body}
+      >
+        <View
+          onLayout={event => setTextOffset(event.nativeEvent.layout.height)}
+          style={styles.artworkSpace}
+        />
+        <ScalePressable
+          testID="tonight-pick"
+          aria-label={describeTitle(title)}
+          aria-live="polite"
+          accessibilityHint="Opens its details"
+          onPress={() => openTitle(title)}
+          style={styles.heading}
+        >
+          <AppText variant="overline" color="accentText" align="center">
+            Your pick for {weekday} night
+          </AppText>
+          <AppText
+            testID="tonight-name"
+            variant={isShortWindow ? shortWindowVariant : regularVariant}
+            align="center"
+            numberOfLines={4}
+          >
+            {title.name}
+          </AppText>
+          <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+        </ScalePressable>
+        <Card style={styles.reasonCard}>
+          <LogoMark size={24} />
+          <AppText
+            variant={isShortWindow ? 'caption' : 'body'}
+            color="textBody"
+            style={styles.reason}
+          >
+            {reason}
+          </AppText>
+        </Card>
+      </ScrollView>
+      <TonightActions title={title} onSkip={onSkip} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  body: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  artworkSpace: { flexGrow: 1 },
+  heading: { alignItems: 'center', gap: spacing.sm },
+  reasonCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.lg,
+    paddingHorizontal: 14,
+  },
+  reason: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { hasAnyPlatform } from '../../domain/offers';
+import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { formatCount } from '../../utils/text';
+import { ErrorView } from '../common/ErrorView';
+import { StateView } from '../common/StateView';
+import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
+import { TonightSkeleton } from './TonightSkeleton';
+import type { Tonight } from './useTonight';
+
+/** What Tonight shows while it has no pick. */
+export function TonightStatus({ tonight }: { tonight: Tonight }) {
+  const { candidateCount, isLoading, isError, isFetching } = tonight;
+
+  if (!hasAnyPlatform(useViewerAccess())) {
+    return <ChoosePlatformsView />;
+  }
+  if (isLoading) {
+    return <TonightSkeleton />;
+  }
+  if (candidateCount > 0) {
+    return (
+      <StateView
+        illustration={['bladeRunner', 'princessMononoke', 'casablanca']}
+        title="That’s all for tonight"
+        message={`We had ${formatCount(candidateCount, 'pick')} for you, and that was the last. Fancy a second look?`}
+        action={{
+          label: 'Start over',
+          icon: RotateCcw,
+          onPress: () => tonight.startOver(),
+        }}
+      />
+    );
+  }
+  return isError ? (
+    <ErrorView isRetrying={isFetching} onRetry={tonight.refetch} />
+  ) : (
+    <ChoosePlatformsView />
+  );
+}
