@@ -9,11 +9,9 @@ import {
   selectFakeAssistant,
   sendMessage,
 } from './support/ask';
+import { getButton } from './support/catalogue';
 import { test } from './support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { setNetworkState } from './support/sync';
 
 async function resumeConversationAfterRestart(device) {
   await device.restartApp();
@@ -74,7 +72,7 @@ test('check 11: every card fits in 90 minutes', async ({ device, page }) => {
   expect(cardTexts).toHaveLength(3);
   for (const cardText of cardTexts) {
     const [, hours = 0, minutes = 0] =
-      /· (?=\d+[hm])(?:(\d+)h)? ?(?:(\d+)m)?$/m.exec(cardText);
+      /· (?=\d+[hm])(?:(\d+)h)?\s?(?:(\d+)m)?$/m.exec(cardText);
     expect(hours * 60 + Number(minutes), cardText).toBeLessThanOrEqual(90);
   }
 });
@@ -114,11 +112,11 @@ test('a message that times out fails, and Retry answers it', async ({
   page,
 }) => {
   await openAskAsSubscriber(device);
-  await page.evaluate(() => window.nightreelDev.network.setState('slow'));
+  await setNetworkState(page, 'slow');
   await sendMessage(page, 'a comedy');
   await expect(page.getByText('No reply came through')).toBeVisible();
 
-  await page.evaluate(() => window.nightreelDev.network.setState('online'));
+  await setNetworkState(page, 'online');
   await getButton(page, 'Retry').click();
 
   await expect(page.getByTestId('suggestion-card')).toHaveCount(3);
@@ -171,4 +169,14 @@ test('the reply is scrolled to its start', async ({ device, page }) => {
     ratio: 1,
   });
   await expect(getComposer(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('the scene prompt leads to naming a film', async ({ device, page }) => {
+  await openAskAsSubscriber(device);
+  await getButton(page, 'Name a film from one scene').click();
+  await expect(page.getByTestId('assistant-message')).toBeVisible();
+
+  const reply = await askAssistant(page, 'a weatherman relives the same day');
+
+  await expect(reply).toContainText('Groundhog Day');
 });

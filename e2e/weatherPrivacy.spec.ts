@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { askAssistant, openAskTab } from './support/ask';
+import { getButton } from './support/catalogue';
 import { test } from './support/fixtures';
 
 /** Ten minutes after the reports in fixtures/metars.csv, which are model-written. */
@@ -28,24 +29,20 @@ function recordRequests(page) {
   return requests;
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function completeOnboardingInStockport(page) {
-  await pressButton(page, 'Get started');
+  await getButton(page, 'Get started').click();
   await page.getByRole('checkbox', { name: 'Netflix' }).click();
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await page.getByLabel('Type your city').pressSequentially('Stockport');
-  await pressButton(page, 'Stockport, England');
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Stockport, England').click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('button', { name: /^Skip/ }).click();
 }
 
-/** The preview's own code, fonts and city list, which a phone has in its bundle. */
+/** The preview's code, fonts and city list, which a phone has in its bundle, and Metro's sockets. */
 function isBundleRequest({ url, method }) {
   const { origin } = new URL(url);
-  return method === 'GET' && origin === process.env.E2E_PREVIEW_URL;
+  return method !== 'POST' && origin === process.env.E2E_PREVIEW_URL;
 }
 
 test('from onboarding to a chat, the weather is sent and the city is not', async ({
@@ -63,11 +60,13 @@ test('from onboarding to a chat, the weather is sent and the city is not', async
 
   await completeOnboardingInStockport(page);
   await openAskTab(page);
-  await pressButton(page, 'Start 7-day free trial');
+  await getButton(page, 'Start 7-day free trial').click();
   await expect(page.getByText('friday · rain, 12°C')).toBeVisible();
   await askAssistant(page, 'something for tonight');
 
-  const serverUrl = process.env.E2E_SERVER_URL;
+  const serverUrl = await page.evaluate(
+    () => window.nightreelDev.services.serverUrl,
+  );
   const appRequests = requests.filter(request => !isBundleRequest(request));
   const chatRequest = appRequests.find(
     ({ url, body }) => body && url.endsWith('/assistant/replies'),

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { ViewerSeed } from '../../dev/seedViewer';
 import { DAY_MS } from '../../src/constants/time';
@@ -11,7 +11,9 @@ import {
   setBillingState,
 } from '../support/ask';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/catalogue';
 import { test } from '../support/fixtures';
+import { setNetworkState } from '../support/sync';
 
 const VIEWER: ViewerSeed = {
   city: {
@@ -23,10 +25,6 @@ const VIEWER: ViewerSeed = {
   },
   watched: [{ titleId: 'parasite-2019', stars: 5 }],
 };
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('ask: a conversation', async ({ device, page }) => {
   await openAskAsSubscriber(device, VIEWER);
@@ -49,14 +47,14 @@ test('ask: a conversation', async ({ device, page }) => {
 
 test('ask: replying and failed', async ({ device, page }) => {
   await openAskAsSubscriber(device, VIEWER);
-  await askAssistant(page, 'Is Dune worth two and a half hours?');
-  await page.evaluate(() => window.nightreelDev.network.setState('offline'));
+  await askAssistant(page, 'What’s the film where a man relives the same day?');
+  await setNetworkState(page, 'offline');
   await sendMessage(page, 'Anything similar, but shorter?');
   await expect(page.getByText('No reply came through')).toBeVisible();
   await captureScreen(page, 'ask-failed');
 
   await selectFakeAssistant(page, 'no-response');
-  await pressButton(page, 'Retry');
+  await getButton(page, 'Retry').click();
   await captureScreen(page, 'ask-replying');
 });
 
@@ -114,7 +112,7 @@ test('ask: first question from Title detail', async ({ device, page }) => {
 
 test('ask: conversations', async ({ device, page }) => {
   await openAskAsSubscriber(device, VIEWER);
-  await pressButton(page, 'Conversations');
+  await getButton(page, 'Conversations').click();
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await captureScreen(page, 'ask-conversations-empty');
 
@@ -125,7 +123,7 @@ test('ask: conversations', async ({ device, page }) => {
     [2, 'Proper old-school horror'],
     [0, 'I’ve got 90 minutes. Cheer me up.'],
   ] as const) {
-    await pressButton(page, 'New conversation');
+    await getButton(page, 'New conversation').click();
     await page.evaluate(
       time => window.nightreelDev.services.clock.setNow(new Date(time)),
       Date.now() - ageDays * DAY_MS,
@@ -133,8 +131,8 @@ test('ask: conversations', async ({ device, page }) => {
     await expect(page.getByTestId('assistant-message')).toHaveCount(0);
     await askAssistant(page, text);
   }
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Conversations');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Conversations').click();
   await expect(page.getByText('This week')).toBeVisible();
   await captureScreen(page, 'ask-conversations');
 });

@@ -159,6 +159,24 @@ describe('a conversation', () => {
     expect(await screen.findByDisplayValue('Half a thou')).toBeOnTheScreen();
   });
 
+  test('resumes at its last six turns, and shows earlier ones on request', async () => {
+    await startChat();
+    for (let turn = 2; turn <= 7; turn++) {
+      await typeMessage(`Turn ${turn}`);
+      await waitFor(() => expect(screen.getByLabelText('Send')).toBeEnabled());
+      await pressButton('Send');
+    }
+    await pressButton('Back');
+    await pressButton('Conversations');
+    await pressButton(/^70s horror/);
+    await screen.findByText('Turn 2');
+    expect(screen.queryByLabelText('Skip: Alien')).not.toBeOnTheScreen();
+
+    await pressButton('Show earlier messages');
+
+    expect(screen.getByLabelText('Skip: Alien')).toBeOnTheScreen();
+  });
+
   test('gives way to the paywall when Premium ends', async () => {
     const { services } = await startChat();
 

@@ -94,7 +94,7 @@ export function PaywallScreen({
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   artwork: { flexGrow: 1 },
-  collage: { position: 'absolute', inset: 0, bottom: -spacing.xxl },
+  collage: { position: 'absolute', inset: 0, bottom: -spacing.md },
   offer: { gap: spacing.xxl, paddingHorizontal: spacing.gutter },
   links: {
     flexDirection: 'row',

@@ -21,7 +21,7 @@ export function AskLocked() {
     <StateView
       illustration={['casablanca', 'bladeRunner', 'princessMononoke']}
       title="Meet your film expert"
-      message="Ask comes with Premium. Browsing, your watchlist and your journal stay free."
+      message="Ask comes with Premium. Browsing and your lists stay free."
       action={{ label: 'See Premium', onPress: openPaywall }}
     />
   );

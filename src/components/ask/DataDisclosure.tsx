@@ -18,12 +18,12 @@ export function DataDisclosure() {
       maxFontSizeMultiplier={1.4}
       style={styles.disclosure}
     >
-      Asking sends your message, first name, viewing history, platforms, country
-      and weather. Never your city.
+      Asking sends your words, name, viewing history, platforms, region and
+      weather. Never your city.
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  disclosure: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  disclosure: { paddingHorizontal: spacing.chatGutter, paddingTop: spacing.xs },
 });

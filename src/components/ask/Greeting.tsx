@@ -32,6 +32,9 @@ const WEATHER_ICONS: Record<WeatherObservation['condition'], LucideIcon> = {
   haze: Haze,
 };
 
+/** A longer first name takes the smallest heading, so that it is not broken mid-word. */
+const MAX_LARGE_NAME_LENGTH = 16;
+
 function findWeatherIcon(summary: string | null): LucideIcon | undefined {
   return Object.entries(WEATHER_ICONS).find(([condition]) =>
     summary?.startsWith(condition),
@@ -52,6 +55,7 @@ export function Greeting() {
   const weather = useWeatherSummary();
   const weatherIcon = findWeatherIcon(weather);
   const isShortWindow = useIsShortWindow();
+  const headingVariant = isShortWindow ? 'titleSmall' : 'title';
   const salutation = useSyncExternalStore(focusManager.subscribe, () =>
     getSalutation(clock.getNow().getHours()),
   );
@@ -67,7 +71,9 @@ export function Greeting() {
         </AppText>
       </View>
       <AppText
-        variant={isShortWindow ? 'titleSmall' : 'title'}
+        variant={
+          firstName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : headingVariant
+        }
         role="heading"
         align="center"
       >

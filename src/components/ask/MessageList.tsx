@@ -65,6 +65,7 @@ export function MessageList({
         y: event.nativeEvent.layout.y,
         animated: scrolledStateRef.current !== undefined && !isMotionReduced,
       });
+      scrollViewRef.current?.flashScrollIndicators();
       scrolledStateRef.current = turnState;
     }
   }
