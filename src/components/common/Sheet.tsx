@@ -129,16 +129,16 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-          <Pressable
-            testID="sheet-scrim"
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={styles.fill}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-          <View onAccessibilityEscape={onClose} style={styles.passThrough}>
+        <Animated.View style={[styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View onAccessibilityEscape={onClose} style={styles.fill}>
+            <Pressable
+              aria-hidden
+              testID="sheet-scrim"
+              tabIndex={-1}
+              onPress={() => onClose()}
+              style={StyleSheet.absoluteFill}
+            />
             <FooterContext.Provider value={footerView}>
               <BottomSheet
                 ref={sheetRef}
@@ -175,7 +175,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  passThrough: { flex: 1, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.sheetScrim },
   background: {
     position: 'absolute',

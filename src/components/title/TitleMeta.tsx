@@ -18,9 +18,8 @@ const FIELD_FORMATTERS = {
   year: (title: Title) => title.year,
   kind: (title: Title) => KIND_LABELS[title.kind],
   genre: ({ genres: [genre] }: Title) => genre && formatGenre(genre),
-  // A no-break space keeps "5 seasons" on one line.
-  length: (title: Title) =>
-    formatLength(title)?.replace(' season', '\u00a0season'),
+  // A no-break space keeps "5 seasons" or "1h 48m" on one line.
+  length: (title: Title) => formatLength(title)?.replace(' ', '\u00a0'),
   episodeLength: ({ runtimeMin }: Title) => runtimeMin && `${runtimeMin}m/ep`,
   ageRating: (title: Title) => title.ageRating,
 };
