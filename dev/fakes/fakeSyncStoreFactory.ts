@@ -11,7 +11,7 @@ import {
 import { createMemoryCloud, type FakeCloud } from './fakeCloud';
 import { WEBDAV_TEST_LOGIN } from './webDavTestLogin';
 
-export interface FakeSyncStoreFactory extends SyncStoreFactory {
+interface FakeSyncStoreFactory extends SyncStoreFactory {
   getFault(): SyncStoreErrorCode | null;
   /** Fails this device's requests; "storage-full" fails only its writes. */
   setFault(fault: SyncStoreErrorCode | null): void;

@@ -8,6 +8,7 @@ import {
   fillWebDavForm,
   goBack,
   openCloudSync,
+  openTab,
   restoreFromCloud,
   setNetworkState,
   turnOnSync,
@@ -62,7 +63,7 @@ test('sync setup', async ({ device, page }) => {
   const connectButton = page.getByRole('button', { name: 'Connect' });
   await page.getByLabel('Server address').fill('http://cloud.example.com');
   await connectButton.click();
-  await captureWithText(page, 'Enter your password.', 'sync-setup-invalid');
+  await captureWithText(page, 'Use an https', 'sync-setup-invalid');
 
   await fillWebDavForm(page, { password: 'wrong' });
   await connectButton.click();
@@ -91,6 +92,13 @@ test('sync connected', async ({ device, page }) => {
   await goBack(page);
   await captureWithText(page, 'Erase my data', 'sync-settings-row');
 
+  await openTab(page, 'Library');
+  await captureWithText(page, 'Jaws', 'sync-library-synced');
+
+  await setNetworkState(page, 'offline');
+  await captureWithText(page, 'Jaws', 'sync-library-offline');
+
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Erase my data' }).click();
   await captureWithText(page, 'Erase all your data?', 'sync-erase');
 });
@@ -110,6 +118,10 @@ test('sync problems', async ({ device, page }) => {
 
   await syncWithFault(page, 'unauthorized');
   await captureWithText(page, 'refused the password', 'sync-password');
+
+  await goBack(page);
+  await openTab(page, 'Library');
+  await captureWithText(page, 'Jaws', 'sync-library-problem');
 });
 
 test('sync restore', async ({ device, page }) => {

@@ -5,7 +5,7 @@ import type {
 
 type CloudFault = 'credentials' | 'full-disk' | 'write-outage';
 
-export interface CloudHarness {
+interface CloudHarness {
   /** Each call gives another client of the same, initially empty, cloud. */
   createStore(): SyncStore;
   setFault(fault: CloudFault | null): void;

@@ -26,7 +26,7 @@ const RESTORE_CONTENT = {
     icon: CloudDownload,
     title: 'Pick up where you left off',
     message:
-      'Connect the cloud that your other device syncs with, and your lists and ratings come back.',
+      'Connect the cloud that you synced with, and your lists and ratings come back.',
   },
   iCloudLabel: 'Restore from iCloud',
   webDavLabel: 'Connect and restore',

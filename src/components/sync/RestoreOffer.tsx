@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { spacing } from '../../constants/theme';
 import { useSetting } from '../../hooks/useSetting';
 import { useSyncEngine } from '../../hooks/useSyncEngine';
 import { syncStateSetting } from '../../store/syncSettings';
@@ -21,8 +23,9 @@ export function RestoreOffer() {
       <Notice
         icon={CloudOff}
         tone="info"
+        style={styles.notice}
         title="Erased from this phone"
-        message="We’ll erase your cloud copy as soon as we can reach it."
+        message="Your cloud is next, once we can reach it."
       />
     );
   }
@@ -31,8 +34,9 @@ export function RestoreOffer() {
       <Notice
         icon={Trash2}
         tone="info"
+        style={styles.notice}
         title="Your synced data was erased"
-        message="It was erased from one of your devices. Sync is still on, for whatever you add next."
+        message="Sync is still on, for whatever you add next."
       />
     );
   }
@@ -46,3 +50,5 @@ export function RestoreOffer() {
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

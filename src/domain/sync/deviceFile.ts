@@ -9,7 +9,7 @@ import {
 import { getRecordKey } from '../library';
 import type { SyncedData } from './merge';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 /** About 150,000 records. */
 export const MAX_FILE_LENGTH = 32_000_000;
 

@@ -19,7 +19,7 @@ import { profileSetting } from '../../store/viewerSettings';
 import type { Library, ProfileRecord } from '../../types/records';
 import { createSnapshotReader } from './cloudDirectory';
 
-export interface SyncSessionOptions {
+interface SyncSessionOptions {
   store: SyncStore;
   library: LibraryStore;
   settings: SettingsStore;
