@@ -19,7 +19,7 @@ from dev.sample_loader import load_sample
 from nightreel.catalogue.feed_reader import FeedError
 from nightreel.database import db, explain_database_errors
 from nightreel.services import get_services
-from nightreel.settings import Settings
+from nightreel.settings import Settings, load_settings
 from nightreel.weather.errors import WeatherLoadError
 from nightreel.weather.refresh import refresh_weather
 
@@ -79,7 +79,7 @@ def run_dev_server(
     open_storage = open_temporary_storage if temporary_database else open_persistent_storage
     with (
         explain_database_errors(),
-        open_storage(Settings().database_url) as (database_url, cloud_directory),
+        open_storage(load_settings().database_url) as (database_url, cloud_directory),
     ):
         settings = Settings(database_url=database_url)
         app = create_dev_app(settings, cloud_directory)

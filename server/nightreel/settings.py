@@ -1,7 +1,9 @@
 """Process settings, read from the environment or a `.env` file."""
 
-from pydantic import Field, field_validator
+from pydantic import Field, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from nightreel.api.errors import format_field_path
 
 POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
 
@@ -20,5 +22,17 @@ class Settings(BaseSettings):
     def select_psycopg_driver(cls, database_url: str) -> str:
         scheme, separator, address = database_url.partition("://")
         if not separator or scheme not in POSTGRESQL_SCHEMES:
-            raise ValueError("DATABASE_URL must start with postgresql://")
+            raise ValueError("The URL must start with postgresql://")
         return f"postgresql+psycopg://{address}"
+
+
+def load_settings() -> Settings:
+    """Read the settings, or exit with one line per invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = (
+            f"Invalid setting {format_field_path(detail).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        )
+        raise SystemExit("\n".join(problems)) from None

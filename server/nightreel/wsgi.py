@@ -2,7 +2,7 @@
 
 from nightreel.app import create_app
 from nightreel.bootstrap import build_services
-from nightreel.settings import Settings
+from nightreel.settings import load_settings
 
-settings = Settings()
+settings = load_settings()
 app = create_app(settings, build_services(settings))

@@ -4,6 +4,7 @@ from http import HTTPStatus
 
 from flask import Flask, Response, current_app, request
 from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
@@ -39,9 +40,13 @@ class ApiError(Exception):
         self.detail = ErrorDetail(code=code, message=message, fields=fields)
 
 
+def format_field_path(detail: ErrorDetails) -> str:
+    return ".".join(map(str, detail["loc"]))
+
+
 def list_field_errors(error: ValidationError) -> list[FieldError]:
     return [
-        FieldError(field=".".join(map(str, detail["loc"])), message=detail["msg"])
+        FieldError(field=format_field_path(detail), message=detail["msg"])
         for detail in error.errors(include_input=False)[:MAX_REPORTED_FIELD_COUNT]
     ]
 

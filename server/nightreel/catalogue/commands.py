@@ -21,7 +21,7 @@ def track_progress(lines: Iterable[str], file: IO[bytes], byte_count: int) -> It
         for line in lines:
             progress_bar.update(file.tell() - progress_bar.n)
             yield line
-    tqdm.write("Merging and indexing…", file=sys.stderr)
+    tqdm.write("Merging and indexing...", file=sys.stderr)
 
 
 @catalogue_commands.command("import")

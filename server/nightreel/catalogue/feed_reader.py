@@ -8,8 +8,9 @@ from dataclasses import dataclass
 from typing import IO
 
 from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 
-from nightreel.api.errors import list_field_errors
+from nightreel.api.errors import format_field_path
 from nightreel.catalogue.feed_schemas import FeedTitle
 
 GZIP_MAGIC_NUMBER = b"\x1f\x8b"
@@ -96,11 +97,19 @@ def read_lines(file: IO[bytes], limits: FeedLimits) -> Iterator[str]:
         raise build_feed_error("The gzip file is truncated or corrupt.") from None
 
 
+def describe_error(detail: ErrorDetails) -> str:
+    if detail["type"] == "json_invalid":
+        # The JSON parser sees one line at a time, so its own line number is always 1.
+        return f"{detail['msg'].replace('line 1 ', '')}. A feed has one JSON object per line."
+    if detail["type"].startswith("date_from"):
+        return "Input should be a date in the form YYYY-MM-DD"
+    return detail["msg"]
+
+
 def list_line_problems(error: ValidationError, line_number: int) -> list[FeedProblem]:
     return [
-        # The JSON parser sees one line at a time, so its own line number is always 1.
-        FeedProblem(detail.message.replace("line 1 column", "column"), line_number, detail.field)
-        for detail in list_field_errors(error)
+        FeedProblem(describe_error(detail), line_number, format_field_path(detail))
+        for detail in error.errors()
     ]
 
 

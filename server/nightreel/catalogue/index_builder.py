@@ -20,6 +20,10 @@ from nightreel.catalogue.schemas import Availability, TitleMetadata
 MAX_CAST_COUNT = 6
 # Large enough for one segment: a fuzzy query pays for each segment separately.
 MAX_WRITER_HEAP_BYTES = 1_000_000_000
+# Added to every vote count, so that a title without votes can still win on its exact name.
+BASE_POPULARITY = 300
+# From this vote count, a title is also known without its article, as "Matrix" is.
+FAMOUS_VOTE_COUNT = 200_000
 FETCH_SIZE = 1_000
 
 AVAILABILITY_LIST = TypeAdapter(list[Availability])
@@ -60,21 +64,26 @@ def read_titles(connection: Connection) -> Iterator[tuple[TitleMetadata, list[Av
         yield title, [build_availability(offer, title.name) for offer in row["offers"] or []]
 
 
-def add_search_terms(document: tantivy.Document, title: TitleMetadata) -> None:
+def list_search_terms(title: TitleMetadata) -> dict[str, set[str]]:
+    """Return the terms of each text field of the index."""
     spellings = [split_words(name) for name in (title.name, title.original_name) if name]
     spellings += [convert_numerals(words) for words in spellings]
-    for word in {word for words in spellings for word in words}:
-        document.add_text("words", word)
-        document.add_text("word_prefixes", word)
-    spellings += [strip_article(words) for words in spellings]
-    for key in {"".join(words) for words in spellings if words}:
-        document.add_text("keys", key)
-        document.add_text("key_prefixes", key)
-    if ":" in title.name:
-        document.add_text("main_keys", build_name_key(title.name.partition(":")[0]))
-    document.add_text("year_prefixes", str(title.year))
-    for person in title.directors + title.cast:
-        document.add_text("people", build_name_key(person))
+    short_spellings = [strip_article(words) for words in spellings]
+    is_famous = (title.vote_count or 0) >= FAMOUS_VOTE_COUNT
+    names = {" ".join(words) for words in spellings + (short_spellings if is_famous else [])}
+    keys = {"".join(words) for words in spellings + short_spellings}
+    all_words = {word for words in spellings for word in words}
+    director_surnames = [director.rpartition(" ")[2] for director in title.directors]
+    return {
+        "names": names,
+        "name_prefixes": names,
+        "keys": keys | {build_name_key(title.name.partition(":")[0])},
+        "key_prefixes": keys,
+        "words": all_words,
+        "word_prefixes": all_words,
+        "year_prefixes": {str(title.year)},
+        "people": set(map(build_name_key, title.directors + director_surnames + title.cast)),
+    }
 
 
 def add_response_json(
@@ -90,9 +99,11 @@ def build_document(rank: int, title: TitleMetadata, offers: list[Availability]) 
     document = tantivy.Document()
     document.add_text("id", title.id)
     document.add_unsigned("rank", rank)
-    document.add_unsigned("vote_count", title.vote_count or 0)
+    document.add_unsigned("popularity", BASE_POPULARITY + (title.vote_count or 0))
     document.add_boolean("is_well_known", rank < WELL_KNOWN_TITLE_COUNT)
-    add_search_terms(document, title)
+    for field_name, terms in list_search_terms(title).items():
+        for term in filter(None, terms):
+            document.add_text(field_name, term)
     add_response_json(document, title, offers)
     return document
 

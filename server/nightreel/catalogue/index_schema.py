@@ -4,6 +4,7 @@ from pathlib import Path
 
 import tantivy
 
+# Longer text still matches word by word.
 MAX_PREFIX_LENGTH = 40
 # The number of best-known titles that a one- or two-letter prefix is matched against.
 WELL_KNOWN_TITLE_COUNT = 10_000
@@ -11,14 +12,14 @@ WELL_KNOWN_TITLE_COUNT = 10_000
 
 def build_schema() -> tantivy.Schema:
     builder = tantivy.SchemaBuilder()
-    # A key is a name without spaces. A main key is the part of it before a subtitle.
-    for name in ("id", "keys", "main_keys", "words", "people"):
+    # A name is its words joined by spaces. A key has no spaces, and may lack article or subtitle.
+    for name in ("id", "names", "keys", "words", "people"):
         builder.add_text_field(name, tokenizer_name="raw", index_option="basic")
-    for name in ("key_prefixes", "word_prefixes", "year_prefixes"):
+    for name in ("name_prefixes", "key_prefixes", "word_prefixes", "year_prefixes"):
         builder.add_text_field(name, tokenizer_name="prefixes", index_option="basic")
     # The title's position, from 0, in the order of decreasing vote count.
     builder.add_unsigned_field("rank", fast=True)
-    builder.add_unsigned_field("vote_count", fast=True)
+    builder.add_unsigned_field("popularity", fast=True)
     builder.add_boolean_field("is_well_known", indexed=True)
     # The JSON of `TitleMetadata`, and per region its code followed by its `Availability` array.
     builder.add_bytes_field("metadata", stored=True)

@@ -54,9 +54,9 @@ class TitleIndex:
     def search_titles(self, query: SearchQuery) -> bytes:
         end = query.page * PAGE_SIZE
         hits = []
-        for index_query in build_search_queries(query.text):
+        for index_query in build_search_queries(self._searcher, query.text):
             result = self._searcher.search(
-                index_query, limit=end + 1, count=False, weight_by_field="vote_count"
+                index_query, limit=end + 1, count=False, weight_by_field="popularity"
             )
             if hits := result.hits:
                 break
