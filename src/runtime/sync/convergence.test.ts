@@ -7,7 +7,7 @@ import {
 } from '../../../test/sync/syncSimulation';
 import { HOUR_MS } from '../../constants/time';
 
-const RUN_COUNT = Number(process.env.SYNC_SIMULATION_RUNS ?? 100);
+const RUN_COUNT = 100;
 
 function assertForAllScenarios(seed, assertOutcome) {
   return fc.assert(
