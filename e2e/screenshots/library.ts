@@ -4,6 +4,7 @@ import { addDays, toCalendarDate } from '../../src/utils/calendarDate';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import {
+  dragHorizontally,
   getTitleRow,
   openWatchedTab,
   seedLargeJournal,
@@ -52,15 +53,15 @@ test('watchlist', async ({ device, page }) => {
   await expect(getTitleRow(page, 'Whiplash')).toBeVisible();
   await captureScreen(page, 'library-watchlist');
 
-  await swipeHorizontally(getTitleRow(page, 'Whiplash'), 110);
-  await captureScreen(page, 'library-swipe-watched');
-
   await swipeHorizontally(getTitleRow(page, 'Jaws'), -110);
   await captureScreen(page, 'library-swipe-remove');
 
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(page.getByText('Removed from your watchlist')).toBeVisible();
   await captureScreen(page, 'library-removed');
+
+  await dragHorizontally(getTitleRow(page, 'Whiplash'), 100);
+  await captureScreen(page, 'library-swipe-watched');
 });
 
 test('sort and filter', async ({ device, page }) => {

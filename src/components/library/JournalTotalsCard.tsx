@@ -40,7 +40,7 @@ export function JournalTotalsCard({ totals }: { totals: JournalTotals }) {
             style={[styles.figure, index > 0 && styles.dividedFigure]}
           >
             <AppText
-              variant={hasLongValue ? 'titleSmall' : 'title'}
+              variant={hasLongValue ? 'heading' : 'title'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -65,7 +65,12 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   figures: { flexDirection: 'row' },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '26%',
+    paddingRight: spacing.xs,
+  },
   dividedFigure: {
     paddingLeft: spacing.md,
     borderLeftWidth: 1,

@@ -15,6 +15,8 @@ interface SwipeActionProps {
   onPress: () => void;
 }
 
+export const SWIPE_ACTION_WIDTH = 72;
+
 export function SwipeAction({
   label,
   icon,
@@ -39,7 +41,7 @@ export function SwipeAction({
 }
 
 const styles = StyleSheet.create({
-  action: { width: 72, backgroundColor: colors.accent },
+  action: { width: SWIPE_ACTION_WIDTH, backgroundColor: colors.accent },
   destructiveAction: { backgroundColor: colors.dangerFill },
   button: {
     flex: 1,

@@ -10,12 +10,13 @@ import {
 } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 import Swipeable, {
+  SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, motion } from '../../constants/theme';
 import { Collapsible } from '../common/Collapsible';
-import { SwipeAction } from './SwipeAction';
+import { SWIPE_ACTION_WIDTH, SwipeAction } from './SwipeAction';
 
 /** The methods change on every render, so a row is identified by their ref. */
 export type SwipeableRef = RefObject<SwipeableMethods | null>;
@@ -27,7 +28,7 @@ export const OpenRowContext =
 interface SwipeableRowProps {
   titleId: string;
   onRemove: () => Promise<unknown>;
-  /** Adds a "Watched" action on the leading edge. */
+  /** Called by a swipe to the right, which needs no further tap. */
   onMarkWatched?: () => void;
   /** Receives props for `TitleRow`, which offer the same actions to screen readers. */
   children: (
@@ -126,7 +127,10 @@ export function SwipeableRow({
         ref={swipeableRef}
         overshootFriction={8}
         onSwipeableOpenStartDrag={revealActions}
-        onSwipeableWillOpen={revealActions}
+        onSwipeableWillOpen={direction =>
+          direction === SwipeDirection.RIGHT ? markWatched() : revealActions()
+        }
+        leftThreshold={SWIPE_ACTION_WIDTH}
         onSwipeableClose={() => changePhase('revealed', 'closed')}
         renderRightActions={renderRemoveAction}
         renderLeftActions={onMarkWatched && renderWatchedAction}

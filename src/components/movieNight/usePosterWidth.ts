@@ -24,10 +24,10 @@ function usePosterWidth(maxWidth: number, reservedHeight: number): number {
 
 /** Leaves room for the caption and the choice buttons. */
 export function useCardWidth(): number {
-  return usePosterWidth(292, useIsShortWindow() ? 236 : 262);
+  return usePosterWidth(292, useIsShortWindow() ? 252 : 270);
 }
 
 /** Leaves room for the heading, the avatars, the caption and two buttons. */
 export function useMatchPosterWidth(): number {
-  return usePosterWidth(216, useIsShortWindow() ? 300 : 400);
+  return usePosterWidth(216, useIsShortWindow() ? 330 : 400);
 }

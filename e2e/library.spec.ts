@@ -1,0 +1,92 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import {
+  getTitleRow,
+  openWatchedTab,
+  seedLargeJournal,
+  swipeHorizontally,
+} from './support/library';
+
+/** Covers the extra rows that the list mounts ahead of a fast scroll. */
+const MAX_MOUNTED_ROW_COUNT = 80;
+const VIEWER = {
+  watchlist: [{ titleId: 'alien-1979' }, { titleId: 'jaws-1975' }],
+};
+
+test('a swipe removes a title, and Undo restores it', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await swipeHorizontally(getTitleRow(page, 'Alien'), -110);
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(getTitleRow(page, 'Alien')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await getTitleRow(page, 'Alien').click();
+  await expect(page).toHaveURL(/titles\/alien-1979/);
+});
+
+test.describe(() => {
+  // Chromium allows one time zone override, which this test changes.
+  test.use({ timezoneId: '' });
+
+  test('a date saved late at night in Los Angeles is the same in Tokyo', async ({
+    device,
+    page,
+  }) => {
+    const setNow = time => () =>
+      page.evaluate(
+        isoTime => window.nightreelDev.services.clock.setNow(new Date(isoTime)),
+        time,
+      );
+    const session = await page.context().newCDPSession(page);
+    const setTimeZone = timezoneId =>
+      session.send('Emulation.setTimezoneOverride', { timezoneId });
+
+    await setTimeZone('America/Los_Angeles');
+    await device.openApp({
+      viewer: VIEWER,
+      path: '/library',
+      beforeRender: setNow('2026-07-20T23:30:00-07:00'),
+    });
+    await swipeHorizontally(getTitleRow(page, 'Alien'), 110);
+    await page.getByRole('button', { name: 'Save to journal' }).click();
+    await expect(page.getByText('Moved to Watched')).toBeVisible();
+
+    await setTimeZone('Asia/Tokyo');
+    await device.restartApp({
+      beforeRender: setNow('2026-07-23T09:00:00+09:00'),
+    });
+    await page.getByRole('tab', { name: 'Library' }).click();
+    await openWatchedTab(page);
+    expect(await page.evaluate(() => new Date().getTimezoneOffset())).toBe(
+      -540,
+    );
+    await expect(getTitleRow(page, 'Alien')).toContainText('20 Jul');
+  });
+});
+
+test('5,000 journal entries scroll with a bounded number of rows', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({
+    viewer: {},
+    path: '/library',
+    beforeRender: () => seedLargeJournal(page, 5000),
+  });
+  await openWatchedTab(page);
+  const rows = page.getByTestId('title-row');
+  const lastRow = page.getByText('Film 5000', { exact: true });
+  await rows.first().hover();
+
+  const rowCounts = [];
+  await expect(async () => {
+    await page.mouse.wheel(0, 25_000);
+    rowCounts.push(await rows.count());
+    await expect(lastRow).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(Math.max(...rowCounts)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});

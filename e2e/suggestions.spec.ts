@@ -1,0 +1,122 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { swipeHorizontally } from './support/library';
+import { expectTurn, playTurn, startMovieNight } from './support/suggestions';
+
+function getCardName(page) {
+  return page.getByTestId('movie-night-name');
+}
+
+function getSavedGame(page) {
+  return page.evaluate(async () => {
+    const { settings } = await window.nightreelDev.loadRuntime();
+    return JSON.parse(settings.state.getState().get('viewer.movieNight'));
+  });
+}
+
+async function openGame(device) {
+  await device.openApp({ viewer: {} });
+  await device.page.getByRole('button', { name: 'Movie night' }).click();
+  await startMovieNight(device.page);
+  await expectTurn(device.page, 'Maya');
+}
+
+test('check 9: Undo removes the choice and returns the same card', async ({
+  device,
+  page,
+}) => {
+  await openGame(device);
+  const cardName = await getCardName(page).innerText();
+
+  await playTurn(page, 'Maya', 'Yes');
+  await playTurn(page, 'Sam', 'Undo');
+
+  await expectTurn(page, 'Maya');
+  await expect(getCardName(page)).toHaveText(cardName);
+  await expect(page.getByTestId('movie-night-card')).toBeInViewport({
+    ratio: 0.99,
+  });
+  expect((await getSavedGame(page)).choices).toEqual([]);
+});
+
+test('two swipes to the right make a match, across a restart', async ({
+  device,
+  page,
+}) => {
+  await openGame(device);
+  await swipeHorizontally(page.getByTestId('movie-night-card'), 150);
+  await expectTurn(page, 'Sam');
+
+  await device.restartApp();
+  await page.getByRole('button', { name: 'Movie night' }).click();
+  await page.getByRole('button', { name: /^Resume your game/ }).click();
+  await swipeHorizontally(page.getByTestId('movie-night-card'), 150);
+  await expect(page.getByText('It’s a match')).toBeVisible();
+});
+
+test('a double tap does not answer for the next player', async ({
+  device,
+  page,
+}) => {
+  await openGame(device);
+  await page.getByRole('button', { name: 'Yes', exact: true }).dblclick();
+  await playTurn(page, 'Sam', 'No');
+  await expect(page.getByText('2 / 20')).toBeVisible();
+});
+
+test('Undo on the first card of a fresh batch returns the twentieth card', async ({
+  device,
+  page,
+}) => {
+  await openGame(device);
+  const cardNames = [];
+  while (cardNames.length < 20) {
+    await playTurn(page, 'Maya', 'No');
+    await expectTurn(page, 'Sam');
+    cardNames.push(await getCardName(page).innerText());
+    await playTurn(page, 'Sam', 'No');
+  }
+  await expect(page.getByText('1 / 20', { exact: true })).toBeVisible();
+
+  await playTurn(page, 'Maya', 'Undo');
+  await expectTurn(page, 'Sam');
+  await expect(getCardName(page)).toHaveText(cardNames[19]);
+});
+
+test('a second game with the same players has a different order', async ({
+  device,
+  page,
+}) => {
+  await openGame(device);
+  const firstGame = await getSavedGame(page);
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Movie night' }).click();
+  await startMovieNight(page);
+  await expectTurn(page, 'Maya');
+  expect((await getSavedGame(page)).batches).not.toEqual(firstGame.batches);
+});
+
+test('Tonight works offline after a restart', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/tonight' });
+  const pickName = page.getByTestId('tonight-name');
+  const shownNames = [await pickName.innerText()];
+  const readQueryCache = () =>
+    page.evaluate(async () => {
+      const { database } = await window.nightreelDev.loadRuntime();
+      const rows = await database.selectRows('SELECT * FROM query_cache');
+      return JSON.stringify(rows);
+    });
+  await expect.poll(readQueryCache).toContain('score');
+
+  await device.restartApp({
+    beforeRender: () =>
+      page.evaluate(() => window.nightreelDev.network.setState('offline')),
+  });
+  await page.getByRole('button', { name: 'Tonight', exact: true }).click();
+  shownNames.push(await pickName.innerText());
+  await page.getByRole('button', { name: 'Another' }).click();
+  shownNames.push(await pickName.innerText());
+  expect(new Set(shownNames).size).toBe(3);
+});
