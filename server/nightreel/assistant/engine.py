@@ -1,9 +1,13 @@
 """The assistant: parse the conversation, retrieve, rank, and compose the reply."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
-from nightreel.assistant.composition.chat import compose_chat, compose_unknown_name
+from nightreel.assistant.composition.chat import (
+    compose_chat,
+    compose_unknown_person,
+    compose_unknown_title,
+)
 from nightreel.assistant.composition.draft import Draft, ReplyContext, TitleDetails
 from nightreel.assistant.composition.facts import compose_fact
 from nightreel.assistant.composition.guesses import compose_guesses
@@ -75,27 +79,25 @@ class AssistantEngine:
         ]
 
     def _answer_request(self, context: ReplyContext) -> Answer:
-        request = context.request
+        request, snapshot = context.request, context.viewer.snapshot
         if request.intent == "chat":
             return Answer(compose_chat(context))
         if request.intent == "identify":
-            guesses = rank_guesses(context.viewer.snapshot, request)
+            guesses = rank_guesses(snapshot, request)
             subjects = self._load_details(context, guesses.title_indices)
             return Answer(compose_guesses(context, subjects, guesses.confidence), subjects)
+        if request.unknown_person:
+            return Answer(compose_unknown_person(context))
 
         subjects = self._load_details(context, request.subject_indices)
-        if request.subjects and not subjects:
-            # An import removed the title after the snapshot was built.
-            name = context.viewer.snapshot.names[request.subject_indices[0]]
-            return Answer(
-                compose_unknown_name(replace(context, request=replace(request, unknown_name=name)))
-            )
-        is_question = request.intent in ("opinion", "fact")
-        if request.unknown_name and not subjects and (is_question or not request.criteria):
-            return Answer(compose_unknown_name(context))
-        if is_question:
-            compose = compose_opinion if request.intent == "opinion" else compose_fact
-            return Answer(compose(context, subjects), subjects)
+        if request.intent != "recommend" and not subjects:
+            # A known subject is missing when an import removed it after the snapshot was built.
+            name = request.unknown_title or snapshot.names[request.subject_indices[0]]
+            return Answer(compose_unknown_title(context, name))
+        if request.intent == "opinion":
+            return Answer(compose_opinion(context, subjects), subjects)
+        if request.intent == "fact":
+            return Answer(compose_fact(context, subjects), subjects)
         return self._suggest_titles(context, subjects)
 
     def _suggest_titles(self, context: ReplyContext, seeds: list[TitleDetails]) -> Answer:

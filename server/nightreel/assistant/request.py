@@ -7,7 +7,7 @@ from nightreel.assistant.schemas import Intent
 
 Group = Literal[
     "kind", "genre", "mood", "topic", "era", "runtime", "origin", "person", "audience",
-    "platform", "arrival", "acclaim", "score", "occasion",
+    "platform", "arrival", "acclaim", "score", "certificate", "occasion",
 ]  # fmt: skip
 LabelField = Literal[
     "kinds", "genres", "moods", "themes", "stated_themes", "languages", "countries",
@@ -15,7 +15,7 @@ LabelField = Literal[
 ]  # fmt: skip
 NumberField = Literal[
     "years", "runtimes", "total_runtimes", "season_counts", "ratings", "vote_counts",
-    "days_since_arrival", "days_until_departure",
+    "days_since_arrival", "days_until_leaving",
 ]  # fmt: skip
 
 
@@ -32,6 +32,7 @@ class Condition:
     at_least: dict[NumberField, float] = field(default_factory=dict)
     at_most: dict[NumberField, float] = field(default_factory=dict)
     words: str = ""
+    title_indices: tuple[int, ...] = ()
     platform_id: str | None = None
 
 
@@ -52,10 +53,12 @@ class Criterion:
     """It was joined to the previous criterion by "or"."""
 
     @property
+    def excluded_label(self) -> str:
+        return self.negated_label or self.noun or f"anything {self.label}"
+
+    @property
     def display_label(self) -> str:
-        if not self.is_negated:
-            return self.label
-        return self.negated_label or (f"no {self.noun}" if self.noun else f"nothing {self.label}")
+        return f"without {self.excluded_label}" if self.is_negated else self.label
 
     def list_labels(self, field_name: LabelField) -> list[str]:
         """Return the labels of `field_name` that the first condition requires."""
@@ -81,8 +84,11 @@ class Request:
     """For `fact` and `chat`, the name of the cue that was matched."""
     description: str = ""
     """For `identify`, everything that the viewer has remembered so far."""
-    unknown_name: str = ""
-    """A title or person that the viewer named and the catalogue lacks."""
+    unknown_title: str = ""
+    """A title that the viewer named and the catalogue lacks."""
+    unknown_person: str = ""
+    unknown_quality: str = ""
+    """A word that the viewer ruled out and that the catalogue cannot judge, such as "cheesy"."""
     rejected_indices: frozenset[int] = frozenset()
     """Titles that were already shown for this request, or that the viewer turned down."""
     is_follow_up: bool = False

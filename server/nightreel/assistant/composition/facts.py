@@ -111,8 +111,11 @@ def _judge_trait(context: ReplyContext, details: TitleDetails, criterion: Criter
         return render(
             "trait.suitable" if holds else "trait.unsuitable", age_rating=title.age_rating, **values
         )
+    if criterion.group == "certificate":
+        return _render_fact(context, details, "age_rating", title.age_rating)
     if criterion.group == "person":
-        return render("trait.credited" if holds else "trait.uncredited", **values)
+        person = join_names(criterion.list_labels("directors") + criterion.list_labels("cast"))
+        return render("trait.credited" if holds else "trait.uncredited", person=person, **values)
     if criterion.group == "topic":
         # A subject that only the keywords hold may be a twist, so it is neither confirmed nor denied.
         themes = context.viewer.snapshot.stated_themes.get_labels(details.index)

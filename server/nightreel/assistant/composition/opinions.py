@@ -19,7 +19,7 @@ from nightreel.recommendations.traits import (
 )
 
 VERDICTS_BEST_FIRST = ("must-see", "worth-it", "mixed", "skip")
-MIN_TASTE_SAMPLE_SIZE = 3
+MIN_SHARED_TRAIT_COUNT = 2
 
 
 def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) -> str:
@@ -28,19 +28,20 @@ def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) 
         return context.phrases.render_phrase("opinion.liked")
     if not liked_indices or is_watched(context, details) or review.verdict == "skip":
         return ""
-    closest_index = find_closest_liked(snapshot, details.index, liked_indices)
-    index = liked_indices[
-        int(snapshot.features.score_pairs([details.index], liked_indices).argmax())
-    ]
+    likeness = snapshot.features.score_pairs([details.index], liked_indices)
+    index = liked_indices[int(likeness.argmax())]
     traits = find_shared_traits(snapshot, details.index, index)
-    if not (traits.genres or traits.moods or traits.themes):
-        is_telling = len(liked_indices) >= MIN_TASTE_SAMPLE_SIZE
-        return context.phrases.render_phrase("opinion.distant_fit") if is_telling else ""
-    phrase = add_article(describe_traits(traits))
-    if traits.directors:
-        phrase += f" from {join_names(traits.directors)}"
-    key = "opinion.loose_fit" if closest_index is None else "opinion.close_fit"
-    return context.phrases.render_phrase(key, title=snapshot.names[index], traits=phrase)
+    shared_count = len(traits.genres + traits.moods + traits.themes + traits.directors)
+    if shared_count < MIN_SHARED_TRAIT_COUNT:
+        return context.phrases.render_phrase("opinion.distant_fit")
+    phrase = describe_traits(
+        traits, f"from {join_names(traits.directors)}" if traits.directors else ""
+    )
+    is_close = find_closest_liked(snapshot, details.index, liked_indices) is not None
+    key = "opinion.close_fit" if is_close and review.verdict != "mixed" else "opinion.loose_fit"
+    return context.phrases.render_phrase(
+        key, title=snapshot.names[index], traits=add_article(phrase)
+    )
 
 
 def _complete_review(context: ReplyContext, details: TitleDetails) -> Review:

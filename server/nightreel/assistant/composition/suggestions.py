@@ -1,77 +1,23 @@
 """Words a list of suggestions, or the lack of one. The text neither names nor counts cards."""
 
 from nightreel.assistant.composition.draft import Draft, ReplyContext, TitleDetails
-from nightreel.assistant.composition.phrasebook import PHRASES, capitalise_first
+from nightreel.assistant.composition.phrasebook import PHRASES
 from nightreel.assistant.composition.prompts import list_refinement_prompts
+from nightreel.assistant.composition.reasons import build_reasons
 from nightreel.assistant.composition.subjects import describe_assumption, list_namesake_prompts
 from nightreel.assistant.composition.wording import (
+    UNNAMED_HEAD,
+    describe_exclusions,
     describe_request,
-    describe_seasons,
-    describe_total,
+    describe_wishes,
 )
 from nightreel.assistant.ranking.moment import Moment
-from nightreel.assistant.request import Criterion
+from nightreel.assistant.request import Criterion, Group
 from nightreel.assistant.retrieval.candidates import Shortfall
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION, PLATFORMS_BY_ID
-from nightreel.recommendations.reasons import (
-    describe_merits,
-    describe_similarity,
-    describe_suggestion,
-    find_closest_liked,
-)
 from nightreel.recommendations.traits import join_names
 
-MAX_REASON_LENGTH = 170
-
-
-def _describe_length(context: ReplyContext, details: TitleDetails) -> str:
-    title = details.title
-    if title.kind != "series" or not context.request.select_criteria("runtime"):
-        return ""
-    if title.total_runtime_min:
-        return f"{capitalise_first(describe_total(title.total_runtime_min))} in all."
-    return f"{capitalise_first(describe_seasons(title.seasons))}." if title.seasons else ""
-
-
-def _describe_credit(context: ReplyContext, details: TitleDetails) -> str:
-    for criterion in context.request.select_criteria("person"):
-        for name in criterion.list_labels("directors") + criterion.list_labels("cast"):
-            if name in details.title.directors:
-                return f"From {name}."
-            if name in context.viewer.snapshot.cast.get_labels(details.index):
-                return f"With {name}."
-    return ""
-
-
-def _describe_likeness(context: ReplyContext, details: TitleDetails) -> str:
-    snapshot, seed_indices = context.viewer.snapshot, context.request.subject_indices
-    likeness = snapshot.features.score_pairs([details.index], seed_indices)[0]
-    closest_first = [seed_indices[position] for position in (-likeness).argsort()]
-    reasons = (describe_similarity(snapshot, details.index, index) for index in closest_first)
-    return next(filter(None, reasons), "")
-
-
-def _build_reason(context: ReplyContext, details: TitleDetails, cited_likes: set[int]) -> str:
-    """Return "" for a similar title that shares nothing that can be named."""
-    snapshot = context.viewer.snapshot
-    summary = (details.review.summary if details.review else None) or ""
-    length = _describe_length(context, details)
-    if context.request.subjects:
-        likeness = _describe_likeness(context, details)
-        has_room = len(likeness + summary + length) < MAX_REASON_LENGTH
-        return " ".join(filter(None, [likeness, summary * has_room, length])) if likeness else ""
-    liked_index = find_closest_liked(snapshot, details.index, context.viewer.liked_indices)
-    if liked_index is None or liked_index in cited_likes:
-        reason = summary or describe_merits(snapshot, details.index)
-    elif summary:
-        cited_likes.add(liked_index)
-        reason = f"{summary} {context.phrases.render_phrase('suggestions.liked', title=snapshot.names[liked_index])}"
-    else:
-        cited_likes.add(liked_index)
-        reason = describe_suggestion(snapshot, details.index, [liked_index])
-    credit = _describe_credit(context, details)
-    is_credited = credit.partition(" ")[2].rstrip(".") in reason
-    return " ".join(filter(None, [credit * (not is_credited), reason, length]))
+REMARK_GROUPS: tuple[Group, ...] = ("occasion", "audience", "acclaim", "genre", "mood", "kind")
 
 
 def _choose_remark(context: ReplyContext, moment: Moment | None) -> str:
@@ -79,45 +25,28 @@ def _choose_remark(context: ReplyContext, moment: Moment | None) -> str:
     request = context.request
     if moment:
         return context.phrases.render_choice(moment.remarks)
-    if request.is_follow_up or request.subjects or request.unknown_name:
+    if request.is_follow_up or request.subjects or request.unknown_title:
         return ""
-    criteria = (
-        request.select_criteria("occasion")
-        + request.select_criteria("audience", "acclaim")
-        + request.select_criteria("genre", "mood")
-        + request.select_criteria("kind")
-    )
-    remarks = next((item.remarks for item in criteria if item.remarks), None)
-    return context.phrases.render_choice(remarks) if remarks else ""
+    criteria = (item for group in REMARK_GROUPS for item in request.select_criteria(group))
+    if remarks := next((item.remarks for item in criteria if item.remarks), None):
+        return context.phrases.render_choice(remarks)
+    groups = [group for group in PHRASES["remarks"] if request.select_criteria(group)]
+    return context.phrases.render_phrase(f"remarks.{groups[0]}") if groups else ""
 
 
-def _compose_lead(context: ReplyContext, seeds: list[TitleDetails]) -> str:
+def _choose_lead(context: ReplyContext, description: str) -> str:
     request = context.request
-    description = describe_request(request)
-    if seeds:
-        key = (
-            "similar_refined"
-            if description
-            else "similar_again"
-            if request.is_follow_up
-            else "similar"
-        )
-    elif request.is_follow_up:
-        key = "follow_up" if description else "again"
-    elif description:
-        key = "described"
-    else:
-        key = (
-            "occasion"
-            if request.criteria
-            else "by_taste"
-            if context.viewer.liked_indices
-            else "open"
-        )
-    titles = join_names([seed.title.name for seed in seeds])
-    return context.phrases.render_phrase(
-        f"suggestions.{key}", description=description, titles=titles
-    )
+    if request.subjects and any(item.group != "kind" for item in request.criteria) and description:
+        return "similar_refined"
+    if request.subjects:
+        return "similar_again" if request.is_follow_up else "similar"
+    if request.is_follow_up:
+        return "follow_up" if description else "again"
+    if description:
+        return "described" if description.startswith(UNNAMED_HEAD) else "named"
+    if request.criteria:
+        return "occasion"
+    return "by_taste" if context.viewer.liked_indices else "open"
 
 
 def compose_suggestions(
@@ -126,26 +55,25 @@ def compose_suggestions(
     suggestions: list[TitleDetails],
     moment: Moment | None,
 ) -> Draft:
-    request = context.request
-    cited_likes: set[int] = set()
-    reasons = {
-        details.index: _build_reason(context, details, cited_likes) for details in suggestions
-    }
-    apology = (
-        context.phrases.render_phrase("missing.seed", unknown=request.unknown_name)
-        if request.unknown_name
-        else ""
-    )
+    request, render = context.request, context.phrases.render_phrase
+    description, exclusions = describe_wishes(request), describe_exclusions(request)
+    titles = join_names([seed.title.name for seed in seeds])
     return Draft(
         sentences=[
-            apology,
+            request.unknown_title and render("missing.seed", unknown=request.unknown_title),
             _choose_remark(context, moment),
-            _compose_lead(context, seeds),
+            render(
+                f"suggestions.{_choose_lead(context, description)}",
+                description=description,
+                titles=titles,
+            ),
+            exclusions and render("suggestions.exclusions", exclusions=exclusions),
+            request.unknown_quality and render("missing.quality", word=request.unknown_quality),
             describe_assumption(context),
         ],
         prompts=list_namesake_prompts(context, "similar")
         + list_refinement_prompts(context, suggestions),
-        reason_by_index={index: reason for index, reason in reasons.items() if reason},
+        reason_by_index=build_reasons(context, suggestions),
     )
 
 
@@ -172,9 +100,9 @@ def compose_shortfall(
         return Draft(
             [phrases.render_phrase("shortfall.no_platforms")], phrases.list_prompts("no_platforms")
         )
-    description = describe_request(context.request) or "something"
+    description = describe_request(context.request)
     if seeds:
-        description += f" like {join_names([seed.title.name for seed in seeds])}"
+        description += f", in the spirit of {join_names([seed.title.name for seed in seeds])}"
     if platform := _find_unsubscribed_platform(context):
         explanation = phrases.render_phrase("shortfall.unsubscribed", platform=platform)
     else:

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from nightreel.api.schemas import ViewerContext
 from nightreel.assistant.parsing.durations import MINUTES_PER_HOUR, format_duration
+from nightreel.assistant.parsing.topics import FREE_TOPIC_LABEL
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.catalogue.schemas import Availability, Title
@@ -11,15 +12,9 @@ from nightreel.recommendations.traits import join_names
 
 ADJECTIVE_GROUPS: tuple[Group, ...] = ("acclaim", "mood", "origin")
 SUFFIX_GROUPS: tuple[Group, ...] = (
-    "topic",
-    "person",
-    "era",
-    "audience",
-    "score",
-    "runtime",
-    "platform",
-    "arrival",
-)
+    "topic", "person", "runtime", "era", "audience", "certificate", "score", "platform", "arrival",
+)  # fmt: skip
+UNNAMED_HEAD = "something"
 MAX_EXACT_TOTAL_MINUTES = 180
 
 
@@ -30,30 +25,51 @@ def _join_labels(criteria: Sequence[Criterion], labels: Sequence[str], separator
     )
 
 
+def _is_head_noun(criterion: Criterion) -> bool:
+    """Return whether a genre reads best last, as "comedies" does in "crime comedies"."""
+    return criterion.noun.endswith("s") and not criterion.noun.endswith(" stories")
+
+
 def _describe_head(request: Request) -> str:
     adjectives = request.select_criteria(*ADJECTIVE_GROUPS)
-    nouns = request.select_criteria("genre") + request.select_criteria("kind")
-    if not nouns:
-        return f"something {_join_labels(adjectives, [item.label for item in adjectives], ' and ')}".strip()
-    criteria = adjectives + nouns
-    is_last = [item.is_alternative for item in criteria[1:]] + [True]
+    genres, kinds = request.select_criteria("genre"), request.select_criteria("kind")
+    has_alternatives = any(item.is_alternative for item in (*adjectives, *genres))
+    if not (genres or kinds):
+        labels = [item.label for item in adjectives]
+        qualities = (
+            _join_labels(adjectives, labels, " and ") if has_alternatives else join_names(labels)
+        )
+        return f"{UNNAMED_HEAD} {qualities}".strip()
+    criteria = (
+        adjectives + (genres if has_alternatives else sorted(genres, key=_is_head_noun)) + kinds
+    )
+    ends_phrase = [item.is_alternative for item in criteria[1:]] + [True]
     labels = [
-        item.noun if last and item.noun else item.label
-        for item, last in zip(criteria, is_last, strict=True)
+        (item.noun if is_last else "") or item.label
+        for item, is_last in zip(criteria, ends_phrase, strict=True)
     ]
     return _join_labels(criteria, labels, " ")
 
 
-def describe_request(request: Request) -> str:
-    """Return "tense Korean thrillers from the 2000s, with no romance", or "" for an open request."""
+def describe_wishes(request: Request) -> str:
+    """Return "tense Korean thrillers from the 2000s", or "" when nothing is required."""
     parts = [_describe_head(request)]
     for group in SUFFIX_GROUPS:
         criteria = request.select_criteria(group)
+        criteria = [item for item in criteria if item.label != FREE_TOPIC_LABEL] or criteria[:1]
         parts.append(_join_labels(criteria, [item.label for item in criteria], " and "))
-    description = " ".join(dict.fromkeys(filter(None, parts)))
-    if negations := [item.display_label for item in request.criteria if item.is_negated]:
-        return f"{description} with {join_names(negations)}"
-    return "" if description == "something" else description
+    description = " ".join(filter(None, parts))
+    return "" if description == UNNAMED_HEAD else description
+
+
+def describe_exclusions(request: Request) -> str:
+    return join_names([item.excluded_label for item in request.criteria if item.is_negated])
+
+
+def describe_request(request: Request) -> str:
+    wishes = describe_wishes(request) or UNNAMED_HEAD
+    exclusions = describe_exclusions(request)
+    return f"{wishes}, leaving out {exclusions}" if exclusions else wishes
 
 
 def describe_total(minutes: int) -> str:

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from nightreel.assistant.resources import read_toml
 
 _TABLES = read_toml("cues.toml")
-_MACRO_PATTERN = re.compile(r"(?<!\?P)<([a-z]+)>")
+_MACRO_PATTERN = re.compile(r"(?<!\?P)<([a-z_]+)>")
 
 
 def compile_cue(*alternatives: str) -> re.Pattern[str]:
@@ -22,6 +22,7 @@ def _compile_table(name: str) -> dict[str, re.Pattern[str]]:
 NAME_CUES = _compile_table("names")
 TOPIC_CUES = _compile_table("topics")
 NEGATION_CUES = _compile_table("negation")
+REFERENCE_CUES = _compile_table("references")
 MESSAGE_CUES = _compile_table("message")
 COMPARATIVE_CUES = _compile_table("comparatives")
 LIFTED_GROUP_CUES = _compile_table("lifted_groups")

@@ -91,7 +91,7 @@ def _build_duration_criterion(match: re.Match[str], *, is_total: bool) -> Criter
         return build_minimum_length(minutes, f"of {duration} or more")
     if match["under"]:
         return build_time_limit(minutes - 1, f"under {duration}", is_total=is_total)
-    limit = build_time_limit(minutes, f"within {duration}", is_total=is_total)
+    limit = build_time_limit(minutes, f"of {duration} or less", is_total=is_total)
     if not match["minimum"]:
         return limit
     minimum = int(match["minimum"]) * (1 if match["minutes"] else MINUTES_PER_HOUR)

@@ -31,7 +31,7 @@ RELATIVE_PATTERN = compile_cue(
 COUNT_BY_WORD = {None: 1, "one": 1, "couple": 2, "couple of": 2, "few": 4}
 RECENT_PATTERN = compile_cue(
     r"(?<!more )recent|latest|newest|(?:came out|released) recently",
-    r"new(?= (?:\w+ )?(?:<media>|releases?|sci fi|action))",
+    r"new(?= (?:\w+ )?(?:<media>|releases?|sci fi|action)| with| from| by)",
 )
 
 

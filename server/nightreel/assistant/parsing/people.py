@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from nightreel.assistant.catalogue_index import get_name_index
 from nightreel.assistant.parsing.cues import NAME_CUES
 from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.parsing.vocabulary import find_phrases, list_content_positions
@@ -9,6 +10,7 @@ from nightreel.assistant.request import Condition, Criterion
 from nightreel.assistant.retrieval.name_index import NameIndex, find_closest_key
 from nightreel.assistant.terms import is_common_word
 from nightreel.catalogue.names import build_name_key
+from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 MAX_NAME_LENGTH = 4
 MAX_FUZZY_SEARCH_COUNT = 3
@@ -91,25 +93,38 @@ def _match_partial_name(utterance: Utterance, span: Span, names: NameIndex) -> s
     )
 
 
-def _build_criterion(utterance: Utterance, match: PersonMatch) -> Criterion:
-    directed = Condition(has={"directors": [match.name]})
-    acted = Condition(has={"cast": [match.name]})
-    is_director = match.span.start in utterance.find_ends(NAME_CUES["director_lead"])
-    if is_director or utterance.matches_at(NAME_CUES["director_tail"], match.span.end):
-        return Criterion("person", f"directed by {match.name}", (directed,))
-    if match.span.start in utterance.find_ends(NAME_CUES["actor_lead"]):
-        return Criterion("person", f"starring {match.name}", (acted,))
-    if utterance.get_word(match.span.start - 1) == "with":
-        return Criterion("person", f"with {match.name}", (acted, directed))
-    return Criterion("person", f"from {match.name}", (directed, acted))
+def build_person_criterion(name: str, *, is_director: bool) -> Criterion:
+    if is_director:
+        return Criterion("person", f"by {name}", (Condition(has={"directors": [name]}),))
+    return Criterion("person", f"with {name}", (Condition(has={"cast": [name]}),))
 
 
-def consume_people(utterance: Utterance, names: NameIndex) -> list[tuple[Span, Criterion]]:
+def _is_director(utterance: Utterance, match: PersonMatch, snapshot: CatalogueSnapshot) -> bool:
+    """The words around the name decide the role, or else the person's usual one."""
+    span = match.span
+    if span.start in utterance.find_ends(NAME_CUES["director_lead"]):
+        return True
+    if span.start in utterance.find_ends(NAME_CUES["actor_lead"]):
+        return False
+    directed_count = snapshot.directors.build_mask([match.name]).sum()
+    acted_count = snapshot.cast.build_mask([match.name]).sum()
+    previous_word = utterance.get_word(span.start - 1)
+    if previous_word == "with" and acted_count:
+        return False
+    has_cue = previous_word == "by" or utterance.matches_at(NAME_CUES["director_tail"], span.end)
+    return bool(directed_count) and (has_cue or bool(directed_count >= acted_count))
+
+
+def consume_people(
+    utterance: Utterance, snapshot: CatalogueSnapshot
+) -> list[tuple[Span, Criterion]]:
+    names = get_name_index(snapshot)
     criteria = []
 
     def consume_person(match: PersonMatch) -> None:
-        criteria.append((match.span, _build_criterion(utterance, match)))
-        utterance.consume(match.span, "PERSON")
+        is_director = _is_director(utterance, match, snapshot)
+        criteria.append((match.span, build_person_criterion(match.name, is_director=is_director)))
+        utterance.consume([match.span], "PERSON")
 
     for match in find_full_names(utterance, names):
         consume_person(match)
@@ -129,6 +144,6 @@ def consume_unknown_person(utterance: Utterance) -> str:
         )
         if span.start in required_starts or is_full_name:
             name = utterance.get_source(span)
-            utterance.consume(span, "PERSON")
+            utterance.consume([span], "PERSON")
             return name
     return ""

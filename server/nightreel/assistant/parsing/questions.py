@@ -2,34 +2,44 @@
 
 from dataclasses import replace
 
-from nightreel.assistant.parsing.message import ParsedMessage
+from nightreel.assistant.parsing.parsed_message import ParsedMessage
 from nightreel.assistant.request import Request, TitleMention
 
 MAX_SUBJECT_COUNT = 3
 # "Is it a good comedy?" asks for an opinion, but "is it good for children?" asks for a fact.
-FACTUAL_GROUPS = ("audience", "person")
+FACTUAL_GROUPS = frozenset({"audience", "certificate", "person"})
+CLOSING_CHAT_TOPICS = ("thanks", "solved", "app")
 
 
-def _parse_topic(message: ParsedMessage, previous: Request) -> Request | None:
-    criteria = tuple(replace(item, is_negated=False) for item in message.criteria)
+def _parse_explicit_question(message: ParsedMessage) -> Request:
+    criteria = [replace(item, is_negated=False) for item in message.criteria]
     traits = tuple(item for item in criteria if item.group not in ("occasion", "acclaim"))
-    has_factual_trait = any(item.group in FACTUAL_GROUPS for item in traits)
+    groups = {item.group for item in traits}
     if message.fact_topic == "spoiler":
         return Request("fact", topic="spoiler")
-    if message.has_cue("similar") and not message.has_cue("yes_no_question"):
-        return None
-    if has_factual_trait and message.has_cue("yes_no_question"):
+    if groups & FACTUAL_GROUPS and message.has_cue("yes_no_question"):
         return Request("fact", traits, topic="trait")
-    if message.fact_topic:
-        return Request("fact", criteria, topic=message.fact_topic)
-    if message.has_cue("opinion", "compare"):
+    if message.has_cue("opinion", "compare") and (
+        message.has_cue("worth") or not message.fact_topic
+    ):
         return Request("opinion")
-    if message.has_cue("yes_no_question"):
-        return Request("fact", traits, topic="trait") if traits else Request("opinion")
-    is_search = message.has_cue("liking", "seen", "recommend", "request", "more")
-    if is_search or traits or message.comparatives:
+    if message.fact_topic or "platform" in groups:
+        return Request("fact", traits, topic=message.fact_topic or "availability")
+    return Request("fact", traits, topic="trait") if traits else Request("opinion")
+
+
+def _parse_bare_name(message: ParsedMessage, previous: Request) -> Request | None:
+    """A name alone asks for an opinion, and "and Jaws?" repeats the previous question."""
+    if message.groups - {"kind"} or message.comparatives or message.has_cue("more", "similar"):
         return None
-    # A bare name asks for an opinion, and "and Jaws?" repeats the previous question.
+    if message.chat_topic in CLOSING_CHAT_TOPICS:
+        return Request("chat", topic=message.chat_topic)
+    if (
+        message.makes_request
+        or message.has_cue("liking", "seen")
+        or any(item.is_negated for item in message.criteria)
+    ):
+        return None
     return (
         previous if previous.intent == "fact" and message.has_cue("refine") else Request("opinion")
     )
@@ -38,21 +48,18 @@ def _parse_topic(message: ParsedMessage, previous: Request) -> Request | None:
 def parse_question(
     message: ParsedMessage, subjects: tuple[TitleMention, ...], previous: Request
 ) -> Request | None:
-    if not (subjects or message.unknown_title):
+    if not (subjects or message.unknown_title) or message.has_cue("same_director", "same_actor"):
         return None
-    is_explicit = bool(message.fact_topic) or message.has_cue("opinion", "yes_no_question")
-    if not is_explicit and subjects and all(subject.is_negated for subject in subjects):
-        return None
-    if (
-        not is_explicit
-        and message.chat_topic in ("thanks", "solved", "app")
-        and not message.has_cue("similar", "more", "request")
-    ):
-        return Request("chat", topic=message.chat_topic)
-    question = _parse_topic(message, previous)
-    if question is None:
-        return None
+    question = None
+    if message.asks_question or message.has_cue("compare"):
+        is_search = message.has_cue("similar") and not message.has_cue("yes_no_question")
+        if not is_search or message.fact_topic == "spoiler":
+            question = _parse_explicit_question(message)
+    elif not any(subject.is_negated for subject in subjects):
+        question = _parse_bare_name(message, previous)
+    if question is None or question.intent == "chat":
+        return question
     unique_subjects = tuple({subject.title_index: subject for subject in subjects}.values())
     return replace(
-        question, subjects=unique_subjects[:MAX_SUBJECT_COUNT], unknown_name=message.unknown_title
+        question, subjects=unique_subjects[:MAX_SUBJECT_COUNT], unknown_title=message.unknown_title
     )

@@ -44,7 +44,7 @@ def _build_age_rating(match: re.Match[str]) -> Criterion:
     rating = match["rating"].upper().replace(" ", "-")
     if rating in ADULT_AGE_RATINGS:
         return Criterion(
-            "audience",
+            "certificate",
             f"rated {rating}",
             (Condition(has={"age_ratings": [rating]}),),
             negated_any_of=(
@@ -55,7 +55,7 @@ def _build_age_rating(match: re.Match[str]) -> Criterion:
     levels = list(AGE_RATING_LEVELS.values())[: list(AGE_RATING_LEVELS).index(rating) + 1]
     conditions = tuple(Condition(has={"age_ratings": level}) for level in reversed(levels))
     return Criterion(
-        "audience", "rated G" if rating == "G" else f"rated {rating} or milder", conditions
+        "certificate", "rated G" if rating == "G" else f"rated {rating} or milder", conditions
     )
 
 

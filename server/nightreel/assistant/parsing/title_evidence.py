@@ -3,6 +3,8 @@
 Nearly every English word is a title in a large catalogue, so "giving up" must not become Up.
 """
 
+import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from nightreel.assistant.parsing.cues import NAME_CUES
@@ -19,14 +21,15 @@ LIKING_LEAD = 2.5
 WEAK_LEAD = 1.5
 TAIL = 1.5
 WHOLE_MESSAGE = 2.5
-YEAR_OR_QUOTES = 6.0
+OPEN_ENDING = -1.5
+VETO = -math.inf
 CAPITALS = 2.0
 DISTINCTIVE_WORDS = 1.0
 EVERYDAY_WORDS = -1.5
 MODIFIER = -3.0
 SHORTENED_NAME = -0.5
-EVIDENCE_BY_MIN_VOTE_COUNT = {250_000: 1.5, 50_000: 1.0, 10_000: 0.5, 2_000: 0.0, 0: -0.5}
-MIN_VOTE_COUNT_OVER_PERSON = 100_000
+FAME_BY_MIN_VOTE_COUNT = {250_000: 1.5, 50_000: 1.0, 10_000: 0.5, 2_000: 0.0, 0: -0.5}
+MIN_FAMOUS_VOTE_COUNT = 100_000
 
 PLACEHOLDER_WORDS = frozenset(WORD_LISTS["placeholders"].split())
 
@@ -41,91 +44,93 @@ class MessageLayout:
     people: list[PersonMatch]
     lead_by_position: dict[int, float]
 
-    def is_quoted(self, span: Span) -> bool:
+    def _is_quoted(self, span: Span) -> bool:
         tokens = self.utterance.tokens
         is_closed = span.end == len(tokens) or '"' in tokens[span.end].prefix
         return tokens[span.start].prefix.endswith('"') and is_closed
 
-    def ends_name(self, position: int) -> bool:
-        """Return whether a name can end before `position`, unlike "Alien" in "Alien Covenant"."""
-        if position == len(self.utterance.tokens) or self.utterance.tokens[position].starts_clause:
-            return True
-        token = self.utterance.tokens[position]
-        if self.utterance.matches_at(NAME_CUES["title_tail"], position):
-            return True
-        if any(match.span.start == position for match in self.phrases) and ":" not in token.prefix:
-            return True
-        is_sequel_number = token.word.isdigit() and len(token.word) == 1
-        continues = token.is_capitalised or token.word == "of" or is_sequel_number
-        return not continues and position not in self.content_positions
-
-    def _splits_phrase(self, span: Span) -> bool:
-        spans = [match.span for match in self.phrases] + [match.span for match in self.people]
-        return any(
-            other.start < edge < other.end for other in spans for edge in (span.start, span.end)
+    def _starts_longer_name(self, span: Span) -> bool:
+        """Return whether filler links `span` to more of a name: "The Boy in the Striped Pyjamas"."""
+        utterance = self.utterance
+        is_everyday = all(map(is_common_word, utterance.get_words(span)))
+        next_positions = range(span.end + 1, min(span.end + 3, utterance.find_clause_end(span.end)))
+        has_more = not self.content_positions.isdisjoint(next_positions)
+        return (
+            is_everyday and has_more and not utterance.matches_at(NAME_CUES["name_end"], span.end)
         )
+
+    def _weigh_ending(self, span: Span) -> float:
+        """Penalise a span that the next word continues, as "Covenant" does "Alien"."""
+        utterance, position = self.utterance, span.end
+        if position == len(utterance.tokens) or utterance.tokens[position].starts_clause:
+            return 0
+        if utterance.matches_at(NAME_CUES["title_tail"], position):
+            return TAIL
+        token = utterance.tokens[position]
+        if any(match.span.start == position for match in self.phrases) and ":" not in token.prefix:
+            return 0
+        if token.is_capitalised or utterance.matches_at(NAME_CUES["continuation"], position):
+            return VETO
+        if position not in self.content_positions:
+            return VETO if self._starts_longer_name(span) else 0
+        return OPEN_ENDING if len(span.positions) > 1 and is_common_word(token.word) else VETO
+
+    def _splits(self, span: Span, matches: Sequence[PhraseMatch | PersonMatch]) -> bool:
+        edges = (span.start, span.end)
+        return any(match.span.start < edge < match.span.end for match in matches for edge in edges)
 
     def _weigh_words(self, span: Span) -> float:
         words = [word for word in self.utterance.get_words(span) if word not in ARTICLES]
-        content_words = [
-            self.utterance.get_word(position)
-            for position in span.positions
-            if position in self.content_positions
-        ]
-        if content_words:
-            is_distinctive = len(words) > 1 or not is_common_word(content_words[0])
-            return DISTINCTIVE_WORDS * (is_distinctive + (len(content_words) > 2))
-        groups = {
+        content_positions = sorted(self.content_positions.intersection(span.positions))
+        if content_positions:
+            is_rare = not is_common_word(self.utterance.get_word(content_positions[0]))
+            return DISTINCTIVE_WORDS * ((len(words) > 1 or is_rare) + (len(words) > 2))
+        name_span = Span(span.end - len(words), span.end)
+        if len(words) > 1 and not any(match.span == name_span for match in self.phrases):
+            return EVERYDAY_WORDS / len(words)
+        group_by_start = {
             match.span.start: match.criterion.group for match in self.phrases if match.criterion
         }
-        is_criterion = any(groups.get(position, "topic") != "topic" for position in span.positions)
-        is_modifier = groups.get(span.end) in ("kind", "genre")
-        if is_modifier or (
-            is_criterion and self.lead_by_position.get(span.start, 0) < QUESTION_LEAD
+        is_criterion = group_by_start.get(name_span.start, "topic") != "topic"
+        is_questioned = self.lead_by_position.get(span.start, 0) >= QUESTION_LEAD
+        if group_by_start.get(span.end) in ("kind", "genre"):
+            return MODIFIER - TAIL
+        return MODIFIER if is_criterion and not is_questioned else EVERYDAY_WORDS
+
+    def _is_something_else(self, span: Span, vote_count: int, *, is_surname: bool) -> bool:
+        """Return whether `span` is better read as a person, a phrase or an everyday expression."""
+        tokens = self.utterance.tokens[span.start : span.end]
+        is_capitalised = any(token.is_capitalised for token in tokens)
+        is_famous = vote_count >= MIN_FAMOUS_VOTE_COUNT
+        if self._splits(span, self.people) or (
+            self._splits(span, self.phrases) and not is_capitalised
         ):
-            return MODIFIER + (len(words) > 2) * DISTINCTIVE_WORDS
-        return EVERYDAY_WORDS + (len(words) > 1) * DISTINCTIVE_WORDS / 2
+            return True
+        is_plain = self.content_positions.isdisjoint(span.positions) and not is_capitalised
+        if is_plain and tokens[0].word in PLACEHOLDER_WORDS:
+            return len(tokens) == 1 or not is_famous
+        is_person = any(match.span == span for match in self.people)
+        return not is_famous and (
+            is_person or (is_surname and has_person_cue(self.utterance, span))
+        )
 
     def weigh_span(
         self, span: Span, vote_count: int, *, is_full_name: bool, is_surname: bool
     ) -> float:
         """Return the evidence for a title at `span`, apart from any year that follows it."""
+        if self._is_quoted(span):
+            return MIN_EVIDENCE
+        if self._is_something_else(span, vote_count, is_surname=is_surname):
+            return VETO
         tokens = self.utterance.tokens[span.start : span.end]
-        if self.is_quoted(span):
-            return YEAR_OR_QUOTES
-        is_capitalised = any(token.is_capitalised for token in tokens)
-        is_plain = self.content_positions.isdisjoint(span.positions) and not is_capitalised
-        is_person = (
-            any(match.span == span for match in self.people)
-            and vote_count < MIN_VOTE_COUNT_OVER_PERSON
-        )
-        if (
-            not self.ends_name(span.end)
-            or (self._splits_phrase(span) and not is_capitalised)
-            or any(match.span.start < span.start < match.span.end for match in self.people)
-            or (
-                is_plain
-                and tokens[0].word in PLACEHOLDER_WORDS
-                and (len(tokens) == 1 or vote_count < MIN_VOTE_COUNT_OVER_PERSON)
-            )
-            or is_person
-            or (
-                is_surname
-                and has_person_cue(self.utterance, span)
-                and vote_count < MIN_VOTE_COUNT_OVER_PERSON
-            )
-        ):
-            return 0
         is_whole_message = len(tokens) == len(self.utterance.tokens)
         return (
             max(self.lead_by_position.get(span.start, 0), WHOLE_MESSAGE * is_whole_message)
-            + TAIL * self.utterance.matches_at(NAME_CUES["title_tail"], span.end)
-            + CAPITALS * is_capitalised
+            + CAPITALS * any(token.is_capitalised for token in tokens)
             + SHORTENED_NAME * (not is_full_name)
-            + next(
-                value for limit, value in EVIDENCE_BY_MIN_VOTE_COUNT.items() if vote_count >= limit
-            )
+            + next(value for limit, value in FAME_BY_MIN_VOTE_COUNT.items() if vote_count >= limit)
             + self._weigh_words(span)
+            + self._weigh_ending(span)
         )
 
 
@@ -138,6 +143,6 @@ def find_leads(utterance: Utterance) -> dict[int, float]:
         for position in utterance.find_ends(NAME_CUES[cue])
     }
     for _, span in utterance.find_matches(NAME_CUES["lead_suffix"]):
-        if span.start in lead_by_position:
-            lead_by_position[span.end] = lead_by_position.pop(span.start)
+        lead = max(lead_by_position.pop(span.start, 0), LIKING_LEAD)
+        lead_by_position[span.end] = max(lead_by_position.get(span.end, 0), lead)
     return lead_by_position

@@ -1,16 +1,25 @@
 """Criteria from the vocabulary, and free-text subjects such as "about a lighthouse keeper"."""
 
-from nightreel.assistant.parsing.cues import TOPIC_CUES
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from nightreel.assistant.parsing.cues import NEGATION_CUES, TOPIC_CUES
+from nightreel.assistant.parsing.negation import is_negated
 from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.parsing.vocabulary import PhraseMatch, find_phrases, list_content_positions
 from nightreel.assistant.request import Condition, Criterion
+from nightreel.assistant.retrieval.text_index import TextIndex
 
+# An unlisted adjective, as in "the sappiest film", is not a subject.
+ADJECTIVE_PATTERN = re.compile(r"\w{3,}(?:iest|ish|ful|ous|able|ly|ed)")
+QUALITY_PATTERN = re.compile(r"\w{3,}(?:y|ish|ful|ous|able|ive|ic|al|ed|ing|ge)")
 FREE_TOPIC_LABEL = "on that subject"
 # Inside "about ...", a word of another group is part of the subject: "about a dark secret".
 GROUPS_INSIDE_TOPIC = ("topic", "genre", "origin", "platform", "kind")
 
 
-def build_free_topic(words: list[str]) -> Criterion:
+def build_free_topic(words: Sequence[str]) -> Criterion:
     """The label leaves `words` out, since repeating them would confirm a detail of a plot."""
     return Criterion("topic", FREE_TOPIC_LABEL, (Condition(words=" ".join(words)),))
 
@@ -34,6 +43,7 @@ def _find_modifier_spans(utterance: Utterance, phrases: list[PhraseMatch]) -> li
         if match.criterion
         and match.criterion.group in ("kind", "genre")
         and not utterance.tokens[match.span.start].starts_clause
+        and not ADJECTIVE_PATTERN.fullmatch(utterance.get_word(match.span.start - 1))
     ]
 
 
@@ -51,8 +61,7 @@ def consume_phrases(utterance: Utterance) -> list[tuple[Span, Criterion]]:
         utterance, phrases
     )
     criteria = [(match.span, match.criterion) for match in phrases if match.criterion]
-    for match in phrases:
-        utterance.consume(match.span)
+    utterance.consume([match.span for match in phrases])
     for topic_span in topic_spans:
         positions = [
             position
@@ -64,5 +73,22 @@ def consume_phrases(utterance: Utterance) -> list[tuple[Span, Criterion]]:
             criteria.append(
                 (span, build_free_topic([utterance.get_word(position) for position in positions]))
             )
-            utterance.consume(span)
+            utterance.consume([span])
     return criteria
+
+
+def consume_negated_words(
+    utterance: Utterance, texts: TextIndex
+) -> tuple[list[tuple[Span, Criterion]], str]:
+    """Return the subjects in "no clowns", and the first quality, as in "not cheesy"."""
+    scope_starts = utterance.find_ends(NEGATION_CUES["subject_lead"])
+    topics, qualities = [], []
+    for position in list_content_positions(utterance, []):
+        span, word = Span(position, position + 1), utterance.get_word(position)
+        if is_negated(utterance, span, scope_starts):
+            if QUALITY_PATTERN.fullmatch(word):
+                qualities.append(word)
+            elif texts.build_subject_mask(word).any():
+                topics.append((span, replace(build_free_topic([word]), label=f"about {word}")))
+    utterance.consume([span for span, _ in topics])
+    return topics, next(iter(qualities), "")

@@ -2,8 +2,9 @@
 
 import re
 from bisect import bisect_left
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import accumulate
 
 from nightreel.assistant.resources import read_toml
 from nightreel.catalogue.names import transliterate_text
@@ -78,12 +79,15 @@ class Utterance:
         self._render_text()
 
     def _render_text(self) -> None:
-        self.text, self._offsets = "", []
-        for token in self.tokens:
-            if self.text:
-                self.text += " , " if token.starts_clause else " "
-            self._offsets.append(len(self.text))
-            self.text += token.word
+        parts = [
+            f"{', ' * (token.starts_clause and position > 0)}{token.word} "
+            for position, token in enumerate(self.tokens)
+        ]
+        self.text = "".join(parts).rstrip()
+        ends = accumulate(map(len, parts))
+        self._offsets = [
+            end - len(token.word) - 1 for end, token in zip(ends, self.tokens, strict=True)
+        ]
 
     def get_word(self, position: int) -> str:
         """Return the word at `position`, or "" outside the message."""
@@ -128,15 +132,18 @@ class Utterance:
         self.tokens[position].word = word
         self._render_text()
 
-    def consume(self, span: Span, marker: str = CONSUMED) -> None:
-        """Hide `span` from later parsers. Patterns can refer to an upper-case `marker`."""
-        for position in span.positions:
-            self.tokens[position].word = marker
-            self.tokens[position].starts_clause &= position == span.start
-        self._render_text()
+    def consume(self, spans: Sequence[Span], marker: str = CONSUMED) -> None:
+        """Hide `spans` from later parsers. Patterns can refer to an upper-case `marker`."""
+        for span in spans:
+            for position in span.positions:
+                self.tokens[position].word = marker
+                self.tokens[position].starts_clause &= position == span.start
+        if spans:
+            self._render_text()
 
-    def consume_matches(self, pattern: re.Pattern[str]) -> list[tuple[re.Match[str], Span]]:
+    def consume_matches(
+        self, pattern: re.Pattern[str], marker: str = CONSUMED
+    ) -> list[tuple[re.Match[str], Span]]:
         matches = self.find_matches(pattern)
-        for _, span in matches:
-            self.consume(span)
+        self.consume([span for _, span in matches], marker)
         return matches

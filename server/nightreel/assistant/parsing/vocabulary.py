@@ -36,6 +36,7 @@ def _list_theme_entries() -> Iterator[Entry]:
         for term in theme.terms:
             conditions = (
                 Condition(has={"stated_themes": [theme.id]}, words=term),
+                Condition(has={"stated_themes": [theme.id]}),
                 Condition(has={"themes": [theme.id]}, words=term),
                 Condition(has={"themes": [theme.id]}),
             )
@@ -81,9 +82,7 @@ def _list_origin_entries() -> Iterator[Entry]:
             lacks={"countries": table["english_countries"]},
         ),
     )
-    foreign = Criterion(
-        "origin", "foreign-language", foreign_conditions, negated_label="no subtitles"
-    )
+    foreign = Criterion("origin", "foreign-language", foreign_conditions, negated_label="subtitles")
     yield split_list(table["foreign_phrases"]), foreign
 
 

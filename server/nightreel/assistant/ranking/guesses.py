@@ -18,13 +18,14 @@ TEXT_WEIGHT = 3.0
 YEAR_DISTANCE_WEIGHT = 0.85
 GENRE_WEIGHT = 1.5
 KIND_WEIGHT = 2.0
+PERSON_WEIGHT = 3.0
 FAME_WEIGHT = 0.41
 MAX_FAME = 9.0
 # The lead of the first guess over the second.
 MIN_CERTAIN_MARGIN = 4.0
 MIN_LIKELY_MARGIN = 1.5
 MIN_LIKELY_COVERAGE = 0.4
-MAX_RUNNER_UP_GAP = 6.0
+MAX_RUNNER_UP_GAP = 3.0
 
 Confidence = Literal["certain", "likely", "unsure"]
 
@@ -52,8 +53,14 @@ def _score_hints(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
     kinds = [
         label for item in request.select_criteria("kind") for label in item.list_labels("kinds")
     ]
+    people = [
+        label
+        for item in request.select_criteria("person")
+        for label in item.list_labels("cast") + item.list_labels("directors")
+    ]
     scores = (
-        YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
+        PERSON_WEIGHT * (snapshot.cast.build_mask(people) | snapshot.directors.build_mask(people))
+        + YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
         + GENRE_WEIGHT * snapshot.genres.count_matches(genres)
         + KIND_WEIGHT
         * (snapshot.kinds.build_mask(kinds) * 1.0 + snapshot.kinds.build_mask(["movie", *kinds]))

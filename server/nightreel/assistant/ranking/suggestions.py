@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from nightreel.assistant.catalogue_index import get_text_index
+from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.ranking.moment import Moment, find_moment
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Candidates
@@ -16,10 +17,16 @@ from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.viewer import Viewer
 
 # Viewer scores span about 1. A series known to fit the time always precedes one that only may.
-GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {"runtime": 4.0, "origin": 0.6, "occasion": 0.5}
+GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {
+    "runtime": 4.0,
+    "topic": 0.6,
+    "origin": 0.6,
+    "acclaim": 0.6,
+    "occasion": 0.5,
+}
 DEFAULT_GRADE_WEIGHT = 0.35
 GENRE_FOCUS_WEIGHT = 0.3
-RELEVANCE_WEIGHT = 0.3
+RELEVANCE_WEIGHT = 0.5
 FILM_WEIGHT = 0.15
 MOMENT_WEIGHT = 0.08
 TASTE_WEIGHT_WITH_SEED = 0.1
@@ -34,11 +41,15 @@ class Ranking:
     """Set when the moment changed the first title."""
 
 
-def _score_base(viewer: Viewer, request: Request) -> FloatArray:
+def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
     snapshot = viewer.snapshot
     if request.subjects:
         scores = np.mean(
-            [score_similarity(snapshot, index) for index in request.subject_indices], axis=0
+            [
+                score_similarity(snapshot, index, candidates.mask)
+                for index in request.subject_indices
+            ],
+            axis=0,
         )
         return np.asarray(scores + TASTE_WEIGHT_WITH_SEED * viewer.scores, dtype=np.float32)
     scores = viewer.scores + FILM_WEIGHT * snapshot.kinds.build_mask(["movie"])
@@ -65,7 +76,10 @@ def _score_relevance(viewer: Viewer, request: Request, candidates: Candidates) -
 
 
 def _find_applicable_moment(viewer: Viewer, request: Request) -> Moment | None:
-    is_open = all(item.group in ("kind", "runtime", "platform") for item in request.criteria)
+    is_open = all(
+        item.group in ("runtime", "platform") or item == get_criterion("film")
+        for item in request.criteria
+    )
     return (
         find_moment(viewer.context)
         if is_open and not (request.subjects or request.is_follow_up)
@@ -75,7 +89,7 @@ def _find_applicable_moment(viewer: Viewer, request: Request) -> Moment | None:
 
 def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -> Ranking:
     """`candidates` must hold at least one title."""
-    scores = _score_base(viewer, request)
+    scores = _score_base(viewer, request, candidates)
     scores += GENRE_FOCUS_WEIGHT * _score_genre_focus(viewer, request)
     scores += RELEVANCE_WEIGHT * _score_relevance(viewer, request, candidates)
     for clause in candidates.clauses:

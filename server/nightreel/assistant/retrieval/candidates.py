@@ -19,7 +19,7 @@ MAX_RELAXED_CLAUSE_COUNT = 3
 # What a viewer is most likely to give up comes first.
 RELAXATION_ORDER: tuple[Group, ...] = (
     "platform", "arrival", "acclaim", "score", "runtime", "era", "mood", "origin", "kind", "topic",
-    "genre", "person", "audience", "occasion",
+    "genre", "person", "certificate", "audience", "occasion",
 )  # fmt: skip
 
 

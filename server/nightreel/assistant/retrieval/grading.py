@@ -8,8 +8,10 @@ from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.request import Condition, Criterion, LabelField, NumberField
 from nightreel.recommendations.arrays import BoolArray, FloatArray
 from nightreel.recommendations.columns import LabelColumn
-from nightreel.recommendations.eligibility import build_availability_mask
+from nightreel.recommendations.eligibility import build_availability_mask, build_index_mask
 from nightreel.recommendations.viewer import Viewer
+
+VIEWER_FIELDS = ("days_since_arrival", "days_until_leaving")
 
 
 def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
@@ -18,13 +20,8 @@ def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
 
 
 def _get_numbers(viewer: Viewer, field_name: NumberField) -> FloatArray:
-    if field_name == "days_since_arrival":
-        numbers = viewer.today - viewer.offer_days.added_days
-    elif field_name == "days_until_departure":
-        numbers = viewer.offer_days.leaving_days - viewer.today
-    else:
-        numbers = getattr(viewer.snapshot, field_name)
-    return np.asarray(numbers, dtype=np.float32)
+    source = viewer if field_name in VIEWER_FIELDS else viewer.snapshot
+    return np.asarray(getattr(source, field_name), dtype=np.float32)
 
 
 def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
@@ -49,10 +46,22 @@ def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
         mask &= ~_get_column(viewer, condition.missing).is_present
     if condition.words:
         mask &= get_text_index(snapshot).build_subject_mask(condition.words)
+    if condition.title_indices:
+        mask &= build_index_mask(snapshot, list(condition.title_indices))
     if condition.platform_id:
         scope = {"platform_ids": [condition.platform_id], "bundle_route": False}
         mask &= build_availability_mask(snapshot, viewer.context.model_copy(update=scope))
     return mask
+
+
+def _grade_negation(
+    viewer: Viewer, criterion: Criterion, requested: Sequence[Criterion]
+) -> FloatArray:
+    spared = [condition for item in requested if not item.is_negated for condition in item.any_of]
+    first, *others = (*criterion.any_of, *criterion.negated_any_of)
+    conditions = [first, *(condition for condition in others if condition not in spared)]
+    masks = [_build_condition_mask(viewer, condition) for condition in conditions]
+    return np.asarray(~np.logical_or.reduce(masks), dtype=np.float32)
 
 
 def grade_criterion(
@@ -60,23 +69,16 @@ def grade_criterion(
 ) -> FloatArray:
     """Return 0 for a title that fails `criterion`, and up to 1 by the first condition it meets.
 
-    A negation spares the genres in `requested`, so that "horror, but not scary" is answerable.
+    A negation spares what is also `requested`, so that "horror, but not scary" is answerable.
     """
     if criterion.is_negated:
-        spared = [
-            condition for item in requested if not item.is_negated for condition in item.any_of
-        ]
-        extra_conditions = [item for item in criterion.negated_any_of if item not in spared]
-        masks = [
-            _build_condition_mask(viewer, item) for item in (*criterion.any_of, *extra_conditions)
-        ]
-        return np.asarray(~np.logical_or.reduce(masks), dtype=np.float32)
+        return _grade_negation(viewer, criterion, requested)
     grades = np.zeros(viewer.snapshot.title_count, dtype=np.float32)
     # Conditions for titles without moods or a language rank among themselves.
     for missing in {condition.missing for condition in criterion.any_of}:
         conditions = [condition for condition in criterion.any_of if condition.missing == missing]
-        for rank, condition in enumerate(conditions):
+        for rank, condition in enumerate(conditions, start=1):
             np.maximum(
-                grades, _build_condition_mask(viewer, condition) / np.float32(rank + 1), out=grades
+                grades, _build_condition_mask(viewer, condition) / np.float32(rank), out=grades
             )
     return grades

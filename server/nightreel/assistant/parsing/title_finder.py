@@ -1,0 +1,221 @@
+"""Finds the spans of a message that name a title, spelt well or not."""
+
+import re
+from dataclasses import dataclass
+
+from nightreel.assistant.catalogue_index import get_name_index
+from nightreel.assistant.parsing.cues import NAME_CUES
+from nightreel.assistant.parsing.people import find_full_names
+from nightreel.assistant.parsing.title_evidence import (
+    LIKING_LEAD,
+    MIN_EVIDENCE,
+    PLACEHOLDER_WORDS,
+    QUESTION_LEAD,
+    MessageLayout,
+    find_leads,
+)
+from nightreel.assistant.parsing.utterance import Span, Utterance
+from nightreel.assistant.parsing.vocabulary import (
+    find_correction,
+    find_phrases,
+    is_filler,
+    list_content_positions,
+)
+from nightreel.assistant.request import TitleMention
+from nightreel.assistant.retrieval.name_index import find_closest_key
+from nightreel.assistant.terms import is_common_word
+from nightreel.catalogue.names import ARTICLES, build_name_key
+from nightreel.recommendations.snapshot import CatalogueSnapshot
+
+MAX_NAME_LENGTH = 24
+MAX_MISSPELT_NAME_LENGTH = 10
+MAX_FUZZY_SEARCH_COUNT = 4
+MAX_YEAR_ERROR = 1
+MIN_LONG_KEY_LENGTH = 12
+YEAR_PATTERN = re.compile(r"(?:18|19|20)\d\d")
+LIST_WORDS = ("and", "or", "than", "meets")
+
+
+@dataclass(frozen=True)
+class TitleMatch:
+    span: Span
+    mention: TitleMention | None
+    """None when the catalogue lacks the title."""
+
+
+class TitleFinder:
+    def __init__(self, utterance: Utterance, snapshot: CatalogueSnapshot) -> None:
+        self._utterance = utterance
+        self._snapshot = snapshot
+        self._names = get_name_index(snapshot)
+        self._fuzzy_search_count = 0
+        phrases = find_phrases(utterance)
+        self._layout = MessageLayout(
+            utterance=utterance,
+            phrases=phrases,
+            content_positions=frozenset(list_content_positions(utterance, phrases)),
+            people=find_full_names(utterance, self._names),
+            lead_by_position=find_leads(utterance),
+        )
+
+    def find_matches(self) -> list[TitleMatch]:
+        matches: list[TitleMatch] = []
+        leads = self._layout.lead_by_position
+        for start in range(len(self._utterance.tokens)):
+            if matches and start < matches[-1].span.end:
+                continue
+            match = (
+                self._match_exactly(start)
+                or self._match_misspelling(start)
+                or self._match_unknown_name(start)
+            )
+            if match:
+                matches.append(match)
+                # The next item of a list is as likely to be a title as this one.
+                end = match.span.end
+                if self._utterance.get_word(end) in LIST_WORDS:
+                    leads[end + 1] = max(leads.get(end + 1, 0), LIKING_LEAD)
+        return matches
+
+    def _get_key(self, span: Span) -> str:
+        return build_name_key(self._utterance.get_source(span))
+
+    def _read_year(self, position: int) -> tuple[int, int] | None:
+        """Return the year in "(2021)", "2021" or "from 2021" at `position`, and where it ends."""
+        position += self._utterance.get_word(position) == "from"
+        word = self._utterance.get_word(position)
+        if YEAR_PATTERN.fullmatch(word) and self._utterance.get_word(position + 1) != "s":
+            return int(word), position + 1
+        return None
+
+    def _has_bracketed_year(self, position: int) -> bool:
+        return (
+            self._read_year(position) is not None and "(" in self._utterance.tokens[position].prefix
+        )
+
+    def _resolve_key(self, span: Span, key: str) -> TitleMatch | None:
+        title_indices = self._names.titles_by_key[key]
+        year = self._read_year(span.end)
+        if year is None and span.start > 0 and (earlier_year := self._read_year(span.start - 1)):
+            year = (earlier_year[0], span.end)
+        if year:
+            errors = [abs(int(self._snapshot.years[index]) - year[0]) for index in title_indices]
+            is_bracketed = self._has_bracketed_year(span.end)
+            has_content = not self._layout.content_positions.isdisjoint(span.positions)
+            if min(errors) <= MAX_YEAR_ERROR and (
+                is_bracketed or has_content or span.start in self._layout.lead_by_position
+            ):
+                mention = TitleMention(title_indices[errors.index(min(errors))])
+                return TitleMatch(Span(span.start, year[1]), mention)
+            if is_bracketed:
+                return None
+        best_index, *other_indices = title_indices
+        name_key = build_name_key(self._snapshot.names[best_index])
+        evidence = self._layout.weigh_span(
+            span,
+            int(self._snapshot.vote_counts[best_index]),
+            is_full_name=name_key == key,
+            is_surname=key in self._names.person_by_surname,
+        )
+        if evidence < MIN_EVIDENCE:
+            return None
+        namesakes = (
+            index
+            for index in other_indices
+            if build_name_key(self._snapshot.names[index]) == name_key
+        )
+        return TitleMatch(span, TitleMention(best_index, tuple(namesakes)))
+
+    def _match_exactly(self, start: int) -> TitleMatch | None:
+        for end in range(min(start + MAX_NAME_LENGTH, len(self._utterance.tokens)), start, -1):
+            span = Span(start, end)
+            key = self._get_key(span)
+            if (
+                key in self._names.titles_by_key
+                and self._utterance.is_available(span)
+                and (match := self._resolve_key(span, key))
+            ):
+                return match
+        return None
+
+    def _list_name_ends(self, start: int) -> list[int]:
+        """Return where a name that starts at `start` may end, nearest first."""
+        utterance = self._utterance
+        clause_end = min(utterance.find_clause_end(start), start + MAX_MISSPELT_NAME_LENGTH)
+        phrase_starts = {match.span.start for match in self._layout.phrases}
+        ends = []
+        for end in range(start + 1 + (utterance.get_word(start) in ARTICLES), clause_end):
+            if self._has_bracketed_year(end):
+                return [end] if self._is_capitalised(start) else [*ends, end]
+            is_inside_name = self._is_capitalised(start) and any(
+                token.is_capitalised for token in utterance.tokens[end : end + 2]
+            )
+            has_cue = utterance.matches_at(NAME_CUES["name_end"], end) or end in phrase_starts
+            if has_cue and not is_inside_name:
+                ends.append(end)
+        return [*ends, clause_end]
+
+    def _is_capitalised(self, start: int) -> bool:
+        length = 1 + (self._utterance.get_word(start) in ARTICLES)
+        return any(token.is_capitalised for token in self._utterance.tokens[start : start + length])
+
+    def _is_name_like(self, span: Span) -> bool:
+        """Return whether `span` could be a title, rather than a request, a person or a pronoun."""
+        is_capitalised = self._is_capitalised(span.start)
+        if self._utterance.get_word(span.start) in PLACEHOLDER_WORDS and not is_capitalised:
+            return False
+        if self._has_bracketed_year(span.end):
+            return True
+        key = self._get_key(span)
+        if (
+            not self._utterance.is_available(span)
+            or any(match.span.start in span.positions for match in self._layout.people)
+            or not self._names.person_by_surname.keys().isdisjoint([key, key.removesuffix("s")])
+        ):
+            return False
+        if not self._layout.content_positions.isdisjoint(span.positions):
+            return True
+        # "Love Actually" has only everyday words, so it needs capitals or a question about it.
+        has_phrase = any(match.span.start in span.positions for match in self._layout.phrases)
+        is_asked_about = self._utterance.matches_at(NAME_CUES["question_tail"], span.end)
+        return is_asked_about or (is_capitalised and not has_phrase)
+
+    def _has_rare_word(self, span: Span) -> bool:
+        words = self._utterance.get_words(span)
+        return any(
+            not (is_filler(word) or is_common_word(word) or find_correction(word)) for word in words
+        )
+
+    def _match_misspelling(self, start: int) -> TitleMatch | None:
+        lead = self._layout.lead_by_position.get(start, 0)
+        is_whole_message = start == 0 and 1 not in self._layout.lead_by_position
+        if not (lead or is_whole_message):
+            return None
+        for end in reversed(self._list_name_ends(start)[:2]):
+            span = Span(start, end)
+            key = self._get_key(span)
+            is_plausible = self._has_rare_word(span) or (
+                lead >= LIKING_LEAD and len(key) >= MIN_LONG_KEY_LENGTH
+            )
+            if (
+                is_plausible
+                and self._is_name_like(span)
+                and self._fuzzy_search_count < MAX_FUZZY_SEARCH_COUNT
+            ):
+                self._fuzzy_search_count += 1
+                closest_key = find_closest_key(key, self._names.title_keys)
+                if closest_key and (match := self._resolve_key(span, closest_key)):
+                    return match
+        return None
+
+    def _match_unknown_name(self, start: int) -> TitleMatch | None:
+        lead = self._layout.lead_by_position.get(start, 0)
+        follows_like = lead > 0 and self._utterance.get_word(start - 1) == "like"
+        is_named = self._is_capitalised(start) and (lead >= LIKING_LEAD or follows_like)
+        if lead < LIKING_LEAD and not is_named:
+            return None
+        span = Span(start, self._list_name_ends(start)[0])
+        is_expected = lead >= QUESTION_LEAD or is_named or self._has_rare_word(span)
+        if not (is_expected and self._is_name_like(span)):
+            return None
+        return TitleMatch(Span(start, span.end + self._has_bracketed_year(span.end)), None)
