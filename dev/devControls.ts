@@ -1,7 +1,10 @@
 import { loadAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
 import type { Services } from '../src/services/services';
+import { createBundledCatalogueData } from './fakes/bundledCatalogueData';
 import type { createFakeServices } from './fakes/createFakeServices';
 import { createFakeAssistantService } from './fakes/fakeAssistantService';
+import { createFakeCatalogueSource } from './fakes/fakeCatalogueSource';
+import { createFakeRecommendationSource } from './fakes/fakeRecommendationSource';
 import { createFakeWeatherSource } from './fakes/fakeWeatherSource';
 import { seedViewer, type ViewerSeed } from './seedViewer';
 import { createServiceSwitch, type ServiceSwitch } from './serviceSwitch';
@@ -20,10 +23,9 @@ export type DevServices = Services &
 export interface DevControls<EntryServices extends DevServices = DevServices> {
   services: EntryServices;
   switches: {
-    [Name in 'assistant' | 'weather']: ServiceSwitch<
-      Services[Name],
-      FakeServices[Name]
-    >;
+    [
+      Name in 'assistant' | 'catalogue' | 'recommendations' | 'weather'
+    ]: ServiceSwitch<Services[Name], FakeServices[Name]>;
   };
   network: SimulatedNetwork;
   loadRuntime(): Promise<AppRuntime>;
@@ -36,7 +38,18 @@ export function createDevControls<EntryServices extends DevServices>(
 ): DevControls<EntryServices> {
   const network = installSimulatedNetwork(serverUrl);
   const entryServices = createServices(serverUrl);
+  const catalogueData = createBundledCatalogueData();
   const switches = {
+    catalogue: createServiceSwitch(
+      entryServices.catalogue,
+      createFakeCatalogueSource(catalogueData),
+      'server',
+    ),
+    recommendations: createServiceSwitch(
+      entryServices.recommendations,
+      createFakeRecommendationSource(catalogueData),
+      'server',
+    ),
     assistant: createServiceSwitch(
       entryServices.assistant,
       createFakeAssistantService(entryServices.catalogue),
@@ -51,6 +64,8 @@ export function createDevControls<EntryServices extends DevServices>(
   const services = {
     ...entryServices,
     assistant: switches.assistant.service,
+    catalogue: switches.catalogue.service,
+    recommendations: switches.recommendations.service,
     weather: switches.weather.service,
   };
   return {

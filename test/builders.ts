@@ -1,3 +1,4 @@
+import { EMPTY_TITLE_FIELDS } from '../dev/fakes/emptyTitleFields';
 import type {
   Availability,
   Platform,
@@ -28,29 +29,16 @@ export function buildOffer(fields: Partial<Availability> = {}): Availability {
 export function buildTitle(fields: Partial<Title> = {}): Title {
   const name = fields.name ?? 'Alien';
   return {
+    ...EMPTY_TITLE_FIELDS,
     id: name.toLowerCase().replace(/\W+/g, '-'),
     kind: 'movie',
     name,
     year: 1979,
-    originalName: null,
-    imdbId: null,
-    posterUrl: null,
-    backdropUrl: null,
-    tintColor: null,
     rating: 8.5,
     voteCount: 1000,
     runtimeMin: 117,
-    totalRuntimeMin: null,
-    seasons: null,
     language: 'en',
-    overview: null,
-    ageRating: null,
-    releaseDate: null,
     genres: ['horror'],
-    moods: [],
-    countries: [],
-    directors: [],
-    cast: [],
     availability: [buildOffer()],
     ...fields,
   };

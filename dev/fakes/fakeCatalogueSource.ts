@@ -15,8 +15,6 @@ import {
   type FakeCatalogueData,
 } from './fakeCatalogueData';
 
-const languageNames: Record<string, string> = { en: 'English', fr: 'French' };
-
 function getDecade(title: Title): number {
   return title.year - (title.year % 10);
 }
@@ -118,7 +116,7 @@ export function createFakeCatalogueSource(
         decades: getDistinctValues(titles.map(getDecade)),
         languages: getDistinctValues(
           titles.flatMap(title => title.language ?? []),
-        ).map(code => ({ code, name: languageNames[code] ?? code })),
+        ).map(code => ({ code, name: code.toUpperCase() })),
       };
     },
     async isSampleCatalogue() {
