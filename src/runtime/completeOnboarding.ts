@@ -31,7 +31,7 @@ export async function completeOnboarding(
     );
   });
   await runtime.titleCache.saveTitles(likedTitles, selection.region);
-  await runtime.library.applyChanges(changes);
+  await runtime.library.applyInitialChanges(changes);
   await runtime.settings.setValue(citySetting, city);
   await updateProfile(runtime, () => ({ firstName, ...selection }));
 }

@@ -29,6 +29,13 @@ export interface LibraryStore {
   /** Saves local edits atomically, and returns the changes that undo them. */
   applyChanges(changes: readonly LibraryChange[]): Promise<LibraryChange[]>;
   /**
+   * As `applyChanges`, but a new record gets the earliest possible version, so
+   * that it never replaces what another device holds for the same title.
+   */
+  applyInitialChanges(
+    changes: readonly LibraryChange[],
+  ): Promise<LibraryChange[]>;
+  /**
    * Atomically replaces all records with the result of `update`, keeping the
    * versions that it gives. Omitted records are removed without a tombstone.
    */
@@ -81,19 +88,31 @@ export function createLibraryStore(
     );
   }
 
+  function writeChanges(
+    changes: readonly LibraryChange[],
+    getVersion: GenerateVersion,
+  ): Promise<LibraryChange[]> {
+    return mutex.runExclusive(async () => {
+      const undoChanges = invertLibraryChanges(state.getState(), changes);
+      const updated = changes.map(change => ({
+        ...v.parse(libraryChangeSchema, change),
+        ...getVersion(records.get(getRecordKey(change))),
+      }));
+      await writeRecords(updated, []);
+      return undoChanges;
+    });
+  }
+
   return {
     state,
     getRecords,
-    applyChanges: changes =>
-      mutex.runExclusive(async () => {
-        const undoChanges = invertLibraryChanges(state.getState(), changes);
-        const updated = changes.map(change => ({
-          ...v.parse(libraryChangeSchema, change),
-          ...generateVersion(records.get(getRecordKey(change))),
-        }));
-        await writeRecords(updated, []);
-        return undoChanges;
-      }),
+    applyChanges: changes => writeChanges(changes, generateVersion),
+    applyInitialChanges: changes =>
+      writeChanges(changes, previous =>
+        previous
+          ? generateVersion(previous)
+          : { ...generateVersion(), updatedAt: 0 },
+      ),
     replaceRecords: update =>
       mutex.runExclusive(() => {
         const nextRecords = update(getRecords());

@@ -72,46 +72,14 @@ export function planSync(
   };
 }
 
-/** The entry that onboarding writes for a liked title. */
-function isOnboardingLike(record: LibraryRecord): boolean {
-  return (
-    record.list === 'watched' &&
-    record.value?.stars === 5 &&
-    record.value.watchedOn === null &&
-    record.value.note === null
-  );
-}
-
-/** Drops onboarding likes of titles that the cloud's journal already has. */
-function dropOnboardingLikes(
-  records: readonly LibraryRecord[],
-  cloudRecords: readonly LibraryRecord[],
-): LibraryRecord[] {
-  const cloudEntries = new Map(
-    cloudRecords
-      .filter(record => record.list === 'watched')
-      .map(record => [record.titleId, record.value]),
-  );
-  return records.filter(record => {
-    const cloudEntry = cloudEntries.get(record.titleId);
-    // An equal `addedAt` means an edit of the cloud's own entry.
-    const isDuplicate =
-      cloudEntry && cloudEntry.addedAt !== record.value?.addedAt;
-    return !(isDuplicate && isOnboardingLike(record));
-  });
-}
-
 export function reconcileRecords(
   localRecords: readonly LibraryRecord[],
-  { cloud, eraseCutoff, isJoining }: SyncPlan,
+  { cloud, eraseCutoff }: SyncPlan,
 ): LibraryRecord[] {
   const retained = localRecords.filter(
     record => record.updatedAt > eraseCutoff,
   );
-  return mergeRecords([
-    isJoining ? dropOnboardingLikes(retained, cloud.records) : retained,
-    cloud.records,
-  ]);
+  return mergeRecords([retained, cloud.records]);
 }
 
 export function reconcileProfile(

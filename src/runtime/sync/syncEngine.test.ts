@@ -1,3 +1,4 @@
+import { buildTitle } from '../../../test/builders';
 import { createMemoryCloud } from '../../../dev/fakes/fakeCloud';
 import { WEBDAV_TEST_LOGIN } from '../../../dev/fakes/webDavTestLogin';
 import {
@@ -12,6 +13,7 @@ import { citySetting } from '../../store/viewerSettings';
 import { loadAppRuntime } from '../appRuntime';
 import { updateProfile } from '../viewer';
 import { getSyncEngine } from './syncEngine';
+import { completeOnboarding } from '../completeOnboarding';
 
 let cloud, directory, deviceA, deviceB;
 
@@ -253,16 +255,44 @@ describe('a new device', () => {
     expect(device.getProfile().firstName).toBe('Maya');
   });
 
+  async function createDeviceWithLikes(names: string[]) {
+    const device = await createDevice(cloud, { profile: null });
+    await completeOnboarding(device.runtime, {
+      firstName: '',
+      selection: { region: 'GB', platformIds: [], bundleRoute: false },
+      city: null,
+      likedTitles: names.map(name => buildTitle({ name })),
+    });
+    return device;
+  }
+
+  it('adds its onboarding likes to the cloud’s journal', async () => {
+    const device = await createDeviceWithLikes(['Heat']);
+
+    await device.engine.connectCloud(TEST_CONNECTION);
+    await syncInOrder(deviceA);
+
+    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
+  });
+
   it('does not overwrite a journal entry with an onboarding like', async () => {
-    const device = await createOnboardedDevice();
-    await device.saveEntry('alien', { stars: 5, addedAt: 99 });
-    await device.saveEntry('heat', { stars: 5, addedAt: 99 });
+    const device = await createDeviceWithLikes(['Alien']);
 
     await device.engine.connectCloud(TEST_CONNECTION);
     await syncInOrder(deviceA);
 
     expect(deviceA.getJournal().get('alien').note).toBe('The cat lives.');
-    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
+  });
+
+  it('does not overwrite a journal entry that the cloud lists late', async () => {
+    const device = await createDeviceWithLikes(['Alien']);
+    const listFiles = jest.spyOn(directory, 'listFiles').mockResolvedValue([]);
+    await device.engine.connectCloud(TEST_CONNECTION);
+    listFiles.mockRestore();
+
+    await syncInOrder(deviceA, device);
+
+    expect(deviceA.getJournal().get('alien').note).toBe('The cat lives.');
   });
 
   it('uploads nothing while the only profile is in damaged files', async () => {
