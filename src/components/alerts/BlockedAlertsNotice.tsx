@@ -1,0 +1,18 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useHasAlerts } from '../../hooks/useHasAlerts';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { NotificationsOffNotice } from './NotificationsOffNotice';
+
+/** Renders nothing unless a bell is on while notifications are off. */
+export function BlockedAlertsNotice({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}) {
+  const hasAlerts = useHasAlerts();
+  const { isGranted } = useNotificationPermission();
+  return hasAlerts && !isGranted ? (
+    <NotificationsOffNotice style={style} />
+  ) : null;
+}

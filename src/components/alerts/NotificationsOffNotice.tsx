@@ -1,0 +1,43 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes, spacing } from '../../constants/theme';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useSetting } from '../../hooks/useSetting';
+import { hasRequestedPermissionSetting } from '../../store/notificationSettings';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+
+interface NotificationsOffNoticeProps {
+  isEmbedded?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NotificationsOffNotice(props: NotificationsOffNoticeProps) {
+  const { enableNotifications } = useNotificationPermission();
+  // A bell synced from another device is on before this one has shown the prompt.
+  const hasRequested = useSetting(hasRequestedPermissionSetting);
+
+  return (
+    <Notice
+      {...props}
+      icon={BellOff}
+      title="Notifications are off"
+      message="Your digest and alerts can’t reach you."
+    >
+      <Button
+        label={
+          hasRequested ? 'Enable in system settings' : 'Allow notifications'
+        }
+        variant="tinted"
+        size="compact"
+        onPress={enableNotifications}
+        style={styles.button}
+      />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginLeft: sizes.icon + spacing.md },
+});

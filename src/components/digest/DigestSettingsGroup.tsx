@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+
+import { useDigestHistory, useNextDeliveryDate } from '../../hooks/useDigests';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { useHasAlerts } from '../../hooks/useHasAlerts';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useSetting } from '../../hooks/useSetting';
+import { useToday } from '../../hooks/useToday';
+import { formatDigestDate } from '../../domain/digestContent';
+import { digestSetting } from '../../store/notificationSettings';
+import { countDaysBetween } from '../../utils/calendarDate';
+import { NotificationsOffNotice } from '../alerts/NotificationsOffNotice';
+import { SettingsGroup } from '../common/SettingsGroup';
+import { SettingsRow } from '../common/SettingsRow';
+import { ScheduleFields } from './ScheduleFields';
+
+function describeNextDelivery(date: string | null, today: string): string {
+  if (date === null) {
+    return 'Your next digest will be scheduled once it has loaded.';
+  }
+  const day =
+    ['today', 'tomorrow'][countDaysBetween(today, date)] ??
+    `on ${formatDigestDate(date, today)}`;
+  return `Your next digest arrives ${day}.`;
+}
+
+export function DigestSettingsGroup() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { isPremium } = useEntitlement();
+  const { frequency } = useSetting(digestSetting);
+  const permission = useNotificationPermission();
+  const hasAlerts = useHasAlerts();
+  const hasHistory = Boolean(useDigestHistory().data?.length);
+  const { data: nextDate = null } = useNextDeliveryDate();
+  const isDigestOn = isPremium && frequency !== 'off';
+  const isDelivering = isDigestOn && permission.isGranted;
+
+  return (
+    <SettingsGroup
+      title="Evening digest"
+      footer={isDelivering ? describeNextDelivery(nextDate, today) : undefined}
+    >
+      {!permission.isGranted && (isDigestOn || hasAlerts) && (
+        <NotificationsOffNotice isEmbedded />
+      )}
+      {isPremium ? (
+        <ScheduleFields />
+      ) : (
+        <SettingsRow
+          icon={Newspaper}
+          label="Get the evening digest"
+          description="A pick, an anniversary and a story, with Premium"
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      {isDelivering && !permission.canScheduleExactly && (
+        <SettingsRow
+          icon={AlarmClock}
+          label="Deliver on the dot"
+          description="It can be up to an hour late until you allow Alarms & reminders."
+          onPress={permission.enableExactAlarms}
+        />
+      )}
+      {!isPremium && hasHistory && (
+        <SettingsRow
+          icon={CalendarDays}
+          label="Past digests"
+          onPress={() => navigation.navigate('DigestHistory')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

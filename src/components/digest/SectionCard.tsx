@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useCachedTitle } from '../../hooks/useCachedTitle';
+import { useOpenTitle } from '../../hooks/useOpenTitle';
+import type { DigestSection } from '../../types/digest';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Poster } from '../title/Poster';
+
+interface SectionCardProps {
+  section: DigestSection;
+  testID: string;
+}
+
+/** The anniversary or the story. It opens the title that it is about. */
+export function SectionCard({ section, testID }: SectionCardProps) {
+  const title = useCachedTitle(section.titleId);
+  const openTitle = useOpenTitle();
+
+  return (
+    <Card
+      testID={testID}
+      accessibilityLabel={`${section.label}. ${section.headline}. ${section.text}`}
+      onPress={title && (() => openTitle(title))}
+      style={styles.card}
+    >
+      {title && <Poster title={title} width={68} radius={radii.thumbnail} />}
+      <View style={styles.text}>
+        <AppText variant="overline" color="accentText">
+          {section.label}
+        </AppText>
+        <AppText variant="subheading">{section.headline}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {section.text}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,83 @@
+import type { Digest } from '../services/recommendations/recommendationSource';
+import type { RecommendationRequest, Title } from '../types/catalogue';
+import type { DigestEntry, DigestSection } from '../types/digest';
+import {
+  getMonthName,
+  getWeekday,
+  parseCalendarDate,
+} from '../utils/calendarDate';
+import { capitalizeText } from '../utils/text';
+
+export interface VerifiedPick {
+  title: Title;
+  reason: string;
+}
+
+function convertSection(section: Digest['story']): DigestSection | null {
+  if (!section) {
+    return null;
+  }
+  const { title, ...texts } = section;
+  return { ...texts, titleId: title.id };
+}
+
+export function convertDigest(digest: Digest): DigestEntry {
+  return {
+    date: digest.date,
+    picks: digest.picks.map(({ title, reason }) => ({
+      titleId: title.id,
+      reason,
+    })),
+    anniversary: convertSection(digest.anniversary),
+    story: convertSection(digest.story),
+  };
+}
+
+export function getDigestTitles(digest: Digest): Title[] {
+  return [...digest.picks, digest.anniversary, digest.story].flatMap(
+    part => part?.title ?? [],
+  );
+}
+
+export function getEntryTitleIds(entry: DigestEntry): string[] {
+  return [...entry.picks, entry.anniversary, entry.story].flatMap(
+    part => part?.titleId ?? [],
+  );
+}
+
+/** Returns the pick, or else its first alternate that `findVerifiedTitle` accepts. */
+export function findVerifiedPick(
+  entry: DigestEntry,
+  findVerifiedTitle: (titleId: string) => Title | undefined,
+): VerifiedPick | undefined {
+  for (const { titleId, reason } of entry.picks) {
+    const title = findVerifiedTitle(titleId);
+    if (title) {
+      return { title, reason };
+    }
+  }
+  return undefined;
+}
+
+/** Changes when digests fetched ahead no longer suit the viewer's platforms or lists. */
+export function getDigestRequestKey({
+  context,
+  excludedTitleIds = [],
+}: RecommendationRequest): string {
+  return JSON.stringify([
+    context.region,
+    context.platformIds,
+    context.bundleRoute,
+    context.likedTitleIds,
+    context.watchedTitleIds.length,
+    context.watchedTitleIds[0],
+    excludedTitleIds.length,
+  ]);
+}
+
+/** Returns "Friday 26 November", with the year outside the year of `today`. */
+export function formatDigestDate(date: string, today: string): string {
+  const year = date.slice(0, 4);
+  const text = `${capitalizeText(getWeekday(date))} ${parseCalendarDate(date).getDate()} ${getMonthName(date)}`;
+  return today.startsWith(year) ? text : `${text} ${year}`;
+}

@@ -1,0 +1,8 @@
+import { useLibrary } from './useLibrary';
+
+/** True when any watchlist title has its bell on. */
+export function useHasAlerts(): boolean {
+  return useLibrary(({ watchlist }) =>
+    [...watchlist.values()].some(item => item.alertOn),
+  );
+}

@@ -1,0 +1,86 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { StyleSheet } from 'react-native';
+
+import { ErrorView } from '../components/common/ErrorView';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { StateView } from '../components/common/StateView';
+import { DigestLink } from '../components/digest/DigestLink';
+import { TitleRowsSkeleton } from '../components/title/TitleRowsSkeleton';
+import { spacing } from '../constants/theme';
+import { formatDigestDate } from '../domain/digestContent';
+import { useDigestHistory } from '../hooks/useDigests';
+import { useToday } from '../hooks/useToday';
+import type { RootScreenProps } from '../routes/types';
+import type { StoredDigest } from '../types/digest';
+import { countDaysBetween } from '../utils/calendarDate';
+
+export function DigestHistoryScreen({
+  navigation,
+}: RootScreenProps<'DigestHistory'>) {
+  const today = useToday();
+  const query = useDigestHistory();
+
+  function renderDigest({ item }: ListRenderItemInfo<StoredDigest>) {
+    const { date, anniversary, story } = item;
+    return (
+      <DigestLink
+        label={
+          ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
+          formatDigestDate(date, today)
+        }
+        tone={date === today ? 'accent' : 'plain'}
+        anniversary={anniversary}
+        description={story ? `Story: ${story.headline}` : undefined}
+        onPress={() => navigation.push('Digest', { date })}
+        style={styles.link}
+      />
+    );
+  }
+
+  function renderBody() {
+    if (query.isPending) {
+      return <TitleRowsSkeleton rowCount={5} />;
+    }
+    if (!query.data) {
+      return (
+        <ErrorView
+          message="Your past digests couldn’t be read just now."
+          isRetrying={query.isFetching}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    if (query.data.length === 0) {
+      return (
+        <StateView
+          illustration={CalendarDays}
+          title="No digests yet"
+          message="Each one stays here to read again, even offline."
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={query.data}
+        renderItem={renderDigest}
+        keyExtractor={({ date }) => date}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Past digests" onBack={navigation.goBack} />
+      {renderBody()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.sm },
+  link: { marginHorizontal: spacing.gutter, marginBottom: spacing.gridGap },
+});

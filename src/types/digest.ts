@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+export const digestSettingsSchema = v.object({
+  hour: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(23)),
+  minute: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(59)),
+  frequency: v.picklist(['daily', 'thriceWeekly', 'off']),
+});
+
+export type DigestSettings = v.InferOutput<typeof digestSettingsSchema>;
+export type DigestFrequency = DigestSettings['frequency'];
+
+export interface DigestPick {
+  titleId: string;
+  reason: string;
+}
+
+export interface DigestSection {
+  titleId: string;
+  label: string;
+  headline: string;
+  text: string;
+}
+
+/** One date's digest. Its titles are in the title cache. */
+export interface DigestEntry {
+  date: string;
+  /** The pick, then its alternates. */
+  picks: DigestPick[];
+  anniversary: DigestSection | null;
+  story: DigestSection | null;
+}
+
+/** When a digest's notification was last scheduled for. */
+export interface DigestDelivery {
+  timestamp: number;
+  /** The viewer's chosen time then, as "19:00". */
+  timeOfDay: string;
+}
+
+export interface StoredDigest extends DigestEntry {
+  /** Identifies the platforms and taste that the content was chosen for. */
+  requestKey: string;
+  delivery: DigestDelivery | null;
+}
