@@ -84,6 +84,18 @@ export function createFakeCatalogueSource(
         requestedIds.has(id),
       );
     },
+    async matchTitles(queries, region) {
+      const titles = getRegionTitles(data, region);
+      return queries.map(({ name, year, imdbId }) => {
+        const candidates = titles.filter(title =>
+          imdbId
+            ? title.imdbId === imdbId
+            : normalizeText(title.name) === normalizeText(name) &&
+              (!year || title.year === year),
+        );
+        return { isConfident: candidates.length > 0, candidates };
+      });
+    },
     async getSimilarTitles(titleId, access) {
       const { genres } = await getTitle(titleId, access.region);
       const titles = getAccessibleTitles(access).filter(

@@ -1,6 +1,7 @@
 import { CREATE_LIBRARY_TABLES } from './schema/001-library';
 import { CREATE_CONVERSATION_TABLES } from './schema/002-conversations';
 import { CREATE_DIGEST_TABLES } from './schema/003-digests';
+import { CREATE_IMPORT_LOG_TABLE } from './schema/004-importLog';
 
 /**
  * `PRAGMA user_version` holds the number of scripts applied.
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_LIBRARY_TABLES,
   CREATE_CONVERSATION_TABLES,
   CREATE_DIGEST_TABLES,
+  CREATE_IMPORT_LOG_TABLE,
 ];

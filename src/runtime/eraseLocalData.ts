@@ -6,6 +6,7 @@ import type { AppRuntime } from './appRuntime';
  * that after a failure the viewer is still in Settings and can try again.
  */
 export async function eraseLocalData(runtime: AppRuntime): Promise<void> {
+  runtime.services.documents.deleteSharedFiles();
   await runtime.queryClient.cancelQueries();
   await runtime.library.replaceRecords(() => []);
   await deleteAllRows(runtime.database);

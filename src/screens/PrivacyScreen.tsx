@@ -1,5 +1,6 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileUp from 'lucide-react-native/icons/file-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -21,13 +22,19 @@ const TOPICS: Topic[] = [
     icon: Server,
     title: 'What our server sees',
     message:
-      'To answer you, it gets your region, platforms, today’s date, what you search for or look up, and which titles you’ve liked, watched or hidden. It stores none of that. Posters load from wherever the catalogue keeps them.',
+      'To answer you, it gets your region, platforms, today’s date, what you search for or look up, and which titles you’ve liked, watched, saved, hidden or had in a digest. It stores none of that. Posters load from wherever the catalogue keeps them.',
   },
   {
     icon: Sparkles,
     title: 'When you ask the film expert',
     message:
       'It also gets your messages, your first name and a few words about the weather. It runs on our own server and forgets each chat as it replies.',
+  },
+  {
+    icon: FileUp,
+    title: 'When you import your history',
+    message:
+      'The file is read on your phone. Only names, years and ids go to our server for matching, never ratings, dates or notes.',
   },
   {
     icon: MapPin,
