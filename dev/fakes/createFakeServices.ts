@@ -4,6 +4,7 @@ import { createFakeBilling } from './fakeBilling';
 import { createEmptyCatalogueData } from './fakeCatalogueData';
 import { createFakeCatalogueSource } from './fakeCatalogueSource';
 import { createFakeClock } from './fakeClock';
+import { createFakeDocumentService } from './fakeDocumentService';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeRecommendationSource } from './fakeRecommendationSource';
@@ -23,6 +24,7 @@ export function createFakeServices() {
     backgroundRefresh: createFakeBackgroundRefresh(),
     billing: createFakeBilling(clock),
     catalogue,
+    documents: createFakeDocumentService(),
     haptics: createFakeHaptics(),
     notifier: createFakeNotifier(clock),
     recommendations: createFakeRecommendationSource(catalogueData),

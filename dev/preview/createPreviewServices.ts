@@ -10,6 +10,7 @@ import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { createFakeSyncStoreFactory } from '../fakes/fakeSyncStoreFactory';
 import { previewCityDirectory } from './previewCityDirectory';
+import { previewDocumentService } from './previewDocumentService';
 import { previewNativeViews } from './previewNativeViews';
 import { resumeApp } from './resumeApp';
 
@@ -24,6 +25,7 @@ export function createPreviewServices(serverUrl: string) {
     deviceRegion: getCountry(),
     billing: createFakeBilling(fakes.clock, localStorage),
     cities: previewCityDirectory,
+    documents: previewDocumentService,
     nativeViews: previewNativeViews,
     notifier: createFakeNotifier(fakes.clock, localStorage),
     openDatabaseDriver: openExpoSqliteDriver,

@@ -7,6 +7,7 @@ import { bundledCityDirectory } from './cities/bundledCityDirectory';
 import { systemClock } from './clock/systemClock';
 import { createHttpServices } from './createHttpServices';
 import { openExpoSqliteDriver } from './database/expoSqliteDriver';
+import { createPhoneDocumentService } from './documents/phoneDocumentService';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phoneNativeViews } from './nativeViews/phoneNativeViews';
 import { createPhoneNotifier } from './notifier/phoneNotifier';
@@ -22,6 +23,7 @@ export function createPhoneServices(serverUrl: string): Services {
     billing: createStoreBilling(systemClock),
     cities: bundledCityDirectory,
     clock: systemClock,
+    documents: createPhoneDocumentService(),
     haptics: phoneHaptics,
     nativeViews: phoneNativeViews,
     notifier: createPhoneNotifier(),

@@ -5,6 +5,7 @@ import type { CatalogueSource } from './catalogue/catalogueSource';
 import type { CityDirectory } from './cities/cityDirectory';
 import type { Clock } from './clock/clock';
 import type { DatabaseDriver } from './database/databaseDriver';
+import type { DocumentService } from './documents/documentService';
 import type { Haptics } from './haptics/haptics';
 import type { NativeViews } from './nativeViews/nativeViews';
 import type { Notifier } from './notifier/notifier';
@@ -26,6 +27,7 @@ export interface Services {
   catalogue: CatalogueSource;
   cities: CityDirectory;
   clock: Clock;
+  documents: DocumentService;
   haptics: Haptics;
   nativeViews: NativeViews;
   notifier: Notifier;

@@ -9,6 +9,10 @@ import type {
   TitlePage,
   ViewerAccess,
 } from '../../types/catalogue';
+import type { TitleMatch, TitleQuery } from '../../types/history';
+
+/** The server's limit for one `matchTitles` call. */
+export const MAX_TITLE_QUERY_COUNT = 250;
 
 export interface CatalogueSource {
   searchTitles(
@@ -25,6 +29,12 @@ export interface CatalogueSource {
   getTitle(titleId: string, region: string): Promise<Title>;
   /** Accepts any number of ids, and omits the unknown ones. */
   getTitlesByIds(titleIds: readonly string[], region: string): Promise<Title[]>;
+  /** Returns one match for each query, in order. */
+  matchTitles(
+    queries: TitleQuery[],
+    region: string,
+    signal?: AbortSignal,
+  ): Promise<TitleMatch[]>;
   getSimilarTitles(titleId: string, access: ViewerAccess): Promise<TitlePage>;
   getAvailability(titleId: string, region: string): Promise<Availability[]>;
   getPlatforms(region: string): Promise<PlatformList>;

@@ -47,6 +47,17 @@ export function createHttpCatalogueSource(client: ApiClient): CatalogueSource {
       }
       return titles;
     },
+    async matchTitles(queries, region, callerSignal) {
+      const { items } = await sendRequest(
+        signal =>
+          client.POST('/api/v1/titles/matches', {
+            body: { region, queries },
+            signal,
+          }),
+        callerSignal,
+      );
+      return items;
+    },
     getSimilarTitles: (titleId, access) =>
       sendRequest(signal =>
         client.GET('/api/v1/titles/{titleId}/similar', {

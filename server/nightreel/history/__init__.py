@@ -1,0 +1,1 @@
+"""Matches the rows of a viewing history to catalogue titles."""
