@@ -73,7 +73,7 @@ export function NotificationSection({
       />
       <PanelButton
         label="Run background refresh"
-        onPress={() => void Promise.allSettled([backgroundRefresh.runTask()])}
+        onPress={() => Promise.allSettled([backgroundRefresh.runTask()])}
       />
     </PanelSection>
   );

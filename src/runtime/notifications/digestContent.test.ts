@@ -1,0 +1,116 @@
+import {
+  buildTitle,
+  buildWatchedEntry,
+  TEST_TODAY,
+} from '../../../test/builders';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { enableDigest } from '../../../test/notifications';
+import { selectDigests } from '../../database/digests';
+import { eraseLocalData } from '../eraseLocalData';
+import { updateProfile } from '../viewer';
+import { fetchUpcomingDigests, loadDigest } from './digestContent';
+
+const titles = ['Alien', 'Jaws', 'Heat'].map(name => buildTitle({ name }));
+
+let app, getDigests;
+
+function markWatched(titleIds) {
+  return app.runtime.library.applyChanges(
+    titleIds.map(titleId => ({
+      list: 'watched',
+      titleId,
+      value: buildWatchedEntry(),
+    })),
+  );
+}
+
+function getLastRequest() {
+  return getDigests.mock.lastCall[0];
+}
+
+beforeEach(async () => {
+  app = await createTestRuntime({ titles });
+  getDigests = jest.spyOn(app.services.recommendations, 'getDigests');
+});
+
+test('fetches nothing for a free viewer', async () => {
+  expect(await loadDigest(app.runtime, TEST_TODAY)).toBeNull();
+  expect(getDigests).not.toHaveBeenCalled();
+});
+
+test('fetches only today’s digest while notifications are off', async () => {
+  await enableDigest(app, { frequency: 'off' });
+
+  await fetchUpcomingDigests(app.runtime);
+
+  expect(getLastRequest().dates).toEqual([TEST_TODAY]);
+});
+
+test('stores nothing from a response that arrives after an erase', async () => {
+  await enableDigest(app);
+  const digests = await app.services.recommendations.getDigests({
+    context: { region: 'GB' },
+    dates: [TEST_TODAY],
+  });
+  getDigests.mockImplementation(async () => {
+    await eraseLocalData(app.runtime);
+    return digests;
+  });
+
+  await fetchUpcomingDigests(app.runtime);
+
+  expect(await selectDigests(app.runtime.database)).toEqual([]);
+});
+
+describe('with 30 days stored', () => {
+  beforeEach(async () => {
+    await enableDigest(app);
+    await fetchUpcomingDigests(app.runtime);
+  });
+
+  it('sends no further request on the same day', async () => {
+    await fetchUpcomingDigests(app.runtime);
+
+    expect(getDigests).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks for the one new date, with the used picks and stories', async () => {
+    app.services.clock.setNow(new Date(2026, 10, 27, 12));
+
+    await fetchUpcomingDigests(app.runtime);
+
+    expect(getLastRequest()).toMatchObject({
+      dates: ['2026-12-26'],
+      usedPickTitleIds: ['alien'],
+      usedStoryTitleIds: ['heat'],
+    });
+  });
+
+  it('fetches the later dates again when the platforms change', async () => {
+    await updateProfile(app.runtime, () => ({ platformIds: ['prime-video'] }));
+
+    await fetchUpcomingDigests(app.runtime);
+
+    expect(getLastRequest().dates).toHaveLength(29);
+  });
+
+  it('counts an alternate that replaced a watched pick as used', async () => {
+    await markWatched(['alien']);
+
+    await fetchUpcomingDigests(app.runtime);
+
+    expect(getLastRequest().usedPickTitleIds).toEqual(['alien', 'jaws']);
+  });
+
+  it('counts the 501st most recently watched title as used', async () => {
+    await markWatched(Array.from({ length: 501 }, (_, index) => `t${index}`));
+
+    await fetchUpcomingDigests(app.runtime);
+
+    expect(getLastRequest().usedPickTitleIds).toContain('t500');
+  });
+
+  it('withholds a digest that is days ahead', async () => {
+    expect(await loadDigest(app.runtime, '2026-12-01')).toBeNull();
+  });
+});

@@ -1,0 +1,51 @@
+import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
+import { requestPermissionOnce } from '../src/runtime/notifications/permissions';
+import { refreshEntitlement } from '../src/runtime/subscription/entitlement';
+import { digestSetting } from '../src/store/notificationSettings';
+import type { DigestSettings } from '../src/types/digest';
+import type { LibraryChange } from '../src/types/records';
+import { parseCalendarDate } from '../src/utils/calendarDate';
+import type { createTestRuntime } from './createTestRuntime';
+
+type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
+
+export function buildBellChange(
+  titleId: string,
+  alertOn = true,
+): LibraryChange {
+  return { list: 'watchlist', titleId, value: { addedAt: 1, alertOn } };
+}
+
+/** Grants permission and registers the background task, as a first launch with a toggle on would. */
+export async function prepareNotifications({ runtime, services }: TestRuntime) {
+  await requestPermissionOnce(runtime);
+  defineBackgroundTask(services);
+  await services.backgroundRefresh.registerTask();
+
+  return {
+    runTask: services.backgroundRefresh.runTask,
+    getPending: () => services.notifier.state.getState().pending,
+    getDelivered: () => services.notifier.state.getState().delivered,
+    /** Moves the clock to a local time and delivers what is due, without running the app. */
+    setClock(date: string, hour: number, minute = 0) {
+      const time = parseCalendarDate(date).setHours(hour, minute);
+      services.clock.setNow(new Date(time));
+      services.notifier.deliverDueNotifications();
+    },
+  };
+}
+
+/** Starts a subscription and saves the digest settings, by default daily at 19:00. */
+export async function enableDigest(
+  { runtime, services }: TestRuntime,
+  fields: Partial<DigestSettings> = {},
+) {
+  services.billing.setState('active');
+  await refreshEntitlement(runtime);
+  await runtime.settings.setValue(digestSetting, {
+    hour: 19,
+    minute: 0,
+    frequency: 'daily',
+    ...fields,
+  });
+}
