@@ -7,7 +7,7 @@ import { PROVIDER_NAMES } from '../../domain/sync/syncStatusText';
 import { useServices } from '../../hooks/useServices';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ICloudSetup } from './ICloudSetup';
-import { SyncHero } from './SyncHero';
+import { StatusHero } from '../common/StatusHero';
 import { WebDavForm } from './WebDavForm';
 
 const SYNC_CONTENT = {
@@ -39,7 +39,7 @@ export function CloudSetup({ isRestoring }: { isRestoring: boolean }) {
 
   return (
     <>
-      <SyncHero tone="accent" {...content.hero} />
+      <StatusHero tone="accent" {...content.hero} />
       {providers.length > 1 && (
         <SegmentedControl
           accessibilityLabel="Your cloud"

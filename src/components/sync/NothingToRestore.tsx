@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 
 import { Button } from '../common/Button';
-import { SyncHero } from './SyncHero';
+import { StatusHero } from '../common/StatusHero';
 
 export function NothingToRestore() {
   const navigation = useNavigation();
   return (
     <>
-      <SyncHero
+      <StatusHero
         icon={Cloud}
         tone="accent"
         title="Nothing to restore yet"

@@ -9,11 +9,11 @@ import { useSyncEngine } from '../../hooks/useSyncEngine';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Button } from '../common/Button';
 import { RemoveDamagedFileButton } from './RemoveDamagedFileButton';
-import { SyncHero, type SyncHeroProps } from './SyncHero';
+import { StatusHero, type StatusHeroProps } from '../common/StatusHero';
 import { SYNC_STATUS_ICONS } from './syncStatusIcons';
 import { WebDavForm } from './WebDavForm';
 
-const TONES: Partial<Record<SyncStatus['kind'], SyncHeroProps['tone']>> = {
+const TONES: Partial<Record<SyncStatus['kind'], StatusHeroProps['tone']>> = {
   synced: 'success',
   problem: 'warning',
 };
@@ -44,7 +44,7 @@ export function SyncStatusPanel({
 
   return (
     <>
-      <SyncHero
+      <StatusHero
         icon={SYNC_STATUS_ICONS[status.kind]}
         tone={TONES[status.kind] ?? 'accent'}
         title={text.title}
