@@ -128,6 +128,25 @@ describe('a conversation', () => {
     );
   });
 
+  test('puts a watched best guess before the cards of weaker guesses', async () => {
+    const { services } = await launchAsSubscriber({
+      library: [
+        { list: 'watched', titleId: 'jaws', value: buildWatchedEntry() },
+      ],
+    });
+    services.assistant.enqueueReply({
+      intent: 'identify',
+      subjectTitleIds: ['jaws', 'alien'],
+      cards: [{ titleId: 'alien', reason: 'It has teeth.' }],
+    });
+
+    await pressButton('Name a film from one scene');
+
+    expect(await screen.findByTestId('assistant-message')).toHaveTextContent(
+      /Jaws.*You’ve seen it.*Alien.*It has teeth/,
+    );
+  });
+
   test('sends a follow-up chip as a message', async () => {
     await startChat();
     await pressButton('More like these');

@@ -1,6 +1,6 @@
 import { StackActions, useFocusEffect } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { Screen } from '../components/common/Screen';
 import { CheckoutForm } from '../components/subscription/CheckoutForm';
 import { PremiumPitch } from '../components/subscription/PremiumPitch';
 import { PosterCollage } from '../components/title/PosterCollage';
-import { sizes, spacing } from '../constants/theme';
+import { colors, sizes, spacing } from '../constants/theme';
 import { useCheckout } from '../hooks/useCheckout';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useOpenAsk } from '../hooks/useOpenAsk';
@@ -27,6 +27,7 @@ export function PaywallScreen({
   const openAsk = useOpenAsk();
   const { isPremium } = useEntitlement();
   const { startRestore, isRestoring } = useRestorePurchases();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   // A purchase, a restore and a later approval all end here.
   useFocusEffect(
@@ -48,7 +49,14 @@ export function PaywallScreen({
 
   return (
     <Screen edges={['bottom']}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={100}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > sizes.headerHeight)
+        }
+        contentContainerStyle={styles.content}
+      >
         <View
           style={[
             styles.artwork,
@@ -80,6 +88,9 @@ export function PaywallScreen({
           ))}
         </View>
       </ScrollView>
+      {isScrolled && (
+        <View style={[styles.statusBarCover, { height: insets.top }]} />
+      )}
       <IconButton
         icon={X}
         variant="overlay"
@@ -101,6 +112,13 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.md,
+  },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
   },
   closeButton: { position: 'absolute', right: spacing.lg },
 });

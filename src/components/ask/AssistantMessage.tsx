@@ -1,8 +1,10 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
 import type { CachedTitles } from '../../store/titleCache';
+import type { Title } from '../../types/catalogue';
 import type { Message } from '../../types/conversation';
 import { AppText } from '../common/AppText';
 import { Collapsible } from '../common/Collapsible';
@@ -25,14 +27,40 @@ export function AssistantMessage({
   onSkip,
 }: AssistantMessageProps) {
   const verifyTitle = useVerifyTitle(skippedTitleIds);
-  const cards = message.cards.flatMap(({ titleId, reason }) => {
-    const title = cachedTitles.get(titleId)?.title;
-    return title ? [{ title, reason, isShown: verifyTitle(title) }] : [];
-  });
-  const linkedTitles = message.subjectTitleIds
-    .filter(id => !skippedTitleIds.includes(id))
-    .filter(id => !cards.some(card => card.isShown && card.title.id === id))
-    .flatMap(id => cachedTitles.get(id)?.title ?? []);
+  const { cards, subjectTitleIds } = message;
+  // Subjects come first, so that a best guess leads whether it has a card or a link.
+  const titles = [
+    ...new Set([...subjectTitleIds, ...cards.map(card => card.titleId)]),
+  ].flatMap(id => cachedTitles.get(id)?.title ?? []);
+
+  function renderTitle(title: Title) {
+    const card = cards.find(({ titleId }) => titleId === title.id);
+    const isCardShown = card !== undefined && verifyTitle(title);
+    const isLinkShown =
+      !isCardShown &&
+      subjectTitleIds.includes(title.id) &&
+      !skippedTitleIds.includes(title.id);
+    return (
+      <Fragment key={title.id}>
+        {card && (
+          <Collapsible isCollapsed={!isCardShown}>
+            <View style={styles.attachment}>
+              <SuggestionCard
+                title={title}
+                reason={card.reason}
+                onSkip={() => onSkip(title.id)}
+              />
+            </View>
+          </Collapsible>
+        )}
+        {isLinkShown && (
+          <View style={styles.attachment}>
+            <SubjectLink title={title} />
+          </View>
+        )}
+      </Fragment>
+    );
+  }
 
   return (
     <View testID="assistant-message">
@@ -42,22 +70,7 @@ export function AssistantMessage({
           {message.text}
         </AppText>
       </View>
-      {cards.map(({ title, reason, isShown }) => (
-        <Collapsible key={title.id} isCollapsed={!isShown}>
-          <View style={styles.attachment}>
-            <SuggestionCard
-              title={title}
-              reason={reason}
-              onSkip={() => onSkip(title.id)}
-            />
-          </View>
-        </Collapsible>
-      ))}
-      {linkedTitles.map(title => (
-        <View key={title.id} style={styles.attachment}>
-          <SubjectLink title={title} />
-        </View>
-      ))}
+      {titles.map(renderTitle)}
     </View>
   );
 }

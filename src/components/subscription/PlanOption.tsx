@@ -53,6 +53,7 @@ export function PlanOption({
       <AppText
         variant={isPriceLong ? 'button' : 'titleSmall'}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
         adjustsFontSizeToFit
       >
         {plan.displayPrice}
