@@ -92,6 +92,7 @@ def describe_operation(
 
 def render_openapi_document(app: Flask) -> str:
     specification = APISpec(title="Nightreel API", version="1", openapi_version="3.1.0")
+    specification.components.security_scheme("providerToken", {"type": "http", "scheme": "bearer"})
     schemas, definitions = models_json_schema(list_model_keys(app), ref_template=REFERENCE_TEMPLATE)
     for name, schema in definitions["$defs"].items():
         specification.components.schema(name, schema)

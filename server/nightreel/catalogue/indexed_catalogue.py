@@ -48,6 +48,9 @@ class IndexedCatalogue:
     def get_titles(self, title_ids: Sequence[str], region: str) -> list[Title]:
         return self._get_loaded_index().index.get_titles(title_ids, region)
 
+    def find_titles_by_key(self, name_key: str, region: str, typo_limit: int) -> list[Title]:
+        return self._get_loaded_index().index.find_titles_by_key(name_key, region, typo_limit)
+
     def get_filter_options(self) -> FilterOptions:
         return self._get_loaded_index().index.filter_options
 

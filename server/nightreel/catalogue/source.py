@@ -16,6 +16,9 @@ class CatalogueSource(Protocol):
     def get_titles(self, title_ids: Sequence[str], region: str) -> list[Title]:
         """Return the titles in the order of `title_ids`, without duplicates or unknown ids."""
 
+    def find_titles_by_key(self, name_key: str, region: str, typo_limit: int) -> list[Title]:
+        """Return the titles whose name, or its part before a colon, has `name_key`."""
+
     def get_filter_options(self) -> FilterOptions: ...
 
     def get_version(self) -> int:

@@ -9,10 +9,11 @@ from babel import Locale
 
 from nightreel.api.schemas import PAGE_SIZE
 from nightreel.catalogue.browse_index import BrowseIndex
-from nightreel.catalogue.index_schema import build_term_query
+from nightreel.catalogue.index_schema import SCHEMA, build_term_query
 from nightreel.catalogue.schemas import BrowseQuery, FilterOptions, Language, SearchQuery, Title
 from nightreel.catalogue.search_query import build_search_queries
 
+MAX_KEY_MATCH_COUNT = 100
 LANGUAGE_NAMES = Locale("en", "GB").languages
 
 
@@ -28,12 +29,11 @@ def render_page(
     )
 
 
-def list_addresses_by_rank(searcher: tantivy.Searcher) -> list[tantivy.DocAddress]:
+def list_best_known(
+    searcher: tantivy.Searcher, query: tantivy.Query, limit: int
+) -> list[tantivy.DocAddress]:
     result = searcher.search(
-        tantivy.Query.all_query(),
-        limit=max(searcher.num_docs, 1),
-        order_by_field="rank",
-        order=tantivy.Order.Asc,
+        query, limit, count=False, order_by_field="rank", order=tantivy.Order.Asc
     )
     return [address for _, address in result.hits]
 
@@ -44,7 +44,9 @@ class TitleIndex:
         index = tantivy.Index.open(str(directory))
         index.config_reader(reload_policy="manual")
         self._searcher = index.searcher()
-        self._addresses_by_rank = list_addresses_by_rank(self._searcher)
+        self._addresses_by_rank = list_best_known(
+            self._searcher, tantivy.Query.all_query(), max(self.title_count, 1)
+        )
         self._browse_index = BrowseIndex(directory)
 
     @property
@@ -80,6 +82,16 @@ class TitleIndex:
             Title.model_validate_json(self._render_title(address, region))
             for title_id in dict.fromkeys(title_ids)
             for _, address in self._searcher.search(build_term_query("id", title_id), 1).hits
+        ]
+
+    def find_titles_by_key(self, name_key: str, region: str, typo_limit: int) -> list[Title]:
+        if typo_limit:
+            query = tantivy.Query.fuzzy_term_query(SCHEMA, "keys", name_key, typo_limit)
+        else:
+            query = build_term_query("keys", name_key)
+        return [
+            Title.model_validate_json(self._render_title(address, region))
+            for address in list_best_known(self._searcher, query, MAX_KEY_MATCH_COUNT)
         ]
 
     @cached_property

@@ -4,9 +4,11 @@ A thread would compete with requests for the interpreter lock (and under gevent 
 and the build's temporary allocations would stay in the worker's heap.
 """
 
+import os
 import pickle
 import subprocess
 import sys
+import threading
 from collections.abc import Sequence
 from pathlib import Path
 
@@ -35,7 +37,7 @@ def load_snapshot_in_child_process(
         assert process.stdout is not None
         # The URL may hold a password, which a command-line argument would expose.
         pickle.dump((database_url, extension_builders), process.stdin)
-        process.stdin.close()
+        process.stdin.flush()
         try:
             snapshot: CatalogueSnapshot = pickle.load(process.stdout)
         except (EOFError, pickle.UnpicklingError):
@@ -45,10 +47,18 @@ def load_snapshot_in_child_process(
     return snapshot
 
 
+def exit_with_parent() -> None:
+    """Wait for the end of standard input, which the parent keeps open while it is alive."""
+    os.read(sys.stdin.fileno(), 1)
+    os._exit(1)
+
+
 def write_snapshot() -> None:
     database_url, extension_builders = pickle.load(sys.stdin.buffer)
+    threading.Thread(target=exit_with_parent, daemon=True).start()
     snapshot = load_snapshot(create_unpooled_engine(database_url), extension_builders)
     pickle.dump(snapshot, sys.stdout.buffer, protocol=pickle.HIGHEST_PROTOCOL)
+    sys.stdout.buffer.flush()
 
 
 if __name__ == "__main__":

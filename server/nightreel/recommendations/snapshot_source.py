@@ -1,6 +1,8 @@
 """Keeps a process's snapshot in step with the catalogue version."""
 
+import ctypes
 import logging
+import platform
 import threading
 from collections.abc import Callable, Sequence
 from functools import partial
@@ -25,6 +27,12 @@ logger = logging.getLogger(__name__)
 class SnapshotSource(Protocol):
     def get_snapshot(self) -> CatalogueSnapshot:
         """Return the current snapshot. A request takes it once, since indices differ by version."""
+
+
+def release_free_memory() -> None:
+    """Return a replaced snapshot's memory to the system. glibc would keep much of it."""
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL(None).malloc_trim(0)
 
 
 class PollingSnapshotSource:
@@ -67,6 +75,9 @@ class PollingSnapshotSource:
             try:
                 if self._read_version() != self.get_snapshot().version:
                     self._snapshot = self._load_snapshot()
+                    # Requests that still hold the previous snapshot finish meanwhile.
+                    self._is_stopped.wait(self._poll_interval_seconds)
+                    release_free_memory()
                 delay_seconds = self._poll_interval_seconds
             # Any error that ended this loop would leave the process on an old catalogue for good.
             except Exception as error:

@@ -81,3 +81,13 @@ def test_answers_404_for_an_unknown_title(client):
     response = client.get("/api/v1/titles/missing?region=US")
 
     assert (response.status_code, response.json["error"]["code"]) == (404, "title_not_found")
+
+
+@pytest.mark.parametrize(("typo_limit", "expected_ids"), [(0, ["heat"]), (1, ["heat", "beat"])])
+def test_finds_titles_by_name_key(load_titles, app, services, typo_limit, expected_ids):
+    load_titles(build_title("beat"), build_title("heat", voteCount=9), build_title("heatwave"))
+
+    with app.app_context():
+        titles = services.catalogue.find_titles_by_key("heat", "US", typo_limit)
+
+    assert [title.id for title in titles] == expected_ids
