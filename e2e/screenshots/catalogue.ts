@@ -60,6 +60,18 @@ test('Home without platforms', async ({ device, page }) => {
   await captureScreen(page, 'home-no-platforms');
 });
 
+test('Home with nothing to suggest', async ({ device, page }) => {
+  await page.route('**/recommendations/home', async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { featured: [], rows: [] },
+    }),
+  );
+  await device.openApp({ viewer });
+  await expect(page.getByText('Nothing new to suggest')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+});
+
 test('an unreachable server', async ({ device, page }) => {
   await device.openApp({
     viewer: {},
@@ -176,6 +188,19 @@ test('Title detail while loading', async ({ device, page }) => {
   await device.openApp({ viewer, path: '/titles/dune-2021' });
   await expect(page.getByLabel('Loading details')).toBeVisible();
   await captureScreen(page, 'title-detail-loading');
+});
+
+test('Title detail when the server is unreachable', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({
+    viewer: {},
+    path: '/titles/dune-2021',
+    beforeRender: () => setNetworkState(page, 'offline'),
+  });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'title-detail-error');
 });
 
 test('a catalogue without artwork', async ({ device, page }) => {

@@ -7,7 +7,7 @@ import {
   type TextVariant,
 } from '../../constants/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

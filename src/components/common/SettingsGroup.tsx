@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { SettingsDivider } from './SettingsDivider';
 
 interface SettingsGroupProps {
   title?: string;
@@ -30,7 +31,7 @@ export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <SettingsDivider />}
             {row}
           </Fragment>
         ))}
@@ -48,5 +49,4 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   caption: { paddingHorizontal: 2 },
   card: { padding: 0 },
-  divider: { height: 1, backgroundColor: colors.divider },
 });

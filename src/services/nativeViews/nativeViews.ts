@@ -9,7 +9,7 @@ export interface NativeImageProps {
 }
 
 /** A point in the unit square: `{ x: 0, y: 0 }` is the top left corner. */
-export interface GradientPoint {
+interface GradientPoint {
   x: number;
   y: number;
 }
