@@ -48,8 +48,18 @@ const WATCHED = [
 
 const VIEWER = { watchlist: WATCHLIST, watched: WATCHED };
 
+function allowNotifications(page) {
+  return page.evaluate(() =>
+    window.nightreelDev.services.notifier.requestPermission(),
+  );
+}
+
 test('watchlist', async ({ device, page }) => {
-  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await device.openApp({
+    viewer: VIEWER,
+    path: '/library',
+    beforeRender: allowNotifications,
+  });
   await expect(getTitleRow(page, 'Whiplash')).toBeVisible();
   await captureScreen(page, 'library-watchlist');
 
@@ -65,7 +75,11 @@ test('watchlist', async ({ device, page }) => {
 });
 
 test('sort and filter', async ({ device, page }) => {
-  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await device.openApp({
+    viewer: VIEWER,
+    path: '/library',
+    beforeRender: allowNotifications,
+  });
   await page.getByRole('button', { name: /^Sort by/ }).click();
   await captureScreen(page, 'library-sort');
 
@@ -79,7 +93,11 @@ test('sort and filter', async ({ device, page }) => {
 });
 
 test('journal', async ({ device, page }) => {
-  await device.openApp({ viewer: VIEWER, path: '/library' });
+  await device.openApp({
+    viewer: VIEWER,
+    path: '/library',
+    beforeRender: allowNotifications,
+  });
   await openWatchedTab(page);
   await captureScreen(page, 'library-watched');
 });
@@ -113,6 +131,7 @@ test('absent titles', async ({ device, page }) => {
       ],
     },
     path: '/library',
+    beforeRender: allowNotifications,
   });
   await expect(page.getByText('No longer listed')).toBeVisible();
   await captureScreen(page, 'library-unlisted-title');

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import {
   buildWatchlistItems,
   WATCHLIST_SORTS,
@@ -15,6 +17,7 @@ import {
 import { useSetting } from '../../hooks/useSetting';
 import { useViewerAccess } from '../../hooks/useViewerAccess';
 import { watchlistSortSetting } from '../../store/librarySettings';
+import { BlockedAlertsNotice } from '../alerts/BlockedAlertsNotice';
 import { StateView } from '../common/StateView';
 import { AbsentTitleRow } from './AbsentTitleRow';
 import { LibraryList } from './LibraryList';
@@ -80,14 +83,26 @@ export function Watchlist() {
       renderRow={renderRow}
       emptyView={<NoMatchesView filter={filter} />}
       header={
-        <LibraryToolbar
-          filter={filter}
-          searchLabel="Search your watchlist"
-          sortChip={
-            <SortChip setting={watchlistSortSetting} sorts={WATCHLIST_SORTS} />
-          }
-        />
+        <>
+          {!filter.isSearchOpen && (
+            <BlockedAlertsNotice style={styles.notice} />
+          )}
+          <LibraryToolbar
+            filter={filter}
+            searchLabel="Search your watchlist"
+            sortChip={
+              <SortChip
+                setting={watchlistSortSetting}
+                sorts={WATCHLIST_SORTS}
+              />
+            }
+          />
+        </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+});
