@@ -75,7 +75,7 @@ describe('browsing', () => {
     ['Genre', 'Comedy', 'Amélie'],
     ['Decade', '1970s', 'Alien'],
     ['Runtime', 'Under 90 min', 'Dark'],
-    ['Language', 'French', 'Amélie'],
+    ['Language', 'FR', 'Amélie'],
   ])('filters by %s', async (filterLabel, choiceLabel, expectedName) => {
     await renderBrowse();
 
