@@ -115,9 +115,12 @@ class BrowseIndex:
         return self._bitmaps.get(key, EMPTY_BITMAP)
 
     def _find_current_offers(self, offer_key: Key, date: datetime.date) -> BitMap:
+        offers = self._get_bitmap(("offer", *offer_key))
+        if not offers:
+            return EMPTY_BITMAP
         upcoming = self._list_dated(("added", *offer_key), date + ONE_DAY, datetime.date.max)
         expired = self._list_dated(("leaving", *offer_key), datetime.date.min, date)
-        return self._get_bitmap(("offer", *offer_key)) - EMPTY_BITMAP.union(*upcoming, *expired)
+        return offers - EMPTY_BITMAP.union(*upcoming, *expired)
 
     def _list_dated(self, prefix: Key, start: datetime.date, end: datetime.date) -> list[BitMap]:
         """Return the bitmaps under `prefix` dated from `start` up to, but excluding, `end`."""
