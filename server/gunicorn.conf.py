@@ -1,7 +1,11 @@
 """Gunicorn settings. WEB_CONCURRENCY sets the number of workers, and PORT the port."""
 
 import os
+import subprocess
+import sys
+from typing import cast
 
+from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
 # Workers are the unit of parallelism, so BLAS threads would only compete with them.
@@ -10,17 +14,32 @@ os.environ.setdefault("OPENBLAS_NUM_THREADS", "1")
 # Socket.IO connections stay open and would exhaust the threads of a threaded worker.
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_connections = 10_000
 keepalive = 75
+# Open sockets never finish, so a stopping worker always waits this long.
+graceful_timeout = 10
+
+
+def on_starting(_arbiter: Arbiter) -> None:
+    """Exit on bad settings, rather than restart failing workers forever."""
+    # A child process, because this one must import nothing that gevent patches later.
+    check = subprocess.run([sys.executable, "-m", "nightreel.production.web_settings_check"])
+    if check.returncode:
+        sys.exit(check.returncode)
 
 
 def post_worker_init(worker: Worker) -> None:
     """Load the indexes before the worker accepts a request."""
     # Imported here, after gevent has patched the worker's standard library.
     import gevent
+    from flask import Flask
 
+    from nightreel.live_updates.announcer import get_announcer
     from nightreel.warm_up import warm_up_app
 
-    warm_up = gevent.spawn(warm_up_app, worker.wsgi)
+    app = cast(Flask, worker.wsgi)
+    warm_up = gevent.spawn(warm_up_app, app)
     while not warm_up.ready():
         worker.notify()
         warm_up.join(timeout=1)
+    get_announcer(app).start_polling()

@@ -15,9 +15,11 @@ from werkzeug.serving import run_simple
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, create_temporary_database, migrate_database
+from dev.provider import add_dev_provider
 from dev.sample_loader import load_sample
 from nightreel.catalogue.feed_reader import FeedError
 from nightreel.database import db, explain_database_errors
+from nightreel.live_updates.announcer import get_announcer
 from nightreel.services import get_services
 from nightreel.settings import Settings, load_settings
 from nightreel.weather.errors import WeatherLoadError
@@ -31,6 +33,8 @@ def prepare_catalogue(settings: Settings, extra_paths: Sequence[Path]) -> bool:
     try:
         with db.engine.begin() as connection:
             is_sample = load_sample(connection, datetime.date.today(), extra_paths)
+            if is_sample:
+                add_dev_provider(connection)
         if settings.metar_source:
             refresh_weather(settings.metar_source)
     except FeedError as error:
@@ -81,11 +85,12 @@ def run_dev_server(
         explain_database_errors(),
         open_storage(load_settings().database_url) as (database_url, cloud_directory),
     ):
-        settings = Settings(database_url=database_url)
+        settings = Settings(database_url=database_url, redis_url=None)
         app = create_dev_app(settings, cloud_directory)
         migrate_database(app)
         with app.app_context():
             is_sample = prepare_catalogue(settings, extra_titles)
+        get_announcer(app).start_polling()
         catalogue_name = "the sample catalogue" if is_sample else "the imported catalogue"
         click.echo(f"Serving {catalogue_name} at http://{host}:{port}/api/v1")
         run_simple(host, port, app, threaded=True)

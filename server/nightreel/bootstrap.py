@@ -4,6 +4,8 @@ from nightreel.assistant.catalogue_index import build_assistant_index
 from nightreel.assistant.editorial import read_editorials
 from nightreel.assistant.engine import AssistantEngine
 from nightreel.catalogue.indexed_catalogue import IndexedCatalogue
+from nightreel.feeds.import_queue import CeleryImportQueue
+from nightreel.feeds.mailer import SmtpMailer
 from nightreel.recommendations.snapshot_source import create_snapshot_source
 from nightreel.services import Services
 from nightreel.settings import Settings
@@ -18,4 +20,6 @@ def build_services(settings: Settings) -> Services:
         snapshots=snapshots,
         assistant=AssistantEngine(catalogue, snapshots, read_editorials),
         weather=DatabaseWeatherSource(),
+        import_queue=CeleryImportQueue(settings.redis_url),
+        mailer=SmtpMailer(),
     )

@@ -6,6 +6,8 @@ from flask import current_app
 
 from nightreel.assistant.service import AssistantService
 from nightreel.catalogue.source import CatalogueSource
+from nightreel.feeds.import_queue import ImportQueue
+from nightreel.feeds.mailer import Mailer
 from nightreel.recommendations.snapshot_source import SnapshotSource
 from nightreel.weather.source import WeatherSource
 
@@ -18,6 +20,8 @@ class Services:
     snapshots: SnapshotSource
     assistant: AssistantService
     weather: WeatherSource
+    import_queue: ImportQueue
+    mailer: Mailer
 
 
 def get_services() -> Services:

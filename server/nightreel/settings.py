@@ -1,21 +1,41 @@
 """Process settings, read from the environment or a `.env` file."""
 
-from pydantic import Field, ValidationError, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nightreel.api.errors import format_field_path
 
 POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
+EMAIL_PATTERN = r"^[^\s@<>,;]+@[^\s@<>,;]+$"
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
 
     database_url: str = "postgresql+psycopg:///nightreel"
     # How often a process looks for a new import. At 0, requests wait for its indexes to be built.
     catalogue_check_interval_seconds: float = Field(default=0.25, ge=0)
     # The path or URL of a METAR bulk CSV. Without one the weather table stays empty.
     metar_source: str | None = None
+
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://")
+    ratelimit_enabled: bool = True
+    ratelimit_per_minute: int = Field(default=12_000, ge=1)
+    # How many reverse proxies append to X-Forwarded-For. No default is right for every deployment.
+    trusted_proxy_count: int | None = Field(default=None, ge=0)
+    access_log_enabled: bool = False
+
+    feed_max_upload_bytes: int = Field(default=256 * 1024**2, ge=1, le=2 * 1024**3)
+    feed_max_expanded_characters: int = Field(default=1024**3, ge=1, le=2 * 1024**3)
+
+    mail_server: str | None = None
+    mail_port: int = Field(default=587, ge=1, le=65_535)
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: str | None = Field(default=None, pattern=EMAIL_PATTERN)
 
     @field_validator("database_url")
     @classmethod
@@ -36,3 +56,14 @@ def load_settings() -> Settings:
             for detail in error.errors()
         )
         raise SystemExit("\n".join(problems)) from None
+
+
+def require_settings(settings: Settings, *field_names: str) -> None:
+    """Exit with one line per setting of `field_names` that is not set."""
+    problems = [
+        f"Missing setting {name.upper()}: see docs/operations.md."
+        for name in field_names
+        if getattr(settings, name) is None
+    ]
+    if problems:
+        raise SystemExit("\n".join(problems))

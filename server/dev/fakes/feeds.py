@@ -1,0 +1,20 @@
+"""Stand-ins for the Celery worker and the SMTP server."""
+
+import click
+from flask_mail import Message
+
+from nightreel.feeds.jobs import run_provider_imports
+from nightreel.feeds.reports import send_due_reports
+from nightreel.services import get_services
+
+
+class InlineImportQueue:
+    def enqueue_imports(self, provider_id: str) -> None:
+        run_provider_imports(provider_id)
+        send_due_reports(get_services().mailer)
+
+
+class ConsoleMailer:
+    def send_message(self, message: Message) -> None:
+        recipients = ", ".join(map(str, message.recipients))
+        click.echo(f"To: {recipients}\nSubject: {message.subject}\n\n{message.body}")

@@ -1,0 +1,69 @@
+"""One request budget per client address, shared by all processes through Redis."""
+
+import ipaddress
+from http import HTTPStatus
+from typing import Any
+
+from flask import Flask, Response, request
+from flask_limiter import ApplicationLimit, Limiter, RateLimitExceeded
+
+from nightreel.api.errors import ApiError, handle_api_error
+from nightreel.settings import Settings
+
+# POST routes rank or match titles, and take several times as long as a lookup.
+POST_COST = 5
+WINDOW_SECONDS = 60
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+# After a timeout, in seconds, a process counts in its own memory until Redis answers again.
+REDIS_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 0.25, "socket_timeout": 0.25}
+HEALTH_ENDPOINT = "catalogue.get_health"
+
+
+def get_client_address(trusted_proxy_count: int) -> str:
+    """Each proxy appends its peer to X-Forwarded-For. Earlier entries are the client's claims."""
+    if 0 < trusted_proxy_count <= len(request.access_route):
+        return request.access_route[-trusted_proxy_count]
+    return request.remote_addr or ""
+
+
+def build_client_key(client_address: str) -> str:
+    """Return the IPv4 address or the IPv6 network, all of which one subscriber can use."""
+    # Some proxies append the client's port: 203.0.113.1:50000 or [2001:db8::1]:50000.
+    if client_address.count(":") <= 1:
+        return client_address.partition(":")[0] or "unknown"
+    try:
+        address = ipaddress.IPv6Address(client_address.removeprefix("[").partition("]")[0])
+    except ValueError:
+        return "unknown"
+    network = ipaddress.IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
+
+
+def get_request_cost() -> int:
+    return POST_COST if request.method == "POST" else 1
+
+
+def handle_exceeded_limit(_error: RateLimitExceeded) -> Response:
+    message = "Too many requests from this address. Try again in a minute."
+    response = handle_api_error(ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", message))
+    response.headers["Retry-After"] = str(WINDOW_SECONDS)
+    return response
+
+
+def register_rate_limits(app: Flask, settings: Settings) -> None:
+    if not settings.ratelimit_enabled:
+        return
+    trusted_proxy_count = settings.trusted_proxy_count or 0
+    limiter = Limiter(
+        lambda: build_client_key(get_client_address(trusted_proxy_count)),
+        app=app,
+        application_limits=[
+            ApplicationLimit(f"{settings.ratelimit_per_minute}/minute", cost=get_request_cost)
+        ],
+        storage_uri=settings.redis_url or "memory://",
+        storage_options=REDIS_OPTIONS,
+        in_memory_fallback_enabled=True,
+        swallow_errors=True,
+    )
+    app.register_error_handler(RateLimitExceeded, handle_exceeded_limit)
+    limiter.request_filter(lambda: request.endpoint == HEALTH_ENDPOINT)
