@@ -21,12 +21,15 @@ HEADER = """\
 """
 PRIOR_MATCH_RATE = 0.2
 PRIOR_STRENGTH = 10
+# The odds of a term in nearly every plot, such as "the", are too unstable to compare.
+MAX_RATE = 0.9
 MIN_DESCRIPTION_COUNT = 3
 MIN_PLOT_COUNT = 8
 
 
 def compute_log_odds(probability: float) -> float:
-    return math.log(probability / (1 - probability))
+    capped = min(probability, MAX_RATE)
+    return math.log(capped / (1 - capped))
 
 
 def compute_weight(match_count: int, description_count: int, plot_rate: float) -> float:

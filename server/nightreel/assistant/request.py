@@ -82,6 +82,8 @@ class Request:
     """The titles asked about or, for `similar`, the titles to resemble."""
     topic: str = ""
     """For `fact` and `chat`, the name of the cue that was matched."""
+    extra_topics: tuple[str, ...] = ()
+    """For `fact`, the further facts that the same message asks for."""
     description: str = ""
     """For `identify`, everything that the viewer has remembered so far."""
     unknown_title: str = ""
@@ -91,6 +93,10 @@ class Request:
     """A word that the viewer ruled out and that the catalogue cannot judge, such as "cheesy"."""
     rejected_indices: frozenset[int] = frozenset()
     """Titles that were already shown for this request, or that the viewer turned down."""
+    avoids_taste: bool = False
+    """The viewer wants a change from what they usually like."""
+    is_unclear: bool = False
+    """The message had words that were not understood, and nothing else to narrow the choice."""
     is_follow_up: bool = False
 
     @property

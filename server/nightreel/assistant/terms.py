@@ -35,3 +35,8 @@ def is_common_word(word: str) -> bool:
     """Return whether `word` is everyday English, and so neither a misspelling nor a rare name."""
     _, description_count = _load_statistics().get(_STEMMER.stemWord(word), (0, 0))
     return description_count >= MIN_COMMON_TERM_COUNT
+
+
+def is_dictionary_word(word: str) -> bool:
+    """Return whether `word` is known at all, however rare."""
+    return _STEMMER.stemWord(word) in _load_statistics()

@@ -84,7 +84,8 @@ def _answer_availability(context: ReplyContext, details: TitleDetails) -> str:
         leaving_dates = [offer.leaving_on for offer in own if offer.leaving_on]
         if len(leaving_dates) < len(own):
             return answer
-        return f"{answer} {render('fact.leaving', date=f'{max(leaving_dates).day} {max(leaving_dates):%B}')}"
+        last_day = max(leaving_dates)
+        return f"{answer} {render('fact.leaving', date=f'{last_day.day} {last_day:%B}')}"
     if included:
         return _render_fact(context, details, "elsewhere", name_platforms(included))
     if offers:
@@ -95,6 +96,10 @@ def _answer_availability(context: ReplyContext, details: TitleDetails) -> str:
 def _answer_overview(context: ReplyContext, details: TitleDetails) -> str:
     overview = details.title.overview or describe_merits(context.viewer.snapshot, details.index)
     return _render_fact(context, details, "overview", overview)
+
+
+def _answer_genre(context: ReplyContext, details: TitleDetails) -> str:
+    return _render_fact(context, details, "genre", join_names(details.title.genres))
 
 
 def _answer_rating(context: ReplyContext, details: TitleDetails) -> str:
@@ -117,11 +122,11 @@ def _judge_trait(context: ReplyContext, details: TitleDetails, criterion: Criter
         person = join_names(criterion.list_labels("directors") + criterion.list_labels("cast"))
         return render("trait.credited" if holds else "trait.uncredited", person=person, **values)
     if criterion.group == "topic":
-        # A subject that only the keywords hold may be a twist, so it is neither confirmed nor denied.
+        # A subject that only the keywords hold may be a twist, so it is never confirmed.
         themes = context.viewer.snapshot.stated_themes.get_labels(details.index)
         if criterion.label in {f"about {THEMES[theme].topic}" for theme in themes}:
             return render("trait.yes", **values)
-        return _answer_overview(context, details)
+        return f"{render('trait.undisclosed')} {_answer_overview(context, details)}"
     if criterion.group == "mood":
         # Ruling a mood out is stricter than asking for it, which suits "is it scary?".
         is_clear = grade_criterion(context.viewer, replace(criterion, is_negated=True))[
@@ -131,7 +136,10 @@ def _judge_trait(context: ReplyContext, details: TitleDetails, criterion: Criter
             "trait.yes" if holds else "trait.no" if is_clear else "trait.partly", **values
         )
         if title.moods:
-            return f"{verdict} {render('trait.moods', moods=join_names(title.moods))}"
+            moods = join_names(
+                [mood for mood in title.moods if mood not in criterion.list_labels("moods")]
+            )
+            return f"{verdict} {moods and render('trait.moods', moods=moods)}"
         return f"{verdict} {render('trait.from_genres')}"
     merits = describe_merits(context.viewer.snapshot, details.index)
     return render(
@@ -152,6 +160,7 @@ ANSWER_BY_TOPIC: dict[str, Answer] = {
     "runtime": _answer_runtime,
     "availability": _answer_availability,
     "overview": _answer_overview,
+    "genre": _answer_genre,
     "rating": _answer_rating,
     "trait": _answer_trait,
     "year": lambda context, details: context.phrases.render_phrase(
@@ -172,12 +181,15 @@ ANSWER_BY_TOPIC: dict[str, Answer] = {
 
 
 def compose_fact(context: ReplyContext, subjects: list[TitleDetails]) -> Draft:
-    topic = context.request.topic
+    topic, extra_topics = context.request.topic, context.request.extra_topics
     sentences = []
     for details in subjects:
-        states_availability = topic == "availability" and not is_watched(context, details)
+        states_availability = "availability" in (topic, *extra_topics) and not is_watched(
+            context, details
+        )
         status = "" if states_availability else describe_status(context, details)
-        sentences += [PARAGRAPH_BREAK, ANSWER_BY_TOPIC[topic](context, details), status]
+        answers = [ANSWER_BY_TOPIC[item](context, details) for item in (topic, *extra_topics)]
+        sentences += [PARAGRAPH_BREAK, *answers, status]
     prompts = context.phrases.list_prompts("after_fact")
     if topic == "director" and subjects[0].title.directors:
         prompts += context.phrases.list_prompts(

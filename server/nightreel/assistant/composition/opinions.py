@@ -12,6 +12,7 @@ from nightreel.assistant.composition.subjects import (
 from nightreel.catalogue.feed_schemas import Review
 from nightreel.recommendations.reasons import find_closest_liked
 from nightreel.recommendations.traits import (
+    IMPLIED_MOOD_BY_GENRE,
     add_article,
     describe_traits,
     find_shared_traits,
@@ -31,7 +32,8 @@ def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) 
     likeness = snapshot.features.score_pairs([details.index], liked_indices)
     index = liked_indices[int(likeness.argmax())]
     traits = find_shared_traits(snapshot, details.index, index)
-    shared_count = len(traits.genres + traits.moods + traits.themes + traits.directors)
+    moods = set(traits.moods).difference(IMPLIED_MOOD_BY_GENRE.values())
+    shared_count = len([*traits.genres, *moods, *traits.themes, *traits.directors])
     if shared_count < MIN_SHARED_TRAIT_COUNT:
         return context.phrases.render_phrase("opinion.distant_fit")
     phrase = describe_traits(

@@ -3,49 +3,46 @@
 from collections.abc import Iterator
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
+from nightreel.assistant.parsing.comparatives import MINUTE_STEP
+from nightreel.assistant.request import Request
+from nightreel.catalogue.schemas import Title
 
 SHOWN_CARD_COUNT = 3
 LONG_FILM_MINUTES = 110
 RECENT_YEAR = 2000
+OPEN_GROUPS = ("kind", "runtime", "platform")
 HEAVY_MOODS = frozenset({"dark", "violent", "scary"})
 
 
-def _list_prompt_entries(
-    context: ReplyContext, shown: list[TitleDetails], spare: list[TitleDetails]
-) -> Iterator[str]:
-    """A refinement is offered only where one of the `spare` candidates would satisfy it."""
-    request = context.request
-    titles, spare_titles = [item.title for item in shown], [item.title for item in spare]
+def _list_film_runtimes(titles: list[Title]) -> list[int]:
+    return [title.runtime_min for title in titles if title.runtime_min and title.kind != "series"]
+
+
+def _list_comparatives(request: Request, shown: list[Title], spare: list[Title]) -> Iterator[str]:
+    """Offer a comparative only where one of the `spare` candidates would satisfy it."""
+    runtimes, spare_runtimes = _list_film_runtimes(shown), _list_film_runtimes(spare)
+    is_long = max(runtimes, default=0) > LONG_FILM_MINUTES
+    if is_long and any(runtime < min(runtimes) - MINUTE_STEP for runtime in spare_runtimes):
+        yield "shorter"
+    if request.select_criteria("era"):
+        return
+    years = [title.year for title in shown]
+    if min(years) >= RECENT_YEAR and any(title.year < min(years) for title in spare):
+        yield "older"
+    elif any(title.year > max(years) for title in spare):
+        yield "newer"
+
+
+def _list_prompt_entries(request: Request, shown: list[Title], spare: list[Title]) -> Iterator[str]:
     if spare:
         yield "more"
-    yield "first_opinion"
-    runtimes = [
-        title.runtime_min for title in titles if title.runtime_min and title.kind != "series"
-    ]
-    if (
-        runtimes
-        and max(runtimes) > LONG_FILM_MINUTES
-        and any(
-            title.kind != "series" and 0 < (title.runtime_min or 0) < min(runtimes)
-            for title in spare_titles
-        )
-    ):
-        yield "shorter"
-    if not request.select_criteria("era"):
-        years = [title.year for title in titles]
-        if min(years) >= RECENT_YEAR and any(title.year < min(years) for title in spare_titles):
-            yield "older"
-        elif any(title.year > max(years) for title in spare_titles):
-            yield "newer"
-    is_open = (
-        not request.select_criteria("genre", "mood", "topic", "person", "origin", "era")
-        and not request.subjects
-    )
-    if is_open and not request.select_criteria("audience", "occasion"):
-        if any(HEAVY_MOODS.intersection(title.moods) for title in titles):
-            yield "lighter"
+    yield "first_opinion" if len(shown) > 1 else "only_opinion"
+    yield from _list_comparatives(request, shown, spare)
+    is_open = not request.subjects and all(item.group in OPEN_GROUPS for item in request.criteria)
+    if is_open and any(HEAVY_MOODS.intersection(title.moods) for title in shown):
+        yield "lighter"
     if is_open and not request.select_criteria("kind", "runtime"):
-        yield "film" if titles[0].kind == "series" else "series"
+        yield "film" if shown[0].kind == "series" else "series"
     if not spare:
         yield "surprise"
 
@@ -53,7 +50,8 @@ def _list_prompt_entries(
 def list_refinement_prompts(context: ReplyContext, suggestions: list[TitleDetails]) -> list[str]:
     if not suggestions:
         return context.phrases.list_prompts("start")
+    titles = [details.title for details in suggestions]
     entries = _list_prompt_entries(
-        context, suggestions[:SHOWN_CARD_COUNT], suggestions[SHOWN_CARD_COUNT:]
+        context.request, titles[:SHOWN_CARD_COUNT], titles[SHOWN_CARD_COUNT:]
     )
     return [prompt for entry in entries for prompt in context.phrases.list_prompts(entry)]

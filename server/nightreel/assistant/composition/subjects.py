@@ -5,7 +5,7 @@ from nightreel.recommendations.eligibility import build_availability_mask
 from nightreel.recommendations.reasons import describe_merits
 
 # A namesake with a smaller share of the chosen title's votes is not worth a mention.
-MIN_NAMESAKE_VOTE_SHARE = 0.02
+MIN_NAMESAKE_VOTE_SHARE = 0.08
 
 
 def _find_notable_namesake(context: ReplyContext) -> int | None:

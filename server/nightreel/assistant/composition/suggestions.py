@@ -11,8 +11,9 @@ from nightreel.assistant.composition.wording import (
     describe_request,
     describe_wishes,
 )
+from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.ranking.moment import Moment
-from nightreel.assistant.request import Criterion, Group
+from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Shortfall
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION, PLATFORMS_BY_ID
 from nightreel.recommendations.traits import join_names
@@ -20,12 +21,16 @@ from nightreel.recommendations.traits import join_names
 REMARK_GROUPS: tuple[Group, ...] = ("occasion", "audience", "acclaim", "genre", "mood", "kind")
 
 
+def _is_unclear(request: Request) -> bool:
+    return request.is_unclear and all(item.group == "kind" for item in request.criteria)
+
+
 def _choose_remark(context: ReplyContext, moment: Moment | None) -> str:
     """Open with a word on the occasion or the genre, unless the reply continues a list."""
     request = context.request
     if moment:
         return context.phrases.render_choice(moment.remarks)
-    if request.is_follow_up or request.subjects or request.unknown_title:
+    if request.is_follow_up or request.subjects or request.unknown_title or _is_unclear(request):
         return ""
     criteria = (item for group in REMARK_GROUPS for item in request.select_criteria(group))
     if remarks := next((item.remarks for item in criteria if item.remarks), None):
@@ -36,15 +41,20 @@ def _choose_remark(context: ReplyContext, moment: Moment | None) -> str:
 
 def _choose_lead(context: ReplyContext, description: str) -> str:
     request = context.request
-    if request.subjects and any(item.group != "kind" for item in request.criteria) and description:
+    is_refined = any(item.group != "kind" and not item.is_negated for item in request.criteria)
+    if request.subjects and is_refined and description:
         return "similar_refined"
     if request.subjects:
         return "similar_again" if request.is_follow_up else "similar"
+    if request.avoids_taste and not (description or request.is_follow_up):
+        return "novelty"
+    if _is_unclear(request):
+        return "unclear"
     if request.is_follow_up:
         return "follow_up" if description else "again"
-    if description:
+    if description and description != get_criterion("film").noun:
         return "described" if description.startswith(UNNAMED_HEAD) else "named"
-    if request.criteria:
+    if any(item.group != "kind" for item in request.criteria):
         return "occasion"
     return "by_taste" if context.viewer.liked_indices else "open"
 
@@ -107,7 +117,10 @@ def compose_shortfall(
         explanation = phrases.render_phrase("shortfall.unsubscribed", platform=platform)
     else:
         explanation = phrases.render_phrase(f"shortfall.{shortfall.cause}", description=description)
-    requirement_count = sum(not item.is_preference for item in context.request.criteria)
+    requirement_count = sum(
+        not item.is_preference and item != get_criterion("film")
+        for item in context.request.criteria
+    )
     is_only_subject = requirement_count == 1 and not seeds and not platform
     if shortfall.relaxable is None or is_only_subject:
         return Draft(

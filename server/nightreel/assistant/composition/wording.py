@@ -45,20 +45,25 @@ def _describe_head(request: Request) -> str:
     )
     ends_phrase = [item.is_alternative for item in criteria[1:]] + [True]
     labels = [
-        (item.noun if is_last else "") or item.label
+        (item.noun or f"{UNNAMED_HEAD} {item.label}") if is_last else item.label
         for item, is_last in zip(criteria, ends_phrase, strict=True)
     ]
     return _join_labels(criteria, labels, " ")
 
 
+def _describe_suffix(request: Request, group: Group) -> str:
+    """Return "with Al Pacino and Robert De Niro", without repeating a label or a preposition."""
+    unique = list({item.label: item for item in request.select_criteria(group)}.values())
+    criteria = [item for item in unique if item.label != FREE_TOPIC_LABEL] or unique
+    labels = [item.label for item in criteria]
+    shortened = [label.removeprefix(f"{labels[0].split()[0]} ") for label in labels[1:]]
+    return _join_labels(criteria, labels[:1] + shortened, " and ")
+
+
 def describe_wishes(request: Request) -> str:
     """Return "tense Korean thrillers from the 2000s", or "" when nothing is required."""
-    parts = [_describe_head(request)]
-    for group in SUFFIX_GROUPS:
-        criteria = request.select_criteria(group)
-        criteria = [item for item in criteria if item.label != FREE_TOPIC_LABEL] or criteria[:1]
-        parts.append(_join_labels(criteria, [item.label for item in criteria], " and "))
-    description = " ".join(filter(None, parts))
+    suffixes = [_describe_suffix(request, group) for group in SUFFIX_GROUPS]
+    description = " ".join(filter(None, [_describe_head(request), *suffixes]))
     return "" if description == UNNAMED_HEAD else description
 
 

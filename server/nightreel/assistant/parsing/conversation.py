@@ -17,18 +17,20 @@ from nightreel.assistant.schemas import AssistantRequest, ChatMessage
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 OFFER_PATTERN = re.compile(r"Shall I ([^?]{1,200})\?$")
+CREDIT_TOPICS = ("director", "cast", "overview", "age_rating")
 SEARCH_INTENTS = ("recommend", "similar")
 
 
-def _parse_chat(message: ParsedMessage) -> Request:
-    asks_about_title = message.fact_topic or message.card_positions or message.has_cue("opinion")
+def _choose_chat_topic(message: ParsedMessage) -> str:
     if message.chat_topic:
-        return Request("chat", topic=message.chat_topic)
+        return message.chat_topic
     if message.fact_topic == "spoiler":
-        return Request("chat", topic="spoiler")
-    if asks_about_title and not message.unparsed_words:
-        return Request("chat", topic="which_title")
-    return Request("chat", topic="off_topic" if message.has_cue("question") else "not_understood")
+        return "spoiler"
+    if (message.asks_question or message.card_positions) and not message.unparsed_words:
+        return "which_title"
+    if message.fact_topic in CREDIT_TOPICS or message.has_cue("worth"):
+        return "unknown_title"
+    return "off_topic" if message.has_cue("question") else "not_understood"
 
 
 class Conversation:
@@ -43,11 +45,13 @@ class Conversation:
         self._listed_indices: Sequence[int] = ()
         # The titles to which "it" and "which one" refer.
         self._focus_indices: Sequence[int] = ()
+        # Titles that the viewer said they had seen, which the journal may lack.
+        self._seen_indices: set[int] = set()
         # What the latest reply offered to do, to which "yes" agrees.
         self._offer = ""
 
     def add_message(self, text: str) -> None:
-        snapshot = self._snapshot
+        snapshot, previous = self._snapshot, self.request
         message = parse_message(text, snapshot, self._current_year)
         if self._offer and message.has_cue("agree"):
             message = parse_message(self._offer, snapshot, self._current_year)
@@ -58,18 +62,30 @@ class Conversation:
             or parse_namesake_choice(message, self.request, snapshot)
             or parse_question(message, subjects, self.request)
             or parse_search(message, subjects, self._search, snapshot, self._focus_indices)
-            or _parse_chat(message)
+            or Request("chat", topic=_choose_chat_topic(message))
         )
+        if message.has_cue("liking", "seen"):
+            self._seen_indices.update(subject.title_index for subject in message.mentions)
         if self.request.intent in SEARCH_INTENTS:
+            rejected_indices = self.request.rejected_indices | self._seen_indices
+            self.request = replace(self.request, rejected_indices=rejected_indices)
             is_answerable = self.request.intent == "recommend" or self.request.subjects
             self._search = self.request if is_answerable else None
         elif self.request.subjects:
-            self._focus_indices = self.request.subject_indices
-            if not set(self._focus_indices) <= set(self._listed_indices):
-                # "Something shorter" now starts from this title.
-                self._search = Request("similar", subjects=self.request.subjects[:1])
+            self._focus_on_subjects(previous)
         elif self.request.unknown_title:
             self._focus_indices = ()
+
+    def _focus_on_subjects(self, previous: Request) -> None:
+        self._focus_indices = self.request.subject_indices
+        if set(self._focus_indices) <= set(self._listed_indices):
+            return
+        # "Something shorter" now starts from this title.
+        self._search = Request("similar", subjects=self.request.subjects[:1])
+        # "Which is better?" compares it with the title that was asked about just before.
+        is_second_question = previous.intent not in SEARCH_INTENTS and len(self._focus_indices) == 1
+        earlier_indices = previous.subject_indices[:1] if is_second_question else []
+        self._listed_indices = [*earlier_indices, *self._focus_indices]
 
     def add_reply(self, reply: ChatMessage) -> None:
         offer = OFFER_PATTERN.search(reply.text)

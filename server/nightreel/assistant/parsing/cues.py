@@ -7,11 +7,14 @@ from nightreel.assistant.resources import read_toml
 
 _TABLES = read_toml("cues.toml")
 _MACRO_PATTERN = re.compile(r"(?<!\?P)<([a-z_]+)>")
+_LOOKBEHIND_PATTERN = re.compile(r"\(\?<[!=](?=[a-z])")
 
 
 def compile_cue(*alternatives: str) -> re.Pattern[str]:
     """Return a pattern that matches any alternative as whole words, with macros expanded."""
     source = _MACRO_PATTERN.sub(lambda match: _TABLES["macros"][match[1]], "|".join(alternatives))
+    # Without a boundary, "(?<!how )" would also look behind at "show ".
+    source = _LOOKBEHIND_PATTERN.sub(r"\g<0>\\b", source)
     return re.compile(rf"\b(?:{source})\b")
 
 

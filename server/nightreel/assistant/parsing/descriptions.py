@@ -1,5 +1,6 @@
 """Tells the description of a half-remembered title from a request, and adds to it."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -15,6 +16,8 @@ MIN_UNCUED_WORD_COUNT = 5
 MIN_STORY_WORD_COUNT = 3
 MIN_NARRATIVE_WORD_COUNT = 2
 MAX_DESCRIPTION_LENGTH = 10_000
+# A remembered line may be all filler: "I'll be back".
+QUOTATION_PATTERN = re.compile(r'["“]')
 HINT_GROUPS = frozenset({"era", "person", "topic", "origin"})
 
 
@@ -37,6 +40,7 @@ def _is_description(message: ParsedMessage) -> bool:
     if message.names_title and (message.asks_question or is_comparison):
         return message.has_cue("narrative", "memory") and word_count >= MIN_UNCUED_WORD_COUNT
     if message.has_cue("memory"):
+        word_count += MIN_NARRATIVE_WORD_COUNT * bool(QUOTATION_PATTERN.search(message.text))
         return word_count > 0 and (
             not message.has_cue("identify") or word_count >= MIN_NARRATIVE_WORD_COUNT
         )

@@ -14,23 +14,30 @@ EVENING_MINUTES = 360
 # A longer limit cannot mean one episode, so it applies to a whole series.
 MAX_EPISODE_MINUTES = 150
 
-_NUMBER = r"\d{1,4}(?:\.\d{1,2})?"
-_MINUTE_UNIT = r"(?:minutes?|mins?|m)"
-_UPPER_BOUND = r"(?:under|less than|shorter than|below)"
-_LOWER_BOUND = r"(?:over|more than|longer than|at least|above)"
+_MINUTE_UNIT = "(?:minutes?|mins?|m)"
+_UNDER = "(?P<under>under|less than|shorter than|below)"
+_OVER = "(?:over|more than|longer than|at least|above)"
+_NEGATION = (
+    rf"(?P<negation>(?:no|not|nothing|dont|cant|isnt|without)(?: [a-z]+){{0,3}}? (?={_OVER})"
+    r"|nothing (?=under))"
+)
+_MINIMUM = r"(?:between )?(?P<minimum>\d{1,3}) (?:and|to)(?! a half)"
+_HOURS = (
+    r"(?P<hours>\d{1,2}(?:\.\d{1,2})?|an|one|a couple(?: of)?|a few|(?=hour))"
+    r"(?P<half> and a half)? ?(?:hours?|hrs?|h)\b"
+    r"(?:(?P<trailing_half> and a half)|(?P<or_two> or 2)"
+    rf"|(?: and)? (?P<extra_minutes>[0-5]?\d)(?: {_MINUTE_UNIT})?\b(?! (?:s|years?)\b))?"
+)
+# "Forty five" is two tokens, 40 and 5.
+_MINUTES = rf"(?P<minutes>\d{{1,4}})(?:(?<=0) (?P<units>\d))?(?: ish)? {_MINUTE_UNIT}"
 DURATION_PATTERN = compile_cue(
-    rf"(?P<negation>(?:no|not|nothing|dont|cant|isnt|without)(?: [a-z]+){{0,3}}? (?={_LOWER_BOUND}))?"
-    rf"(?:(?P<under>{_UPPER_BOUND}) |(?P<over>{_LOWER_BOUND}) |(?:between )?(?P<minimum>\d{{1,3}}) (?:and|to) (?!a half))?"
-    r"(?:about |around |roughly )?"
-    r"(?:(?P<half_hour>half (?:an )?hour)"
-    rf"|(?P<hours>{_NUMBER}|an|one|a couple(?: of)?|a few|(?=hour))(?P<half> and a half)? ?(?:hours?|hrs?|h)\b"
-    rf"(?:(?P<trailing_half> and a half)|(?: and)? (?P<extra_minutes>[0-5]?\d)(?: {_MINUTE_UNIT})?\b(?! (?:s|years?)\b))?"
-    rf"|(?P<minutes>\d{{1,4}})(?:(?<=0) (?P<units>\d))?(?: ish)? {_MINUTE_UNIT})"
+    rf"{_NEGATION}?(?:(?:{_UNDER}|(?P<over>{_OVER})|{_MINIMUM}) )?(?:about |around |roughly )?"
+    rf"(?:(?P<half_hour>half (?:an )?hour)|{_HOURS}|{_MINUTES})"
     r"(?P<or_more> or (?:more|longer|over)| plus)?(?: or (?:less|shorter|under)| long)?"
 )
 HOURS_BY_WORD = {"": 1, "an": 1, "one": 1, "a couple": 2, "a couple of": 2, "a few": 3}
 SEASON_PATTERN = compile_cue(
-    rf"(?:(?P<over>{_LOWER_BOUND}) |(?P<under>{_UPPER_BOUND}) |(?:no|not) more than )?(?P<count>\d{{1,2}}) seasons"
+    rf"{_NEGATION}?(?:(?:{_UNDER}|(?P<over>{_OVER})) )?(?P<count>\d{{1,2}}) seasons"
 )
 TOTAL_PATTERN = compile_cue("finish|total|in all|altogether|get through|whole thing|binge")
 SERIES_PATTERN = compile_cue(
@@ -80,6 +87,7 @@ def _read_minutes(match: re.Match[str]) -> int:
     if match["minutes"]:
         return int(match["minutes"]) + int(match["units"] or 0)
     hours = HOURS_BY_WORD.get(match["hours"]) or float(match["hours"])
+    hours += bool(match["or_two"])
     hours += 0.5 if match["half"] or match["trailing_half"] else 0
     return round(hours * MINUTES_PER_HOUR) + int(match["extra_minutes"] or 0)
 
@@ -87,7 +95,8 @@ def _read_minutes(match: re.Match[str]) -> int:
 def _build_duration_criterion(match: re.Match[str], *, is_total: bool) -> Criterion:
     minutes = _read_minutes(match)
     duration = format_duration(minutes)
-    if (match["over"] and not match["negation"]) or match["or_more"]:
+    is_reversed = bool(match["negation"])
+    if match["under" if is_reversed else "over"] or match["or_more"]:
         return build_minimum_length(minutes, f"of {duration} or more")
     if match["under"]:
         return build_time_limit(minutes - 1, f"under {duration}", is_total=is_total)
@@ -101,7 +110,7 @@ def _build_duration_criterion(match: re.Match[str], *, is_total: bool) -> Criter
 
 def _build_season_criterion(match: re.Match[str]) -> Criterion:
     count = int(match["count"])
-    if match["over"]:
+    if match["over"] and not match["negation"]:
         condition = Condition(has={"kinds": ["series"]}, at_least={"season_counts": count})
         return Criterion("runtime", f"of {count} seasons or more", (condition,))
     limit = count - 1 if match["under"] else count

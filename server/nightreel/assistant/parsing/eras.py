@@ -16,12 +16,13 @@ RECENT_YEAR_COUNT = 4
 
 _PERIOD = rf"(?:(?:early|mid|late) )?(?:(?:19|20)?\d0 s|(?:19|20)\d\d|{'|'.join(DECADE_BY_WORD)})\b"
 ERA_PATTERN = compile_cue(
-    r"(?<!my )(?<!their )(?<!his )(?<!her )(?<!our )"
+    r"(?<!my )(?<!their )(?<!his )(?<!her )(?<!our )(?<!born in )"
     r"(?:(?P<before>before|pre|older than|earlier than|prior to) |(?P<until>until|up to) "
     r"|(?P<after>after|post|newer than|later than) |(?P<since>since) |(?P<around>around|circa) "
     rf"|(?P<between>between) )?(?:the )?(?P<first>{_PERIOD})"
     rf"(?: (?:(?(between)and|to) |until |through )?(?:the )?(?P<last>{_PERIOD}))?"
-    r"(?:(?P<onwards> onwards?| (?:or|and) (?:later|newer|after))|(?P<backwards> (?:or|and) (?:earlier|older|before)))?"
+    r"(?:(?P<onwards> onwards?| (?:or|and) (?:later|newer|after))"
+    r"|(?P<backwards> (?:or|and) (?:earlier|older|before)))?"
 )
 SETTING_PATTERN = compile_cue(rf"(?:set|takes? place) (?:in|during) (?:the )?(?P<period>{_PERIOD})")
 RELATIVE_PATTERN = compile_cue(

@@ -41,7 +41,10 @@ from nightreel.recommendations.snapshot import CatalogueSnapshot
 MAX_BARE_TOPIC_WORD_COUNT = 3
 # A request is read from its last tokens, which bounds the cost of a very long one.
 MAX_REQUEST_TOKEN_COUNT = 120
-IMPERATIVE_SHOW_PATTERN = compile_cue("<start>show")
+# "Show" as a verb names no kind, and "sounds fun" is a reaction rather than a request.
+IGNORED_PATTERN = compile_cue(
+    "<start>show", r"(?:sounds?|seems?) (?!too|like)(?:a bit |really |so )?\w+"
+)
 
 
 def _consume_cues(utterance: Utterance, cues: dict[str, re.Pattern[str]]) -> tuple[str, ...]:
@@ -59,7 +62,7 @@ def _correct_spelling(utterance: Utterance, snapshot: CatalogueSnapshot) -> None
 
 
 def _drop_implied_criteria(criteria: list[Criterion]) -> tuple[Criterion, ...]:
-    """Drop repeats, "film" beside a more exact kind, and "kids" beside an exact age."""
+    """Drop repeats, and vague criteria beside exact ones, such as "kids" beside an age."""
     film, series, children = map(get_criterion, ("film", "series", "kid"))
     unique = [item for index, item in enumerate(criteria) if item not in criteria[:index]]
     positives = [item for item in unique if not item.is_negated]
@@ -71,6 +74,10 @@ def _drop_implied_criteria(criteria: list[Criterion]) -> tuple[Criterion, ...]:
         implied.append(film)
     if any(item.group == "audience" and item != children for item in positives):
         implied.append(children)
+    if sum(item.group == "runtime" for item in positives) > 1:
+        implied.append(get_criterion("short"))
+    # "A horror for someone who dislikes horror" still asks for one.
+    implied += [replace(item, is_negated=True) for item in positives]
     return tuple(item for item in unique if item not in implied)
 
 
@@ -120,15 +127,15 @@ def parse_message(text: str, snapshot: CatalogueSnapshot, current_year: int) -> 
     lifted_groups = _consume_cues(utterance, LIFTED_GROUP_CUES)
     titles = consume_titles(utterance, snapshot)
     matches = titles.franchises + consume_people(utterance, snapshot)
-    unknown_person = consume_unknown_person(utterance)
     _correct_spelling(utterance, snapshot)
+    unknown_person = consume_unknown_person(utterance, snapshot)
     cue_text = utterance.text
     matches += consume_durations(utterance)
     matches += consume_ratings(utterance)
     matches += consume_eras(utterance, current_year, int(snapshot.years.max(initial=0)))
     comparatives = _consume_cues(utterance, COMPARATIVE_CUES)
     story_word_count = count_story_words(utterance)
-    utterance.consume_matches(IMPERATIVE_SHOW_PATTERN)
+    utterance.consume_matches(IGNORED_PATTERN)
     matches += consume_phrases(utterance)
     negated_topics, unknown_quality = consume_negated_words(utterance, get_text_index(snapshot))
 
@@ -140,7 +147,7 @@ def parse_message(text: str, snapshot: CatalogueSnapshot, current_year: int) -> 
         card_positions=card_positions,
         comparatives=comparatives,
         lifted_groups=lifted_groups,
-        fact_topic=next(iter(list_cues(FACT_CUES, cue_text)), ""),
+        fact_topics=tuple(list_cues(FACT_CUES, cue_text)),
         chat_topic=next(iter(list_cues(CHAT_CUES, cue_text)), ""),
         unknown_title=titles.unknown_name,
         unknown_person=unknown_person,

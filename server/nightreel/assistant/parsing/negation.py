@@ -63,6 +63,18 @@ def _is_alternative(
     return "or" in words and is_comparable
 
 
+def _is_suffix(utterance: Utterance, gap: Span, previous: Criterion, criterion: Criterion) -> bool:
+    """Return whether `criterion` only ends a negated phrase: "no war films", "not sci-fi heavy"."""
+    is_adjacent = not gap.positions and not utterance.tokens[gap.end].starts_clause
+    is_noun = criterion.group == "kind" or (previous.group, criterion.group) == ("genre", "mood")
+    return previous.is_negated and is_adjacent and is_noun
+
+
+def _is_negatable(criterion: Criterion) -> bool:
+    is_time_limit = criterion.group == "runtime" and bool(criterion.any_of[0].at_most)
+    return not is_time_limit and criterion.group not in UNNEGATED_GROUPS
+
+
 def apply_connectives(
     utterance: Utterance, matches: list[tuple[Span, Criterion]]
 ) -> list[Criterion]:
@@ -71,29 +83,19 @@ def apply_connectives(
     criteria: list[Criterion] = []
     previous_end = 0
     for span, criterion in sorted(matches, key=lambda match: match[0].start):
-        gap = Span(previous_end, span.start)
-        previous_end = span.end
-        previous = criteria[-1] if criteria else None
-        follows_negation = previous is not None and previous.is_negated
-        is_adjacent = not gap.positions and not utterance.tokens[span.start].starts_clause
-        # In "no horror films" the negation is of the genre, and "films" asks for nothing.
-        if follows_negation and is_adjacent and criterion.group == "kind":
-            continue
-        is_negative = (
-            is_negated(utterance, span, scope_starts)
-            or utterance.matches_at(NEGATION_CUES["tail"], span.end)
-            or (
-                previous is not None
-                and follows_negation
-                and _continues_negation(utterance, gap, previous, criterion)
-            )
-        )
-        is_limit = criterion.group == "runtime" and bool(criterion.any_of[0].at_most)
-        if is_negative and not is_limit and criterion.group not in UNNEGATED_GROUPS:
-            criteria.append(replace(criterion, is_negated=True, is_alternative=False))
-        elif not (is_negative and criterion.is_preference):
-            is_alternative = previous is not None and _is_alternative(
+        gap, previous_end = Span(previous_end, span.start), span.end
+        is_negative = is_negated(utterance, span, scope_starts)
+        is_negative |= utterance.matches_at(NEGATION_CUES["tail"], span.end)
+        is_alternative = False
+        for previous in criteria[-1:]:
+            is_negative |= previous.is_negated and _continues_negation(
                 utterance, gap, previous, criterion
             )
+            is_alternative = _is_alternative(utterance, gap, previous, criterion)
+        if criteria and _is_suffix(utterance, gap, criteria[-1], criterion):
+            continue
+        if is_negative and _is_negatable(criterion):
+            criteria.append(replace(criterion, is_negated=True))
+        elif not (is_negative and criterion.is_preference):
             criteria.append(replace(criterion, is_alternative=is_alternative))
     return criteria

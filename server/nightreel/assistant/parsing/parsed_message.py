@@ -15,7 +15,7 @@ class ParsedMessage:
     """The earlier cards that it refers to. The last card is -1."""
     comparatives: tuple[str, ...] = ()
     lifted_groups: tuple[str, ...] = ()
-    fact_topic: str = ""
+    fact_topics: tuple[str, ...] = ()
     chat_topic: str = ""
     unknown_title: str = ""
     unknown_person: str = ""
@@ -27,6 +27,10 @@ class ParsedMessage:
 
     def has_cue(self, *names: str) -> bool:
         return not self.cues.isdisjoint(names)
+
+    @property
+    def fact_topic(self) -> str:
+        return next(iter(self.fact_topics), "")
 
     @property
     def groups(self) -> set[Group]:

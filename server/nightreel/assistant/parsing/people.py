@@ -2,19 +2,24 @@
 
 from dataclasses import dataclass
 
-from nightreel.assistant.catalogue_index import get_name_index
+from nightreel.assistant.catalogue_index import get_name_index, get_text_index
 from nightreel.assistant.parsing.cues import NAME_CUES
 from nightreel.assistant.parsing.utterance import Span, Utterance
-from nightreel.assistant.parsing.vocabulary import find_phrases, list_content_positions
+from nightreel.assistant.parsing.vocabulary import (
+    find_correction,
+    find_phrases,
+    list_content_positions,
+)
 from nightreel.assistant.request import Condition, Criterion
 from nightreel.assistant.retrieval.name_index import NameIndex, find_closest_key
-from nightreel.assistant.terms import is_common_word
+from nightreel.assistant.terms import is_common_word, is_dictionary_word
 from nightreel.catalogue.names import build_name_key
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 MAX_NAME_LENGTH = 4
 MAX_FUZZY_SEARCH_COUNT = 3
 MIN_SURNAME_LENGTH = 4
+MIN_MISSPELT_SURNAME_LENGTH = 7
 
 
 @dataclass(frozen=True)
@@ -66,31 +71,44 @@ def _list_content_runs(utterance: Utterance) -> list[Span]:
     return [run for run in runs if len(run.positions) <= MAX_NAME_LENGTH]
 
 
-def _match_partial_name(utterance: Utterance, span: Span, names: NameIndex) -> str | None:
-    """Resolve a surname or a misspelt name."""
-    keys = _list_keys(utterance, span)
-    words = utterance.get_words(span)
-    is_rare = not all(map(is_common_word, words))
+def _is_surname_use(
+    utterance: Utterance, span: Span, name: str, snapshot: CatalogueSnapshot
+) -> bool:
+    """Return whether a word that is also everyday English, such as "king", means the person."""
+    is_alone = len(span.positions) == len(utterance.tokens)
+    has_lead = span.start in utterance.find_ends(NAME_CUES["surname_lead"])
+    if not (is_alone or has_lead or has_person_cue(utterance, span)):
+        return False
+    credit_count = (snapshot.directors.build_mask([name]) | snapshot.cast.build_mask([name])).sum()
+    mention_count = get_text_index(snapshot).build_subject_mask(utterance.get_source(span)).sum()
     is_required = span.start in utterance.find_ends(NAME_CUES["required_person_lead"])
-    is_cued = has_person_cue(utterance, span)
-    is_capitalised = utterance.tokens[span.start].is_capitalised
+    return (
+        is_required
+        or utterance.tokens[span.start].is_capitalised
+        or bool(credit_count > mention_count)
+    )
+
+
+def _match_partial_name(
+    utterance: Utterance, span: Span, snapshot: CatalogueSnapshot
+) -> str | None:
+    """Resolve a surname or a misspelt name."""
+    names, words = get_name_index(snapshot), utterance.get_words(span)
+    key, singular_key = _list_keys(utterance, span)
+    is_rare = not all(map(is_common_word, words))
+    if len(key) < MIN_SURNAME_LENGTH:
+        return None
+    if name := names.person_by_surname.get(key) or names.person_by_surname.get(singular_key):
+        return name if is_rare or _is_surname_use(utterance, span, name, snapshot) else None
+    if len(words) > 1 and (is_rare or has_person_cue(utterance, span)):
+        return names.person_by_key.get(find_closest_key(key, names.person_keys) or "")
     if (
-        not (is_rare or is_required or (is_cued and is_capitalised))
-        or len(keys[0]) < MIN_SURNAME_LENGTH
+        len(key) < MIN_MISSPELT_SURNAME_LENGTH
+        or is_dictionary_word(words[0])
+        or find_correction(words[0])
     ):
         return None
-    if name := names.person_by_surname.get(keys[0]) or names.person_by_surname.get(keys[1]):
-        return name
-    if len(words) > 1:
-        return names.person_by_key.get(find_closest_key(keys[0], names.person_keys) or "")
-    surname = (
-        find_closest_key(keys[0], list(names.person_by_surname)) if is_cued and is_rare else None
-    )
-    return (
-        names.person_by_surname.get(surname or "")
-        if len(keys[0]) > MIN_SURNAME_LENGTH + 2
-        else None
-    )
+    return names.person_by_surname.get(find_closest_key(key, list(names.person_by_surname)) or "")
 
 
 def build_person_criterion(name: str, *, is_director: bool) -> Criterion:
@@ -129,20 +147,28 @@ def consume_people(
     for match in find_full_names(utterance, names):
         consume_person(match)
     for span in _list_content_runs(utterance)[:MAX_FUZZY_SEARCH_COUNT]:
-        if name := _match_partial_name(utterance, span, names):
+        if name := _match_partial_name(utterance, span, snapshot):
             consume_person(PersonMatch(span, name))
     return criteria
 
 
-def consume_unknown_person(utterance: Utterance) -> str:
-    """Return the name after "starring" or "directed by" that no known person has consumed."""
+def _is_unknown_full_name(utterance: Utterance, span: Span, snapshot: CatalogueSnapshot) -> bool:
+    if len(span.positions) < 2 or not has_person_cue(utterance, span):
+        return False
+    if utterance.tokens[span.end - 1].is_capitalised:
+        return True
+    has_first_name = utterance.get_word(span.start) in get_name_index(snapshot).first_names
+    is_subject = get_text_index(snapshot).build_subject_mask(utterance.get_source(span)).any()
+    return has_first_name and not (
+        is_subject or all(map(is_common_word, utterance.get_words(span)))
+    )
+
+
+def consume_unknown_person(utterance: Utterance, snapshot: CatalogueSnapshot) -> str:
+    """Return a name that `consume_people` did not know, as the viewer typed it."""
     required_starts = utterance.find_ends(NAME_CUES["required_person_lead"])
     for span in _list_content_runs(utterance):
-        tokens = utterance.tokens[span.start : span.end]
-        is_full_name = (
-            len(tokens) > 1 and has_person_cue(utterance, span) and tokens[-1].is_capitalised
-        )
-        if span.start in required_starts or is_full_name:
+        if span.start in required_starts or _is_unknown_full_name(utterance, span, snapshot):
             name = utterance.get_source(span)
             utterance.consume([span], "PERSON")
             return name

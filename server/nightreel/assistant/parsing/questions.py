@@ -24,7 +24,9 @@ def _parse_explicit_question(message: ParsedMessage) -> Request:
     ):
         return Request("opinion")
     if message.fact_topic or "platform" in groups:
-        return Request("fact", traits, topic=message.fact_topic or "availability")
+        extra_topics = message.fact_topics[1:] if message.has_cue("second_question") else ()
+        topic = message.fact_topic or "availability"
+        return Request("fact", traits, topic=topic, extra_topics=extra_topics)
     return Request("fact", traits, topic="trait") if traits else Request("opinion")
 
 

@@ -10,6 +10,7 @@ from nightreel.assistant.request import Condition, Criterion
 
 # The first entry whose age is not below the viewer's applies.
 PHRASE_BY_MAX_AGE = {6: "toddler", 12: "kid", 16: "teenager"}
+MIN_SENIOR_AGE = 65
 # Each level also allows the levels before it, except the adult ones.
 AGE_RATING_LEVELS = {
     "G": ["G", "TV-Y", "TV-G"],
@@ -19,22 +20,27 @@ AGE_RATING_LEVELS = {
 ADULT_AGE_RATINGS = ["R", "NC-17", "TV-MA"]
 
 _AGES = r"\d{1,2}(?:(?: ,| and| and a)? \d{1,2}){0,4}"
+_CHILD = "(?:kids|children|hes|shes|theyre|son|daughter|niece|nephew)"
 AGE_PATTERN = compile_cue(
     rf"{_AGES} (?:(?:years?|yrs?|y) (?:olds?|o)|yos?)",
-    rf"(?:aged?|ages|(?:kids|children|hes|shes|theyre|son|daughter|niece|nephew)(?: is| are| whos)?) {_AGES}(?! s\b)",
+    rf"(?:aged?|ages|{_CHILD}(?: is| are| whos)?) {_AGES}(?! s\b)",
 )
 AGE_RATING_PATTERN = compile_cue(
-    r"(?:rated )?(?P<rating>pg 13|nc 17|tv ma|pg|(?<=rated )[gr]|[gr](?= rat(?:ed|ing)| <media>))(?: rat(?:ed|ing))?"
+    r"(?:rated )?(?P<rating>pg 13|nc 17|tv ma|pg|(?<=rated )[gr]|[gr](?= rat(?:ed|ing)| <media>))"
+    r"(?: rat(?:ed|ing))?"
 )
 _SCORE = r"[5-9](?:\.\d)?"
 SCORE_PATTERN = compile_cue(
-    rf"(?:rated|rating|score|imdb)(?: of| above| over| at least| higher than)* {_SCORE}(?! (?:s|years?)\b)",
+    rf"(?:rated|rating|score|imdb)(?: of| above| over| at least| higher than)* {_SCORE}"
+    r"(?! (?:s|years?)\b)",
     rf"(?:(?:above|over|at least) )?{_SCORE} (?:stars?|out of 10|on imdb|or (?:higher|above))",
 )
 
 
 def _build_audience(match: re.Match[str]) -> Criterion | None:
     age = min(map(int, re.findall(r"\d+", match[0])))
+    if age >= MIN_SENIOR_AGE:
+        return get_criterion("grandparents")
     phrase = next((phrase for limit, phrase in PHRASE_BY_MAX_AGE.items() if age <= limit), None)
     article = "an" if age in (8, 11) else "a"
     return replace(get_criterion(phrase), label=f"for {article} {age}-year-old") if phrase else None

@@ -40,7 +40,7 @@ def find_subjects(
         return (*message.mentions, *map(TitleMention, indices))
     if not _points_at_focus(message):
         return ()
-    indices = list(focus_indices if message.has_cue("compare") else focus_indices[:1])
+    indices = list(listed_indices if message.has_cue("compare") else focus_indices[:1])
     return tuple(map(TitleMention, indices))
 
 
@@ -50,7 +50,9 @@ def parse_namesake_choice(
     """Repeat `previous` for "the 1984 one" or "the other one", after a name that titles share."""
     if not (previous.subjects and message.has_cue("namesake")) or message.card_positions:
         return None
-    eras = [item.any_of[0] for item in message.criteria if item.group == "era"]
+    # "The old one" means the other one, whatever its year.
+    has_year = any(character.isdigit() for character in message.text)
+    eras = [item.any_of[0] for item in message.criteria if item.group == "era" and has_year]
     for index in previous.subjects[0].namesake_indices:
         year = snapshot.years[index]
         if all(

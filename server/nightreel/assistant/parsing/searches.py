@@ -11,14 +11,18 @@ from nightreel.assistant.request import Criterion, Request, TitleMention
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 # Small talk that is answered even when it holds a word of the vocabulary.
-OVERRIDING_CHAT_TOPICS = ("distress", "identity", "app", "complaint")
+OVERRIDING_CHAT_TOPICS = ("distress", "identity", "app", "off_topic", "rewatch", "complaint")
 OPENING_CHAT_TOPICS = ("", "greeting", "wellbeing")
 
 
 def _asks_for_suggestions(message: ParsedMessage) -> bool:
     groups = {item.group for item in message.criteria}
-    is_request = message.makes_request or message.has_cue("more", "reset", "media")
+    is_request = message.makes_request or message.has_cue(
+        "more", "reset", "media", "seen", "novelty"
+    )
     is_about_viewing = is_request or len(groups) > 1 or bool(groups & {"genre", "person"})
+    if message.has_cue("pronoun") and message.has_cue("opinion") and not message.makes_request:
+        return False
     if message.has_cue("question") and message.unparsed_words and not is_about_viewing:
         return False
     if (
@@ -31,7 +35,7 @@ def _asks_for_suggestions(message: ParsedMessage) -> bool:
     if message.chat_topic not in OPENING_CHAT_TOPICS:
         return message.has_cue("recommend", "more")
     if message.unparsed_words and not groups:
-        return message.has_cue("recommend", "media")
+        return message.has_cue("recommend", "media", "seen", "open_request")
     return is_request or bool(groups)
 
 
@@ -84,6 +88,8 @@ def parse_search(
         subjects=seeds or base.subjects,
         unknown_title=unknown_title,
         unknown_person=message.unknown_person,
+        avoids_taste=base.avoids_taste or message.has_cue("novelty"),
         unknown_quality=message.unknown_quality,
+        is_unclear=bool(message.unparsed_words) and not (message.groups - {"kind"} or has_name),
         rejected_indices=base.rejected_indices.union(named_indices, namesake_indices),
     )

@@ -41,6 +41,8 @@ class MessageLayout:
     utterance: Utterance
     phrases: list[PhraseMatch]
     content_positions: frozenset[int]
+    topic_positions: frozenset[int]
+    """The positions inside a subject, as in "about surviving in the wild"."""
     people: list[PersonMatch]
     lead_by_position: dict[int, float]
 
@@ -50,14 +52,18 @@ class MessageLayout:
         return tokens[span.start].prefix.endswith('"') and is_closed
 
     def _starts_longer_name(self, span: Span) -> bool:
-        """Return whether filler links `span` to more of a name: "The Boy in the Striped Pyjamas"."""
+        """Return whether filler links `span` to more of a name, as in "Puss in Boots"."""
         utterance = self.utterance
         is_everyday = all(map(is_common_word, utterance.get_words(span)))
         next_positions = range(span.end + 1, min(span.end + 3, utterance.find_clause_end(span.end)))
         has_more = not self.content_positions.isdisjoint(next_positions)
-        return (
-            is_everyday and has_more and not utterance.matches_at(NAME_CUES["name_end"], span.end)
-        )
+        return is_everyday and has_more
+
+    def _is_predicate(self, span: Span) -> bool:
+        """Return whether one word follows `span` in a question such as "is Tenet pretentious?"."""
+        is_question = self.utterance.get_word(span.start - 1) in ("is", "was")
+        is_opening = is_question and self.utterance.tokens[span.start - 1].starts_clause
+        return is_opening and self.utterance.find_clause_end(span.start) == span.end + 1
 
     def _weigh_ending(self, span: Span) -> float:
         """Penalise a span that the next word continues, as "Covenant" does "Alien"."""
@@ -71,6 +77,8 @@ class MessageLayout:
             return 0
         if token.is_capitalised or utterance.matches_at(NAME_CUES["continuation"], position):
             return VETO
+        if utterance.matches_at(NAME_CUES["name_end"], position) or self._is_predicate(span):
+            return 0
         if position not in self.content_positions:
             return VETO if self._starts_longer_name(span) else 0
         return OPEN_ENDING if len(span.positions) > 1 and is_common_word(token.word) else VETO
@@ -105,6 +113,8 @@ class MessageLayout:
         if self._splits(span, self.people) or (
             self._splits(span, self.phrases) and not is_capitalised
         ):
+            return True
+        if span.start in self.topic_positions and not is_capitalised:
             return True
         is_plain = self.content_positions.isdisjoint(span.positions) and not is_capitalised
         if is_plain and tokens[0].word in PLACEHOLDER_WORDS:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from nightreel.assistant.catalogue_index import get_name_index
 from nightreel.assistant.parsing.cues import NAME_CUES
-from nightreel.assistant.parsing.people import find_full_names
+from nightreel.assistant.parsing.people import find_full_names, has_person_cue
 from nightreel.assistant.parsing.title_evidence import (
     LIKING_LEAD,
     MIN_EVIDENCE,
@@ -14,6 +14,7 @@ from nightreel.assistant.parsing.title_evidence import (
     MessageLayout,
     find_leads,
 )
+from nightreel.assistant.parsing.topics import list_topic_positions
 from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.parsing.vocabulary import (
     find_correction,
@@ -33,6 +34,7 @@ MAX_FUZZY_SEARCH_COUNT = 4
 MAX_YEAR_ERROR = 1
 MIN_LONG_KEY_LENGTH = 12
 YEAR_PATTERN = re.compile(r"(?:18|19|20)\d\d")
+PLACE_PREPOSITIONS = ("in", "at", "on", "to", "about", "of", "the", "during", "around")
 LIST_WORDS = ("and", "or", "than", "meets")
 
 
@@ -54,6 +56,7 @@ class TitleFinder:
             utterance=utterance,
             phrases=phrases,
             content_positions=frozenset(list_content_positions(utterance, phrases)),
+            topic_positions=list_topic_positions(utterance),
             people=find_full_names(utterance, self._names),
             lead_by_position=find_leads(utterance),
         )
@@ -103,7 +106,9 @@ class TitleFinder:
             is_bracketed = self._has_bracketed_year(span.end)
             has_content = not self._layout.content_positions.isdisjoint(span.positions)
             if min(errors) <= MAX_YEAR_ERROR and (
-                is_bracketed or has_content or span.start in self._layout.lead_by_position
+                is_bracketed
+                or has_content
+                or self._layout.lead_by_position.get(span.start, 0) >= LIKING_LEAD
             ):
                 mention = TitleMention(title_indices[errors.index(min(errors))])
                 return TitleMatch(Span(span.start, year[1]), mention)
@@ -143,7 +148,7 @@ class TitleFinder:
         utterance = self._utterance
         clause_end = min(utterance.find_clause_end(start), start + MAX_MISSPELT_NAME_LENGTH)
         phrase_starts = {match.span.start for match in self._layout.phrases}
-        ends = []
+        ends: list[int] = []
         for end in range(start + 1 + (utterance.get_word(start) in ARTICLES), clause_end):
             if self._has_bracketed_year(end):
                 return [end] if self._is_capitalised(start) else [*ends, end]
@@ -159,7 +164,7 @@ class TitleFinder:
         length = 1 + (self._utterance.get_word(start) in ARTICLES)
         return any(token.is_capitalised for token in self._utterance.tokens[start : start + length])
 
-    def _is_name_like(self, span: Span) -> bool:
+    def _is_name_like(self, span: Span, *, is_certain: bool) -> bool:
         """Return whether `span` could be a title, rather than a request, a person or a pronoun."""
         is_capitalised = self._is_capitalised(span.start)
         if self._utterance.get_word(span.start) in PLACEHOLDER_WORDS and not is_capitalised:
@@ -173,7 +178,13 @@ class TitleFinder:
             or not self._names.person_by_surname.keys().isdisjoint([key, key.removesuffix("s")])
         ):
             return False
-        if not self._layout.content_positions.isdisjoint(span.positions):
+        first_position = span.start + (self._utterance.get_word(span.start) in ARTICLES)
+        has_content = not self._layout.content_positions.isdisjoint(span.positions)
+        if has_content and (
+            is_capitalised
+            or not is_certain
+            or not is_filler(self._utterance.get_word(first_position))
+        ):
             return True
         # "Love Actually" has only everyday words, so it needs capitals or a question about it.
         has_phrase = any(match.span.start in span.positions for match in self._layout.phrases)
@@ -199,7 +210,7 @@ class TitleFinder:
             )
             if (
                 is_plausible
-                and self._is_name_like(span)
+                and self._is_name_like(span, is_certain=False)
                 and self._fuzzy_search_count < MAX_FUZZY_SEARCH_COUNT
             ):
                 self._fuzzy_search_count += 1
@@ -208,14 +219,34 @@ class TitleFinder:
                     return match
         return None
 
+    def _cut_at_known_title(self, span: Span) -> Span:
+        """Shorten "The Holdovers and Amélie" to its first name, when the second is well known."""
+        for position in span.positions[1:-1]:
+            if self._utterance.get_word(position) in LIST_WORDS and self._match_exactly(
+                position + 1
+            ):
+                return Span(span.start, position)
+        return span
+
+    def _is_proper_name(self, start: int) -> bool:
+        """Return whether capitals mark a name at `start` that is not a place or a person."""
+        utterance, span = self._utterance, Span(start, start + 2)
+        return (
+            self._layout.content_positions.issuperset(span.positions)
+            and all(token.is_capitalised for token in utterance.tokens[span.start : span.end])
+            and utterance.get_word(start - 1) not in PLACE_PREPOSITIONS
+            and not has_person_cue(utterance, span)
+        )
+
     def _match_unknown_name(self, start: int) -> TitleMatch | None:
         lead = self._layout.lead_by_position.get(start, 0)
         follows_like = lead > 0 and self._utterance.get_word(start - 1) == "like"
         is_named = self._is_capitalised(start) and (lead >= LIKING_LEAD or follows_like)
+        is_named = is_named or self._is_proper_name(start)
         if lead < LIKING_LEAD and not is_named:
             return None
-        span = Span(start, self._list_name_ends(start)[0])
+        span = self._cut_at_known_title(Span(start, self._list_name_ends(start)[0]))
         is_expected = lead >= QUESTION_LEAD or is_named or self._has_rare_word(span)
-        if not (is_expected and self._is_name_like(span)):
+        if not (is_expected and self._is_name_like(span, is_certain=True)):
             return None
         return TitleMatch(Span(start, span.end + self._has_bracketed_year(span.end)), None)

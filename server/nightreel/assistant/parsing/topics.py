@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import replace
 
 from nightreel.assistant.parsing.cues import NEGATION_CUES, TOPIC_CUES
 from nightreel.assistant.parsing.negation import is_negated
@@ -21,7 +20,10 @@ GROUPS_INSIDE_TOPIC = ("topic", "genre", "origin", "platform", "kind")
 
 def build_free_topic(words: Sequence[str]) -> Criterion:
     """The label leaves `words` out, since repeating them would confirm a detail of a plot."""
-    return Criterion("topic", FREE_TOPIC_LABEL, (Condition(words=" ".join(words)),))
+    text = " ".join(words)
+    return Criterion(
+        "topic", FREE_TOPIC_LABEL, (Condition(words=text),), negated_label=f"anything about {text}"
+    )
 
 
 def _find_topic_spans(utterance: Utterance, cue: str) -> list[Span]:
@@ -47,13 +49,19 @@ def _find_modifier_spans(utterance: Utterance, phrases: list[PhraseMatch]) -> li
     ]
 
 
+def list_topic_positions(utterance: Utterance) -> frozenset[int]:
+    spans = _find_topic_spans(utterance, "lead")
+    return frozenset(position for span in spans for position in span.positions)
+
+
 def consume_phrases(utterance: Utterance) -> list[tuple[Span, Criterion]]:
     topic_spans = _find_topic_spans(utterance, "lead")
-    topic_positions = {position for span in topic_spans for position in span.positions}
+    topic_positions = list_topic_positions(utterance)
     phrases = [
         match
         for match in find_phrases(utterance)
         if match.span.start not in topic_positions
+        or len(match.span.positions) > 1
         or match.criterion is None
         or match.criterion.group in GROUPS_INSIDE_TOPIC
     ]
@@ -85,10 +93,11 @@ def consume_negated_words(
     topics, qualities = [], []
     for position in list_content_positions(utterance, []):
         span, word = Span(position, position + 1), utterance.get_word(position)
-        if is_negated(utterance, span, scope_starts):
+        is_activity = utterance.get_word(position - 1) == "without" and word.endswith("ing")
+        if is_negated(utterance, span, scope_starts) and not is_activity:
             if QUALITY_PATTERN.fullmatch(word):
                 qualities.append(word)
             elif texts.build_subject_mask(word).any():
-                topics.append((span, replace(build_free_topic([word]), label=f"about {word}")))
+                topics.append((span, build_free_topic([word])))
     utterance.consume([span for span, _ in topics])
     return topics, next(iter(qualities), "")

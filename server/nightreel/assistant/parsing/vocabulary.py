@@ -1,5 +1,6 @@
 """The phrases that name a criterion, and how they are found in a message."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
@@ -10,13 +11,15 @@ from rapidfuzz.distance import OSA
 from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.request import Condition, Criterion
 from nightreel.assistant.resources import read_toml, split_list
-from nightreel.assistant.terms import is_common_word
+from nightreel.assistant.terms import is_dictionary_word
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.recommendations.themes import THEMES
 
 WORD_LISTS = read_toml("words.toml")
 FILLER_WORDS = frozenset(WORD_LISTS["filler"].split())
-MIN_CORRECTED_LENGTH = 5
+GENRE_SUFFIX_PATTERN = re.compile(r" (?:comedy|drama)$")
+MIN_CORRECTED_LENGTH = 4
+MIN_CORRECTION_LENGTH = 5
 MIN_TWICE_CORRECTED_LENGTH = 9
 # "What's on now?" does not name the platform NOW.
 AMBIGUOUS_PLATFORM_IDS = ("now",)
@@ -33,14 +36,18 @@ class PhraseMatch:
 
 def _list_theme_entries() -> Iterator[Entry]:
     for theme in THEMES.values():
-        for term in theme.terms:
+        # In "legal drama", only "legal" is the theme, and the genre is read as usual.
+        for term in (GENRE_SUFFIX_PATTERN.sub("", term) for term in theme.terms):
             conditions = (
                 Condition(has={"stated_themes": [theme.id]}, words=term),
                 Condition(has={"stated_themes": [theme.id]}),
                 Condition(has={"themes": [theme.id]}, words=term),
                 Condition(has={"themes": [theme.id]}),
             )
-            yield [term], Criterion("topic", f"about {theme.topic}", conditions)
+            label = f"about {theme.topic}"
+            is_synonym = term.removesuffix("s") in theme.topic.lower()
+            negated_label = "" if is_synonym else f"anything about “{term}”"
+            yield [term], Criterion("topic", label, conditions, negated_label=negated_label)
 
 
 def _list_platform_entries() -> Iterator[Entry]:
@@ -117,7 +124,9 @@ def _build_vocabulary() -> dict[tuple[str, ...], Criterion | None]:
 _CRITERION_BY_PHRASE = _build_vocabulary()
 _MAX_PHRASE_LENGTH = max(map(len, _CRITERION_BY_PHRASE))
 _PHRASE_WORDS = frozenset(word for phrase in _CRITERION_BY_PHRASE for word in phrase)
-_CORRECTIONS = [*sorted(_PHRASE_WORDS), *sorted(FILLER_WORDS)]
+_CORRECTIONS = sorted(
+    word for word in _PHRASE_WORDS | FILLER_WORDS if len(word) >= MIN_CORRECTION_LENGTH
+)
 
 
 def get_criterion(phrase: str) -> Criterion:
@@ -128,7 +137,7 @@ def get_criterion(phrase: str) -> Criterion:
 
 
 def is_filler(word: str) -> bool:
-    return word in FILLER_WORDS or word[0].isdigit() or len(word) == 1
+    return word in FILLER_WORDS or len(word) <= 1 or word[0].isdigit()
 
 
 def _match_longest_phrase(utterance: Utterance, start: int) -> PhraseMatch | None:
@@ -164,8 +173,10 @@ def list_content_positions(utterance: Utterance, phrases: list[PhraseMatch]) -> 
 
 def find_correction(word: str) -> str | None:
     """Return the vocabulary word that `word` misspells: "comdey" gives "comedy"."""
-    if len(word) < MIN_CORRECTED_LENGTH or word in _PHRASE_WORDS or is_common_word(word):
+    if len(word) < MIN_CORRECTED_LENGTH or word in _PHRASE_WORDS or is_dictionary_word(word):
         return None
     max_edit_count = 2 if len(word) >= MIN_TWICE_CORRECTED_LENGTH else 1
-    match = process.extractOne(word, _CORRECTIONS, scorer=OSA.distance, score_cutoff=max_edit_count)
-    return match[0] if match and match[0][0] == word[0] else None
+    matches = process.extract(word, _CORRECTIONS, scorer=OSA.distance, score_cutoff=max_edit_count)
+    # Typists rarely miss the first letter, and they drop letters more often than they add them.
+    plausible = [match for match, _, _ in matches if match[0] == word[0]]
+    return max(plausible, key=len, default=None)

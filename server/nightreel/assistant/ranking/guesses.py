@@ -6,7 +6,7 @@ from typing import Literal
 import numpy as np
 
 from nightreel.assistant.catalogue_index import get_text_index
-from nightreel.assistant.request import Request
+from nightreel.assistant.request import Group, LabelField, Request
 from nightreel.recommendations.arrays import FloatArray
 from nightreel.recommendations.eligibility import build_index_mask
 from nightreel.recommendations.selection import select_top
@@ -14,18 +14,18 @@ from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 MAX_GUESS_COUNT = 3
 # Coefficients of a log-linear model of which title is meant, tuned on the development scenes.
-TEXT_WEIGHT = 3.0
-YEAR_DISTANCE_WEIGHT = 0.85
-GENRE_WEIGHT = 1.5
-KIND_WEIGHT = 2.0
+TEXT_WEIGHT = 2.9
+YEAR_DISTANCE_WEIGHT = 0.8
+GENRE_WEIGHT = 1.4
+KIND_WEIGHT = 0.9
 PERSON_WEIGHT = 3.0
-FAME_WEIGHT = 0.41
+FAME_WEIGHT = 0.5
 MAX_FAME = 9.0
 # The lead of the first guess over the second.
 MIN_CERTAIN_MARGIN = 4.0
 MIN_LIKELY_MARGIN = 1.5
 MIN_LIKELY_COVERAGE = 0.4
-MAX_RUNNER_UP_GAP = 3.0
+MAX_RUNNER_UP_GAP = 5.0
 
 Confidence = Literal["certain", "likely", "unsure"]
 
@@ -46,24 +46,23 @@ def _score_years(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
     return np.asarray(-np.log1p(distances), dtype=np.float32)
 
 
+def _list_labels(request: Request, group: Group, *field_names: LabelField) -> list[str]:
+    criteria = request.select_criteria(group)
+    return [label for item in criteria for name in field_names for label in item.list_labels(name)]
+
+
 def _score_hints(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
-    genres = [
-        label for item in request.select_criteria("genre") for label in item.list_labels("genres")
-    ]
-    kinds = [
-        label for item in request.select_criteria("kind") for label in item.list_labels("kinds")
-    ]
-    people = [
-        label
-        for item in request.select_criteria("person")
-        for label in item.list_labels("cast") + item.list_labels("directors")
-    ]
+    people = _list_labels(request, "person", "cast", "directors")
+    # Most half-remembered titles are films, whether or not the description says so.
+    kinds = _list_labels(request, "kind", "kinds")
+    kind_matches = snapshot.kinds.count_matches(kinds) + snapshot.kinds.count_matches(
+        ["movie", *kinds]
+    )
     scores = (
         PERSON_WEIGHT * (snapshot.cast.build_mask(people) | snapshot.directors.build_mask(people))
         + YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
-        + GENRE_WEIGHT * snapshot.genres.count_matches(genres)
-        + KIND_WEIGHT
-        * (snapshot.kinds.build_mask(kinds) * 1.0 + snapshot.kinds.build_mask(["movie", *kinds]))
+        + GENRE_WEIGHT * snapshot.genres.count_matches(_list_labels(request, "genre", "genres"))
+        + KIND_WEIGHT * kind_matches
         + FAME_WEIGHT * np.minimum(np.log1p(snapshot.vote_counts), MAX_FAME)
     )
     return np.asarray(scores, dtype=np.float32)

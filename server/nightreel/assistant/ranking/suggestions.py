@@ -14,6 +14,7 @@ from nightreel.assistant.schemas import MAX_CARD_COUNT
 from nightreel.recommendations.arrays import FloatArray
 from nightreel.recommendations.selection import add_noise, select_top, select_varied
 from nightreel.recommendations.similarity import score_similarity
+from nightreel.recommendations.themes import THEMES
 from nightreel.recommendations.viewer import Viewer
 
 # Viewer scores span about 1. A series known to fit the time always precedes one that only may.
@@ -26,9 +27,13 @@ GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {
 }
 DEFAULT_GRADE_WEIGHT = 0.35
 GENRE_FOCUS_WEIGHT = 0.3
-RELEVANCE_WEIGHT = 0.5
-FILM_WEIGHT = 0.15
+RELEVANCE_WEIGHT = 0.7
+FILM_WEIGHT = 0.2
+OUT_OF_SEASON_WEIGHT = 0.2
+FESTIVE_MONTHS = (11, 12)
+FAMILY_WEIGHT = 0.08
 MOMENT_WEIGHT = 0.08
+SPECIFIC_TASTE_SHARE = 0.5
 TASTE_WEIGHT_WITH_SEED = 0.1
 # Enough to vary close calls from day to day.
 NOISE_AMPLITUDE = 0.04
@@ -39,6 +44,11 @@ class Ranking:
     title_indices: list[int]
     moment: Moment | None = None
     """Set when the moment changed the first title."""
+
+
+def _is_open(request: Request) -> bool:
+    film = get_criterion("film")
+    return all(item.group in ("runtime", "platform") or item == film for item in request.criteria)
 
 
 def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
@@ -52,7 +62,14 @@ def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> Flo
             axis=0,
         )
         return np.asarray(scores + TASTE_WEIGHT_WITH_SEED * viewer.scores, dtype=np.float32)
-    scores = viewer.scores + FILM_WEIGHT * snapshot.kinds.build_mask(["movie"])
+    # Taste settles an open question. A specific one is better served by the best of its kind.
+    taste_share = 1 if _is_open(request) else SPECIFIC_TASTE_SHARE
+    if request.avoids_taste:
+        taste_share = -1
+    scores = taste_share * viewer.scores + (1 - taste_share) * snapshot.quality
+    if not request.select_criteria("audience"):
+        scores -= FAMILY_WEIGHT * snapshot.genres.build_mask(["family"])
+    scores += FILM_WEIGHT * snapshot.kinds.build_mask(["movie"])
     return add_noise(scores.astype(np.float32), NOISE_AMPLITUDE, viewer.today)
 
 
@@ -70,21 +87,15 @@ def _score_genre_focus(viewer: Viewer, request: Request) -> FloatArray:
 
 
 def _score_relevance(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
-    words = " ".join(item.any_of[0].words for item in request.select_criteria("topic"))
-    scores = get_text_index(viewer.snapshot).match_text(words).scores
-    return np.asarray(scores / max(scores[candidates.mask].max(), 1), dtype=np.float32)
-
-
-def _find_applicable_moment(viewer: Viewer, request: Request) -> Moment | None:
-    is_open = all(
-        item.group in ("runtime", "platform") or item == get_criterion("film")
-        for item in request.criteria
-    )
-    return (
-        find_moment(viewer.context)
-        if is_open and not (request.subjects or request.is_follow_up)
-        else None
-    )
+    """Return how central the requested subjects are to each title's text, from 0 to 1."""
+    topics = request.select_criteria("topic")
+    theme_ids = [label for item in topics for label in item.list_labels("stated_themes")]
+    own_words = " ".join(item.any_of[0].words for item in topics)
+    theme_words = " ".join(term for theme_id in theme_ids for term in THEMES[theme_id].terms)
+    texts = get_text_index(viewer.snapshot)
+    all_scores = [texts.match_text(words).scores for words in (own_words, theme_words or own_words)]
+    shares = [scores / max(scores[candidates.mask].max(), 1) for scores in all_scores]
+    return np.asarray(np.mean(shares, axis=0), dtype=np.float32)
 
 
 def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -> Ranking:
@@ -92,6 +103,8 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     scores = _score_base(viewer, request, candidates)
     scores += GENRE_FOCUS_WEIGHT * _score_genre_focus(viewer, request)
     scores += RELEVANCE_WEIGHT * _score_relevance(viewer, request, candidates)
+    if viewer.context.date.month not in FESTIVE_MONTHS:
+        scores -= OUT_OF_SEASON_WEIGHT * viewer.snapshot.stated_themes.build_mask(["christmas"])
     for clause in candidates.clauses:
         scores += (
             GRADE_WEIGHT_BY_GROUP.get(clause.criteria[0].group, DEFAULT_GRADE_WEIGHT)
@@ -100,7 +113,7 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     if request.subjects:
         return Ranking(select_top(scores, candidates.mask, MAX_CARD_COUNT))
 
-    moment = _find_applicable_moment(viewer, request)
+    moment = find_moment(viewer.context) if _is_open(request) and not request.is_follow_up else None
     usual_first = select_top(scores, candidates.mask, 1)
     if moment:
         scores += MOMENT_WEIGHT * grade_criterion(viewer, Criterion("occasion", "", moment.any_of))

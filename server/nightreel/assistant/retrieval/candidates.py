@@ -51,7 +51,7 @@ class Shortfall:
 
 
 def _counts_series(request: Request, criterion: Criterion) -> bool:
-    """A time limit means one sitting, so a series counts only if asked for or the limit is brief."""
+    """A time limit means one sitting: a series counts if asked for, or under an hour."""
     limit = criterion.any_of[0].at_most.get("runtimes", SITTING_MINUTES)
     is_requested = request.names_kind("series") or "series" in criterion.list_labels("kinds")
     return is_requested or limit < SITTING_MINUTES

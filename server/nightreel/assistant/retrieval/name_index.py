@@ -27,6 +27,9 @@ LEAD_CAST_COUNT = 3
 
 SUBTITLE_SEPARATOR = re.compile(r": | - | – ")
 PART_WORD = re.compile(r"\b(part|vol|volume|chapter|episode)\b", re.IGNORECASE)
+GENERIC_SUBTITLE = re.compile(
+    r"(the )?(movie|film|series|musical|(part|vol\.?) \w+)", re.IGNORECASE
+)
 NON_DIGIT = re.compile(r"\D")
 
 
@@ -39,6 +42,7 @@ class NameIndex:
     person_by_key: dict[str, str]
     person_keys: list[str]
     person_by_surname: dict[str, str]
+    first_names: frozenset[str]
 
 
 def find_closest_key(key: str, keys: list[str]) -> str | None:
@@ -54,7 +58,8 @@ def find_closest_key(key: str, keys: list[str]) -> str | None:
 
 def _list_aliases(record: TitleRecord) -> Iterator[str]:
     """Yield shortened names: "Fury Road", "Godfather 2", "Eternal Sunshine", "Totoro"."""
-    yield from SUBTITLE_SEPARATOR.split(record.name)
+    parts = SUBTITLE_SEPARATOR.split(record.name)
+    yield from (part for part in parts if not GENERIC_SUBTITLE.fullmatch(part))
     yield PART_WORD.sub("", record.name)
     if (record.vote_count or 0) < MIN_SHORTENED_VOTE_COUNT:
         return
@@ -111,4 +116,5 @@ def build_name_index(snapshot: CatalogueSnapshot, read_records: RecordReader) ->
         person_by_key=person_by_key,
         person_keys=list(person_by_key),
         person_by_surname=person_by_surname,
+        first_names=frozenset(name.partition(" ")[0].lower() for name in person_by_key.values()),
     )
