@@ -12,6 +12,7 @@ from nightreel.history.spellings import (
     build_key,
     build_loose_key,
     list_numbers,
+    list_respellings,
     split_qualifier,
     strip_subtitle,
 )
@@ -20,6 +21,8 @@ MAX_CANDIDATE_COUNT = 20
 # Services disagree by a year, because one counts the festival premiere and another the release.
 MAX_CONFIDENT_YEAR_GAP = 1
 MAX_SUGGESTED_YEAR_GAP = 2
+# A shorter name, such as "Stray", is often used by unrelated titles in consecutive years.
+MIN_KEY_LENGTH_FOR_CONFIDENT_YEAR_GAP = 8
 MIN_KEY_LENGTH_FOR_TYPO = 6
 # One letter changes the meaning of a shorter name: "Monster" and "Monsters".
 MIN_KEY_LENGTH_FOR_CONFIDENT_TYPO = 10
@@ -60,8 +63,9 @@ def match_equal_name(name: str, year: int | None, namesakes: list[Title]) -> Tit
     if same_year := filter_by_year(namesakes, year, 0):
         return build_match(same_year, is_confident=True)
     close_year = filter_by_year(namesakes, year, MAX_SUGGESTED_YEAR_GAP)
-    is_confident = close_year == filter_by_year(close_year, year, MAX_CONFIDENT_YEAR_GAP)
-    return build_match(close_year, is_confident=is_confident)
+    is_distinctive = len(build_key(name)) >= MIN_KEY_LENGTH_FOR_CONFIDENT_YEAR_GAP
+    is_adjacent = close_year == filter_by_year(close_year, year, MAX_CONFIDENT_YEAR_GAP)
+    return build_match(close_year, is_confident=is_distinctive and is_adjacent)
 
 
 def match_similar_name(name: str, year: int | None, titles: list[Title]) -> TitleMatch:
@@ -125,5 +129,7 @@ def match_name(query: TitleQuery, find_titles: TitleFinder) -> TitleMatch:
         return build_match(match.candidates, is_confident=match.is_confident and year is not None)
 
     typo_limit = 2 if len(build_key(name)) >= MIN_KEY_LENGTH_FOR_CONFIDENT_TYPO else 1
-    titles = find_eligible_titles(name, typo_limit) + find_eligible_titles(strip_subtitle(name))
+    titles = find_eligible_titles(name, typo_limit)
+    for other_name in sorted({strip_subtitle(name), *list_respellings(name)} - {name}):
+        titles += find_eligible_titles(other_name)
     return match_similar_name(name, year, list({title.id: title for title in titles}.values()))

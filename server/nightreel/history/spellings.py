@@ -11,6 +11,7 @@ YEAR_PATTERN = re.compile(r"(18|19|20)[0-9]{2}")
 NUMBER_PATTERN = re.compile(r"[0-9]+")
 
 FULL_WORDS = {"vol": "volume", "pt": "part", "vs": "versus", "dr": "doctor", "mr": "mister"}
+ABBREVIATIONS = {word: abbreviation for abbreviation, word in FULL_WORDS.items()}
 # "Rocky: Part II" and "Rocky 2" are one film.
 OPTIONAL_WORDS = frozenset({"the", "a", "an", "and", "part", "volume", "chapter", "episode"})
 
@@ -24,6 +25,17 @@ def build_loose_key(name: str) -> str:
     """Return a key without articles, abbreviations or the word before a sequel's number."""
     words = [FULL_WORDS.get(word, word) for word in convert_numerals(split_words(name))]
     return "".join(word for word in words if word not in OPTIONAL_WORDS)
+
+
+def list_respellings(name: str) -> set[str]:
+    """Return the other forms of `name` that a title with the same loose key may have."""
+    words = split_words(name)
+    forms = [
+        [FULL_WORDS.get(word, word) for word in words],
+        [ABBREVIATIONS.get(word, word) for word in words],
+        [word for word in words if word not in OPTIONAL_WORDS],
+    ]
+    return {" ".join(form) for form in forms if form and form != words}
 
 
 def split_qualifier(name: str) -> tuple[str, int | None]:

@@ -1,0 +1,169 @@
+import { expect } from '@playwright/test';
+
+import {
+  buildZip,
+  LETTERBOXD_FILES,
+  NETFLIX_CSV,
+  WATCHED_CSV,
+} from '../../test/history/historyFiles';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  chooseFile,
+  exportFile,
+  openImport,
+  openImportFromOnboarding,
+  pressButton,
+} from '../support/history';
+
+const ARCHIVE = buildZip({
+  ...LETTERBOXD_FILES,
+  'watched.csv': `${WATCHED_CSV}2024-03-05,The Phantom of the Opera at the Royal Albert Hall,2011,
+2024-03-06,Dune,,
+2024-03-07,Jaws,1975,
+2024-03-08,Heat,1996,
+2024-03-09,Parasite,2019,
+2024-03-10,Night of the Day of the Dawn of the Son of the Bride of the Return,1991,
+2024-03-11,Rocky,next year,
+`,
+});
+
+const WATCHLIST = [
+  'whiplash-2014',
+  'jaws-1975',
+  'black-swan-2010',
+  'severance-2022',
+  'ali-wong-baby-cobra-2016',
+  'hamilton-2020',
+  'dune-2021',
+  'arrival-2016',
+  'coco-2017',
+  'dark-2017',
+  'chungking-express-1994',
+  'bicycle-thieves-1948',
+  'baby-reindeer-2024',
+  'anatomy-of-a-fall-2023',
+].map(titleId => ({ titleId }));
+
+const PLATFORM_VALUE_ROW = 'Which platforms earn their price';
+
+function setNetworkState(page, state) {
+  return page.evaluate(
+    next => window.nightreelDev.network.setState(next),
+    state,
+  );
+}
+
+test('import', async ({ device, page }) => {
+  await device.openApp({
+    viewer: { watched: [{ titleId: 'parasite-2019', stars: 5 }] },
+    path: '/settings',
+  });
+  await page.getByText('Erase my data').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'history-settings-rows');
+  await openImport(page);
+  await captureScreen(page, 'history-start');
+
+  await chooseFile(page, 'letterboxd.zip', ARCHIVE);
+  await expect(page.getByTestId('import-preview')).toBeVisible();
+  await captureScreen(page, 'history-matched');
+  await page.getByRole('tab', { name: /^Not found/ }).click();
+  await captureScreen(page, 'history-not-found');
+  await page.getByRole('tab', { name: /^Skipped/ }).click();
+  await captureScreen(page, 'history-skipped');
+  await page.getByRole('tab', { name: /^Needs a choice/ }).click();
+  await captureScreen(page, 'history-undecided');
+  await pressButton(page, /^Dune/);
+  await captureScreen(page, 'history-choice');
+  await pressButton(page, /^Dune · 1984/);
+  await pressButton(page, /^Heat · 1995/);
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'history-leave');
+  await pressButton(page, 'Stay');
+
+  await pressButton(page, /^Import \d/);
+  await expect(page.getByText(/titles imported/)).toBeVisible();
+  await captureScreen(page, 'history-done');
+  await pressButton(page, /^Not imported/);
+  await captureScreen(page, 'history-not-imported');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Import another file');
+  await captureScreen(page, 'history-start-after-import');
+  await pressButton(page, /^Undo import/);
+  await captureScreen(page, 'history-undo');
+});
+
+test('questions, progress and errors', async ({ device, page }) => {
+  await device.openApp();
+  await openImportFromOnboarding(page);
+  await chooseFile(page, 'letterboxd.zip', ARCHIVE.slice(0, 400));
+  await expect(page.getByText('That ZIP is damaged')).toBeVisible();
+  await captureScreen(page, 'history-rejected');
+
+  await chooseFile(page, 'films.csv', WATCHED_CSV);
+  await expect(page.getByText('Which list is this?')).toBeVisible();
+  await captureScreen(page, 'history-list-question');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'history-onboarding-offer');
+  await pressButton(page, /^Import from/);
+  await chooseFile(page, 'netflix.csv', NETFLIX_CSV.replace('6/19', '6/9'));
+  await expect(page.getByText('When was 6/9/25?')).toBeVisible();
+  await captureScreen(page, 'history-date-question');
+
+  await setNetworkState(page, 'offline');
+  await pressButton(page, /^9 June/);
+  await expect(page.getByText(/carry on from here/)).toBeVisible();
+  await captureScreen(page, 'history-offline');
+
+  await setNetworkState(page, 'online');
+  await page.route('**/titles/matches', () => {});
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'history-progress');
+});
+
+test('backup', async ({ device, page }) => {
+  await device.openApp({ viewer: { watchlist: WATCHLIST }, path: '/settings' });
+  const backup = await exportFile(page, /^Export a backup/);
+  await openImport(page);
+  await chooseFile(page, 'backup.json', backup);
+  await expect(page.getByText('In this backup')).toBeVisible();
+  await captureScreen(page, 'history-backup');
+});
+
+test('platform value', async ({ device, page }) => {
+  const platformIds = ['netflix', 'prime-video', 'disney-plus', 'bbc-iplayer'];
+  await device.openApp({
+    viewer: { profile: { platformIds }, watchlist: WATCHLIST },
+    path: '/settings',
+  });
+  await pressButton(page, PLATFORM_VALUE_ROW);
+  await expect(page.getByText('From your watchlist').first()).toBeVisible();
+  await captureScreen(page, 'platform-value');
+  await page.getByText(/^The bright part/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'platform-value-scrolled');
+});
+
+test('platform value without a watchlist', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/settings' });
+  await pressButton(page, PLATFORM_VALUE_ROW);
+  await expect(page.getByText('Start with a watchlist')).toBeVisible();
+  await captureScreen(page, 'platform-value-empty');
+});
+
+test('platform value without titles', async ({ device, page }) => {
+  await device.openApp({ viewer: { watchlist: WATCHLIST }, path: '/settings' });
+  await page.evaluate(async () => {
+    const { database, titleCache } = await window.nightreelDev.loadRuntime();
+    await database.runStatement('DELETE FROM titles');
+    titleCache.clearState();
+  });
+  await setNetworkState(page, 'offline');
+  await pressButton(page, PLATFORM_VALUE_ROW);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'platform-value-error');
+
+  await page.route('**/titles/batch*', () => {});
+  await setNetworkState(page, 'online');
+  await captureScreen(page, 'platform-value-loading');
+});

@@ -1,0 +1,97 @@
+import { useMutation } from '@tanstack/react-query';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Moon from 'lucide-react-native/icons/moon';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+
+import { listRestoredChanges, type Backup } from '../../domain/history/backup';
+import { countImportedTitles } from '../../domain/history/importLog';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
+import { restoreBackup } from '../../runtime/history/restoreBackup';
+import { formatShortDate } from '../../utils/calendarDate';
+import { formatCount } from '../../utils/text';
+import { reportSaveFailure } from '../common/reportSaveFailure';
+import { ScrollContent } from '../common/ScrollContent';
+import { SettingsGroup } from '../common/SettingsGroup';
+import { SettingsRow } from '../common/SettingsRow';
+import { StatusHero } from '../common/StatusHero';
+import { PinnedFooter } from './PinnedFooter';
+
+const CONTENTS = [
+  { field: 'watched', icon: Eye, label: 'Watched' },
+  { field: 'watchlist', icon: Bookmark, label: 'Watchlist' },
+  { field: 'dismissed', icon: EyeOff, label: 'Not interested' },
+  { field: 'conversations', icon: MessageCircle, label: 'Chats' },
+  { field: 'digests', icon: Moon, label: 'Past digests' },
+] as const;
+
+interface BackupPreviewProps {
+  backup: Backup;
+  onImported: (titleCount: number) => void;
+}
+
+export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
+  const runtime = useRuntime();
+  const today = useToday();
+  const [includesPreferences, setIncludesPreferences] = useState(true);
+  const [newTitleCount] = useState(() =>
+    countImportedTitles(
+      listRestoredChanges(backup, runtime.library.state.getState()),
+    ),
+  );
+  const { mutate: confirmRestore, isPending } = useMutation({
+    async mutationFn() {
+      const write = restoreBackup(runtime, backup, { includesPreferences });
+      if (await reportSaveFailure(write)) {
+        onImported(newTitleCount);
+      }
+    },
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <StatusHero
+          icon={ArchiveRestore}
+          tone="accent"
+          title={`Backup from ${formatShortDate(backup.exportedOn, today)}`}
+          message="We’ll add what’s missing. Anything already on this phone stays as it is."
+        />
+        <SettingsGroup title="In this backup">
+          {CONTENTS.map(({ field, icon, label }) => (
+            <SettingsRow
+              key={field}
+              icon={icon}
+              label={label}
+              value={backup[field].length.toLocaleString('en-GB')}
+            />
+          ))}
+        </SettingsGroup>
+        <SettingsGroup footer="Your city is never in a backup.">
+          <SettingsRow
+            icon={User}
+            label="Restore my settings too"
+            description="Replaces your name, region, platforms and digest time"
+            toggle={{
+              isOn: includesPreferences,
+              onChange: setIncludesPreferences,
+            }}
+          />
+        </SettingsGroup>
+      </ScrollContent>
+      <PinnedFooter
+        status={`${formatCount(newTitleCount, 'title')} new to this phone`}
+        action={{
+          label: 'Restore',
+          isLoading: isPending,
+          onPress: () => confirmRestore(),
+        }}
+      />
+    </>
+  );
+}

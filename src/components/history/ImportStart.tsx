@@ -1,0 +1,95 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Star from 'lucide-react-native/icons/star';
+import Tv from 'lucide-react-native/icons/tv';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { MAX_FILE_MEGABYTES } from '../../domain/history/limits';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { AppText } from '../common/AppText';
+import { ScrollContent } from '../common/ScrollContent';
+import { SettingsGroup } from '../common/SettingsGroup';
+import { SettingsRow } from '../common/SettingsRow';
+import { PosterStack } from '../title/PosterStack';
+import { LastImportGroup } from './LastImportGroup';
+import { PinnedFooter } from './PinnedFooter';
+
+const SOURCES = [
+  {
+    icon: Clapperboard,
+    label: 'Letterboxd',
+    description: 'On the website: Settings, Data, Export your data',
+  },
+  {
+    icon: Star,
+    label: 'IMDb',
+    description: 'Open Your ratings or your Watchlist, then Export',
+  },
+  {
+    icon: Tv,
+    label: 'Netflix',
+    description: 'In your account: Viewing activity, Download all',
+  },
+  {
+    icon: Archive,
+    label: 'Nightreel',
+    description: 'A backup that you exported from Settings',
+  },
+];
+
+interface ImportStartProps {
+  isPicking?: boolean;
+  onPick: () => void;
+}
+
+export function ImportStart({ isPicking, onPick }: ImportStartProps) {
+  const isShortWindow = useIsShortWindow();
+
+  return (
+    <>
+      <ScrollContent>
+        <View style={styles.hero}>
+          {!isShortWindow && (
+            <View style={styles.posters}>
+              <PosterStack
+                content={['jaws', 'casablanca', 'alien']}
+                width={76}
+              />
+            </View>
+          )}
+          <AppText variant="titleSmall" role="heading" align="center">
+            Bring what you’ve seen
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            We’ll never suggest it again, and your ratings sharpen every pick.
+          </AppText>
+        </View>
+        <LastImportGroup />
+        <SettingsGroup
+          title="Where to get your file"
+          footer={`A ZIP, CSV or backup of up to ${MAX_FILE_MEGABYTES} MB. You’ll see a preview before anything is saved.`}
+        >
+          {SOURCES.map(source => (
+            <SettingsRow key={source.label} {...source} />
+          ))}
+        </SettingsGroup>
+      </ScrollContent>
+      <PinnedFooter
+        status="Only names, years and ids go to our server, to be matched. Ratings, dates and notes stay here."
+        action={{
+          label: 'Choose a file',
+          icon: FileUp,
+          isLoading: isPicking,
+          onPress: onPick,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xs },
+  posters: { paddingBottom: spacing.md },
+});

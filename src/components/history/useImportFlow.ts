@@ -1,0 +1,120 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { selectImportLog } from '../../database/importLog';
+import type { Backup } from '../../domain/history/backup';
+import {
+  interpretTables,
+  type FileAnswers,
+  type FileQuestion,
+} from '../../domain/history/historyFile';
+import { HistoryFileError } from '../../domain/history/historyFileError';
+import type { HistoryTable } from '../../domain/history/historyTable';
+import type { ImportBaseline } from '../../domain/history/importLog';
+import type { RowGroup } from '../../domain/history/rowGroups';
+import { useRuntime } from '../../hooks/useRuntime';
+import { matchRows } from '../../runtime/history/matchRows';
+import { pickHistoryFile } from '../../runtime/history/pickHistoryFile';
+import { getToday } from '../../runtime/viewer';
+import type { History, TitleMatch } from '../../types/history';
+import type { PickProblem } from './importText';
+
+type ImportStep =
+  | { kind: 'start'; isPicking?: boolean }
+  | { kind: 'rejected'; problem: PickProblem }
+  | {
+      kind: 'question';
+      question: FileQuestion;
+      onAnswer: (answer: FileAnswers) => void;
+    }
+  | { kind: 'matching'; history: History; fraction: number }
+  | { kind: 'unreachable'; onRetry: () => void }
+  | {
+      kind: 'preview';
+      history: History;
+      groups: RowGroup[];
+      baseline: ImportBaseline;
+    }
+  | { kind: 'backup'; backup: Backup }
+  | { kind: 'done'; titleCount: number };
+
+/** Takes a file from the picker to its preview. It writes nothing. */
+export function useImportFlow() {
+  const runtime = useRuntime();
+  const [step, setStep] = useState<ImportStep>({ kind: 'start' });
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function matchHistory(
+    history: History,
+    matches = new Map<string, TitleMatch>(),
+  ): Promise<void> {
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    const { signal } = controller;
+
+    function showStep(nextStep: ImportStep): void {
+      if (!signal.aborted) {
+        setStep(nextStep);
+      }
+    }
+
+    showStep({ kind: 'matching', history, fraction: 0 });
+    try {
+      const groups = await matchRows(runtime, history.rows, {
+        matches,
+        signal,
+        onProgress: fraction =>
+          showStep({ kind: 'matching', history, fraction }),
+      });
+      const { baseline } = await selectImportLog(runtime.database);
+      showStep({ kind: 'preview', history, groups, baseline });
+    } catch {
+      showStep({
+        kind: 'unreachable',
+        onRetry: () => matchHistory(history, matches),
+      });
+      controller.abort();
+    }
+  }
+
+  function continueWith(tables: HistoryTable[], answers: FileAnswers): void {
+    const result = interpretTables(tables, answers, getToday(runtime));
+    if (result.kind === 'history') {
+      void matchHistory(result.history);
+    } else {
+      setStep({
+        kind: 'question',
+        question: result,
+        onAnswer: answer => continueWith(tables, { ...answers, ...answer }),
+      });
+    }
+  }
+
+  async function pickFile(): Promise<void> {
+    setStep({ kind: 'start', isPicking: true });
+    try {
+      const file = await pickHistoryFile(runtime);
+      if (file?.kind === 'tables') {
+        continueWith(file.tables, {});
+      } else {
+        setStep(file ?? { kind: 'start' });
+      }
+    } catch (error) {
+      const problem =
+        error instanceof HistoryFileError ? error.problem : 'unreadable';
+      setStep({ kind: 'rejected', problem });
+    }
+  }
+
+  function restartFlow(): void {
+    controllerRef.current?.abort();
+    setStep({ kind: 'start' });
+  }
+
+  return {
+    step,
+    pickFile,
+    restartFlow,
+    finishFlow: (titleCount: number) => setStep({ kind: 'done', titleCount }),
+  };
+}

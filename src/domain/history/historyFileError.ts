@@ -1,0 +1,20 @@
+export type FileProblem =
+  | 'damaged-backup'
+  | 'damaged-csv'
+  | 'damaged-zip'
+  | 'empty'
+  | 'newer-backup'
+  | 'not-utf8'
+  | 'too-large'
+  | 'too-large-expanded'
+  | 'too-many-rows'
+  | 'unknown-format'
+  | 'unknown-zip'
+  | 'workbook';
+
+export class HistoryFileError extends Error {
+  constructor(readonly problem: FileProblem) {
+    super(`The history file was rejected: ${problem}`);
+    this.name = 'HistoryFileError';
+  }
+}

@@ -1,0 +1,104 @@
+import {
+  insertConversation,
+  selectConversationSummaries,
+} from '../../database/conversations';
+import type { SqlExecutor } from '../../database/database';
+import {
+  selectDigests,
+  updateDigestDeliveries,
+  upsertDigests,
+} from '../../database/digests';
+import { selectImportLog } from '../../database/importLog';
+import { listRestoredChanges, type Backup } from '../../domain/history/backup';
+import { profileSetting } from '../../store/viewerSettings';
+import type { AppRuntime } from '../appRuntime';
+import { getReferencedTitleIds } from '../ask/conversationQueries';
+import { getProfile, getToday } from '../viewer';
+import {
+  commitChanges,
+  reloadRestoredTables,
+  undoLastImport,
+} from './importWrites';
+import { getPreferences, savePreferences } from './preferences';
+
+/** Returns the ids of the conversations that were absent. */
+async function insertConversations(
+  transaction: SqlExecutor,
+  { conversations }: Backup,
+): Promise<string[]> {
+  const summaries = await selectConversationSummaries(transaction);
+  const storedIds = new Set(summaries.map(({ id }) => id));
+  const absent = conversations.filter(({ id }) => !storedIds.has(id));
+  for (const conversation of absent) {
+    await insertConversation(transaction, conversation);
+  }
+  return absent.map(({ id }) => id);
+}
+
+/** Returns the dates of the digests that were absent. */
+async function insertDigests(
+  transaction: SqlExecutor,
+  { digests }: Backup,
+): Promise<string[]> {
+  const stored = await selectDigests(transaction);
+  const storedDates = new Set(stored.map(({ date }) => date));
+  const absent = digests.filter(({ date }) => !storedDates.has(date));
+  for (const { date, picks, anniversary, story, requestKey } of absent) {
+    const entry = { date, picks, anniversary, story };
+    await upsertDigests(transaction, [entry], requestKey);
+  }
+  await updateDigestDeliveries(transaction, absent);
+  return absent.map(({ date }) => date);
+}
+
+/** The lists of chats and digests show posters only from the cache. */
+async function fetchReferencedTitles(
+  runtime: AppRuntime,
+  { conversations, digests }: Backup,
+): Promise<void> {
+  const titleIds = [
+    ...conversations.flatMap(getReferencedTitleIds),
+    ...digests.flatMap(({ anniversary }) => anniversary?.titleId ?? []),
+  ];
+  await runtime.titleCache.refreshTitles(titleIds, getProfile(runtime).region);
+}
+
+/** Adds what the phone lacks. It needs no connection, because a title's id never changes. */
+export async function restoreBackup(
+  runtime: AppRuntime,
+  backup: Backup,
+  { includesPreferences }: { includesPreferences: boolean },
+): Promise<void> {
+  const changes = listRestoredChanges(backup, runtime.library.state.getState());
+  const isOnboarded = runtime.settings.getValue(profileSetting) !== null;
+  await commitChanges(runtime, changes, async (transaction, undoChanges) => {
+    const { baseline } = await selectImportLog(transaction);
+    return {
+      baseline,
+      lastImport: {
+        source: 'backup',
+        importedOn: getToday(runtime),
+        changes,
+        undoChanges,
+        previousBaseline: baseline,
+        restored: {
+          conversationIds: await insertConversations(transaction, backup),
+          digestDates: await insertDigests(transaction, backup),
+          previousPreferences:
+            includesPreferences && isOnboarded ? getPreferences(runtime) : null,
+        },
+      },
+    };
+  });
+  try {
+    if (includesPreferences) {
+      await savePreferences(runtime, backup.preferences);
+    }
+  } catch (error) {
+    await undoLastImport(runtime);
+    throw error;
+  }
+  await reloadRestoredTables(runtime);
+  // Offline, the titles are fetched when a screen needs them.
+  void Promise.allSettled([fetchReferencedTitles(runtime, backup)]);
+}
