@@ -18,12 +18,14 @@ worker_connections = 10_000
 keepalive = 75
 # Open sockets never finish, so a stopping worker always waits this long.
 graceful_timeout = 10
+# Its default path is shared by every gunicorn of the user, and nothing here uses it.
+control_socket_disable = True
 
 
 def on_starting(_arbiter: Arbiter) -> None:
-    """Exit on bad settings, rather than restart failing workers forever."""
+    """Exit on bad settings or an old schema, rather than restart failing workers forever."""
     # A child process, because this one must import nothing that gevent patches later.
-    check = subprocess.run([sys.executable, "-m", "nightreel.production.web_settings_check"])
+    check = subprocess.run([sys.executable, "-m", "nightreel.production.startup_check"])
     if check.returncode:
         sys.exit(check.returncode)
 

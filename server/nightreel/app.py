@@ -1,7 +1,5 @@
 """The application factory."""
 
-from pathlib import Path
-
 from flask import Flask
 from flask_migrate import Migrate
 
@@ -23,13 +21,12 @@ from nightreel.production.rate_limits import register_rate_limits
 from nightreel.production.responses import register_response_encoding
 from nightreel.recommendations.routes import blueprint as recommendations_blueprint
 from nightreel.services import EXTENSION_NAME, Services
-from nightreel.settings import Settings
+from nightreel.settings import MIGRATIONS_DIRECTORY, Settings
 from nightreel.weather.commands import weather_commands
 from nightreel.weather.routes import blueprint as weather_blueprint
 
 API_PREFIX = "/api/v1"
 MAX_BODY_BYTES = 1024 * 1024
-MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
 BLUEPRINTS = (
     catalogue_blueprint,

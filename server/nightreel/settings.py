@@ -1,10 +1,13 @@
 """Process settings, read from the environment or a `.env` file."""
 
+from pathlib import Path
+
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nightreel.api.errors import format_field_path
 
+MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
 EMAIL_PATTERN = r"^[^\s@<>,;]+@[^\s@<>,;]+$"
 

@@ -36,6 +36,7 @@ app.conf.update(
     broker_connection_retry_on_startup=True,
     task_ignore_result=True,
     task_time_limit=TASK_TIME_LIMIT.total_seconds(),
+    worker_cancel_long_running_tasks_on_connection_loss=True,
     worker_prefetch_multiplier=1,
 )
 
