@@ -75,6 +75,11 @@ export function getDigestRequestKey({
   ]);
 }
 
+/** Keeps the age in "Alien turns 47" from wrapping onto a line of its own. */
+export function formatHeadline(headline: string): string {
+  return headline.replace(/ (\d+)$/, '\u00a0$1');
+}
+
 /** Returns "Friday 26 November", with the year outside the year of `today`. */
 export function formatDigestDate(date: string, today: string): string {
   const year = date.slice(0, 4);

@@ -70,7 +70,7 @@ interface DigestPlan {
 
 /** Decides the notification of one digest, so that each date has exactly one, in any time zone. */
 export function planDigestNotification(
-  { date, anniversary, delivery }: StoredDigest,
+  { date, picks, anniversary, delivery }: StoredDigest,
   { settings, dates, pendingIds, now }: ScheduleInputs,
 ): DigestPlan {
   const id = `digest-${date}`;
@@ -87,6 +87,10 @@ export function planDigestNotification(
   if (!anniversary || !dates.includes(date) || !isDue) {
     return { date, isDelivered: false, delivery: null, notification: null };
   }
+  const invitation =
+    picks.length > 0
+      ? 'Your pick and a story are inside.'
+      : 'There’s a story inside, too.';
   return {
     date,
     isDelivered: false,
@@ -96,7 +100,7 @@ export function planDigestNotification(
       channel: 'digest',
       title: 'Your evening digest',
       // It never names the pick, which may be watched before delivery.
-      body: `${anniversary.headline}. Tonight’s pick and a story are inside.`,
+      body: `${anniversary.headline}. ${invitation}`,
       target: { screen: 'Digest', date },
       timestamp,
     },

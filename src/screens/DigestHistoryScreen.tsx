@@ -57,7 +57,7 @@ export function DigestHistoryScreen({
         <StateView
           illustration={CalendarDays}
           title="No digests yet"
-          message="Each one stays here to read again, even offline."
+          message="Every digest you get is kept here, so you can read it again, even offline."
         />
       );
     }

@@ -33,7 +33,7 @@ export function DeliveryOffer() {
       icon={Clock}
       tone="info"
       title="Get this every evening"
-      message={`At ${time}, or as you choose in Settings.`}
+      message={`One notification, at ${time}`}
       trailing={
         <Button
           label="Turn on"

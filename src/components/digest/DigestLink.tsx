@@ -3,6 +3,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { formatHeadline } from '../../domain/digestContent';
 import { useCachedTitle } from '../../hooks/useCachedTitle';
 import type { DigestSection } from '../../types/digest';
 import { AppText } from '../common/AppText';
@@ -51,7 +52,7 @@ export function DigestLink({
           {label}
         </AppText>
         <AppText variant="subheading" numberOfLines={2}>
-          {headline}
+          {formatHeadline(headline)}
         </AppText>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>

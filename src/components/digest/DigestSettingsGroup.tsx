@@ -3,13 +3,13 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 
+import { formatDigestDate } from '../../domain/digestContent';
 import { useDigestHistory, useNextDeliveryDate } from '../../hooks/useDigests';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useHasAlerts } from '../../hooks/useHasAlerts';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
-import { formatDigestDate } from '../../domain/digestContent';
 import { digestSetting } from '../../store/notificationSettings';
 import { countDaysBetween } from '../../utils/calendarDate';
 import { NotificationsOffNotice } from '../alerts/NotificationsOffNotice';
@@ -35,14 +35,18 @@ export function DigestSettingsGroup() {
   const permission = useNotificationPermission();
   const hasAlerts = useHasAlerts();
   const hasHistory = Boolean(useDigestHistory().data?.length);
-  const { data: nextDate = null } = useNextDeliveryDate();
+  const { data: nextDate } = useNextDeliveryDate();
   const isDigestOn = isPremium && frequency !== 'off';
   const isDelivering = isDigestOn && permission.isGranted;
 
   return (
     <SettingsGroup
       title="Evening digest"
-      footer={isDelivering ? describeNextDelivery(nextDate, today) : undefined}
+      footer={
+        isDelivering && nextDate !== undefined
+          ? describeNextDelivery(nextDate, today)
+          : undefined
+      }
     >
       {!permission.isGranted && (isDigestOn || hasAlerts) && (
         <NotificationsOffNotice isEmbedded />
@@ -53,7 +57,7 @@ export function DigestSettingsGroup() {
         <SettingsRow
           icon={Newspaper}
           label="Get the evening digest"
-          description="A pick, an anniversary and a story, with Premium"
+          description="Part of Premium"
           onPress={() => navigation.navigate('Paywall')}
         />
       )}

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { VerifiedPick } from '../../domain/digestContent';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ScalePressable } from '../common/ScalePressable';
-import { Backdrop } from '../title/Backdrop';
 import { TitleMeta } from '../title/TitleMeta';
 import { WatchButton } from '../title/WatchButton';
 import { WatchlistButton } from '../title/WatchlistButton';
+import { PickArtwork } from './PickArtwork';
 import { usePickArtworkHeight } from './usePickArtworkHeight';
 
 /** How far the text reaches up into the artwork's scrim. */
@@ -26,11 +26,7 @@ export function PickCard({ title, reason }: VerifiedPick) {
         accessibilityLabel={`Your pick: ${describeTitle(title)}. ${reason}`}
         onPress={() => openTitle(title)}
       >
-        <Backdrop
-          title={title}
-          height={artworkHeight + TEXT_OVERLAP}
-          scrim="bottom"
-        />
+        <PickArtwork title={title} height={artworkHeight + TEXT_OVERLAP} />
         <View style={styles.text}>
           <AppText variant="overline" color="accentText">
             Your pick
@@ -55,7 +51,7 @@ export function PickCard({ title, reason }: VerifiedPick) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, backgroundColor: colors.background },
+  card: { padding: 0 },
   text: {
     gap: spacing.xs,
     marginTop: -TEXT_OVERLAP,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { formatHeadline } from '../../domain/digestContent';
 import { useCachedTitle } from '../../hooks/useCachedTitle';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import type { DigestSection } from '../../types/digest';
@@ -30,7 +31,9 @@ export function SectionCard({ section, testID }: SectionCardProps) {
         <AppText variant="overline" color="accentText">
           {section.label}
         </AppText>
-        <AppText variant="subheading">{section.headline}</AppText>
+        <AppText variant="subheading">
+          {formatHeadline(section.headline)}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {section.text}
         </AppText>
