@@ -3,6 +3,7 @@ import { createFakeBackgroundRefresh } from './fakeBackgroundRefresh';
 import { createFakeBilling } from './fakeBilling';
 import { createEmptyCatalogueData } from './fakeCatalogueData';
 import { createFakeCatalogueSource } from './fakeCatalogueSource';
+import { createFakeCatalogueUpdates } from './fakeCatalogueUpdates';
 import { createFakeClock } from './fakeClock';
 import { createFakeDocumentService } from './fakeDocumentService';
 import { createFakeHaptics } from './fakeHaptics';
@@ -24,6 +25,7 @@ export function createFakeServices() {
     backgroundRefresh: createFakeBackgroundRefresh(),
     billing: createFakeBilling(clock),
     catalogue,
+    catalogueUpdates: createFakeCatalogueUpdates(),
     documents: createFakeDocumentService(),
     haptics: createFakeHaptics(),
     notifier: createFakeNotifier(clock),

@@ -1,6 +1,7 @@
 import { createApiClient } from '../api/client';
 import { createHttpAssistantService } from './assistant/httpAssistantService';
 import { createHttpCatalogueSource } from './catalogue/httpCatalogueSource';
+import { createSocketCatalogueUpdates } from './catalogueUpdates/socketCatalogueUpdates';
 import type { Clock } from './clock/clock';
 import { createHttpRecommendationSource } from './recommendations/httpRecommendationSource';
 import type { Services } from './services';
@@ -8,7 +9,12 @@ import { createHttpWeatherSource } from './weather/httpWeatherSource';
 
 type HttpServices = Pick<
   Services,
-  'serverUrl' | 'assistant' | 'catalogue' | 'recommendations' | 'weather'
+  | 'serverUrl'
+  | 'assistant'
+  | 'catalogue'
+  | 'catalogueUpdates'
+  | 'recommendations'
+  | 'weather'
 >;
 
 /** Returns the services that the server at `serverUrl` provides. */
@@ -21,6 +27,7 @@ export function createHttpServices(
     serverUrl,
     assistant: createHttpAssistantService(client),
     catalogue: createHttpCatalogueSource(client),
+    catalogueUpdates: createSocketCatalogueUpdates(serverUrl),
     recommendations: createHttpRecommendationSource(client),
     weather: createHttpWeatherSource(client, clock),
   };

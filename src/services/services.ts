@@ -2,6 +2,7 @@ import type { AssistantService } from './assistant/assistantService';
 import type { BackgroundRefresh } from './backgroundRefresh/backgroundRefresh';
 import type { Billing } from './billing/billing';
 import type { CatalogueSource } from './catalogue/catalogueSource';
+import type { CatalogueUpdates } from './catalogueUpdates/catalogueUpdates';
 import type { CityDirectory } from './cities/cityDirectory';
 import type { Clock } from './clock/clock';
 import type { DatabaseDriver } from './database/databaseDriver';
@@ -25,6 +26,7 @@ export interface Services {
   backgroundRefresh: BackgroundRefresh;
   billing: Billing;
   catalogue: CatalogueSource;
+  catalogueUpdates: CatalogueUpdates;
   cities: CityDirectory;
   clock: Clock;
   documents: DocumentService;

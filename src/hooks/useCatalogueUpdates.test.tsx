@@ -1,0 +1,159 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryObserver,
+} from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
+import { buildAccess, buildTitle } from '../../test/builders';
+import { createTestRuntime } from '../../test/createTestRuntime';
+import { renderWithRuntime } from '../../test/renderApp';
+import { recommendationKeys } from '../api/recommendationKeys';
+import { MAX_REFRESH_DELAY_MS } from '../runtime/catalogueUpdates/updateListener';
+import { getRecommendationRequest } from '../runtime/viewer';
+import type { HomeRows, Title } from '../types/catalogue';
+import { useCatalogueUpdates } from './useCatalogueUpdates';
+
+const alien = buildTitle({ name: 'Alien' });
+const heat = buildTitle({ name: 'Heat' });
+const jaws = buildTitle({ name: 'Jaws' });
+const HOME_KEY = recommendationKeys.getKey('home', buildAccess());
+
+function Listener() {
+  useCatalogueUpdates();
+  return null;
+}
+
+function waitForRefresh() {
+  return act(() => jest.advanceTimersByTimeAsync(MAX_REFRESH_DELAY_MS));
+}
+
+function getNames(titles: readonly Title[] = []) {
+  return titles.map(title => title.name);
+}
+
+async function renderListener() {
+  const { runtime, services } = await createTestRuntime({
+    titles: [alien, heat],
+    library: [
+      {
+        list: 'watchlist',
+        titleId: heat.id,
+        value: { addedAt: 1, alertOn: false },
+      },
+    ],
+  });
+  const { queryClient } = runtime;
+  queryClient.setQueryData(
+    HOME_KEY,
+    await services.recommendations.getHomeRows(
+      getRecommendationRequest(runtime),
+    ),
+  );
+  jest.useFakeTimers();
+  await renderWithRuntime(<Listener />, runtime);
+
+  return {
+    runtime,
+    services,
+    getHome: () => queryClient.getQueryData<HomeRows>(HOME_KEY),
+    importTitles(titles: Title[]) {
+      services.catalogueData.titles = titles;
+      services.catalogueUpdates.announceNewVersion();
+      return waitForRefresh();
+    },
+  };
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  focusManager.setFocused(undefined);
+  onlineManager.setOnline(true);
+});
+
+test('refreshes the rows of Home after an import', async () => {
+  const { getHome, importTitles } = await renderListener();
+
+  await importTitles([jaws, alien]);
+
+  expect(getNames(getHome()?.rows[0]?.items)).toEqual(['Jaws', 'Alien']);
+});
+
+test('keeps the featured titles in their order', async () => {
+  const { getHome, importTitles } = await renderListener();
+
+  await importTitles([jaws, heat, alien]);
+
+  expect(getNames(getHome()?.featured)).toEqual(['Alien', 'Heat', 'Jaws']);
+});
+
+test('refreshes the offers of the watchlist', async () => {
+  const { runtime, importTitles } = await renderListener();
+  await runtime.titleCache.saveTitles([heat], 'GB');
+
+  await importTitles([{ ...heat, availability: [] }]);
+
+  const cached = runtime.titleCache.state.getState().get(heat.id);
+  expect(cached?.title.availability).toEqual([]);
+});
+
+test('marks an open list stale without refetching it', async () => {
+  const { runtime, importTitles } = await renderListener();
+  const queryFn = jest.fn(async () => []);
+  const observer = new QueryObserver(runtime.queryClient, {
+    queryKey: ['browse'],
+    queryFn,
+    initialData: [],
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  await importTitles([jaws]);
+
+  expect(observer.getCurrentResult().isStale).toBe(true);
+  expect(queryFn).not.toHaveBeenCalled();
+  unsubscribe();
+});
+
+test('keeps the rows and shows no error when the refresh fails', async () => {
+  const { runtime, services, getHome, importTitles } = await renderListener();
+  services.catalogueData.isReachable = false;
+
+  await importTitles([jaws]);
+
+  expect(getNames(getHome()?.featured)).toEqual(['Alien', 'Heat']);
+  expect(runtime.queryClient.getQueryState(HOME_KEY)?.status).toBe('success');
+});
+
+test('does not refresh when it reconnects to the same version', async () => {
+  const { services, getHome } = await renderListener();
+  services.catalogueData.titles = [jaws];
+
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+  await waitForRefresh();
+
+  expect(getNames(getHome()?.featured)).toEqual(['Alien', 'Heat']);
+});
+
+test('catches up on an import that it missed in the background', async () => {
+  const { getHome, importTitles } = await renderListener();
+  focusManager.setFocused(false);
+  await importTitles([jaws]);
+
+  focusManager.setFocused(true);
+  await waitForRefresh();
+
+  expect(getNames(getHome()?.featured)).toEqual(['Jaws']);
+});
+
+test.each([
+  ['in the background', () => focusManager.setFocused(false)],
+  ['offline', () => onlineManager.setOnline(false)],
+])('is disconnected while %s', async (_state, enterState) => {
+  const { services } = await renderListener();
+  expect(services.catalogueUpdates.isConnected()).toBe(true);
+
+  enterState();
+
+  expect(services.catalogueUpdates.isConnected()).toBe(false);
+});

@@ -1,0 +1,53 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { AppRuntime } from '../appRuntime';
+import { refreshCatalogueQueries } from './refreshCatalogueQueries';
+
+/** Every connected app hears of a version at once, so each waits a random part of this. */
+export const MAX_REFRESH_DELAY_MS = 10_000;
+
+/**
+ * Listens while the app is in the foreground and online, and refreshes the
+ * catalogue queries when the version changes. Returns a function that stops it.
+ */
+export function startUpdateListener(runtime: AppRuntime): () => void {
+  let knownVersion: number | undefined;
+  let disconnect: (() => void) | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleRefresh(version: number): void {
+    knownVersion ??= version;
+    clearTimeout(timer);
+    if (version !== knownVersion) {
+      timer = setTimeout(() => {
+        knownVersion = version;
+        void refreshCatalogueQueries(runtime);
+      }, Math.random() * MAX_REFRESH_DELAY_MS);
+    }
+  }
+
+  function stopListening(): void {
+    clearTimeout(timer);
+    disconnect?.();
+    disconnect = undefined;
+  }
+
+  function updateConnection(): void {
+    if (focusManager.isFocused() && onlineManager.isOnline()) {
+      disconnect ??=
+        runtime.services.catalogueUpdates.subscribeToVersion(scheduleRefresh);
+    } else {
+      stopListening();
+    }
+  }
+
+  const unsubscribers = [
+    focusManager.subscribe(updateConnection),
+    onlineManager.subscribe(updateConnection),
+  ];
+  updateConnection();
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    stopListening();
+  };
+}
