@@ -4,6 +4,7 @@ import { SECOND_MS } from '../constants/time';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+const HTTP_NOT_FOUND = 404;
 
 export type ApiClient = Client<paths>;
 
@@ -13,6 +14,10 @@ export class ApiError extends Error {
     super(`API request failed with HTTP status ${status}`);
     this.name = 'ApiError';
   }
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === HTTP_NOT_FOUND;
 }
 
 export function createApiClient(serverUrl: string): ApiClient {

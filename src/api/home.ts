@@ -4,7 +4,6 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
@@ -15,22 +14,38 @@ import { useViewerAccess } from '../hooks/useViewerAccess';
 import { getRecommendationRequest } from '../runtime/viewer';
 import type { HomeRows, TitlePage } from '../types/catalogue';
 import { PAGINATION_OPTIONS } from './pagination';
+import {
+  findLatestHomeState,
+  removeSupersededQueries,
+} from './recommendationCache';
 import { recommendationKeys } from './recommendationKeys';
+
+interface HomeRowsResult {
+  /** After a failed request, these may be the rows of the viewer's earlier platforms. */
+  data: HomeRows | undefined;
+  dataUpdatedAt: number;
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
 
 /**
  * Refetches stale rows when the screen gains focus. The titles are
  * unverified: filter them with `useVerifyTitle`.
  */
-export function useHomeRows(): UseQueryResult<HomeRows> {
+export function useHomeRows(): HomeRowsResult {
   const runtime = useRuntime();
   const access = useViewerAccess();
   const query = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: recommendationKeys.getKey('home', access),
-    queryFn: () =>
-      runtime.services.recommendations.getHomeRows(
+    async queryFn() {
+      const homeRows = await runtime.services.recommendations.getHomeRows(
         getRecommendationRequest(runtime),
-      ),
+      );
+      removeSupersededQueries(runtime, 'home');
+      return homeRows;
+    },
     enabled: hasAnyPlatform(access),
     refetchOnMount: 'always',
   });
@@ -42,7 +57,10 @@ export function useHomeRows(): UseQueryResult<HomeRows> {
       );
     }, [runtime, access]),
   );
-  return query;
+  const { isError, isFetching, isLoadingError, refetch } = query;
+  const { data, dataUpdatedAt } =
+    (isLoadingError && findLatestHomeState(runtime)) || query;
+  return { data, dataUpdatedAt, isError, isFetching, refetch };
 }
 
 /** The titles are unverified: filter them with `useVerifyTitle`. */

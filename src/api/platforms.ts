@@ -1,12 +1,19 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
-import { HOUR_MS } from '../constants/time';
-import { useProfile } from '../hooks/useProfile';
+import { DAY_MS, SECOND_MS } from '../constants/time';
+import { useIsOnboarded } from '../hooks/useIsOnboarded';
 import { useServices } from '../hooks/useServices';
+import { useViewerAccess } from '../hooks/useViewerAccess';
+import type { CatalogueSource } from '../services/catalogue/catalogueSource';
 import type { Platform, PlatformList, Region } from '../types/catalogue';
 
-const REFERENCE_DATA_STALE_TIME_MS = 12 * HOUR_MS;
+const REFERENCE_DATA_STALE_TIME_MS = DAY_MS;
+const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 export function useRegions(): UseQueryResult<Region[]> {
   const { catalogue } = useServices();
@@ -18,16 +25,31 @@ export function useRegions(): UseQueryResult<Region[]> {
   });
 }
 
-export function usePlatforms(region: string): UseQueryResult<PlatformList> {
-  const { catalogue } = useServices();
-  return useQuery({
+function getPlatformsQuery(catalogue: CatalogueSource, region: string) {
+  return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['platforms', region],
     queryFn: () => catalogue.getPlatforms(region),
     staleTime: REFERENCE_DATA_STALE_TIME_MS,
-    // Every poster mounts this query, and must not repeat a failed request.
+  });
+}
+
+export function usePlatforms(region: string): UseQueryResult<PlatformList> {
+  return useQuery({
+    ...getPlatformsQuery(useServices().catalogue, region),
+    // Every poster mounts this query, so repeating a request is left to `usePlatformRefresh`.
     retryOnMount: false,
     refetchOnMount: false,
+  });
+}
+
+/** Refetches the viewer's platform list when it is stale, and retries while it is absent. Mount it once. */
+export function usePlatformRefresh(): void {
+  useQuery({
+    ...getPlatformsQuery(useServices().catalogue, useViewerAccess().region),
+    enabled: useIsOnboarded(),
+    refetchInterval: ({ state }) =>
+      state.data ? REFERENCE_DATA_STALE_TIME_MS : RETRY_INTERVAL_MS,
   });
 }
 
@@ -35,6 +57,6 @@ export function usePlatforms(region: string): UseQueryResult<PlatformList> {
 export function usePlatform(
   platformId: string | undefined,
 ): Platform | undefined {
-  const { data } = usePlatforms(useProfile().region);
+  const { data } = usePlatforms(useViewerAccess().region);
   return data?.items.find(platform => platform.id === platformId);
 }

@@ -6,6 +6,7 @@ import type { ViewerAccess } from '../types/catalogue';
  */
 export const recommendationKeys = {
   all: ['recommendations'] as const,
+  getPrefix: (name: string) => ['recommendations', name] as const,
   getKey: (name: string, { region, platformIds, bundleRoute }: ViewerAccess) =>
     [
       'recommendations',

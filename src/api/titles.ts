@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { hasAnyPlatform } from '../domain/offers';
 import { useRuntime } from '../hooks/useRuntime';
 import { useViewerAccess } from '../hooks/useViewerAccess';
-import { hasAnyPlatform } from '../domain/offers';
+import type { AppRuntime } from '../runtime/appRuntime';
 import type { Title, TitlePage } from '../types/catalogue';
+import { isNotFoundError } from './client';
 
 export function getTitleKey(
   titleId: string,
@@ -12,24 +14,34 @@ export function getTitleKey(
   return ['title', titleId, region];
 }
 
-/** Falls back to the title cache when the request fails. */
+/** Falls back to the title already at hand, which has no offers once it has left the catalogue. */
+async function fetchTitle(
+  { queryClient, services, titleCache }: AppRuntime,
+  titleId: string,
+  region: string,
+): Promise<Title> {
+  try {
+    return await services.catalogue.getTitle(titleId, region);
+  } catch (error) {
+    await titleCache.loadTitles([titleId]);
+    const knownTitle =
+      queryClient.getQueryData<Title>(getTitleKey(titleId, region)) ??
+      titleCache.state.getState().get(titleId)?.title;
+    if (!knownTitle) {
+      throw error;
+    }
+    return isNotFoundError(error)
+      ? { ...knownTitle, availability: [] }
+      : knownTitle;
+  }
+}
+
 export function useTitle(titleId: string): UseQueryResult<Title> {
-  const { services, titleCache } = useRuntime();
+  const runtime = useRuntime();
   const { region } = useViewerAccess();
   return useQuery({
     queryKey: getTitleKey(titleId, region),
-    async queryFn() {
-      try {
-        return await services.catalogue.getTitle(titleId, region);
-      } catch (error) {
-        await titleCache.loadTitles([titleId]);
-        const cached = titleCache.state.getState().get(titleId);
-        if (!cached) {
-          throw error;
-        }
-        return cached.title;
-      }
-    },
+    queryFn: () => fetchTitle(runtime, titleId, region),
   });
 }
 

@@ -1,49 +1,52 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  queryOptions,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
 import { HOUR_MS } from '../constants/time';
 import { hasAnyPlatform } from '../domain/offers';
+import { suggestFromHomeRows } from '../domain/tonight';
 import { useRuntime } from '../hooks/useRuntime';
 import { useViewerAccess } from '../hooks/useViewerAccess';
-import type { AppRuntime } from '../runtime/appRuntime';
 import { fetchSuggestions } from '../runtime/suggestions/fetchSuggestions';
-import type { Suggestion, ViewerAccess } from '../types/catalogue';
+import type { Suggestion } from '../types/catalogue';
+import {
+  findLatestHomeState,
+  removeSupersededQueries,
+} from './recommendationCache';
 import { recommendationKeys } from './recommendationKeys';
 
-function getTonightQuery(runtime: AppRuntime, access: ViewerAccess) {
-  return queryOptions({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: recommendationKeys.getKey('tonight', access),
-    queryFn: () =>
-      fetchSuggestions(runtime, request =>
-        runtime.services.recommendations.getTonightCandidates(request),
-      ),
-    staleTime: HOUR_MS,
-  });
+interface TonightCandidates {
+  /** Unverified: pass them through `listTonightPicks`. */
+  suggestions: Suggestion[];
+  isLoading: boolean;
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => void;
 }
 
-/** The suggestions are unverified: pass them through `listTonightPicks`. */
-export function useTonightCandidates(): UseQueryResult<Suggestion[]> {
-  const access = useViewerAccess();
-  return useQuery({
-    ...getTonightQuery(useRuntime(), access),
-    enabled: hasAnyPlatform(access),
-  });
-}
-
-/** Refreshes stale candidates when the screen gains focus, so that Tonight opens at once, and offline. */
-export function useTonightPrefetch(): void {
+/** When the request fails and no candidates are cached, Home's cached titles stand in. */
+export function useTonightCandidates(): TonightCandidates {
   const runtime = useRuntime();
   const access = useViewerAccess();
-  useFocusEffect(
-    useCallback(() => {
-      void runtime.queryClient.prefetchQuery(getTonightQuery(runtime, access));
-    }, [runtime, access]),
+  const { data, isError, isFetching, isFetchedAfterMount, refetch } = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: recommendationKeys.getKey('tonight', access),
+    async queryFn() {
+      const suggestions = await fetchSuggestions(runtime, request =>
+        runtime.services.recommendations.getTonightCandidates(request),
+      );
+      removeSupersededQueries(runtime, 'tonight');
+      return suggestions;
+    },
+    enabled: hasAnyPlatform(access),
+    staleTime: HOUR_MS,
+  });
+  const homeRows = isError ? findLatestHomeState(runtime)?.data : undefined;
+  const suggestions = useMemo(
+    () => data ?? suggestFromHomeRows(homeRows?.rows ?? []),
+    [data, homeRows],
   );
+  // A stale reason may cite a rating that has changed, so the first pick waits for the refetch.
+  const isLoading = !isError && (!data || (isFetching && !isFetchedAfterMount));
+  return { suggestions, isLoading, isError, isFetching, refetch };
 }

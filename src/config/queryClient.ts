@@ -49,6 +49,8 @@ export async function loadQueryClient(
     buster: CACHE_VERSION,
     persister: createAsyncStoragePersister({
       storage: createQueryCacheStorage(database),
+      // A throttled write would hold a snapshot that an erase has since cleared.
+      throttleTime: 0,
     }),
   };
 
@@ -61,6 +63,14 @@ export async function loadQueryClient(
     }),
   ]);
 
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  function saveCache(): Promise<void> {
+    return persistQueryClientSave({
+      ...persistence,
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    });
+  }
+
   // The library's own subscription would serialise the cache on every keystroke of a search.
   queryClient.getQueryCache().subscribe(event => {
     const hasNewData =
@@ -69,10 +79,9 @@ export async function loadQueryClient(
       event.query.meta?.isPersisted &&
       (hasNewData || event.type === 'removed')
     ) {
-      persistQueryClientSave({
-        ...persistence,
-        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-      });
+      // `clear` emits an event for each query, and only the final state may be saved.
+      clearTimeout(saveTimer);
+      saveTimer = setTimeout(saveCache, 0);
     }
   });
   return queryClient;

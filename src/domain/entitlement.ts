@@ -40,6 +40,21 @@ export function isEntitled(
   return now.getTime() <= confirmedUntilMs + OFFLINE_GRACE_MS;
 }
 
+/** True when the paid period has ended since the store last answered. The stores send no event for it. */
+export function hasUncheckedExpiry(
+  entitlement: Entitlement | null,
+  now: Date,
+): boolean {
+  if (!entitlement?.expiresAt) {
+    return false;
+  }
+  const expiresAtMs = Date.parse(entitlement.expiresAt);
+  return (
+    Date.parse(entitlement.checkedAt) < expiresAtMs &&
+    expiresAtMs <= now.getTime()
+  );
+}
+
 export function createInactiveEntitlement(
   trialUsed: boolean,
   now: Date,

@@ -1,4 +1,9 @@
-import type { Suggestion, Title, ViewerAccess } from '../types/catalogue';
+import type {
+  HomeRow,
+  Suggestion,
+  Title,
+  ViewerAccess,
+} from '../types/catalogue';
 import { countDaysBetween } from '../utils/calendarDate';
 import {
   formatLeavingDate,
@@ -8,6 +13,7 @@ import {
 import { verifyTitle, type VerificationCriteria } from './verification';
 
 const RECENT_PICK_COUNT = 10;
+const MAX_RATING = 10;
 /** Added on a title's last day, and less the further away that is. Server scores run from 0 to 1. */
 const MAX_LEAVING_BOOST = 1;
 
@@ -24,6 +30,29 @@ export function createTonightSession(
   recentPickIds: readonly string[],
 ): TonightSession {
   return { recentPickIds, picks: [], skippedTitleIds: [] };
+}
+
+function explainHomeTitle({ rating }: Title, seedTitle: Title | null): string {
+  if (seedTitle) {
+    return `You liked ${seedTitle.name}, so give this a try.`;
+  }
+  return rating === null
+    ? 'It’s on your platforms tonight.'
+    : `Viewers rate it ${rating.toFixed(1)} out of 10.`;
+}
+
+/** Scores Home's titles by rating, with those similar to a liked title above the rest. */
+export function suggestFromHomeRows(rows: readonly HomeRow[]): Suggestion[] {
+  const suggestions = rows.flatMap(({ items, seedTitle }) =>
+    items.map(title => ({
+      title,
+      reason: explainHomeTitle(title, seedTitle),
+      score: ((seedTitle ? 1 : 0) + (title.rating ?? 0) / MAX_RATING) / 2,
+    })),
+  );
+  // In ascending order, the map keeps the best score of a title that is in several rows.
+  suggestions.sort((first, second) => first.score - second.score);
+  return [...new Map(suggestions.map(item => [item.title.id, item])).values()];
 }
 
 function boostLeavingTitle(

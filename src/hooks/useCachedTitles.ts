@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { CachedTitles } from '../store/titleCache';
-import { useProfile } from './useProfile';
 import { useRuntime } from './useRuntime';
+import { useViewerAccess } from './useViewerAccess';
 
 interface CachedTitlesResult {
   /** Stored titles appear here before any response arrives. */
@@ -19,7 +19,7 @@ export function useCachedTitles(
   maxAgeMs?: number,
 ): CachedTitlesResult {
   const { titleCache } = useRuntime();
-  const { region } = useProfile();
+  const { region } = useViewerAccess();
   const { isPending, isError, refetch } = useQuery({
     queryKey: ['cached-titles', region, maxAgeMs, titleIds],
     async queryFn() {

@@ -1,9 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
-import { isEntitled, type Entitlement } from '../domain/entitlement';
+import type { Entitlement } from '../domain/entitlement';
+import { getClockTicks } from '../runtime/clockTicks';
+import { isPremiumActive } from '../runtime/subscription/entitlement';
 import { entitlementSetting } from '../store/entitlementSetting';
-import { useServices } from './useServices';
+import { useRuntime } from './useRuntime';
 import { useSetting } from './useSetting';
 
 interface EntitlementState {
@@ -13,11 +14,11 @@ interface EntitlementState {
 }
 
 export function useEntitlement(): EntitlementState {
-  const { clock } = useServices();
+  const runtime = useRuntime();
   const entitlement = useSetting(entitlementSetting);
-  // The grace period can end in the background, with no change to the entitlement.
-  const isPremium = useSyncExternalStore(focusManager.subscribe, () =>
-    isEntitled(entitlement, clock.getNow()),
+  // The grace period ends with no change to the entitlement.
+  const isPremium = useStore(getClockTicks(runtime), () =>
+    isPremiumActive(runtime),
   );
   return { entitlement, isPremium };
 }

@@ -23,6 +23,8 @@ interface LibraryActions {
 
 function createLibraryActions(runtime: AppRuntime): LibraryActions {
   const { library, titleCache, services } = runtime;
+  // A double tap must save once, or its Undo would only undo the second tap.
+  const pendingSaves = new Map<string, Promise<boolean>>();
 
   function getTimestamp(): number {
     return services.clock.getNow().getTime();
@@ -44,7 +46,12 @@ function createLibraryActions(runtime: AppRuntime): LibraryActions {
         },
       });
     }
-    return reportSaveFailure(writeChanges());
+    const key = `${message}/${changes[0]?.titleId}`;
+    const save =
+      pendingSaves.get(key) ??
+      reportSaveFailure(writeChanges()).finally(() => pendingSaves.delete(key));
+    pendingSaves.set(key, save);
+    return save;
   }
 
   function saveWatchlistItem(
@@ -69,7 +76,9 @@ function createLibraryActions(runtime: AppRuntime): LibraryActions {
     list: LibraryChange['list'],
     titleId: string,
   ): Promise<boolean> {
-    return saveChanges(message, [{ list, titleId, value: null }]);
+    return library.state.getState()[list].has(titleId)
+      ? saveChanges(message, [{ list, titleId, value: null }])
+      : Promise.resolve(true);
   }
 
   return {

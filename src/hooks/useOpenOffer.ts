@@ -5,7 +5,7 @@ import { usePlatforms } from '../api/platforms';
 import { showToast } from '../components/common/toast';
 import { getWatchUrls } from '../domain/offers';
 import type { Availability } from '../types/catalogue';
-import { useProfile } from './useProfile';
+import { useViewerAccess } from './useViewerAccess';
 
 /** Returns false when every URL is rejected, as one is when no installed app handles it. */
 async function openFirstSupportedUrl(urls: string[]): Promise<boolean> {
@@ -22,7 +22,7 @@ async function openFirstSupportedUrl(urls: string[]): Promise<boolean> {
 
 /** Returns a function that opens an offer in the platform's app, or else on its web page. */
 export function useOpenOffer(): (offer: Availability) => Promise<void> {
-  const platforms = usePlatforms(useProfile().region).data?.items;
+  const platforms = usePlatforms(useViewerAccess().region).data?.items;
   return useCallback(
     async offer => {
       const platform = platforms?.find(({ id }) => id === offer.platformId);

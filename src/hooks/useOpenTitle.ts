@@ -12,6 +12,10 @@ export function useOpenTitle(): (title: Title) => void {
   const runtime = useRuntime();
   return useCallback(
     title => {
+      // The second tap of a double tap arrives after the first has pushed a screen.
+      if (!navigation.isFocused()) {
+        return;
+      }
       const queryKey = getTitleKey(title.id, getProfile(runtime).region);
       if (!runtime.queryClient.getQueryData(queryKey)) {
         runtime.queryClient.setQueryData(queryKey, title, { updatedAt: 1 });

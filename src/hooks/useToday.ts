@@ -1,13 +1,11 @@
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
-import { toCalendarDate } from '../utils/calendarDate';
-import { useServices } from './useServices';
+import { getClockTicks } from '../runtime/clockTicks';
+import { getToday } from '../runtime/viewer';
+import { useRuntime } from './useRuntime';
 
-/** Returns the local calendar date, updated when the app enters the foreground. */
+/** Returns the local calendar date, and re-renders when it changes. */
 export function useToday(): string {
-  const { clock } = useServices();
-  return useSyncExternalStore(focusManager.subscribe, () =>
-    toCalendarDate(clock.getNow()),
-  );
+  const runtime = useRuntime();
+  return useStore(getClockTicks(runtime), () => getToday(runtime));
 }

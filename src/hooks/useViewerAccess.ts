@@ -1,12 +1,32 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
-import { buildViewerAccess } from '../domain/viewerContext';
+import type { AppRuntime } from '../runtime/appRuntime';
+import { getClockTicks } from '../runtime/clockTicks';
+import { getViewerAccess } from '../runtime/viewer';
 import type { ViewerAccess } from '../types/catalogue';
-import { useProfile } from './useProfile';
-import { useToday } from './useToday';
+import { memoizeByReference } from '../utils/memoizeByReference';
+import { useRuntime } from './useRuntime';
 
+const getAccessStore = memoizeByReference((runtime: AppRuntime) => {
+  let access = getViewerAccess(runtime);
+  return {
+    getSnapshot(): ViewerAccess {
+      access = replaceEqualDeep(access, getViewerAccess(runtime));
+      return access;
+    },
+    subscribe(listener: () => void): () => void {
+      const unsubscribers = [
+        runtime.settings.state.subscribe(listener),
+        getClockTicks(runtime).subscribe(listener),
+      ];
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    },
+  };
+});
+
+/** Every poster calls this, so it ignores changes to the profile's other fields. */
 export function useViewerAccess(): ViewerAccess {
-  const profile = useProfile();
-  const today = useToday();
-  return useMemo(() => buildViewerAccess(profile, today), [profile, today]);
+  const { subscribe, getSnapshot } = getAccessStore(useRuntime());
+  return useSyncExternalStore(subscribe, getSnapshot);
 }

@@ -58,6 +58,18 @@ async function createAppRuntime(services: Services): Promise<AppRuntime> {
     }
   });
 
+  // An erase, here or on another device, ends by removing the profile. Clearing
+  // any earlier would make the mounted screens fetch the viewer's rows again.
+  settings.state.subscribe((next, previous) => {
+    const { key } = profileSetting;
+    if (
+      next.get(key) !== previous.get(key) &&
+      !settings.getValue(profileSetting)
+    ) {
+      queryClient.clear();
+    }
+  });
+
   return {
     services,
     database,

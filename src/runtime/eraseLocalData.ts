@@ -1,5 +1,6 @@
 import { deleteAllRows } from '../database/database';
 import type { AppRuntime } from './appRuntime';
+import { getDrafts } from './ask/messaging';
 
 /**
  * Clears the database, caches and viewer settings. The profile goes last, so
@@ -9,8 +10,8 @@ export async function eraseLocalData(runtime: AppRuntime): Promise<void> {
   runtime.services.documents.deleteSharedFiles();
   await runtime.queryClient.cancelQueries();
   await runtime.library.replaceRecords(() => []);
-  await deleteAllRows(runtime.database);
   runtime.titleCache.clearState();
-  runtime.queryClient.clear();
+  await deleteAllRows(runtime.database);
+  getDrafts(runtime).clear();
   await runtime.settings.removeViewerSettings();
 }

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { ApiError } from '../api/client';
+import { isNotFoundError } from '../api/client';
 import { useTitle } from '../api/titles';
 import { ErrorView } from '../components/common/ErrorView';
 import { Screen } from '../components/common/Screen';
@@ -9,8 +9,6 @@ import { StateView } from '../components/common/StateView';
 import { TitleDetails } from '../components/titleDetail/TitleDetails';
 import { TitleDetailsSkeleton } from '../components/titleDetail/TitleDetailsSkeleton';
 import type { RootScreenProps } from '../routes/types';
-
-const HTTP_NOT_FOUND = 404;
 
 export function TitleDetailScreen({
   route,
@@ -21,8 +19,7 @@ export function TitleDetailScreen({
   if (title) {
     return <TitleDetails title={title} onBack={navigation.goBack} />;
   }
-  const isNotFound =
-    error instanceof ApiError && error.status === HTTP_NOT_FOUND;
+  const isNotFound = isNotFoundError(error);
 
   return (
     <Screen hasHeaderGradient>

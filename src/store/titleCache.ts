@@ -27,6 +27,7 @@ export interface TitleCache {
     region: string,
     maxAgeMs?: number,
   ): Promise<void>;
+  /** Also discards the responses of `refreshTitles` that are in flight. */
   clearState(): void;
 }
 
@@ -35,6 +36,7 @@ export function createTitleCache(
   { catalogue, clock }: Services,
 ): TitleCache {
   const state = createStore<CachedTitles>(() => new Map());
+  let generation = 0;
 
   function publishTitles(cachedTitles: readonly CachedTitle[]): void {
     if (cachedTitles.length > 0) {
@@ -71,6 +73,7 @@ export function createTitleCache(
     region: string,
     maxAgeMs?: number,
   ): Promise<void> {
+    const startGeneration = generation;
     await loadTitles(titleIds);
     const now = clock.getNow().getTime();
     const staleIds = titleIds.filter(id => {
@@ -84,6 +87,9 @@ export function createTitleCache(
       return;
     }
     const titles = await catalogue.getTitlesByIds(staleIds, region);
+    if (generation !== startGeneration) {
+      return;
+    }
     const fetchedIds = new Set(titles.map(title => title.id));
     // A title that has left the catalogue keeps its name in lists, without offers.
     const withdrawnTitles = staleIds
@@ -98,6 +104,9 @@ export function createTitleCache(
     saveTitles,
     loadTitles,
     refreshTitles,
-    clearState: () => state.setState(new Map(), true),
+    clearState() {
+      generation++;
+      state.setState(new Map(), true);
+    },
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '../../api/pagination';
 import { useSearchTitles } from '../../api/search';
 import { spacing } from '../../constants/theme';
-import { useProfile } from '../../hooks/useProfile';
+import { useViewerAccess } from '../../hooks/useViewerAccess';
 import type { Title } from '../../types/catalogue';
 import { RetryRow } from '../common/RetryRow';
 import { StateView } from '../common/StateView';
@@ -41,7 +41,7 @@ function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
 
 /** The last results stay on screen while those for a new `text` load. */
 export function SearchResults({ text }: { text: string }) {
-  const query = useSearchTitles(text, useProfile().region);
+  const query = useSearchTitles(text, useViewerAccess().region);
   const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
   const listRef = useRef<FlashListRef<Title>>(null);
 

@@ -53,7 +53,7 @@ function renderToast({
           variant="link"
           size="compact"
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />
@@ -67,6 +67,10 @@ const toastConfig: ToastConfig = { [TOAST_TYPE]: renderToast };
 export function showToast(content: ToastContent): void {
   Toast.show({ type: TOAST_TYPE, props: content });
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 /** Draws toasts above the tab bar. Render it once, after the navigator. */

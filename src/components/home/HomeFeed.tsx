@@ -16,7 +16,6 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useTonightPrefetch } from '../../api/tonight';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useFrozenValue } from '../../hooks/useFrozenValue';
 import type { HomeRow, HomeRows } from '../../types/catalogue';
@@ -52,7 +51,6 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
   const hasFeatured = featured.length > 0;
   const digestRowIndex = Math.min(DIGEST_CARD_ROW_INDEX, rows.length - 1);
 
-  useTonightPrefetch();
   useScrollToTop(listRef);
   const trackScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),

@@ -1,6 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { memo } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, useCallback, useSyncExternalStore } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -18,20 +18,29 @@ export const LikePoster = memo(function LikePosterView({
   title: Title;
   width: number;
 }) {
-  const { field } = useController<OnboardingAnswers, 'likedTitles'>({
-    name: 'likedTitles',
-  });
-  const otherTitles = field.value.filter(({ id }) => id !== title.id);
-  const isLiked = otherTitles.length < field.value.length;
+  const { getValues, setValue, subscribe } =
+    useFormContext<OnboardingAnswers>();
+  const subscribeToLikes = useCallback(
+    (callback: () => void) =>
+      subscribe({ name: 'likedTitles', formState: { values: true }, callback }),
+    [subscribe],
+  );
+  // `useWatch` would re-render every poster when one is pressed.
+  const isLiked = useSyncExternalStore(subscribeToLikes, () =>
+    getValues('likedTitles').some(({ id }) => id === title.id),
+  );
+
+  function toggleLike() {
+    const titles = getValues('likedTitles').filter(({ id }) => id !== title.id);
+    setValue('likedTitles', isLiked ? titles : [...titles, title]);
+  }
 
   return (
     <ScalePressable
       role="checkbox"
       aria-checked={isLiked}
       aria-label={`${title.name}, ${title.year}`}
-      onPress={() =>
-        field.onChange(isLiked ? otherTitles : [...otherTitles, title])
-      }
+      onPress={toggleLike}
       style={{ width }}
     >
       <Poster title={title} width={width} />

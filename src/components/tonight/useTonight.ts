@@ -39,25 +39,20 @@ export function useTonight(): Tonight {
   const [session, setSession] = useState(() =>
     createTonightSession(settings.getValue(recentPicksSetting)),
   );
-  const { data, isError, isFetching, isFetchedAfterMount, refetch } =
-    useTonightCandidates();
+  const { suggestions, ...request } = useTonightCandidates();
   const { findTitle, absence } = useListTitles(
     watchlist,
     AVAILABILITY_MAX_AGE_MS,
   );
-  // A stale reason may cite a rating that has changed, so the first pick waits for the refetch.
-  const isLoading =
-    absence === 'loading' ||
-    (!isError && (!data || (isFetching && !isFetchedAfterMount)));
-
+  const isLoading = absence === 'loading' || request.isLoading;
   const candidates = useMemo(() => {
     const watchlistTitles = [...watchlist.keys()].flatMap(
       titleId => findTitle(titleId) ?? [],
     );
     return isLoading
       ? []
-      : rankTonightCandidates(data ?? [], watchlistTitles, access);
-  }, [isLoading, data, watchlist, findTitle, access]);
+      : rankTonightCandidates(suggestions, watchlistTitles, access);
+  }, [isLoading, suggestions, watchlist, findTitle, access]);
   const criteria = { access, watched, dismissed };
   const [pick, nextPick] = listTonightPicks(candidates, session, criteria);
 
@@ -77,15 +72,13 @@ export function useTonight(): Tonight {
   }, [pickId, settings]);
 
   return {
+    ...request,
     pick,
     nextPick,
     candidateCount: candidates.filter(({ title }) =>
       verifyTitle(title, criteria),
     ).length,
     isLoading,
-    isError,
-    isFetching,
-    refetch,
     skipPick() {
       if (pickId !== undefined) {
         const skippedTitleIds = [...session.skippedTitleIds, pickId];

@@ -93,6 +93,10 @@ async function storeReply(
     body => services.assistant.getReply(body),
     isVerified,
   );
+  // The conversation can be deleted or erased during the request.
+  if (!(await selectConversation(database, conversationId))) {
+    return;
+  }
   await titleCache.saveTitles(titles, region);
   const reply = createMessage(runtime, 'assistant', content);
   await database.runTransaction(async transaction => {

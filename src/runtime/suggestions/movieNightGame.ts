@@ -108,13 +108,17 @@ export async function dealNextBatch(
     titleIds: titleIds.slice(0, BATCH_SIZE),
     reserveTitleIds: titleIds.slice(BATCH_SIZE),
   };
-  await runtime.titleCache.saveTitles(titles, getProfile(runtime).region);
-  // During the request, a new game may have started or this batch may have been dealt.
-  await runtime.settings.updateValue(movieNightSetting, current =>
+  // During the request, the game may have been erased or replaced, or this batch dealt.
+  const isAwaitingBatch = (current: MovieNight | null): boolean =>
     current?.seed === game.seed &&
-    current.batches.length === game.batches.length
-      ? reduceMovieNight(current, action)
-      : current,
-  );
+    current.batches.length === game.batches.length;
+  if (isAwaitingBatch(runtime.settings.getValue(movieNightSetting))) {
+    await runtime.titleCache.saveTitles(titles, getProfile(runtime).region);
+    await runtime.settings.updateValue(movieNightSetting, current =>
+      current && isAwaitingBatch(current)
+        ? reduceMovieNight(current, action)
+        : current,
+    );
+  }
   return action.titleIds.length;
 }
