@@ -1,6 +1,9 @@
 import FastImage from '@d11/react-native-fast-image';
-import SystemDateTimePicker from '@react-native-community/datetimepicker';
-import { Platform, StyleSheet } from 'react-native';
+import SystemDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 
 import { colors } from '../../constants/theme';
@@ -17,45 +20,77 @@ function PhoneImage(props: NativeImageProps) {
   );
 }
 
+/**
+ * On iOS the library's view is laid out inside its own padding, which would
+ * inset the gradient and offset the children twice. A plain view takes both.
+ */
 function PhoneGradient({
   colors: stopColors,
   locations,
-  ...props
+  style,
+  children,
+  ...direction
 }: NativeGradientProps) {
   return (
-    <LinearGradient
-      {...props}
-      colors={[...stopColors]}
-      locations={locations && [...locations]}
-    />
+    <View style={[styles.gradientFrame, style]}>
+      <LinearGradient
+        {...direction}
+        colors={[...stopColors]}
+        locations={locations && [...locations]}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
   );
 }
 
-function PhoneDateTimePicker({
+/** The library's component resets an open dialog to `value` whenever a callback changes identity. */
+function AndroidDateTimePicker({
+  mode,
+  value,
+  maximumDate,
   onChange,
   onClose,
-  ...props
 }: NativeDateTimePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      onValueChange(_event, selectedValue) {
+        onClose();
+        onChange(selectedValue);
+      },
+      onDismiss: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      void DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
+function PhoneDateTimePicker(props: NativeDateTimePickerProps) {
   if (Platform.OS === 'android') {
-    return (
-      <SystemDateTimePicker
-        {...props}
-        onValueChange={(_event, value) => {
-          onClose();
-          onChange(value);
-        }}
-        onDismiss={onClose}
-      />
-    );
+    return <AndroidDateTimePicker {...props} />;
   }
+  const { mode, value, maximumDate, accessibilityLabel, onChange } = props;
   return (
     <SystemDateTimePicker
-      {...props}
+      mode={mode}
+      value={value}
+      maximumDate={maximumDate}
+      accessibilityLabel={accessibilityLabel}
       display="spinner"
       themeVariant="dark"
       accentColor={colors.accent}
       style={styles.inlinePicker}
-      onValueChange={(_event, value) => onChange(value)}
+      onValueChange={(_event, selectedValue) => onChange(selectedValue)}
     />
   );
 }
@@ -67,5 +102,6 @@ export const phoneNativeViews: NativeViews = {
 };
 
 const styles = StyleSheet.create({
+  gradientFrame: { overflow: 'hidden' },
   inlinePicker: { alignSelf: 'center' },
 });
