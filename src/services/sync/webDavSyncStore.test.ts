@@ -36,6 +36,15 @@ describe('the WebDAV store', () => {
     expect(await store.listFiles()).toEqual([]);
   });
 
+  it('neither sends nor stores cookies', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+    await createWebDavSyncStore(server.login).listFiles();
+
+    expect(fetchSpy.mock.lastCall[1].credentials).toBe('omit');
+    fetchSpy.mockRestore();
+  });
+
   it('reports a website that is not WebDAV as an invalid address', async () => {
     const store = createWebDavSyncStore({
       ...server.login,

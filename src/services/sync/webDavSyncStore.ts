@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { createClient } from 'webdav';
+import { createClient, getPatcher } from 'webdav';
 
 import {
   isSecureUrl,
@@ -33,6 +33,12 @@ const ERROR_CODES_BY_STATUS: Partial<Record<number, SyncStoreErrorCode>> = {
 
 // The client reports a response that is not WebDAV XML by message alone.
 const PARSE_ERROR_PATTERN = /multistatus|Failed parsing/;
+
+// The client has no option to omit cookies. The system would store the server's
+// session cookie, which stays valid after a disconnect or an erase.
+getPatcher().patch('fetch', (url, options) =>
+  fetch(url as string, { ...(options as RequestInit), credentials: 'omit' }),
+);
 
 function getHttpStatus(error: unknown): number | null {
   return error instanceof Error &&
