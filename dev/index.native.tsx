@@ -7,6 +7,7 @@ import {
 
 import { App } from '../src/App';
 import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
+import { reloadOnTimeZoneChange } from '../src/services/clock/reloadOnTimeZoneChange';
 import { createDevPhoneServices } from './createDevPhoneServices';
 import { createDevControls } from './devControls';
 import { DevPanelModal } from './panel/DevPanelModal';
@@ -14,6 +15,7 @@ import { readServerUrl } from './readServerUrl';
 
 const controls = createDevControls(readServerUrl(), createDevPhoneServices);
 defineBackgroundTask(controls.services);
+reloadOnTimeZoneChange();
 
 function DevApp(): ReactElement {
   return (

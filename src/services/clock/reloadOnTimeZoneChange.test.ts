@@ -1,0 +1,33 @@
+import { focusManager } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
+import { getTimeZone } from 'react-native-localize';
+
+import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
+
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
+
+let unsubscribe;
+
+beforeEach(() => {
+  reloadAppAsync.mockClear();
+  getTimeZone.mockReturnValue('Europe/London');
+  unsubscribe = reloadOnTimeZoneChange();
+  focusManager.setFocused(false);
+});
+
+afterEach(() => unsubscribe());
+
+test('reloads on entering the foreground in another time zone', () => {
+  getTimeZone.mockReturnValue('Asia/Tokyo');
+
+  focusManager.setFocused(true);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('keeps running on entering the foreground in the same time zone', () => {
+  focusManager.setFocused(true);
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});
