@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { SearchField } from '../common/SearchField';
 
 interface DebouncedSearchFieldProps {
@@ -18,6 +19,8 @@ export function DebouncedSearchField({
 }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
   const searchText = text.trim();
+
+  useAndroidBack(text !== '', () => setText(''));
 
   useEffect(() => {
     if (searchText === '') {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { LibraryFilter } from '../../domain/libraryItems';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 interface FilterState extends LibraryFilter {
   isSearchOpen: boolean;
@@ -19,9 +20,18 @@ const EMPTY_FILTER: FilterState = {
 
 export function useLibraryFilter(): LibraryFilterControl {
   const [filter, setFilter] = useState(EMPTY_FILTER);
+
+  function updateFilter(fields: Partial<FilterState>): void {
+    setFilter(current => ({ ...current, ...fields }));
+  }
+
+  useAndroidBack(filter.isSearchOpen, () =>
+    updateFilter({ text: '', isSearchOpen: false }),
+  );
+
   return {
     ...filter,
-    updateFilter: fields => setFilter(current => ({ ...current, ...fields })),
+    updateFilter,
     clearFilter: () => setFilter(EMPTY_FILTER),
   };
 }
