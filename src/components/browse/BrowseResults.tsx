@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBrowseTitles, useFilterOptions } from '../../api/browse';
 import { getPagedTitles } from '../../api/pagination';
@@ -67,10 +67,7 @@ export function BrowseResults({
         definitions={definitions}
         filters={filters}
         onChange={onChangeFilters}
-        onOpenFilter={name => {
-          Keyboard.dismiss();
-          setOpenFilterName(name);
-        }}
+        onOpenFilter={setOpenFilterName}
       />
       <View style={styles.summary}>
         <AppText

@@ -42,8 +42,17 @@ export function AlertDialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+      >
+        {/* A flattened view would not receive VoiceOver's escape gesture. */}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onCancel}
+          style={styles.dialog}
+        >
           <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
             <Icon
               icon={icon}

@@ -11,7 +11,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -91,6 +91,7 @@ export function Sheet({
 
   useEffect(() => {
     if (visible) {
+      Keyboard.dismiss();
       setIsMounted(true);
       sheetRef.current?.snapToIndex(0);
       return;
@@ -131,7 +132,12 @@ export function Sheet({
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View style={[styles.scrim, scrimStyle]} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View onAccessibilityEscape={onClose} style={styles.fill}>
+          {/* A flattened view would not receive VoiceOver's escape gesture. */}
+          <View
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={styles.fill}
+          >
             <Pressable
               aria-hidden
               testID="sheet-scrim"

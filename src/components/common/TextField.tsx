@@ -15,6 +15,7 @@ import {
   spacing,
   typography,
 } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -50,6 +51,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.container, style]}>

@@ -87,6 +87,7 @@ export function PlayersForm({
               autoCorrect={false}
               maxLength={MAX_FIRST_NAME_LENGTH}
               enterKeyHint={enterKeyHint}
+              submitBehavior={index === 0 ? 'submit' : 'blurAndSubmit'}
               onChangeText={field.onChange}
               onSubmitEditing={() =>
                 index === 0 ? setFocus('secondPlayer') : submitForm()

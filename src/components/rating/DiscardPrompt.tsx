@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -9,12 +10,15 @@ interface DiscardPromptProps {
   onDiscard: () => void;
 }
 
+const QUESTION = 'Discard your note?';
+
 /** Asks inside the sheet, so that the note stays in view and no modal covers another. */
 export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
+  useAnnouncement(QUESTION);
   return (
     <View style={styles.prompt}>
       <AppText variant="subheading" role="alert" align="center">
-        Discard your note?
+        {QUESTION}
       </AppText>
       <View style={styles.buttons}>
         <Button

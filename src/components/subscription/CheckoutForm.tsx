@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { getYearlySavingPercent } from '../../domain/plans';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Checkout } from '../../hooks/useCheckout';
 import type { PurchaseResult } from '../../services/billing/billing';
 import { AppText } from '../common/AppText';
@@ -55,6 +56,8 @@ function CheckoutSkeleton() {
 
 export function CheckoutForm({ checkout }: { checkout: Checkout }) {
   const { plans, selectedPlan, trialPeriod, purchaseStatus } = checkout;
+  const notice = purchaseStatus && PURCHASE_NOTICES[purchaseStatus];
+  useAnnouncement(notice?.title);
 
   if (checkout.arePlansUnavailable) {
     return (
@@ -71,7 +74,6 @@ export function CheckoutForm({ checkout }: { checkout: Checkout }) {
     return <CheckoutSkeleton />;
   }
 
-  const notice = purchaseStatus && PURCHASE_NOTICES[purchaseStatus];
   const price = `${selectedPlan.displayPrice} ${PLAN_LABELS[selectedPlan.id].period}`;
   return (
     <View style={styles.form}>

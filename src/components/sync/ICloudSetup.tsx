@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { SyncProblem } from '../../domain/sync/syncStatus';
 import { PROBLEM_TEXTS } from '../../domain/sync/syncStatusText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConnectCloud } from '../../hooks/useConnectCloud';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -13,6 +14,7 @@ import { Notice } from '../common/Notice';
 export function ICloudSetup({ submitLabel }: { submitLabel: string }) {
   const { isConnecting, connectCloud } = useConnectCloud();
   const [problem, setProblem] = useState<SyncProblem | null>(null);
+  useAnnouncement(problem && PROBLEM_TEXTS[problem].title);
 
   return (
     <View style={styles.setup}>

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { useToday } from '../../hooks/useToday';
@@ -43,6 +44,7 @@ export function TonightPick({
   banner,
   onSkip,
 }: TonightPickProps) {
+  useAnnouncement(describeTitle(title));
   const openTitle = useOpenTitle();
   const weekday = capitalizeText(getWeekday(useToday()));
   const isShortWindow = useIsShortWindow();
@@ -81,7 +83,6 @@ export function TonightPick({
         <ScalePressable
           testID="tonight-pick"
           aria-label={describeTitle(title)}
-          aria-live="polite"
           accessibilityHint="Opens its details"
           onPress={() => openTitle(title)}
           style={styles.heading}
