@@ -19,10 +19,13 @@ export interface JournalTotals {
   months: MonthlyCount[];
 }
 
+export function isEpisodic(title: Title): boolean {
+  return title.kind === 'series' || title.seasons !== null;
+}
+
 /** Returns the minutes that all of `title` takes. A series' `runtimeMin` is one episode, so it does not count. */
 export function getTotalRuntime(title: Title): number | null {
-  const isEpisodic = title.kind === 'series' || title.seasons !== null;
-  return title.totalRuntimeMin ?? (isEpisodic ? null : title.runtimeMin);
+  return title.totalRuntimeMin ?? (isEpisodic(title) ? null : title.runtimeMin);
 }
 
 export function getMonthStart(calendarDate: string): string {

@@ -29,7 +29,7 @@ export function ImportHistoryScreen({
           <StateView
             illustration={FileX}
             title={title}
-            message={`${message} Nothing has changed.`}
+            message={`${message} Your library hasn’t changed.`}
             action={{ label: 'Choose another file', onPress: pickFile }}
             secondaryAction={{
               label: 'Where to get your file',

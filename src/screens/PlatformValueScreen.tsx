@@ -20,7 +20,7 @@ import { AVAILABILITY_MAX_AGE_MS } from '../hooks/useListTitles';
 import { useViewerAccess } from '../hooks/useViewerAccess';
 import type { RootScreenProps } from '../routes/types';
 
-const SKELETON_HEIGHTS = [112, 72, 280];
+const SKELETON_HEIGHTS = [116, 76, 76, 76, 76];
 
 export function PlatformValueScreen({
   navigation,
@@ -64,7 +64,7 @@ export function PlatformValueScreen({
         <StateView
           illustration={ChartBar}
           title="Start with a watchlist"
-          message="Save a few titles and we’ll show which platforms hold them, and which you could pause."
+          message="Save a few titles and we’ll show which subscriptions earn their price."
           action={{
             label: 'Browse titles',
             onPress: () => navigation.popTo('Tabs', { screen: 'Browse' }),
@@ -92,8 +92,8 @@ export function PlatformValueScreen({
       <ErrorView onRetry={refetchQueries} />
     ) : (
       <LoadingView label="Checking your platforms" style={styles.skeleton}>
-        {SKELETON_HEIGHTS.map(height => (
-          <Skeleton key={height} height={height} radius={radii.card} />
+        {SKELETON_HEIGHTS.map((height, index) => (
+          <Skeleton key={index} height={height} radius={radii.card} />
         ))}
       </LoadingView>
     );

@@ -20,7 +20,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { StatusHero } from '../common/StatusHero';
-import { PinnedFooter } from './PinnedFooter';
+import { PinnedFooter } from '../common/PinnedFooter';
 
 const CONTENTS = [
   { field: 'watched', icon: Eye, label: 'Watched' },

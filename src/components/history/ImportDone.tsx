@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { ScrollContent } from '../common/ScrollContent';
 import { StatusHero } from '../common/StatusHero';
 import { LastImportGroup } from './LastImportGroup';
-import { PinnedFooter } from './PinnedFooter';
+import { PinnedFooter } from '../common/PinnedFooter';
 
 interface ImportDoneProps {
   titleCount: number;

@@ -21,7 +21,7 @@ export function ImportOffer() {
 
   return (
     <Button
-      label="Import from Letterboxd, IMDb or Netflix"
+      label="Import from Letterboxd, Netflix and more"
       icon={Import}
       variant="link"
       size="compact"

@@ -17,7 +17,7 @@ import { LeaveDialog } from '../common/LeaveDialog';
 import { reportSaveFailure } from '../common/reportSaveFailure';
 import { ChoiceSheet } from './ChoiceSheet';
 import { SOURCE_NAMES } from './importText';
-import { PinnedFooter } from './PinnedFooter';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { PreviewRow } from './PreviewRow';
 import { buildPreviewSections, type SectionName } from './previewSections';
 import { SectionTabs } from './SectionTabs';

@@ -14,28 +14,28 @@ import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { PosterStack } from '../title/PosterStack';
 import { LastImportGroup } from './LastImportGroup';
-import { PinnedFooter } from './PinnedFooter';
+import { PinnedFooter } from '../common/PinnedFooter';
 
 const SOURCES = [
   {
     icon: Clapperboard,
     label: 'Letterboxd',
-    description: 'On the website: Settings, Data, Export your data',
+    description: 'Settings › Data › Export your data',
   },
   {
     icon: Star,
     label: 'IMDb',
-    description: 'Open Your ratings or your Watchlist, then Export',
+    description: 'Your ratings or Watchlist › Export',
   },
   {
     icon: Tv,
     label: 'Netflix',
-    description: 'In your account: Viewing activity, Download all',
+    description: 'Viewing activity › Download all',
   },
   {
     icon: Archive,
     label: 'Nightreel',
-    description: 'A backup that you exported from Settings',
+    description: 'Settings › Export a backup',
   },
 ];
 
@@ -55,7 +55,7 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
             <View style={styles.posters}>
               <PosterStack
                 content={['jaws', 'casablanca', 'alien']}
-                width={76}
+                width={84}
               />
             </View>
           )}
@@ -69,7 +69,7 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
         <LastImportGroup />
         <SettingsGroup
           title="Where to get your file"
-          footer={`A ZIP, CSV or backup of up to ${MAX_FILE_MEGABYTES} MB. You’ll see a preview before anything is saved.`}
+          footer={`Use each service’s website. We read ZIP, CSV and backup files of up to ${MAX_FILE_MEGABYTES} MB, and show a preview before saving anything.`}
         >
           {SOURCES.map(source => (
             <SettingsRow key={source.label} {...source} />
@@ -90,6 +90,6 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.xs },
+  hero: { gap: spacing.xs, paddingVertical: spacing.sm },
   posters: { paddingBottom: spacing.md },
 });

@@ -97,7 +97,7 @@ export function PreviewRow({ item, onOpen }: PreviewRowProps) {
     return (
       <View style={styles.textRow}>
         <SettingsRow
-          label={item.row.name || 'Untitled'}
+          label={item.row.name}
           description={SKIP_REASON_LABELS[item.row.reason]}
         />
       </View>

@@ -45,4 +45,6 @@ export function BestAdditionNotice({
   );
 }
 
-const styles = StyleSheet.create({ posters: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  posters: { gap: spacing.sm, paddingLeft: spacing.xxxl },
+});

@@ -2,7 +2,8 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { PlatformValue } from '../../domain/platformValue';
+import type { PlatformShare, PlatformValue } from '../../domain/platformValue';
+import { joinMeta } from '../../utils/formatTitle';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -32,10 +33,23 @@ export function PlatformValueReport({
   const shares = [...owned, ...others];
   const maxCount = Math.max(1, ...shares.map(({ held }) => held.titles.length));
   const hours = formatHours(playable);
-  const groups = [
-    { title: 'Your platforms', groupShares: owned },
-    { title: 'Platforms you don’t have', groupShares: others },
-  ].filter(({ groupShares }) => groupShares.length > 0);
+
+  function renderChart(title: string, chartShares: PlatformShare[]) {
+    return (
+      chartShares.length > 0 && (
+        <SettingsGroup title={title}>
+          {chartShares.map(share => (
+            <PlatformBar
+              key={share.platform.id}
+              share={share}
+              maxCount={maxCount}
+              bundleName={bundleName}
+            />
+          ))}
+        </SettingsGroup>
+      )
+    );
+  }
 
   return (
     <>
@@ -48,29 +62,19 @@ export function PlatformValueReport({
           {formatCount(watchlistCount, 'title')}
         </AppText>
         <AppText color="textSecondary">
-          ready to play on your platforms{hours && `, ${hours} in all`}
+          {joinMeta(['Ready to play', hours])}
         </AppText>
       </Card>
+      {renderChart('Platforms you have', owned)}
       {unused.length > 0 && (
         <Notice
           icon={CirclePause}
           title={`Nothing on ${joinNames(unused.map(({ name }) => name))}`}
-          message={`If you pay for ${unused.length === 1 ? 'it' : 'them'}, this could be a month to pause.`}
+          message={`Paying for ${unused.length === 1 ? 'it' : 'them'}? This could be the month to pause.`}
         />
       )}
       {bestAddition && <BestAdditionNotice share={bestAddition} />}
-      {groups.map(({ title, groupShares }) => (
-        <SettingsGroup key={title} title={title}>
-          {groupShares.map(share => (
-            <PlatformBar
-              key={share.platform.id}
-              share={share}
-              maxCount={maxCount}
-              bundleName={bundleName}
-            />
-          ))}
-        </SettingsGroup>
-      ))}
+      {renderChart('Platforms you don’t have', others)}
       <AppText variant="caption" color="textTertiary">
         The bright part of a bar is what none of your other platforms has.
         Rentals don’t count

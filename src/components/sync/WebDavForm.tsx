@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
@@ -14,8 +15,8 @@ import { PROBLEM_TEXTS } from '../../domain/sync/syncStatusText';
 import { useConnectCloud } from '../../hooks/useConnectCloud';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { LeaveDialog } from '../common/LeaveDialog';
 import { TextField, type TextFieldProps } from '../common/TextField';
-import { DiscardLoginDialog } from './DiscardLoginDialog';
 
 interface LoginFieldProps extends TextFieldProps {
   control: Control<WebDavLogin>;
@@ -116,7 +117,10 @@ export function WebDavForm({ submitLabel, account }: WebDavFormProps) {
         isLoading={isConnecting}
         onPress={() => submitLogin()}
       />
-      <DiscardLoginDialog
+      <LeaveDialog
+        icon={CloudOff}
+        title="Leave without connecting?"
+        message="What you typed won’t be kept."
         hasUnsavedInput={formState.isDirty && !isConnecting}
       />
     </View>

@@ -178,6 +178,7 @@ describe.each([
     ['tabs', replaceDelimiter('\t')],
     ['a sep line', `sep=;\n${replaceDelimiter(';')}`],
     ['a BOM', `\ufeff${content}`],
+    ['decomposed accents', content.normalize('NFD')],
     ['CRLF', content.replace(/\n/g, '\r\n')],
     ['empty rows', content.replace(/\n/g, '\n\n,,\n')],
     ['a title above the header', `My films, 2024\n\n${content}`],

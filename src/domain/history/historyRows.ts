@@ -37,10 +37,14 @@ interface RowReaders {
   listNetflixLookups: (name: string) => TitleLookup[];
 }
 
+/** Never ends on half of a surrogate pair, which is invalid in UTF-8. */
+function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
 function readName(table: HistoryTable, cells: string[]): string {
-  return getCell(table, cells, LAYOUTS[table.source].name)
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_NAME_LENGTH);
+  const name = getCell(table, cells, LAYOUTS[table.source].name);
+  return truncateText(name.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
 }
 
 export function readDateText(table: HistoryTable, cells: string[]): string {
@@ -115,7 +119,7 @@ function readRow(
         : [{ query, isSeriesOnly: false, isGuess: false }],
     watchedOn,
     stars: stars && Math.ceil(stars),
-    note: readReview(table, cells).slice(0, MAX_NOTE_LENGTH) || null,
+    note: truncateText(readReview(table, cells), MAX_NOTE_LENGTH) || null,
   };
 }
 
@@ -143,7 +147,10 @@ export function readHistory(
         listNetflixLookups,
       });
       if (typeof row === 'string') {
-        history.skippedRows.push({ name: readName(table, cells), reason: row });
+        const name =
+          readName(table, cells) ||
+          truncateText(cells.join(' ').trim(), MAX_NAME_LENGTH);
+        history.skippedRows.push({ name, reason: row });
         continue;
       }
       history.rows.push(row);

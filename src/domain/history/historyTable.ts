@@ -65,7 +65,7 @@ function isHeader(cells: string[]): boolean {
 
 /** The delimiter is the one that yields a known header. */
 export function readHistoryTable(fileText: string): HistoryTable {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.normalize('NFC').replace(/\r\n?/g, '\n');
   const delimiter = DELIMITERS.find(candidate =>
     parseCsv(
       text.slice(0, MAX_HEADER_OFFSET),

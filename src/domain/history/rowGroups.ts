@@ -5,6 +5,7 @@ import type {
   TitleMatch,
   TitleQuery,
 } from '../../types/history';
+import { isEpisodic } from '../journalTotals';
 
 /** The rows that name one title, such as a film's rating and diary rows or a series' episodes. */
 export interface RowGroup {
@@ -29,10 +30,6 @@ export function listQueries(rows: readonly HistoryRow[]): TitleQuery[] {
   return [
     ...new Map(queries.map(query => [getQueryKey(query), query])).values(),
   ];
-}
-
-function isEpisodic(title: Title): boolean {
-  return title.kind === 'series' || title.seasons !== null;
 }
 
 function resolveLookup(

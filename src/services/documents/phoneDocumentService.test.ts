@@ -6,10 +6,13 @@ import Share from 'react-native-share';
 import { createPhoneDocumentService } from './phoneDocumentService';
 
 // expo-file-system publishes an in-memory mock of its native module.
-jest.mock('expo-modules-core', () => ({
-  requireNativeModule: () =>
-    require('../../../node_modules/expo-file-system/mocks/FileSystem'),
-}));
+jest.mock('expo-modules-core', () => {
+  Object.assign(globalThis, { expo: { SharedObject: class {} } });
+  return {
+    requireNativeModule: () =>
+      require('../../../node_modules/expo-file-system/mocks/FileSystem'),
+  };
+});
 jest.mock('@react-native-documents/picker', () => {
   require('react-native').NativeModules.RNDocumentPicker = {};
   return {
