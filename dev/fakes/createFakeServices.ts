@@ -7,6 +7,7 @@ import { createFakeCatalogueUpdates } from './fakeCatalogueUpdates';
 import { createFakeClock } from './fakeClock';
 import { createFakeDocumentService } from './fakeDocumentService';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeImageCache } from './fakeImageCache';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeRecommendationSource } from './fakeRecommendationSource';
 import { createFakeSecureStorage } from './fakeSecureStorage';
@@ -28,6 +29,7 @@ export function createFakeServices() {
     catalogueUpdates: createFakeCatalogueUpdates(),
     documents: createFakeDocumentService(),
     haptics: createFakeHaptics(),
+    imageCache: createFakeImageCache(),
     notifier: createFakeNotifier(clock),
     recommendations: createFakeRecommendationSource(catalogueData),
     secureStorage: createFakeSecureStorage(),

@@ -34,3 +34,9 @@ test('empties the query cache', async () => {
 
   expect(runtime.queryClient.getQueryCache().getAll()).toEqual([]);
 });
+
+test('clears the downloaded posters', async () => {
+  const { services } = await createErasedRuntime();
+
+  expect(services.imageCache.getClearCount()).toBe(1);
+});

@@ -13,5 +13,6 @@ export async function eraseLocalData(runtime: AppRuntime): Promise<void> {
   runtime.titleCache.clearState();
   await deleteAllRows(runtime.database);
   getDrafts(runtime).clear();
+  await runtime.services.imageCache.clearImages();
   await runtime.settings.removeViewerSettings();
 }

@@ -9,6 +9,7 @@ import { createHttpServices } from './createHttpServices';
 import { openExpoSqliteDriver } from './database/expoSqliteDriver';
 import { createPhoneDocumentService } from './documents/phoneDocumentService';
 import { phoneHaptics } from './haptics/phoneHaptics';
+import { phoneImageCache } from './imageCache/phoneImageCache';
 import { phoneNativeViews } from './nativeViews/phoneNativeViews';
 import { createPhoneNotifier } from './notifier/phoneNotifier';
 import { keychainSecureStorage } from './secureStorage/keychainSecureStorage';
@@ -25,6 +26,7 @@ export function createPhoneServices(serverUrl: string): Services {
     clock: systemClock,
     documents: createPhoneDocumentService(),
     haptics: phoneHaptics,
+    imageCache: phoneImageCache,
     nativeViews: phoneNativeViews,
     notifier: createPhoneNotifier(),
     openDatabaseDriver: openExpoSqliteDriver,

@@ -8,6 +8,7 @@ import type { Clock } from './clock/clock';
 import type { DatabaseDriver } from './database/databaseDriver';
 import type { DocumentService } from './documents/documentService';
 import type { Haptics } from './haptics/haptics';
+import type { ImageCache } from './imageCache/imageCache';
 import type { NativeViews } from './nativeViews/nativeViews';
 import type { Notifier } from './notifier/notifier';
 import type { RecommendationSource } from './recommendations/recommendationSource';
@@ -31,6 +32,7 @@ export interface Services {
   clock: Clock;
   documents: DocumentService;
   haptics: Haptics;
+  imageCache: ImageCache;
   nativeViews: NativeViews;
   notifier: Notifier;
   openDatabaseDriver: () => Promise<DatabaseDriver>;
