@@ -1,7 +1,6 @@
 """Answers a factual question about a title."""
 
 from collections.abc import Callable
-from dataclasses import replace
 
 from babel import Locale
 
@@ -13,6 +12,7 @@ from nightreel.assistant.composition.subjects import (
     describe_status,
     is_watched,
 )
+from nightreel.assistant.composition.trait_answers import answer_trait
 from nightreel.assistant.composition.wording import (
     describe_seasons,
     describe_total,
@@ -21,11 +21,8 @@ from nightreel.assistant.composition.wording import (
     name_platforms,
 )
 from nightreel.assistant.parsing.durations import format_duration
-from nightreel.assistant.request import Criterion
-from nightreel.assistant.retrieval.grading import grade_criterion
 from nightreel.catalogue.platforms import INCLUDED_OFFER_TYPES
 from nightreel.recommendations.reasons import describe_merits
-from nightreel.recommendations.themes import THEMES
 from nightreel.recommendations.traits import join_names
 
 LANGUAGE_NAMES = Locale("en").languages
@@ -106,54 +103,6 @@ def _answer_rating(context: ReplyContext, details: TitleDetails) -> str:
     return _render_fact(context, details, "rating", describe_rating(context, details))
 
 
-def _judge_trait(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
-    title, render = details.title, context.phrases.render_phrase
-    holds = bool(grade_criterion(context.viewer, criterion)[details.index])
-    values = {"title": details.dated_name, "label": criterion.label}
-    if criterion.group == "audience":
-        if title.age_rating is None:
-            return render("trait.no_age_rating", **values)
-        return render(
-            "trait.suitable" if holds else "trait.unsuitable", age_rating=title.age_rating, **values
-        )
-    if criterion.group == "certificate":
-        return _render_fact(context, details, "age_rating", title.age_rating)
-    if criterion.group == "person":
-        person = join_names(criterion.list_labels("directors") + criterion.list_labels("cast"))
-        return render("trait.credited" if holds else "trait.uncredited", person=person, **values)
-    if criterion.group == "topic":
-        # A subject that only the keywords hold may be a twist, so it is never confirmed.
-        themes = context.viewer.snapshot.stated_themes.get_labels(details.index)
-        if criterion.label in {f"about {THEMES[theme].topic}" for theme in themes}:
-            return render("trait.yes", **values)
-        return f"{render('trait.undisclosed')} {_answer_overview(context, details)}"
-    if criterion.group == "mood":
-        # Ruling a mood out is stricter than asking for it, which suits "is it scary?".
-        is_clear = grade_criterion(context.viewer, replace(criterion, is_negated=True))[
-            details.index
-        ]
-        verdict = render(
-            "trait.yes" if holds else "trait.no" if is_clear else "trait.partly", **values
-        )
-        if title.moods:
-            moods = join_names(
-                [mood for mood in title.moods if mood not in criterion.list_labels("moods")]
-            )
-            return f"{verdict} {moods and render('trait.moods', moods=moods)}"
-        return f"{verdict} {render('trait.from_genres')}"
-    merits = describe_merits(context.viewer.snapshot, details.index)
-    return render(
-        "trait.confirmed" if holds else "trait.denied",
-        merits=merits[0].lower() + merits[1:],
-        **values,
-    )
-
-
-def _answer_trait(context: ReplyContext, details: TitleDetails) -> str:
-    criteria = context.request.select_criteria("audience", "person") or context.request.criteria
-    return _judge_trait(context, details, criteria[0])
-
-
 ANSWER_BY_TOPIC: dict[str, Answer] = {
     "director": _answer_director,
     "cast": _answer_cast,
@@ -162,7 +111,7 @@ ANSWER_BY_TOPIC: dict[str, Answer] = {
     "overview": _answer_overview,
     "genre": _answer_genre,
     "rating": _answer_rating,
-    "trait": _answer_trait,
+    "trait": answer_trait,
     "year": lambda context, details: context.phrases.render_phrase(
         "fact.year", title=details.title.name, value=details.title.year
     ),

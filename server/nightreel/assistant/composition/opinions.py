@@ -117,11 +117,10 @@ def _compose_comparison(context: ReplyContext, subjects: list[TitleDetails]) -> 
     sentences = [context.phrases.render_phrase("opinion.choice", title=ranked[0].dated_name)]
     for details in ranked:
         review = reviews[details.index]
-        summary = review.summary if details.review else " ".join(review.strengths[:1])
         sentences += [
             PARAGRAPH_BREAK,
             f"{details.title.name}:",
-            summary or "",
+            review.summary or "",
             *review.reservations[:1],
             describe_status(context, details),
         ]

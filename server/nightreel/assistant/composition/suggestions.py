@@ -11,11 +11,13 @@ from nightreel.assistant.composition.wording import (
     describe_request,
     describe_wishes,
 )
+from nightreel.assistant.parsing.topics import FREE_TOPIC_LABEL
 from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.ranking.moment import Moment
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Shortfall
-from nightreel.catalogue.platforms import BUNDLES_BY_REGION, PLATFORMS_BY_ID
+from nightreel.assistant.retrieval.grading import list_own_platform_ids
+from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.recommendations.traits import join_names
 
 REMARK_GROUPS: tuple[Group, ...] = ("occasion", "audience", "acclaim", "genre", "mood", "kind")
@@ -88,14 +90,14 @@ def compose_suggestions(
 
 
 def _name_relaxation(criterion: Criterion) -> str:
-    group_name = None if criterion.is_negated else PHRASES["group_names"].get(criterion.group)
-    return group_name or f"“{criterion.display_label}”"
+    is_named_topic = criterion.group == "topic" and criterion.label != FREE_TOPIC_LABEL
+    if criterion.is_negated or is_named_topic or criterion.group not in PHRASES["group_names"]:
+        return f"“{criterion.display_label}”"
+    return str(PHRASES["group_names"][criterion.group])
 
 
 def _find_unsubscribed_platform(context: ReplyContext) -> str | None:
-    viewer = context.viewer.context
-    bundle = BUNDLES_BY_REGION.get(viewer.region) if viewer.bundle_route else None
-    own_ids = [*viewer.platform_ids, *(bundle.platform_ids if bundle else [])]
+    own_ids = list_own_platform_ids(context.viewer.context)
     named_ids = (item.any_of[0].platform_id for item in context.request.select_criteria("platform"))
     return next(
         (PLATFORMS_BY_ID[item].name for item in named_ids if item and item not in own_ids), None

@@ -1,6 +1,7 @@
-"""Turns "shorter" or "older" into a bound at the median of the titles on show."""
+"""Turns "shorter" or "older" into a bound, relative to the titles on show."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import numpy as np
 
@@ -22,9 +23,12 @@ MIN_SERIES_HOURS = 2
 PHRASE_BY_COMPARATIVE = {"shorter": "short", "longer": "long", "older": "old", "newer": "modern"}
 
 
-def _find_median(values: FloatArray | IntArray, title_indices: Sequence[int]) -> int | None:
-    known_values = [value for value in values[list(title_indices)].tolist() if not np.isnan(value)]
-    return int(np.median(known_values)) if known_values else None
+def _list_bounds(
+    values: FloatArray | IntArray, title_indices: Sequence[int], *, is_lower: bool
+) -> list[int]:
+    """Return the median of the titles' known values, then the loosest of those values."""
+    known = [value for value in values[list(title_indices)].tolist() if not np.isnan(value)]
+    return [int(np.median(known)), int(max(known) if is_lower else min(known))] if known else []
 
 
 def _bound_film_length(minutes: int, *, is_shorter: bool) -> Criterion:
@@ -45,17 +49,26 @@ def _bound_series_length(minutes: int, *, is_shorter: bool) -> Criterion:
     return Criterion("runtime", f"of {hours} hours or more in all", (condition,))
 
 
+def _list_criteria(
+    comparative: str, snapshot: CatalogueSnapshot, shown: Sequence[int]
+) -> list[Criterion]:
+    is_lower = comparative in ("older", "shorter")
+    if comparative in ("older", "newer"):
+        years = _list_bounds(snapshot.years, shown, is_lower=is_lower)
+        return [build_era_before(year) if is_lower else build_era_since(year + 1) for year in years]
+    films = [index for index in shown if snapshot.kinds.get_labels(index) != ["series"]]
+    if runtimes := _list_bounds(snapshot.runtimes, films, is_lower=is_lower):
+        return [_bound_film_length(minutes, is_shorter=is_lower) for minutes in runtimes]
+    totals = _list_bounds(snapshot.total_runtimes, shown, is_lower=is_lower)
+    return [_bound_series_length(minutes, is_shorter=is_lower) for minutes in totals]
+
+
 def resolve_comparative(
     comparative: str, snapshot: CatalogueSnapshot, shown_indices: Sequence[int]
 ) -> Criterion:
-    if comparative in ("older", "newer"):
-        if year := _find_median(snapshot.years, shown_indices):
-            return build_era_before(year) if comparative == "older" else build_era_since(year + 1)
-    else:
-        is_shorter = comparative == "shorter"
-        films = [index for index in shown_indices if snapshot.kinds.get_labels(index) != ["series"]]
-        if minutes := _find_median(snapshot.runtimes, films):
-            return _bound_film_length(minutes, is_shorter=is_shorter)
-        if minutes := _find_median(snapshot.total_runtimes, shown_indices):
-            return _bound_series_length(minutes, is_shorter=is_shorter)
-    return get_criterion(PHRASE_BY_COMPARATIVE[comparative])
+    """A title must beat one of those on show, and ranks first if it beats their median."""
+    criteria = _list_criteria(comparative, snapshot, shown_indices)
+    if not criteria:
+        return get_criterion(PHRASE_BY_COMPARATIVE[comparative])
+    preferred, required = criteria
+    return replace(required, any_of=preferred.any_of + required.any_of)

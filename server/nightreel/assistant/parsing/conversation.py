@@ -52,7 +52,7 @@ class Conversation:
 
     def add_message(self, text: str) -> None:
         snapshot, previous = self._snapshot, self.request
-        message = parse_message(text, snapshot, self._current_year)
+        message = parse_message(text, snapshot, self._current_year, self._listed_indices)
         if self._offer and message.has_cue("agree"):
             message = parse_message(self._offer, snapshot, self._current_year)
         subjects = find_subjects(message, self._listed_indices, self._focus_indices)

@@ -17,8 +17,9 @@ MAX_EPISODE_MINUTES = 150
 _MINUTE_UNIT = "(?:minutes?|mins?|m)"
 _UNDER = "(?P<under>under|less than|shorter than|below)"
 _OVER = "(?:over|more than|longer than|at least|above)"
+_LINK = "(?:want|need|have|do|go|be|it|to|much|any|anything|something|thats|<media>)"
 _NEGATION = (
-    rf"(?P<negation>(?:no|not|nothing|dont|cant|isnt|without)(?: [a-z]+){{0,3}}? (?={_OVER})"
+    rf"(?P<negation>(?:no|not|nothing|dont|cant|isnt|without)(?: {_LINK})* (?={_OVER})"
     r"|nothing (?=under))"
 )
 _MINIMUM = r"(?:between )?(?P<minimum>\d{1,3}) (?:and|to)(?! a half)"

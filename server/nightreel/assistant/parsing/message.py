@@ -1,6 +1,7 @@
 """Parses one message, without regard to the rest of the conversation."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 
 from nightreel.assistant.catalogue_index import get_text_index
@@ -39,7 +40,8 @@ from nightreel.assistant.terms import extract_terms
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 MAX_BARE_TOPIC_WORD_COUNT = 3
-# A request is read from its last tokens, which bounds the cost of a very long one.
+# These bound the cost of a very long message. A description is still searched in full.
+MAX_PARSED_LENGTH = 1500
 MAX_REQUEST_TOKEN_COUNT = 120
 # "Show" as a verb names no kind, and "sounds fun" is a reaction rather than a request.
 IGNORED_PATTERN = compile_cue(
@@ -114,9 +116,11 @@ def _parse_long_description(text: str, utterance: Utterance, current_year: int) 
     return ParsedMessage(text, cues, tuple(hints), story_word_count=len(utterance.tokens))
 
 
-def parse_message(text: str, snapshot: CatalogueSnapshot, current_year: int) -> ParsedMessage:
-    """Each step consumes its words, so names go first: "Up" in a title must not be read again."""
-    utterance = Utterance(text)
+def parse_message(
+    text: str, snapshot: CatalogueSnapshot, current_year: int, shown_indices: Sequence[int] = ()
+) -> ParsedMessage:
+    """Each step consumes its words. Names go first, so that "War Horse" asks for no genre."""
+    utterance = Utterance(text[:MAX_PARSED_LENGTH])
     if is_long_description(utterance):
         return _parse_long_description(text, utterance, current_year)
     if (token_count := len(utterance.tokens)) > MAX_REQUEST_TOKEN_COUNT:
@@ -125,7 +129,7 @@ def parse_message(text: str, snapshot: CatalogueSnapshot, current_year: int) -> 
 
     card_positions = consume_card_positions(utterance)
     lifted_groups = _consume_cues(utterance, LIFTED_GROUP_CUES)
-    titles = consume_titles(utterance, snapshot)
+    titles = consume_titles(utterance, snapshot, shown_indices)
     matches = titles.franchises + consume_people(utterance, snapshot)
     _correct_spelling(utterance, snapshot)
     unknown_person = consume_unknown_person(utterance, snapshot)

@@ -109,6 +109,19 @@ def carry_over(previous: Request | None, message: ParsedMessage, *, has_new_seed
     return Request("recommend", lasting, rejected_indices=rejected_indices)
 
 
+def _conflicts(earlier: Criterion, later: Criterion) -> bool:
+    """Return whether `later` takes back `earlier`, or asks for a kind that rules it out."""
+    if earlier.any_of == later.any_of:
+        return True
+    if earlier.is_negated or later.is_negated:
+        return False
+    earlier_kinds, later_kinds = set(earlier.list_labels("kinds")), set(later.list_labels("kinds"))
+    if _is_series_length(earlier):
+        return later.group == "kind" and "series" not in later_kinds
+    is_stage_change = bool(STAGE_KINDS & (earlier_kinds ^ later_kinds))
+    return bool(earlier_kinds and later_kinds) and is_stage_change
+
+
 def merge_criteria(
     earlier: Sequence[Criterion], later: Sequence[Criterion], message: ParsedMessage
 ) -> tuple[Criterion, ...]:
@@ -116,16 +129,11 @@ def merge_criteria(
     replaced_groups = {item.group for item in later if not item.is_negated}
     if message.has_cue("add"):
         replaced_groups -= ADDITIVE_GROUPS
-    leaves_series = "kind" in replaced_groups and not any(
-        "series" in item.list_labels("kinds") for item in later
-    )
-    later_labels = {item.label for item in later}
     kept = [
         item
         for item in earlier
         if item.group not in message.lifted_groups
-        and item.label not in later_labels
         and (item.is_negated or item.group not in replaced_groups)
-        and not (leaves_series and _is_series_length(item))
+        and not any(_conflicts(item, other) for other in later)
     ]
     return (*_unlink_orphans(kept, earlier), *later)

@@ -1,6 +1,7 @@
 """Finds the spans of a message that name a title, spelt well or not."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from nightreel.assistant.catalogue_index import get_name_index
@@ -9,6 +10,7 @@ from nightreel.assistant.parsing.people import find_full_names, has_person_cue
 from nightreel.assistant.parsing.title_evidence import (
     LIKING_LEAD,
     MIN_EVIDENCE,
+    ON_SHOW,
     PLACEHOLDER_WORDS,
     QUESTION_LEAD,
     MessageLayout,
@@ -46,7 +48,10 @@ class TitleMatch:
 
 
 class TitleFinder:
-    def __init__(self, utterance: Utterance, snapshot: CatalogueSnapshot) -> None:
+    def __init__(
+        self, utterance: Utterance, snapshot: CatalogueSnapshot, shown_indices: Sequence[int] = ()
+    ) -> None:
+        self._shown_indices = shown_indices
         self._utterance = utterance
         self._snapshot = snapshot
         self._names = get_name_index(snapshot)
@@ -96,40 +101,45 @@ class TitleFinder:
             self._read_year(position) is not None and "(" in self._utterance.tokens[position].prefix
         )
 
-    def _resolve_key(self, span: Span, key: str) -> TitleMatch | None:
-        title_indices = self._names.titles_by_key[key]
-        year = self._read_year(span.end)
-        if year is None and span.start > 0 and (earlier_year := self._read_year(span.start - 1)):
-            year = (earlier_year[0], span.end)
-        if year:
-            errors = [abs(int(self._snapshot.years[index]) - year[0]) for index in title_indices]
-            is_bracketed = self._has_bracketed_year(span.end)
-            has_content = not self._layout.content_positions.isdisjoint(span.positions)
-            if min(errors) <= MAX_YEAR_ERROR and (
-                is_bracketed
-                or has_content
-                or self._layout.lead_by_position.get(span.start, 0) >= LIKING_LEAD
-            ):
-                mention = TitleMention(title_indices[errors.index(min(errors))])
-                return TitleMatch(Span(span.start, year[1]), mention)
-            if is_bracketed:
-                return None
-        best_index, *other_indices = title_indices
-        name_key = build_name_key(self._snapshot.names[best_index])
-        evidence = self._layout.weigh_span(
+    def _resolve_by_year(self, span: Span, title_indices: Sequence[int]) -> TitleMatch | None:
+        """Match "Dune (1984)", "Dune from 1984" or "the 1984 Dune"."""
+        year, end = self._read_year(span.end) or (None, span.end)
+        if year is None and (earlier_year := self._read_year(span.start - 1)):
+            year = earlier_year[0]
+        is_name = (
+            self._has_bracketed_year(span.end)
+            or not self._layout.content_positions.isdisjoint(span.positions)
+            or self._layout.lead_by_position.get(span.start, 0) >= LIKING_LEAD
+        )
+        if year is None or not is_name:
+            return None
+        errors = [abs(int(self._snapshot.years[index]) - year) for index in title_indices]
+        mention = TitleMention(title_indices[errors.index(min(errors))])
+        return TitleMatch(Span(span.start, end), mention) if min(errors) <= MAX_YEAR_ERROR else None
+
+    def _resolve_by_evidence(self, span: Span, key: str) -> TitleMatch | None:
+        """A title on show is preferred to a better-known one of the same name."""
+        snapshot, title_indices = self._snapshot, self._names.titles_by_key[key]
+        shown_indices = [index for index in title_indices if index in self._shown_indices]
+        best_index = (shown_indices or title_indices)[0]
+        name_key = build_name_key(snapshot.names[best_index])
+        evidence = ON_SHOW * bool(shown_indices) + self._layout.weigh_span(
             span,
-            int(self._snapshot.vote_counts[best_index]),
+            int(snapshot.vote_counts[best_index]),
             is_full_name=name_key == key,
             is_surname=key in self._names.person_by_surname,
         )
         if evidence < MIN_EVIDENCE:
             return None
-        namesakes = (
-            index
-            for index in other_indices
-            if build_name_key(self._snapshot.names[index]) == name_key
-        )
+        others = (index for index in title_indices if index != best_index)
+        namesakes = (index for index in others if build_name_key(snapshot.names[index]) == name_key)
         return TitleMatch(span, TitleMention(best_index, tuple(namesakes)))
+
+    def _resolve_key(self, span: Span, key: str) -> TitleMatch | None:
+        match = self._resolve_by_year(span, self._names.titles_by_key[key])
+        if match or self._has_bracketed_year(span.end):
+            return match
+        return self._resolve_by_evidence(span, key)
 
     def _match_exactly(self, start: int) -> TitleMatch | None:
         for end in range(min(start + MAX_NAME_LENGTH, len(self._utterance.tokens)), start, -1):
@@ -164,32 +174,30 @@ class TitleFinder:
         length = 1 + (self._utterance.get_word(start) in ARTICLES)
         return any(token.is_capitalised for token in self._utterance.tokens[start : start + length])
 
-    def _is_name_like(self, span: Span, *, is_certain: bool) -> bool:
-        """Return whether `span` could be a title, rather than a request, a person or a pronoun."""
-        is_capitalised = self._is_capitalised(span.start)
-        if self._utterance.get_word(span.start) in PLACEHOLDER_WORDS and not is_capitalised:
-            return False
-        if self._has_bracketed_year(span.end):
-            return True
+    def _can_be_name(self, span: Span) -> bool:
+        """Return whether `span` could be a title, rather than a pronoun or a person."""
+        if self._utterance.get_word(span.start) in PLACEHOLDER_WORDS:
+            return self._is_capitalised(span.start)
         key = self._get_key(span)
-        if (
-            not self._utterance.is_available(span)
-            or any(match.span.start in span.positions for match in self._layout.people)
-            or not self._names.person_by_surname.keys().isdisjoint([key, key.removesuffix("s")])
-        ):
-            return False
+        is_surname = not self._names.person_by_surname.keys().isdisjoint(
+            [key, key.removesuffix("s")]
+        )
+        has_person = any(match.span.start in span.positions for match in self._layout.people)
+        is_free = self._utterance.is_available(span) and not (is_surname or has_person)
+        return is_free or self._has_bracketed_year(span.end)
+
+    def _reads_as_name(self, span: Span) -> bool:
+        """Everyday words, as in "Love Actually", need capitals, a year or a question after them."""
         first_position = span.start + (self._utterance.get_word(span.start) in ARTICLES)
+        is_capitalised = self._is_capitalised(span.start)
         has_content = not self._layout.content_positions.isdisjoint(span.positions)
-        if has_content and (
-            is_capitalised
-            or not is_certain
-            or not is_filler(self._utterance.get_word(first_position))
-        ):
-            return True
-        # "Love Actually" has only everyday words, so it needs capitals or a question about it.
         has_phrase = any(match.span.start in span.positions for match in self._layout.phrases)
-        is_asked_about = self._utterance.matches_at(NAME_CUES["question_tail"], span.end)
-        return is_asked_about or (is_capitalised and not has_phrase)
+        return (
+            (has_content and not is_filler(self._utterance.get_word(first_position)))
+            or (is_capitalised and (has_content or not has_phrase))
+            or self._has_bracketed_year(span.end)
+            or self._utterance.matches_at(NAME_CUES["question_tail"], span.end)
+        )
 
     def _has_rare_word(self, span: Span) -> bool:
         words = self._utterance.get_words(span)
@@ -205,12 +213,12 @@ class TitleFinder:
         for end in reversed(self._list_name_ends(start)[:2]):
             span = Span(start, end)
             key = self._get_key(span)
-            is_plausible = self._has_rare_word(span) or (
-                lead >= LIKING_LEAD and len(key) >= MIN_LONG_KEY_LENGTH
-            )
+            has_content = not self._layout.content_positions.isdisjoint(span.positions)
+            is_long = has_content and lead >= LIKING_LEAD and len(key) >= MIN_LONG_KEY_LENGTH
+            is_plausible = is_long or self._has_rare_word(span)
             if (
                 is_plausible
-                and self._is_name_like(span, is_certain=False)
+                and self._can_be_name(span)
                 and self._fuzzy_search_count < MAX_FUZZY_SEARCH_COUNT
             ):
                 self._fuzzy_search_count += 1
@@ -222,9 +230,8 @@ class TitleFinder:
     def _cut_at_known_title(self, span: Span) -> Span:
         """Shorten "The Holdovers and Amélie" to its first name, when the second is well known."""
         for position in span.positions[1:-1]:
-            if self._utterance.get_word(position) in LIST_WORDS and self._match_exactly(
-                position + 1
-            ):
+            is_list_word = self._utterance.get_word(position) in LIST_WORDS
+            if is_list_word and self._match_exactly(position + 1):
                 return Span(span.start, position)
         return span
 
@@ -247,6 +254,6 @@ class TitleFinder:
             return None
         span = self._cut_at_known_title(Span(start, self._list_name_ends(start)[0]))
         is_expected = lead >= QUESTION_LEAD or is_named or self._has_rare_word(span)
-        if not (is_expected and self._is_name_like(span, is_certain=True)):
+        if not (is_expected and self._can_be_name(span) and self._reads_as_name(span)):
             return None
         return TitleMatch(Span(start, span.end + self._has_bracketed_year(span.end)), None)

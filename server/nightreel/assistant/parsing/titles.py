@@ -1,5 +1,6 @@
 """The titles and franchises that a message names."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 
 from nightreel.assistant.catalogue_index import get_name_index
@@ -43,13 +44,15 @@ def _build_franchise(
     )
 
 
-def consume_titles(utterance: Utterance, snapshot: CatalogueSnapshot) -> NamedTitles:
+def consume_titles(
+    utterance: Utterance, snapshot: CatalogueSnapshot, shown_indices: Sequence[int]
+) -> NamedTitles:
     titles = NamedTitles()
     scope_starts = find_scope_starts(utterance)
     # In "like the film Heat", "the film" belongs to the name and asks for no kind.
     suffixes = utterance.find_matches(NAME_CUES["lead_suffix"])
     start_by_suffix_end = {span.end: span.start for _, span in suffixes}
-    for match in TitleFinder(utterance, snapshot).find_matches():
+    for match in TitleFinder(utterance, snapshot, shown_indices).find_matches():
         span = Span(start_by_suffix_end.get(match.span.start, match.span.start), match.span.end)
         is_negative = is_negated(utterance, span, scope_starts)
         if franchise := _build_franchise(utterance, match.span, snapshot):

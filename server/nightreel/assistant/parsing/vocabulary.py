@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from pydantic import TypeAdapter
 from rapidfuzz import process
@@ -59,37 +59,37 @@ def _list_platform_entries() -> Iterator[Entry]:
         yield phrases, Criterion("platform", f"on {platform.name}", (condition,))
 
 
+def _list_origin_conditions(
+    languages: list[str], countries: list[str], english_countries: list[str]
+) -> tuple[Condition, ...]:
+    """A Hollywood co-production counts only for an English-speaking country."""
+    is_english = not set(countries).isdisjoint(english_countries)
+    sole = Condition(only={"countries": countries})
+    shared = Condition(
+        has={"countries": countries}, lacks={} if is_english else {"countries": english_countries}
+    )
+    if languages:
+        fallbacks = (replace(condition, missing="languages") for condition in (sole, shared))
+        return (Condition(has={"languages": languages}), *fallbacks)
+    subtitled = Condition(
+        has={"countries": countries}, present="languages", lacks={"languages": ["en"]}
+    )
+    return sole, shared, subtitled
+
+
 def _list_origin_entries() -> Iterator[Entry]:
     table = read_toml("origins.toml")
+    english_countries = table["english_countries"]
     for origin in table["origins"]:
-        countries = origin["countries"]
-        conditions = [Condition(has={"countries": countries})]
-        if languages := origin.get("languages"):
-            conditions = [
-                Condition(has={"languages": languages}),
-                Condition(only={"countries": countries}, missing="languages"),
-                Condition(
-                    has={"countries": countries},
-                    lacks={
-                        "countries": [
-                            code for code in table["english_countries"] if code not in countries
-                        ]
-                    },
-                    missing="languages",
-                ),
-            ]
-        else:
-            conditions.insert(0, Condition(only={"countries": countries}))
-        yield split_list(origin["phrases"]), Criterion("origin", origin["label"], tuple(conditions))
-    foreign_conditions = (
+        conditions = _list_origin_conditions(
+            origin.get("languages", []), origin["countries"], english_countries
+        )
+        yield split_list(origin["phrases"]), Criterion("origin", origin["label"], conditions)
+    conditions = (
         Condition(present="languages", lacks={"languages": ["en"]}),
-        Condition(
-            missing="languages",
-            present="countries",
-            lacks={"countries": table["english_countries"]},
-        ),
+        Condition(missing="languages", present="countries", lacks={"countries": english_countries}),
     )
-    foreign = Criterion("origin", "foreign-language", foreign_conditions, negated_label="subtitles")
+    foreign = Criterion("origin", "foreign-language", conditions, negated_label="subtitles")
     yield split_list(table["foreign_phrases"]), foreign
 
 

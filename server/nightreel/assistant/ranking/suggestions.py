@@ -20,6 +20,7 @@ from nightreel.recommendations.viewer import Viewer
 # Viewer scores span about 1. A series known to fit the time always precedes one that only may.
 GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {
     "runtime": 4.0,
+    "era": 1.5,
     "topic": 0.6,
     "origin": 0.6,
     "acclaim": 0.6,
@@ -28,7 +29,7 @@ GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {
 DEFAULT_GRADE_WEIGHT = 0.35
 GENRE_FOCUS_WEIGHT = 0.3
 RELEVANCE_WEIGHT = 0.7
-FILM_WEIGHT = 0.2
+FILM_WEIGHT = 0.25
 OUT_OF_SEASON_WEIGHT = 0.2
 FESTIVE_MONTHS = (11, 12)
 FAMILY_WEIGHT = 0.08

@@ -4,14 +4,21 @@ from collections.abc import Sequence
 
 import numpy as np
 
+from nightreel.api.schemas import ViewerContext
 from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.request import Condition, Criterion, LabelField, NumberField
+from nightreel.catalogue.platforms import BUNDLES_BY_REGION
 from nightreel.recommendations.arrays import BoolArray, FloatArray
 from nightreel.recommendations.columns import LabelColumn
 from nightreel.recommendations.eligibility import build_availability_mask, build_index_mask
 from nightreel.recommendations.viewer import Viewer
 
 VIEWER_FIELDS = ("days_since_arrival", "days_until_leaving")
+
+
+def list_own_platform_ids(context: ViewerContext) -> list[str]:
+    bundle = BUNDLES_BY_REGION.get(context.region) if context.bundle_route else None
+    return [*context.platform_ids, *(bundle.platform_ids if bundle else [])]
 
 
 def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
@@ -49,7 +56,8 @@ def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
     if condition.title_indices:
         mask &= build_index_mask(snapshot, list(condition.title_indices))
     if condition.platform_id:
-        scope = {"platform_ids": [condition.platform_id], "bundle_route": False}
+        platform_ids = {condition.platform_id}.intersection(list_own_platform_ids(viewer.context))
+        scope = {"platform_ids": list(platform_ids), "bundle_route": False}
         mask &= build_availability_mask(snapshot, viewer.context.model_copy(update=scope))
     return mask
 
