@@ -8,6 +8,8 @@ import { AppSchedules } from '../components/app/AppSchedules';
 import { ToastHost } from '../components/common/toast';
 import { RatingSheetProvider } from '../components/rating/RatingSheetProvider';
 import { colors } from '../constants/theme';
+import { useRuntime } from '../hooks/useRuntime';
+import { profileSetting } from '../store/viewerSettings';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -22,10 +24,14 @@ const navigationTheme: Theme = {
 };
 
 export function AppNavigation() {
+  const { settings } = useRuntime();
+  // The screens that links lead to exist only after onboarding.
+  const canOpenLinks = () => settings.getValue(profileSetting) !== null;
+
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={linking}
+      linking={{ ...linking, filter: canOpenLinks }}
       documentTitle={{ enabled: false }}
     >
       <RatingSheetProvider>
