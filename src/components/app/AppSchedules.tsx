@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { usePlatformRefresh } from '../../api/platforms';
+import { useCatalogueUpdates } from '../../hooks/useCatalogueUpdates';
 import { useEntitlementRefresh } from '../../hooks/useEntitlementRefresh';
 import { useEraseCleanup } from '../../hooks/useEraseCleanup';
 import { useNotificationSchedule } from '../../hooks/useNotificationSchedule';
@@ -13,6 +14,7 @@ import { startClockTicks } from '../../runtime/clockTicks';
 export function AppSchedules() {
   const runtime = useRuntime();
   useEffect(() => startClockTicks(runtime), [runtime]);
+  useCatalogueUpdates();
   useEntitlementRefresh();
   useEraseCleanup();
   useNotificationSchedule();
