@@ -1,4 +1,5 @@
 import { loadAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
+import { getSyncEngine } from '../src/runtime/sync/syncEngine';
 import type { Services } from '../src/services/services';
 import { createBundledCatalogueData } from './fakes/bundledCatalogueData';
 import type { createFakeServices } from './fakes/createFakeServices';
@@ -29,6 +30,8 @@ export interface DevControls<EntryServices extends DevServices = DevServices> {
   };
   network: SimulatedNetwork;
   loadRuntime(): Promise<AppRuntime>;
+  /** The desktop panel runs in another window, where `getSyncEngine` would create a second engine. */
+  runSync(): Promise<void>;
   seedViewer(seed: ViewerSeed): Promise<void>;
 }
 
@@ -73,6 +76,8 @@ export function createDevControls<EntryServices extends DevServices>(
     switches,
     network,
     loadRuntime: () => loadAppRuntime(services),
+    runSync: async () =>
+      getSyncEngine(await loadAppRuntime(services)).runSync(),
     seedViewer: async seed => seedViewer(await loadAppRuntime(services), seed),
   };
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getSyncEngine } from '../../src/runtime/sync/syncEngine';
 import type { DevControls } from '../devControls';
 import { WEBDAV_TEST_LOGIN } from '../fakes/webDavTestLogin';
 import { PanelButton } from './PanelButton';
@@ -18,15 +17,11 @@ const CLOUD_STATES = [
 type CloudState = (typeof CLOUD_STATES)[number];
 
 export function SyncSection({
-  controls,
+  controls: { services, runSync },
 }: {
   controls: DevControls;
 }): ReactElement {
-  const { syncStores } = controls.services;
-
-  async function runSync(): Promise<void> {
-    await getSyncEngine(await controls.loadRuntime()).runSync();
-  }
+  const { syncStores } = services;
 
   function getCloudState(): CloudState {
     const fault = syncStores.getFault();

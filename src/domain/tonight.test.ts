@@ -4,6 +4,7 @@ import {
   createTonightSession,
   listTonightPicks,
   rankTonightCandidates,
+  suggestFromHomeRows,
 } from './tonight';
 
 const access = buildAccess();
@@ -78,4 +79,19 @@ describe('picks', () => {
     const titleIds = Array.from({ length: 12 }, (_, index) => `t${index}`);
     expect(titleIds.reduce(appendRecentPick, [])).toEqual(titleIds.slice(2));
   });
+});
+
+test('ranks Home’s titles similar to a liked title above better-rated ones', () => {
+  const classic = buildTitle({ name: 'Casablanca', rating: 9 });
+  const sequel = buildTitle({ name: 'Aliens', rating: 7 });
+
+  const suggestions = suggestFromHomeRows([
+    { seedTitle: buildTitle({ name: 'Alien' }), items: [sequel] },
+    { seedTitle: null, items: [classic, sequel] },
+  ]);
+
+  expect(rankTonightCandidates(suggestions, [], access)).toMatchObject([
+    { title: sequel, reason: 'You liked Alien, so give this a try.' },
+    { title: classic, reason: 'Viewers rate it 9.0 out of 10.' },
+  ]);
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BrowseResults } from '../components/browse/BrowseResults';
-import { DebouncedSearchField } from '../components/browse/DebouncedSearchField';
+import { DebouncedSearchField } from '../components/common/DebouncedSearchField';
 import { SearchResults } from '../components/browse/SearchResults';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';

@@ -1,10 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_SEARCH_TEXT_LENGTH } from '../api/search';
+import { DebouncedSearchField } from '../components/common/DebouncedSearchField';
 import { reportSaveFailure } from '../components/common/reportSaveFailure';
-import { SearchField } from '../components/common/SearchField';
 import { ImportOffer } from '../components/history/ImportOffer';
 import { LikeGrid } from '../components/onboarding/LikeGrid';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
@@ -41,8 +40,7 @@ export function OnboardingLikesScreen() {
   const importedCount = useLibrary(
     ({ watched, watchlist }) => watched.size + watchlist.size,
   );
-  const [text, setText] = useState('');
-  const searchText = useDeferredValue(text);
+  const [searchText, setSearchText] = useState('');
   const saveAnswers = () =>
     reportSaveFailure(completeOnboarding(runtime, getValues()));
 
@@ -66,12 +64,7 @@ export function OnboardingLikesScreen() {
               title="Pick three you love"
               message="The more you pick, the better your first night."
             />
-            <SearchField
-              placeholder="Search films, series and more"
-              value={text}
-              onChangeText={setText}
-              maxLength={MAX_SEARCH_TEXT_LENGTH}
-            />
+            <DebouncedSearchField onSearch={setSearchText} />
             <ImportOffer />
           </View>
         }

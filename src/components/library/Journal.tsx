@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { computeJournalTotals } from '../../domain/journalTotals';
 import { buildJournalItems, JOURNAL_SORTS } from '../../domain/libraryItems';
@@ -31,14 +31,13 @@ export function Journal() {
   const access = useViewerAccess();
   const sort = useSetting(journalSortSetting);
   const filter = useLibraryFilter();
-  const { isPlayableOnly } = filter;
+  const { text, isPlayableOnly } = filter;
   // The rows show no offers, so only the platform filter needs them refetched.
   const titles = useListTitles(
     watched,
     isPlayableOnly ? AVAILABILITY_MAX_AGE_MS : undefined,
   );
   const { findTitle } = titles;
-  const text = useDeferredValue(filter.text);
   const items = useMemo(
     () =>
       buildJournalItems(watched, {

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Button } from '../common/Button';
+import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { FilterChip } from '../common/FilterChip';
 import { Icon } from '../common/Icon';
 import { ScalePressable } from '../common/ScalePressable';
-import { SearchField } from '../common/SearchField';
 import type { LibraryFilterControl } from './useLibraryFilter';
 
 interface LibraryToolbarProps {
@@ -18,19 +18,22 @@ interface LibraryToolbarProps {
 }
 
 export function LibraryToolbar({
-  filter: { text, isPlayableOnly, isSearchOpen, updateFilter },
+  filter: { isPlayableOnly, isSearchOpen, updateFilter },
   searchLabel,
   sortChip,
 }: LibraryToolbarProps) {
+  const updateText = useCallback(
+    (text: string) => updateFilter({ text }),
+    [updateFilter],
+  );
   return (
     <View>
       {isSearchOpen && (
         <View style={styles.searchLine}>
-          <SearchField
+          <DebouncedSearchField
             autoFocus
             placeholder={searchLabel}
-            value={text}
-            onChangeText={nextText => updateFilter({ text: nextText })}
+            onSearch={updateText}
             style={styles.searchField}
           />
           <Button

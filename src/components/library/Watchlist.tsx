@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -36,8 +36,7 @@ export function Watchlist() {
   const filter = useLibraryFilter();
   const titles = useListTitles(watchlist, AVAILABILITY_MAX_AGE_MS);
   const { findTitle } = titles;
-  const { isPlayableOnly } = filter;
-  const text = useDeferredValue(filter.text);
+  const { text, isPlayableOnly } = filter;
   const items = useMemo(
     () =>
       buildWatchlistItems(watchlist, {

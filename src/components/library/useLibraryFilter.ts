@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { LibraryFilter } from '../../domain/libraryItems';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -21,9 +21,11 @@ const EMPTY_FILTER: FilterState = {
 export function useLibraryFilter(): LibraryFilterControl {
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
-  function updateFilter(fields: Partial<FilterState>): void {
-    setFilter(current => ({ ...current, ...fields }));
-  }
+  const updateFilter = useCallback(
+    (fields: Partial<FilterState>) =>
+      setFilter(current => ({ ...current, ...fields })),
+    [],
+  );
 
   useAndroidBack(filter.isSearchOpen, () =>
     updateFilter({ text: '', isSearchOpen: false }),

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBrowseTitles } from '../../api/browse';
-import { getPagedTitles } from '../../api/pagination';
+import { getPagedTitles, loadNextPage } from '../../api/pagination';
 import { useSearchTitles } from '../../api/search';
 import { spacing } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
@@ -31,7 +31,7 @@ export function LikeGrid({ searchText, region, header }: LikeGridProps) {
     { region, date, platformIds: [], bundleRoute: false },
   );
   const searchQuery = useSearchTitles(searchText, region);
-  const query = searchText.trim() === '' ? browseQuery : searchQuery;
+  const query = searchText === '' ? browseQuery : searchQuery;
   const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
 
   function renderFooter() {
@@ -40,7 +40,9 @@ export function LikeGrid({ searchText, region, header }: LikeGridProps) {
         <RetryRow
           title="Couldn’t load titles"
           isRetrying={query.isFetching}
-          onRetry={query.refetch}
+          onRetry={
+            query.isFetchNextPageError ? query.fetchNextPage : query.refetch
+          }
         />
       );
     }
@@ -65,9 +67,7 @@ export function LikeGrid({ searchText, region, header }: LikeGridProps) {
       header={header}
       footer={renderFooter()}
       renderPoster={renderLikePoster}
-      onEndReached={() =>
-        query.hasNextPage && !query.isFetching && query.fetchNextPage()
-      }
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

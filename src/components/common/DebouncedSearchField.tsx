@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { SearchField } from '../common/SearchField';
+import { SearchField } from './SearchField';
 
 interface DebouncedSearchFieldProps {
   /** Receives the trimmed text once typing pauses, and "" at once. */
   onSearch: (text: string) => void;
+  placeholder?: string;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,7 +17,8 @@ const DEBOUNCE_MS = 120;
 /** Holds the typed text itself, so that a keystroke re-renders nothing else. */
 export function DebouncedSearchField({
   onSearch,
-  style,
+  placeholder = 'Search films, series and more',
+  ...fieldProps
 }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
   const searchText = text.trim();
@@ -33,10 +36,10 @@ export function DebouncedSearchField({
 
   return (
     <SearchField
+      {...fieldProps}
       value={text}
       onChangeText={setText}
-      placeholder="Search films, series and more"
-      style={style}
+      placeholder={placeholder}
     />
   );
 }
