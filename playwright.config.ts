@@ -1,16 +1,14 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  formatPhoneSize,
-  MEDIUM_PHONE,
-  PHONE_MODELS,
-} from './dev/preview/phoneModels';
+import { MEDIUM_PHONE } from './dev/preview/phoneModels';
 import { getLaunchOptions } from './e2e/support/chromium';
+import type { DeviceOptions } from './e2e/support/fixtures';
+import { SCREENSHOT_PROFILES } from './e2e/support/screenshotProfiles';
 import { loadEnvironmentFile } from './scripts/support/environment';
 
 loadEnvironmentFile();
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'build/test-results',
   forbidOnly: Boolean(process.env.CI),
@@ -34,13 +32,14 @@ export default defineConfig({
         viewport: { width: MEDIUM_PHONE.width, height: MEDIUM_PHONE.height },
       },
     },
-    ...PHONE_MODELS.map(model => ({
-      name: formatPhoneSize(model),
+    ...SCREENSHOT_PROFILES.map(({ name, model, fontScale }) => ({
+      name,
       testDir: 'e2e/screenshots',
       testMatch: '*.ts',
       use: {
         viewport: { width: model.width, height: model.height },
         deviceScaleFactor: 2,
+        fontScale,
       },
     })),
   ],

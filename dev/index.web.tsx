@@ -10,6 +10,7 @@ import { createPreviewServices } from './preview/createPreviewServices';
 import { DesktopPreview } from './preview/DesktopPreview';
 import { loadFonts } from './preview/loadFonts';
 import { NotificationBanners } from './preview/NotificationBanners';
+import { simulateFontScale } from './preview/simulateFontScale';
 import { SimulatedPhone } from './preview/SimulatedPhone';
 import { readServerUrl } from './readServerUrl';
 
@@ -20,6 +21,10 @@ async function preparePhonePreview(): Promise<ReactElement> {
     window.nightreelTestSettings?.serverUrl ?? readServerUrl(),
     createPreviewServices,
   );
+  const fontScale = window.nightreelTestSettings?.fontScale ?? 1;
+  if (fontScale !== 1) {
+    simulateFontScale(fontScale);
+  }
   defineBackgroundTask(controls.services);
   window.nightreelDev = controls;
   await window.nightreelBeforeRender?.();

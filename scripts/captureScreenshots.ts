@@ -1,19 +1,19 @@
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
-import { formatPhoneSize, PHONE_MODELS } from '../dev/preview/phoneModels';
+import { SCREENSHOT_PROFILES } from '../e2e/support/screenshotProfiles';
 import { runScript, waitForSuccess } from './support/processes';
 
-/** Usage: npm run capture:screenshots -- [file filter] [--size 390x844] [--grep scenario] */
+/** Usage: npm run capture:screenshots -- [file filter] [--profile 390x844] [--grep scenario] */
 async function captureScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       grep: { type: 'string', default: '.' },
-      size: {
+      profile: {
         type: 'string',
         multiple: true,
-        default: PHONE_MODELS.map(formatPhoneSize),
+        default: SCREENSHOT_PROFILES.map(({ name }) => name),
       },
     },
   });
@@ -24,7 +24,7 @@ async function captureScreenshots(): Promise<void> {
       'test',
       ...positionals,
       `--grep=${values.grep}`,
-      ...values.size.map(size => `--project=${size}`),
+      ...values.profile.map(name => `--project=${name}`),
     ],
     { stdio: 'inherit' },
   );

@@ -8,6 +8,8 @@ export interface TestSettings {
   serverUrl: string | undefined;
   /** Keeps one test's files in the fake cloud apart from those of other tests. */
   cloudIdPrefix: string;
+  /** The system text size: 2 is 200%. */
+  fontScale?: number;
 }
 
 declare global {

@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { BUILD_DIRECTORY } from '../../scripts/support/paths';
+import { findHorizontalOverflow, findSmallControls } from './layoutProblems';
 
 /** Longer than the app's image fades, sheet springs and screen transitions. */
 const ANIMATION_DURATION_MS = 700;
@@ -18,12 +19,28 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Saves build/screenshots/<size>/<name>.png, and fails the test on a serious axe finding. */
+/** Runs in the page. Playwright's scrolling into view also moves clipped views, which no finger can. */
+function resetClippedViewOffsets(): void {
+  for (const element of Array.from(document.querySelectorAll('div'))) {
+    if (
+      element.scrollTop > 0 &&
+      getComputedStyle(element).overflowY === 'hidden'
+    ) {
+      element.scrollTop = 0;
+    }
+  }
+}
+
+/**
+ * Saves build/screenshots/<profile>/<name>.png. Fails the test on a serious axe
+ * finding, a control under 44 points or horizontal overflow.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForFunction(() =>
     Array.from(document.images).every(image => image.complete),
   );
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.evaluate(resetClippedViewOffsets);
   await page.screenshot({
     path: path.join(
       BUILD_DIRECTORY,
@@ -34,5 +51,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   });
   expect
     .soft(await findSeriousViolations(page), `axe findings on ${name}`)
+    .toEqual([]);
+  expect
+    .soft(await findSmallControls(page), `small controls on ${name}`)
+    .toEqual([]);
+  expect
+    .soft(await findHorizontalOverflow(page), `horizontal overflow on ${name}`)
     .toEqual([]);
 }

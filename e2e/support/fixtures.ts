@@ -4,6 +4,11 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { TestSettings } from '../../dev/preview/previewWindow';
 import { createDevice, type Device } from './device';
 
+export interface DeviceOptions {
+  /** The system text size: 2 is 200%. */
+  fontScale: number;
+}
+
 interface Fixtures {
   testSettings: TestSettings;
   /** Drives the same page as the `page` fixture. */
@@ -31,11 +36,13 @@ async function provideDevice(
   expect(consoleProblems, 'console errors and warnings').toEqual([]);
 }
 
-export const test = baseTest.extend<Fixtures>({
-  testSettings: ({}, runTest) =>
+export const test = baseTest.extend<DeviceOptions & Fixtures>({
+  fontScale: [1, { option: true }],
+  testSettings: ({ fontScale }, runTest) =>
     runTest({
       serverUrl: process.env.E2E_SERVER_URL,
       cloudIdPrefix: `${randomUUID()}/`,
+      fontScale,
     }),
   device: ({ page, testSettings }, runTest) =>
     provideDevice(page, testSettings, runTest),
