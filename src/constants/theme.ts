@@ -78,6 +78,8 @@ export const typography = {
     fontFamily: fonts.headingExtraBold,
     fontSize: 40,
     lineHeight: 42,
+    // Android clips text to its box, and the line height leaves descenders no room.
+    paddingBottom: 2,
     letterSpacing: -0.6,
   },
   title: {
@@ -158,5 +160,8 @@ export const motion = {
 export const shadows = {
   floating: '0 6px 24px 6px rgba(0,0,0,0.7)',
 } as const;
+
+/** The largest text scale in a bar whose height is fixed. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const DISABLED_OPACITY = 0.4;

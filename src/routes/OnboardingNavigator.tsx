@@ -8,12 +8,14 @@ import { OnboardingLikesScreen } from '../screens/OnboardingLikesScreen';
 import { OnboardingNameScreen } from '../screens/OnboardingNameScreen';
 import { OnboardingPlatformsScreen } from '../screens/OnboardingPlatformsScreen';
 import type { OnboardingParamList } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 
 /** The four steps share one form, and nothing is saved before the last. */
 export function OnboardingNavigator() {
   const { deviceRegion } = useServices();
+  const screenOptions = useStackOptions('default');
   const form = useForm<OnboardingAnswers>({
     defaultValues: {
       firstName: '',
@@ -24,7 +26,7 @@ export function OnboardingNavigator() {
   });
   return (
     <FormProvider {...form}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="OnboardingName" component={OnboardingNameScreen} />
         <Stack.Screen
           name="OnboardingPlatforms"

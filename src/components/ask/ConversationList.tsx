@@ -14,7 +14,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { getConversationSummariesQuery } from '../../runtime/ask/conversationQueries';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { StateView } from '../common/StateView';
 import { TitleRowsSkeleton } from '../title/TitleRowsSkeleton';
 import { ConversationRow } from './ConversationRow';
@@ -75,12 +75,11 @@ export function ConversationList() {
         getItemType={item => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
       />
-      <Button {...newConversationAction} style={styles.newButton} />
+      <PinnedFooter action={newConversationAction} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
-  newButton: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 });

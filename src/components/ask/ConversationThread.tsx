@@ -10,6 +10,7 @@ import { getDrafts } from '../../runtime/ask/messaging';
 import type { Message } from '../../types/conversation';
 import { FilterChip } from '../common/FilterChip';
 import { StateView } from '../common/StateView';
+import { ToastClearance } from '../common/ToastClearance';
 import { ChatLayout } from './ChatLayout';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageComposer } from './MessageComposer';
@@ -68,21 +69,23 @@ export function ConversationThread({
           actions={actions}
         />
         {lastMessage && lastMessage.followUpPrompts.length > 0 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.followUps}
-            contentContainerStyle={styles.followUpsContent}
-          >
-            {lastMessage.followUpPrompts.map(prompt => (
-              <FilterChip
-                key={prompt}
-                label={prompt}
-                onPress={() => actions.sendText(prompt)}
-              />
-            ))}
-          </ScrollView>
+          <ToastClearance>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.followUps}
+              contentContainerStyle={styles.followUpsContent}
+            >
+              {lastMessage.followUpPrompts.map(prompt => (
+                <FilterChip
+                  key={prompt}
+                  label={prompt}
+                  onPress={() => actions.sendText(prompt)}
+                />
+              ))}
+            </ScrollView>
+          </ToastClearance>
         )}
         <MessageComposer
           placeholder="Reply…"

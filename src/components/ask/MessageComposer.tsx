@@ -7,6 +7,7 @@ import { MAX_MESSAGE_LENGTH } from '../../types/conversation';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { ToastClearance } from '../common/ToastClearance';
 
 interface MessageComposerProps {
   placeholder: string;
@@ -48,7 +49,7 @@ export function MessageComposer({
   }
 
   return (
-    <View style={styles.composer}>
+    <ToastClearance style={styles.composer}>
       {excessLength > 0 && (
         <AppText role="alert" variant="caption" color="dangerText">
           That’s {formatCount(excessLength, 'character')} too long. Trim it a
@@ -83,7 +84,7 @@ export function MessageComposer({
           style={!canSend && styles.idleButton}
         />
       </View>
-    </View>
+    </ToastClearance>
   );
 }
 

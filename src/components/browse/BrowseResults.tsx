@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,
   },
-  summaryText: { flex: 1 },
+  summaryText: { flex: 1, paddingVertical: spacing.sm },
   count: { fontFamily: fonts.semiBold },
   clearButton: { marginRight: -spacing.xs },
 });

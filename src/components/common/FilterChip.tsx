@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.controlBackground,
   },

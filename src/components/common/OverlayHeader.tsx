@@ -7,7 +7,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '../../constants/theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import { AppText } from './AppText';
 
 interface OverlayHeaderProps {
@@ -38,7 +43,12 @@ export function OverlayHeader({
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Animated.View aria-hidden style={[styles.background, fadeStyle]}>
         <View style={styles.titleLine}>
-          <AppText variant="subheading" align="center" numberOfLines={1}>
+          <AppText
+            variant="subheading"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={1}
+          >
             {title}
           </AppText>
         </View>

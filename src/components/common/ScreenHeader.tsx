@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton, type IconButtonVariant } from './IconButton';
 
@@ -57,6 +57,7 @@ export function ScreenHeader({
             variant="subheading"
             role="heading"
             align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             numberOfLines={maxTitleLines}
             style={styles.centeredTitle}
           >

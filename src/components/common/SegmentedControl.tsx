@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
   selected: { backgroundColor: colors.accentSelected },

@@ -1,6 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
@@ -17,6 +22,8 @@ interface StateViewProps {
   secondaryAction?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
+const MAX_MESSAGE_WIDTH = 310;
+
 /** An empty or failed screen. It fills its parent and scrolls if it must. */
 export function StateView({
   illustration,
@@ -26,6 +33,7 @@ export function StateView({
   secondaryAction,
 }: StateViewProps) {
   const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <ScrollView
@@ -43,7 +51,11 @@ export function StateView({
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center" style={styles.message}>
+      <AppText
+        color="textSecondary"
+        align="center"
+        style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
+      >
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -66,6 +78,9 @@ const styles = StyleSheet.create({
   bottomSpace: { flexGrow: 3, minHeight: spacing.sm },
   title: { marginTop: spacing.lg },
   shortWindowTitle: { marginTop: spacing.xs },
-  message: { maxWidth: 310 },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxxl },
+  action: {
+    minWidth: 160,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
+import { ToastClearance } from './ToastClearance';
 
 interface TabBarProps extends BottomTabBarProps {
   /** The icon of each route, by route name. The name is also the label. */
@@ -14,7 +15,10 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, icons }: TabBarProps) {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <ToastClearance
+      role="tablist"
+      style={[styles.bar, { marginBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = icons[route.name];
@@ -56,7 +60,7 @@ export function TabBar({ state, navigation, insets, icons }: TabBarProps) {
           </ScalePressable>
         );
       })}
-    </View>
+    </ToastClearance>
   );
 }
 

@@ -2,6 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -19,6 +21,7 @@ import {
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useToastClearanceHeight } from './ToastClearance';
 
 const TONES = {
   success: { icon: CircleCheck, color: 'success' },
@@ -33,6 +36,7 @@ interface ToastContent {
 }
 
 const TOAST_TYPE = 'message';
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function renderToast({
   isVisible,
@@ -73,16 +77,24 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-/** Draws toasts above the tab bar. Render it once, after the navigator. */
+/** Draws toasts above the screen's pinned controls. Render it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const clearanceHeight = useToastClearanceHeight();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Toast
       config={toastConfig}
       type={TOAST_TYPE}
       position="bottom"
-      bottomOffset={insets.bottom + sizes.tabBarHeight + spacing.lg}
+      bottomOffset={
+        Math.max(insets.bottom + clearanceHeight, keyboardHeight) + spacing.sm
+      }
+      avoidKeyboard={false}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       visibilityTime={motion.toastMs}
     />
   );

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
 import { isOfferNew } from '../../domain/titleOffers';
@@ -33,6 +33,7 @@ export function FeaturedSlide({
 }: FeaturedSlideProps) {
   const { offer, platform } = usePlayableOffer(title);
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const isNameLong = title.name.length > MAX_DISPLAY_NAME_LENGTH;
 
   return (
@@ -46,7 +47,7 @@ export function FeaturedSlide({
       <Backdrop
         title={title}
         height={height}
-        bottomScrimHeight={bottomInset + SCRIM_RISE}
+        bottomScrimHeight={bottomInset + SCRIM_RISE * Math.max(1, fontScale)}
         style={styles.backdrop}
       />
       {offer && platform && (
@@ -65,7 +66,11 @@ export function FeaturedSlide({
       >
         {title.name}
       </AppText>
-      <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+      <TitleMeta
+        title={title}
+        fields={['year', 'genre', 'length']}
+        isCentered
+      />
     </Pressable>
   );
 }

@@ -108,7 +108,7 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
         scrollOffset={scrollOffset}
         opaqueOffset={hasFeatured ? FEATURED_OPAQUE_OFFSET : spacing.sm}
       >
-        <HomeHeader />
+        <HomeHeader onRefresh={refreshRows} />
       </OverlayHeader>
       <Animated.FlatList
         ref={listRef}

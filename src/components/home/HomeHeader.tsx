@@ -6,12 +6,26 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import { IconButton } from '../common/IconButton';
 import { Wordmark } from '../common/Wordmark';
 
-export function HomeHeader() {
+interface HomeHeaderProps {
+  /** Offered to screen readers in place of pulling the list down. */
+  onRefresh?: () => void;
+}
+
+const REFRESH_ACTIONS = [{ name: 'refresh', label: 'Refresh' }];
+
+export function HomeHeader({ onRefresh }: HomeHeaderProps) {
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
-      <Wordmark />
+      <View
+        accessible
+        role="heading"
+        accessibilityActions={onRefresh && REFRESH_ACTIONS}
+        onAccessibilityAction={() => onRefresh?.()}
+      >
+        <Wordmark />
+      </View>
       <IconButton
         icon={Newspaper}
         accessibilityLabel="Evening digest"

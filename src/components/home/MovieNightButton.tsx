@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ScalePressable } from '../common/ScalePressable';
 
-export function MovieNightButton() {
+export function MovieNightButton({ width }: { width: DimensionValue }) {
   const navigation = useNavigation();
   const { firstName } = useProfile();
 
@@ -16,7 +16,7 @@ export function MovieNightButton() {
       aria-label="Movie night"
       accessibilityHint="A game for two people to agree on a title"
       onPress={() => navigation.navigate('MovieNight')}
-      style={styles.button}
+      style={[styles.button, { width }]}
     >
       <View style={styles.avatars}>
         <Avatar name={firstName} size={28} />
@@ -33,7 +33,6 @@ export function MovieNightButton() {
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
-    width: 122,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

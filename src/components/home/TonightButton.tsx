@@ -31,7 +31,7 @@ export function TonightButton() {
         <AppText
           variant="title"
           color="onAccent"
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1.3}
           style={styles.heading}
         >
           Tonight
@@ -47,7 +47,8 @@ export function TonightButton() {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 92,

@@ -9,6 +9,8 @@ import { MonthlyBars } from './MonthlyBars';
 
 /** A longer value no longer fits a third of a 320-point screen in the large type. */
 const MAX_LARGE_VALUE_LENGTH = 4;
+/** Keeps the three figures on one row. */
+const MAX_FIGURE_FONT_SCALE = 1.3;
 
 export function JournalTotalsCard({ totals }: { totals: JournalTotals }) {
   const { titleCount, hourCount, averageStars, months } = totals;
@@ -41,12 +43,17 @@ export function JournalTotalsCard({ totals }: { totals: JournalTotals }) {
           >
             <AppText
               variant={hasLongValue ? 'heading' : 'title'}
+              maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
               {value}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            >
               {unit}
             </AppText>
           </View>

@@ -20,6 +20,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ToastClearance } from '../common/ToastClearance';
 import { Poster } from '../title/Poster';
 import { TitleMeta } from '../title/TitleMeta';
 import { WatchButton } from '../title/WatchButton';
@@ -108,10 +109,14 @@ export function MatchView({
           </View>
         </Animated.View>
         <TitleCaption title={title}>
-          <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+          <TitleMeta
+            title={title}
+            fields={['year', 'genre', 'length']}
+            isCentered
+          />
         </TitleCaption>
       </ScrollView>
-      <View style={styles.buttons}>
+      <ToastClearance style={styles.buttons}>
         <WatchButton title={title} size={buttonSize} />
         <Button
           label="Keep playing"
@@ -121,7 +126,7 @@ export function MatchView({
             dispatchAction({ type: 'continue', matchTitleId: titleId })
           }
         />
-      </View>
+      </ToastClearance>
     </TintedScreen>
   );
 }

@@ -89,7 +89,11 @@ export function TurnView({
         />
         <TitleCaption title={title}>
           <View style={styles.details}>
-            <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+            <TitleMeta
+              title={title}
+              fields={['year', 'genre', 'length']}
+              isCentered
+            />
             <PlatformLine title={title} />
           </View>
           {title.overview !== null && (

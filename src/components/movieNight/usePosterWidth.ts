@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { scaleLayoutHeight } from '../../utils/scaleLayoutHeight';
 
 const MIN_POSTER_WIDTH = 96;
 
@@ -10,8 +11,7 @@ const MIN_POSTER_WIDTH = 96;
 function usePosterWidth(maxWidth: number, reservedHeight: number): number {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  // About half of the reserved height is text, which grows with the font scale.
-  const scaledHeight = (reservedHeight * (1 + fontScale)) / 2;
+  const scaledHeight = scaleLayoutHeight(reservedHeight, fontScale);
   const freeHeight =
     height - insets.top - insets.bottom - sizes.headerHeight - scaledHeight;
   const fittingWidth = Math.min(

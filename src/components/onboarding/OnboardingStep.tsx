@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, gradients, radii, spacing } from '../../constants/theme';
-import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { Gradient } from '../common/Gradient';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -67,19 +67,7 @@ export function OnboardingStep({
         {children}
         <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
       </View>
-      <View style={styles.footer}>
-        {status !== undefined && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            aria-live="polite"
-          >
-            {status}
-          </AppText>
-        )}
-        <Button {...action} />
-      </View>
+      <PinnedFooter status={status} action={action} />
     </Screen>
   );
 }
@@ -102,10 +90,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     height: spacing.xxl,
     pointerEvents: 'none',
-  },
-  footer: {
-    gap: spacing.gridGap,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
   },
 });

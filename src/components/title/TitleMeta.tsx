@@ -1,7 +1,13 @@
 import Star from 'lucide-react-native/icons/star';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { fonts } from '../../constants/theme';
+import { fonts, typography } from '../../constants/theme';
 import type { Title } from '../../types/catalogue';
 import {
   formatGenre,
@@ -30,6 +36,8 @@ interface TitleMetaProps {
   fields?: readonly (keyof typeof FIELD_FORMATTERS)[];
   /** The one-line, 12-point form that fits under a poster. */
   isCompact?: boolean;
+  /** Limits the text size, because a centred line would wrap off centre. */
+  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,17 +46,21 @@ export function TitleMeta({
   title,
   fields = ['year', 'kind', 'length'],
   isCompact = false,
+  isCentered = false,
   style,
 }: TitleMetaProps) {
   const details = joinMeta(fields.map(field => FIELD_FORMATTERS[field](title)));
   const separator = isCompact ? ' ' : META_SEPARATOR;
   const variant = isCompact ? 'captionSmall' : 'caption';
-  const maxFontSizeMultiplier = isCompact ? 1.4 : 2;
+  const maxFontSizeMultiplier = isCompact || isCentered ? 1.4 : 2;
+  const { fontScale } = useWindowDimensions();
+  const lineHeight =
+    typography[variant].lineHeight * Math.min(fontScale, maxFontSizeMultiplier);
 
   return (
     <View style={[styles.line, style]}>
       {title.rating !== null && (
-        <View style={isCompact ? styles.compactStar : styles.star}>
+        <View style={[styles.star, { height: lineHeight }]}>
           <Icon icon={Star} size={12} color="rating" isFilled />
         </View>
       )}
@@ -77,8 +89,7 @@ export function TitleMeta({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1, gap: 3 },
-  star: { paddingTop: 3 },
-  compactStar: { alignSelf: 'center' },
+  star: { justifyContent: 'center' },
   text: { flexShrink: 1 },
   rating: { fontFamily: fonts.semiBold },
 });

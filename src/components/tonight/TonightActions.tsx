@@ -9,6 +9,7 @@ import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
 import type { Title } from '../../types/catalogue';
 import { Button } from '../common/Button';
+import { ToastClearance } from '../common/ToastClearance';
 import { WatchButton } from '../title/WatchButton';
 import { WatchlistButton } from '../title/WatchlistButton';
 
@@ -23,7 +24,7 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
   const size = useIsShortWindow() ? 'compact' : 'regular';
 
   return (
-    <View style={styles.actions}>
+    <ToastClearance style={styles.actions}>
       <WatchButton title={title} size={size} />
       <View style={[styles.row, styles.secondRow]}>
         <Button
@@ -54,7 +55,7 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
           style={styles.button}
         />
       </View>
-    </View>
+    </ToastClearance>
   );
 }
 

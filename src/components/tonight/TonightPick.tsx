@@ -98,7 +98,11 @@ export function TonightPick({
           >
             {title.name}
           </AppText>
-          <TitleMeta title={title} fields={['year', 'genre', 'length']} />
+          <TitleMeta
+            title={title}
+            fields={['year', 'genre', 'length']}
+            isCentered
+          />
         </ScalePressable>
         <Card style={styles.reasonCard}>
           <LogoMark size={24} />
