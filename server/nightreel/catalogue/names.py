@@ -18,27 +18,27 @@ DIGITS_BY_NUMERAL = {
     for value, numeral in enumerate(numerals.split(), start=1)
 }
 
-APOSTROPHE_PATTERN = re.compile(r"['`]")
-WORD_PATTERN = re.compile(r"[a-z0-9]+")
+NON_ASCII_PATTERN = re.compile(r"[^\x00-\x7f]")
+# Apostrophes are deleted, and all other punctuation separates words.
+SEPARATOR_TABLE = str.maketrans(
+    {chr(code): " " for code in range(128) if not chr(code).isalnum()} | dict.fromkeys("'`")
+)
+
+
+def transliterate_character(match: re.Match[str]) -> str:
+    character = match[0]
+    # anyascii would spell an emoji out as words. The acute accent is a common apostrophe.
+    is_symbol = unicodedata.category(character)[0] == "S" and character != "\N{ACUTE ACCENT}"
+    return " " if is_symbol else anyascii(character)
 
 
 def transliterate_text(text: str) -> str:
-    if text.isascii():
-        return text
-    # Symbols become spaces first, because anyascii spells an emoji out as words.
-    return anyascii(
-        "".join(
-            " " if unicodedata.category(character)[0] == "S" else character for character in text
-        )
-    )
+    return text if text.isascii() else NON_ASCII_PATTERN.sub(transliterate_character, text)
 
 
 def split_words(text: str) -> list[str]:
     """Return lower-case ASCII words: "Léon & Ocean's II" gives leon, and, oceans, ii."""
-    ascii_text = (
-        transliterate_text(text.replace("\N{ACUTE ACCENT}", "")).lower().replace("&", " and ")
-    )
-    return WORD_PATTERN.findall(APOSTROPHE_PATTERN.sub("", ascii_text))
+    return transliterate_text(text).lower().replace("&", " and ").translate(SEPARATOR_TABLE).split()
 
 
 def convert_numerals(words: list[str]) -> list[str]:
