@@ -20,6 +20,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { StatusHero } from '../common/StatusHero';
+import { showToast } from '../common/toast';
 import { PinnedFooter } from '../common/PinnedFooter';
 
 const CONTENTS = [
@@ -48,6 +49,8 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
     async mutationFn() {
       const write = restoreBackup(runtime, backup, { includesPreferences });
       if (await reportSaveFailure(write)) {
+        // In onboarding this screen closes, because the restored profile opens Home.
+        showToast({ message: 'Backup restored' });
         onImported(newTitleCount);
       }
     },

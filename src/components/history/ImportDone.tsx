@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 
-import { useSetting } from '../../hooks/useSetting';
-import { profileSetting } from '../../store/viewerSettings';
+import { useIsOnboarded } from '../../hooks/useIsOnboarded';
 import { formatCount } from '../../utils/text';
 import { Button } from '../common/Button';
 import { ScrollContent } from '../common/ScrollContent';
@@ -17,7 +16,7 @@ interface ImportDoneProps {
 
 export function ImportDone({ titleCount, onRestart }: ImportDoneProps) {
   const navigation = useNavigation();
-  const isOnboarded = useSetting(profileSetting) !== null;
+  const isOnboarded = useIsOnboarded();
 
   function openLibrary(): void {
     navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });

@@ -15,6 +15,7 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { LeaveDialog } from '../common/LeaveDialog';
 import { reportSaveFailure } from '../common/reportSaveFailure';
+import { SettingsDivider } from '../common/SettingsDivider';
 import { ChoiceSheet } from './ChoiceSheet';
 import { SOURCE_NAMES } from './importText';
 import { PinnedFooter } from '../common/PinnedFooter';
@@ -81,7 +82,10 @@ export function ImportPreview({
 
   const { description, items } = sections[sectionName];
   const matchCount = plan.matched.length;
-  const rowCount = history.rows.length + history.skippedRows.length;
+  const itemCount = Object.values(sections).reduce(
+    (count, section) => count + section.items.length,
+    0,
+  );
 
   return (
     <>
@@ -99,7 +103,8 @@ export function ImportPreview({
         ListHeaderComponent={
           <View style={styles.header}>
             <AppText variant="overline" color="accentText" role="heading">
-              {formatCount(rowCount, 'row')} from {SOURCE_NAMES[history.source]}
+              {formatCount(itemCount, 'title')} from{' '}
+              {SOURCE_NAMES[history.source]}
             </AppText>
             <SectionTabs
               sections={sections}
@@ -112,6 +117,7 @@ export function ImportPreview({
           </View>
         }
       />
+      <SettingsDivider />
       <PinnedFooter
         status={
           plan.undecided.length > 0

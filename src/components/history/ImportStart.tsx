@@ -10,6 +10,7 @@ import { MAX_FILE_MEGABYTES } from '../../domain/history/limits';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { ScrollContent } from '../common/ScrollContent';
+import { SettingsDivider } from '../common/SettingsDivider';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { PosterStack } from '../title/PosterStack';
@@ -69,15 +70,16 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
         <LastImportGroup />
         <SettingsGroup
           title="Where to get your file"
-          footer={`Use each service’s website. We read ZIP, CSV and backup files of up to ${MAX_FILE_MEGABYTES} MB, and show a preview before saving anything.`}
+          footer={`Export from the service’s website. Files can be up to ${MAX_FILE_MEGABYTES} MB, and you’ll see a preview first.`}
         >
           {SOURCES.map(source => (
             <SettingsRow key={source.label} {...source} />
           ))}
         </SettingsGroup>
       </ScrollContent>
+      <SettingsDivider />
       <PinnedFooter
-        status="Only names, years and ids go to our server, to be matched. Ratings, dates and notes stay here."
+        status="From your file, only names, years and ids go to our server. Never ratings, dates or notes."
         action={{
           label: 'Choose a file',
           icon: FileUp,

@@ -78,7 +78,7 @@ export function LastImportGroup({ onUndone }: { onUndone?: () => void }) {
         visible={overlay === 'undo'}
         icon={Undo}
         title="Undo this import?"
-        message="What it added will be removed. Titles that you’ve edited since will stay."
+        message="What it added will be removed. Anything you’ve changed since will stay."
         confirmLabel="Undo"
         cancelLabel="Keep it"
         isConfirming={isPending}

@@ -30,7 +30,7 @@ function describeOutcome(
         ? 'Already in your journal'
         : 'Already on your watchlist';
     case 'removed':
-      return 'You removed it after an earlier import';
+      return 'You removed it. Tap to bring it back';
     case 'updated':
       return 'Updates your entry';
     case 'added':

@@ -22,9 +22,9 @@ export interface LastImport {
   previousBaseline: ImportBaseline;
   /** What a backup restored beside the library. */
   restored?: {
-    conversationIds: string[];
+    conversations: { id: string; messageCount: number }[];
     digestDates: string[];
-    previousPreferences: Preferences | null;
+    preferences: { previous: Preferences; next: Preferences } | null;
   };
 }
 

@@ -15,12 +15,15 @@ const BLANK_FIELDS: WatchedFields = {
   note: null,
 };
 
-export type EntryOutcome = 'added' | 'updated' | 'present' | 'removed';
+type EntryOutcome = 'added' | 'updated' | 'present' | 'removed';
 
 export interface PlannedEntry {
   title: Title;
   groups: RowGroup[];
   list: ImportedList;
+  /** What the file says. */
+  incoming: WatchedFields;
+  /** What the journal will hold. */
   fields: WatchedFields;
   /** `removed`: an earlier import added it, and the viewer has removed it since. */
   outcome: EntryOutcome;
@@ -34,8 +37,8 @@ export interface ImportPlan {
   undecided: RowGroup[];
   notFound: RowGroup[];
   changes: LibraryChange[];
-  /** The baseline to store with `changes`. */
-  baseline: ImportBaseline;
+  /** The choices of this preview and of earlier imports. */
+  choices: ImportBaseline['choices'];
 }
 
 export interface ImportPlanInput {
@@ -93,7 +96,7 @@ function getEntryKey(list: ImportedList, title: Title): string {
 function planEntry(
   title: Title,
   groups: RowGroup[],
-  { library, baseline }: ImportPlanInput,
+  { library, baseline, choices }: ImportPlanInput,
   addedAt: number,
 ): PlannedEntry {
   const rows = groups.flatMap(group => group.rows);
@@ -103,58 +106,61 @@ function planEntry(
   const incoming = combineRows(rows);
   const lastImported = baseline.importedFields[getEntryKey(list, title)];
   const current = library.watched.get(title.id);
-  const entry = { title, groups, list, fields: incoming } as const;
+  const titleId = title.id;
 
-  if (list === 'watchlist' && (current || library.watchlist.has(title.id))) {
-    const presentList = current ? 'watched' : list;
-    return { ...entry, list: presentList, outcome: 'present', changes: [] };
+  function buildEntry(
+    outcome: EntryOutcome,
+    changes: LibraryChange[] = [],
+    fields = incoming,
+  ): PlannedEntry {
+    return {
+      title,
+      groups,
+      list: current ? 'watched' : list,
+      incoming,
+      fields,
+      outcome,
+      changes,
+    };
   }
-  if (!current && lastImported) {
-    return { ...entry, outcome: 'removed', changes: [] };
+
+  if (list === 'watchlist' && (current || library.watchlist.has(titleId))) {
+    return buildEntry('present');
+  }
+  if (
+    !current &&
+    lastImported &&
+    !groups.some(({ key }) => choices[key] === titleId)
+  ) {
+    return buildEntry('removed');
   }
   if (list === 'watchlist') {
-    const value = { addedAt, alertOn: false };
-    const changes = [{ list, titleId: title.id, value } as const];
-    return { ...entry, outcome: 'added', changes };
+    return buildEntry('added', [
+      { list, titleId, value: { addedAt, alertOn: false } },
+    ]);
   }
   if (!current) {
-    const changes = buildWatchedChanges(library, title.id, incoming, addedAt);
-    return { ...entry, outcome: 'added', changes };
+    return buildEntry(
+      'added',
+      buildWatchedChanges(library, titleId, incoming, addedAt),
+    );
   }
   const fields = mergeFields(current, lastImported ?? BLANK_FIELDS, incoming);
   const isUnchanged =
     fields.watchedOn === current.watchedOn &&
     fields.stars === current.stars &&
     fields.note === current.note;
-  if (isUnchanged) {
-    return { ...entry, outcome: 'present', changes: [] };
-  }
-  const value = { ...current, ...fields };
-  const changes = [{ list, titleId: title.id, value } as const];
-  return { ...entry, fields, outcome: 'updated', changes };
-}
-
-function updateImportedFields(
-  { importedFields }: ImportBaseline,
-  entries: readonly PlannedEntry[],
-): ImportBaseline['importedFields'] {
-  const nextFields = { ...importedFields };
-  for (const { list, title, groups } of entries) {
-    const key = getEntryKey(list, title);
-    const incoming = combineRows(groups.flatMap(group => group.rows));
-    const previous = nextFields[key] ?? BLANK_FIELDS;
-    const fields = overlayFields(previous, incoming);
-    const isOlder = (fields.watchedOn ?? '') < (previous.watchedOn ?? '');
-    nextFields[key] = isOlder
-      ? { ...fields, watchedOn: previous.watchedOn }
-      : fields;
-  }
-  return nextFields;
+  return isUnchanged
+    ? buildEntry('present')
+    : buildEntry(
+        'updated',
+        [{ list, titleId, value: { ...current, ...fields } }],
+        fields,
+      );
 }
 
 export function buildImportPlan(input: ImportPlanInput): ImportPlan {
   const choices = { ...input.baseline.choices, ...input.choices };
-  const unmatchedQueries = { ...input.baseline.unmatchedQueries };
   const groupsByTitleId = new Map<string, [Title, RowGroup[]]>();
   const undecided: RowGroup[] = [];
   const notFound: RowGroup[] = [];
@@ -166,14 +172,13 @@ export function buildImportPlan(input: ImportPlanInput): ImportPlan {
         ? null
         : (group.candidates.find(({ id }) => id === choice) ??
           group.matchedTitle);
-    if (title) {
-      const [, groups = []] = groupsByTitleId.get(title.id) ?? [];
-      groupsByTitleId.set(title.id, [title, [...groups, group]]);
-      delete unmatchedQueries[group.key];
-    } else {
+    if (!title) {
       const isOpen = choice !== null && group.candidates.length > 0;
       (isOpen ? undecided : notFound).push(group);
-      unmatchedQueries[group.key] = group.query;
+    } else if (groupsByTitleId.has(title.id)) {
+      groupsByTitleId.get(title.id)![1].push(group);
+    } else {
+      groupsByTitleId.set(title.id, [title, [group]]);
     }
   }
 
@@ -188,10 +193,28 @@ export function buildImportPlan(input: ImportPlanInput): ImportPlan {
     undecided,
     notFound,
     changes: entries.flatMap(({ changes }) => changes),
-    baseline: {
-      importedFields: updateImportedFields(input.baseline, entries),
-      choices,
-      unmatchedQueries,
-    },
+    choices,
   };
+}
+
+/** Returns the baseline to store with the changes of `plan`. */
+export function updateBaseline(
+  baseline: ImportBaseline,
+  plan: ImportPlan,
+): ImportBaseline {
+  const importedFields = { ...baseline.importedFields };
+  const unmatchedQueries = { ...baseline.unmatchedQueries };
+  for (const { list, title, groups, incoming } of [
+    ...plan.matched,
+    ...plan.unchanged,
+  ]) {
+    const entryKey = getEntryKey(list, title);
+    const previous = importedFields[entryKey] ?? BLANK_FIELDS;
+    importedFields[entryKey] = mergeFields(previous, previous, incoming);
+    groups.forEach(({ key }) => delete unmatchedQueries[key]);
+  }
+  for (const { key, query } of [...plan.undecided, ...plan.notFound]) {
+    unmatchedQueries[key] = query;
+  }
+  return { importedFields, unmatchedQueries, choices: plan.choices };
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { buildTitle, buildWatchedEntry } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import {
+  appendMessage,
   insertConversation,
   selectConversation,
 } from '../../database/conversations';
@@ -12,7 +13,7 @@ import { digestSetting } from '../../store/notificationSettings';
 import { citySetting } from '../../store/viewerSettings';
 import type { AppRuntime } from '../appRuntime';
 import { eraseLocalData } from '../eraseLocalData';
-import { getProfile } from '../viewer';
+import { getProfile, updateProfile } from '../viewer';
 import { exportBackup, exportCsv } from './exportLibrary';
 import { undoLastImport } from './importWrites';
 import { restoreBackup } from './restoreBackup';
@@ -146,6 +147,27 @@ describe('a backup', () => {
     await undoLastImport(runtime);
 
     expect(await readViewerData(runtime)).toEqual(expected);
+  });
+
+  test('keeps a chat and settings that changed before the undo', async () => {
+    const { text } = await createViewer();
+    const { runtime } = await createTestRuntime();
+    await restoreBackup(runtime, parseBackup(text), {
+      includesPreferences: true,
+    });
+    const { messages } = (await selectConversation(runtime.database, 'chat'))!;
+    await appendMessage(runtime.database, 'chat', {
+      ...messages[0]!,
+      id: 'later',
+    });
+    await updateProfile(runtime, () => ({ firstName: 'Zed' }));
+
+    await undoLastImport(runtime);
+
+    expect(await readViewerData(runtime)).toMatchObject({
+      profile: { firstName: 'Zed' },
+      conversation: { id: 'chat' },
+    });
   });
 });
 

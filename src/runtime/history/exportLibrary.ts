@@ -5,7 +5,6 @@ import {
 import { selectDigests } from '../../database/digests';
 import { serializeBackup } from '../../domain/history/backup';
 import { serializeLibraryCsv } from '../../domain/history/libraryCsv';
-import type { Title } from '../../types/catalogue';
 import type { Library } from '../../types/records';
 import type { AppRuntime } from '../appRuntime';
 import { getProfile, getToday } from '../viewer';
@@ -13,10 +12,6 @@ import { getPreferences } from './preferences';
 
 function listTitleIds({ watched, watchlist, dismissed }: Library): string[] {
   return [...watched.keys(), ...watchlist.keys(), ...dismissed.keys()];
-}
-
-function findTitle(runtime: AppRuntime, titleId: string): Title | undefined {
-  return runtime.titleCache.state.getState().get(titleId)?.title;
 }
 
 /** Works offline: an entry whose title is not cached is written without its name. */
@@ -32,7 +27,7 @@ export async function exportBackup(runtime: AppRuntime): Promise<void> {
 
   function listEntries(list: ReadonlyMap<string, object>) {
     return [...list].map(([titleId, value]) => {
-      const title = findTitle(runtime, titleId);
+      const title = titleCache.findTitle(titleId);
       return { titleId, name: title?.name, year: title?.year, ...value };
     });
   }
@@ -62,6 +57,6 @@ export async function exportCsv(runtime: AppRuntime): Promise<void> {
   await runtime.services.documents.shareDocument({
     name: `nightreel-library-${getToday(runtime)}.csv`,
     mimeType: 'text/csv',
-    text: serializeLibraryCsv(library, titleId => findTitle(runtime, titleId)),
+    text: serializeLibraryCsv(library, runtime.titleCache.findTitle),
   });
 }

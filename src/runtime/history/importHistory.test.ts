@@ -199,6 +199,18 @@ describe('a second import', () => {
     expect(plan.changes).toMatchObject([{ titleId: 'jaws' }]);
   });
 
+  test('brings a removed entry back when the viewer chooses it', async () => {
+    const { importFile, editEntry } = await createImporter();
+    const [entry] = (await importFile(DIARY_CSV)).matched;
+    await editEntry('alien', null);
+
+    const plan = await importFile(DIARY_CSV, {
+      [entry!.groups[0]!.key]: 'alien',
+    });
+
+    expect(plan.changes).toMatchObject([{ titleId: 'alien' }]);
+  });
+
   test('adds ratings to entries that have none', async () => {
     const { importFile, getLibrary } = await createImporter();
     await importFile(WATCHED_CSV);

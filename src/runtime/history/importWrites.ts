@@ -1,26 +1,32 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { deleteConversation } from '../../database/conversations';
+import {
+  deleteConversation,
+  selectConversation,
+} from '../../database/conversations';
 import type { SqlExecutor } from '../../database/database';
 import { deleteDigests } from '../../database/digests';
-import { selectImportLog, upsertImportLog } from '../../database/importLog';
+import {
+  deleteImportLog,
+  selectImportLog,
+  upsertImportLog,
+} from '../../database/importLog';
 import {
   listUndoChanges,
   type ImportLog,
   type LastImport,
 } from '../../domain/history/importLog';
-import type { ImportPlan } from '../../domain/history/importPlan';
+import {
+  updateBaseline,
+  type ImportPlan,
+} from '../../domain/history/importPlan';
 import type { HistorySource } from '../../types/history';
 import type { LibraryChange } from '../../types/records';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { AppRuntime } from '../appRuntime';
 import { reloadConversations } from '../ask/conversationQueries';
 import { digestKeys } from '../notifications/digestKeys';
 import { getProfile, getToday } from '../viewer';
-import { savePreferences } from './preferences';
-
-/** Keeps each write's serialisation within a frame or two. */
-const TITLE_WRITE_BATCH_SIZE = 500;
+import { hasPreferences, savePreferences } from './preferences';
 
 export function getImportLogQuery({ database }: AppRuntime) {
   return queryOptions({
@@ -66,13 +72,9 @@ export async function reloadRestoredTables(runtime: AppRuntime): Promise<void> {
 export async function applyImportPlan(
   runtime: AppRuntime,
   source: HistorySource,
-  { matched, changes, baseline }: ImportPlan,
+  plan: ImportPlan,
 ): Promise<void> {
-  const { region } = getProfile(runtime);
-  const titles = matched.map(({ title }) => title);
-  for (const batch of splitIntoBatches(titles, TITLE_WRITE_BATCH_SIZE)) {
-    await runtime.titleCache.saveTitles(batch, region);
-  }
+  const { matched, changes } = plan;
   await commitChanges(runtime, changes, async (transaction, undoChanges) => {
     const log = await selectImportLog(transaction);
     const lastImport: LastImport = {
@@ -83,30 +85,49 @@ export async function applyImportPlan(
       previousBaseline: log.baseline,
     };
     return {
-      baseline,
+      baseline: updateBaseline(log.baseline, plan),
       lastImport: changes.length > 0 ? lastImport : log.lastImport,
     };
   });
+  // This is the largest write, and only a cache: if it fails, the lists fetch their titles.
+  const titles = matched.map(({ title }) => title);
+  void Promise.allSettled([
+    runtime.titleCache.saveTitles(titles, getProfile(runtime).region),
+  ]);
 }
 
+/** Keeps the entries, chats and preferences that the viewer has changed since. */
 export async function undoLastImport(runtime: AppRuntime): Promise<void> {
   const { lastImport } = await selectImportLog(runtime.database);
   if (!lastImport) {
     return;
   }
   const { previousBaseline, restored } = lastImport;
-  if (restored?.previousPreferences) {
-    await savePreferences(runtime, restored.previousPreferences);
+  if (
+    restored?.preferences &&
+    hasPreferences(runtime, restored.preferences.next)
+  ) {
+    await savePreferences(runtime, restored.preferences.previous);
   }
   const changes = listUndoChanges(lastImport, runtime.library.state.getState());
   await commitChanges(runtime, changes, async transaction => {
-    for (const id of restored?.conversationIds ?? []) {
-      await deleteConversation(transaction, id);
+    for (const { id, messageCount } of restored?.conversations ?? []) {
+      const conversation = await selectConversation(transaction, id);
+      if (conversation?.messages.length === messageCount) {
+        await deleteConversation(transaction, id);
+      }
     }
     await deleteDigests(transaction, restored?.digestDates ?? []);
     return { baseline: previousBaseline, lastImport: null };
   });
   await reloadRestoredTables(runtime);
+}
+
+export async function eraseImportLog(runtime: AppRuntime): Promise<void> {
+  await deleteImportLog(runtime.database);
+  await runtime.queryClient.invalidateQueries({
+    queryKey: getImportLogQuery(runtime).queryKey,
+  });
 }
 
 export function clearUnmatchedRows(runtime: AppRuntime): Promise<void> {

@@ -1,4 +1,9 @@
-import type { Preferences } from '../../domain/history/backup';
+import * as v from 'valibot';
+
+import {
+  preferencesSchema,
+  type Preferences,
+} from '../../domain/history/backup';
 import {
   journalSortSetting,
   watchlistSortSetting,
@@ -9,12 +14,23 @@ import { getProfile, updateProfile } from '../viewer';
 
 export function getPreferences(runtime: AppRuntime): Preferences {
   const { settings } = runtime;
-  return {
+  return v.parse(preferencesSchema, {
     profile: getProfile(runtime),
     digest: settings.getValue(digestSetting),
     watchlistSort: settings.getValue(watchlistSortSetting),
     journalSort: settings.getValue(journalSortSetting),
-  };
+  });
+}
+
+/** The schema gives both values the same key order. */
+export function hasPreferences(
+  runtime: AppRuntime,
+  preferences: Preferences,
+): boolean {
+  return (
+    JSON.stringify(getPreferences(runtime)) ===
+    JSON.stringify(v.parse(preferencesSchema, preferences))
+  );
 }
 
 /** The profile goes last, because saving it ends onboarding. */

@@ -21,18 +21,21 @@ import {
 } from './importWrites';
 import { getPreferences, savePreferences } from './preferences';
 
-/** Returns the ids of the conversations that were absent. */
+/** Returns the conversations that were absent. */
 async function insertConversations(
   transaction: SqlExecutor,
   { conversations }: Backup,
-): Promise<string[]> {
+): Promise<{ id: string; messageCount: number }[]> {
   const summaries = await selectConversationSummaries(transaction);
   const storedIds = new Set(summaries.map(({ id }) => id));
   const absent = conversations.filter(({ id }) => !storedIds.has(id));
   for (const conversation of absent) {
     await insertConversation(transaction, conversation);
   }
-  return absent.map(({ id }) => id);
+  return absent.map(({ id, messages }) => ({
+    id,
+    messageCount: messages.length,
+  }));
 }
 
 /** Returns the dates of the digests that were absent. */
@@ -82,10 +85,12 @@ export async function restoreBackup(
         undoChanges,
         previousBaseline: baseline,
         restored: {
-          conversationIds: await insertConversations(transaction, backup),
+          conversations: await insertConversations(transaction, backup),
           digestDates: await insertDigests(transaction, backup),
-          previousPreferences:
-            includesPreferences && isOnboarded ? getPreferences(runtime) : null,
+          preferences:
+            includesPreferences && isOnboarded
+              ? { previous: getPreferences(runtime), next: backup.preferences }
+              : null,
         },
       },
     };

@@ -18,6 +18,7 @@ import {
 import { profileSetting } from '../../store/viewerSettings';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import type { AppRuntime } from '../appRuntime';
+import { eraseImportLog } from '../history/importWrites';
 import { eraseCloud } from './cloudDirectory';
 import {
   deleteCredentials,
@@ -58,12 +59,9 @@ function isSameCloud(first: SyncAccount, second: SyncAccount): boolean {
   return getCloudId(first) === getCloudId(second);
 }
 
-function createSyncEngine({
-  services: { clock, secureStorage, syncStores },
-  settings,
-  library,
-  deviceId,
-}: AppRuntime): SyncEngine {
+function createSyncEngine(runtime: AppRuntime): SyncEngine {
+  const { services, settings, library, deviceId } = runtime;
+  const { clock, secureStorage, syncStores } = services;
   const activity = createStore(() => IDLE_ACTIVITY);
   // Serialises cloud requests. Disconnecting and erasing never wait for it.
   const cloudMutex = new Mutex();
@@ -91,8 +89,15 @@ function createSyncEngine({
     }
     const isActive = createGenerationCheck();
     const store = await openStore(account);
-    const options = { store, library, settings, clock, deviceId, isActive };
-    const openedSession = createSyncSession(options);
+    const openedSession = createSyncSession({
+      store,
+      library,
+      settings,
+      clock,
+      deviceId,
+      isActive,
+      onErase: () => eraseImportLog(runtime),
+    });
     session = isActive() ? openedSession : null;
     return openedSession;
   }

@@ -27,6 +27,8 @@ interface SyncSessionOptions {
   deviceId: string;
   /** False once the viewer has disconnected or erased; nothing is written then. */
   isActive(): boolean;
+  /** Clears unsynced copies of the library when another device has erased it. */
+  onErase(): Promise<void>;
 }
 
 /** Syncs this device with one cloud. Calls must not overlap. */
@@ -53,6 +55,7 @@ export function createSyncSession({
   clock,
   deviceId,
   isActive,
+  onErase,
 }: SyncSessionOptions): SyncSession {
   const ownFileName = getDeviceFileName(deviceId);
   const { readSnapshot, cacheUpload } = createSnapshotReader(store);
@@ -90,6 +93,9 @@ export function createSyncSession({
     await settings.updateValue(profileSetting, profile =>
       isActive() ? reconcileProfile(profile, plan) : profile,
     );
+    if (isActive() && plan.eraseCutoff > 0) {
+      await onErase();
+    }
     await updateActiveCloud({ appliedMarkerIds: plan.appliedMarkerIds });
   }
 
