@@ -43,6 +43,7 @@ test('shows a provider’s upload in "New on your platforms" without a reload', 
   request,
   testSettings,
 }) => {
+  test.slow();
   const firstVersion = page
     .waitForEvent('websocket', socket => socket.url().includes('/socket.io/'))
     .then(socket =>

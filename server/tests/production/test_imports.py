@@ -179,3 +179,15 @@ def test_refuses_an_upload_that_breaks_off_between_lines(
     connection.sock.shutdown(socket.SHUT_WR)
 
     assert connection.getresponse().status == 400
+
+
+@pytest.mark.parametrize(("has_token", "expected_status"), [(False, 401), (True, 413)])
+def test_refuses_an_upload_before_its_body_is_sent(
+    deployment, provider_headers, has_token, expected_status
+):
+    headers = {"Content-Length": MAX_UPLOAD_BYTES + 1, **(provider_headers if has_token else {})}
+    connection = HTTPConnection(HOST, deployment.web_port, timeout=WAIT_TIMEOUT_SECONDS)
+
+    connection.request("POST", "/api/v1/feeds", headers=headers)
+
+    assert connection.getresponse().status == expected_status
