@@ -1,11 +1,9 @@
 """What every reply about a named title says: which title is meant, and if it can be watched."""
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
+from nightreel.assistant.retrieval.name_index import MIN_NAMESAKE_VOTE_SHARE
 from nightreel.recommendations.eligibility import build_availability_mask
 from nightreel.recommendations.reasons import describe_merits
-
-# A namesake with a smaller share of the chosen title's votes is not worth a mention.
-MIN_NAMESAKE_VOTE_SHARE = 0.08
 
 
 def _find_notable_namesake(context: ReplyContext) -> int | None:

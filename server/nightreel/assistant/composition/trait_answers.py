@@ -9,6 +9,9 @@ from nightreel.assistant.retrieval.grading import grade_criterion
 from nightreel.recommendations.reasons import describe_merits
 from nightreel.recommendations.traits import join_names
 
+# These describe how a title was made, which spoils nothing.
+FORMAL_TOPICS = [get_criterion("black and white"), get_criterion("based on a book")]
+
 
 def _meets(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> bool:
     return bool(grade_criterion(context.viewer, criterion)[details.index])
@@ -51,10 +54,14 @@ def _judge_person(context: ReplyContext, details: TitleDetails, criterion: Crite
 
 def _judge_topic(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
     """A subject that only the keywords hold may be a twist, so it is never confirmed."""
-    stated_themes = context.viewer.snapshot.stated_themes.get_labels(details.index)
-    if set(stated_themes).intersection(criterion.list_labels("stated_themes")):
+    snapshot = context.viewer.snapshot
+    if theme_ids := criterion.list_labels("stated_themes"):
+        is_confirmed = theme_ids[0] in snapshot.stated_themes.get_labels(details.index)
+    else:
+        is_confirmed = criterion in FORMAL_TOPICS and _meets(context, details, criterion)
+    if is_confirmed:
         return _render_trait(context, details, "yes", label=criterion.label)
-    overview = details.title.overview or describe_merits(context.viewer.snapshot, details.index)
+    overview = details.title.overview or describe_merits(snapshot, details.index)
     return _render_trait(context, details, "undisclosed", overview=overview)
 
 

@@ -55,7 +55,8 @@ def _is_alternative(
     words = utterance.get_words(gap)
     if previous.is_negated or previous.is_preference or criterion.is_preference:
         return False
-    if previous.group == criterion.group and criterion.group in EXCLUSIVE_GROUPS:
+    are_directors = previous.list_labels("directors") and criterion.list_labels("directors")
+    if are_directors or (previous.group == criterion.group and criterion.group in EXCLUSIVE_GROUPS):
         return "or" in words or "and" in words
     is_comparable = (
         previous.group == criterion.group or {previous.group, criterion.group} <= SUBJECT_GROUPS

@@ -24,6 +24,8 @@ def _points_at_focus(message: ParsedMessage) -> bool:
     is_question = bool(message.fact_topic) or message.has_cue("opinion", "compare")
     if message.has_cue("pronoun"):
         return is_question or message.has_cue("similar", "yes_no_question")
+    if message.has_cue("similar_to_focus"):
+        return True
     has_subject = message.criteria or message.unparsed_words or message.has_cue("recommend")
     return is_question and not has_subject
 

@@ -27,6 +27,7 @@ ON_SHOW = 1.5
 CAPITALS = 2.0
 DISTINCTIVE_WORDS = 1.0
 EVERYDAY_WORDS = -1.5
+EVERYDAY_EXPRESSION = -0.5
 MODIFIER = -3.0
 SHORTENED_NAME = -0.5
 FAME_BY_MIN_VOTE_COUNT = {250_000: 1.5, 50_000: 1.0, 10_000: 0.5, 2_000: 0.0, 0: -0.5}
@@ -96,7 +97,7 @@ class MessageLayout:
             return DISTINCTIVE_WORDS * ((len(words) > 1 or is_rare) + (len(words) > 2))
         name_span = Span(span.end - len(words), span.end)
         if len(words) > 1 and not any(match.span == name_span for match in self.phrases):
-            return EVERYDAY_WORDS / len(words)
+            return EVERYDAY_EXPRESSION
         group_by_start = {
             match.span.start: match.criterion.group for match in self.phrases if match.criterion
         }

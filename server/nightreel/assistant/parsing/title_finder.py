@@ -25,7 +25,7 @@ from nightreel.assistant.parsing.vocabulary import (
     list_content_positions,
 )
 from nightreel.assistant.request import TitleMention
-from nightreel.assistant.retrieval.name_index import find_closest_key
+from nightreel.assistant.retrieval.name_index import MIN_NAMESAKE_VOTE_SHARE, find_closest_key
 from nightreel.assistant.terms import is_common_word
 from nightreel.catalogue.names import ARTICLES, build_name_key
 from nightreel.recommendations.snapshot import CatalogueSnapshot
@@ -101,6 +101,20 @@ class TitleFinder:
             self._read_year(position) is not None and "(" in self._utterance.tokens[position].prefix
         )
 
+    def _list_titles(self, span: Span, key: str) -> list[int]:
+        """Keys have no article, so one that was typed puts The Room before Room."""
+        snapshot, title_indices = self._snapshot, self._names.titles_by_key[key]
+        article = self._utterance.get_word(span.start)
+        min_vote_count = MIN_NAMESAKE_VOTE_SHARE * snapshot.vote_counts[title_indices[0]]
+
+        def has_article(index: int) -> bool:
+            is_match = article in ARTICLES and snapshot.names[index].lower().startswith(
+                f"{article} "
+            )
+            return is_match and bool(snapshot.vote_counts[index] >= min_vote_count)
+
+        return sorted(title_indices, key=has_article, reverse=True)
+
     def _resolve_by_year(self, span: Span, title_indices: Sequence[int]) -> TitleMatch | None:
         """Match "Dune (1984)", "Dune from 1984" or "the 1984 Dune"."""
         year, end = self._read_year(span.end) or (None, span.end)
@@ -119,7 +133,7 @@ class TitleFinder:
 
     def _resolve_by_evidence(self, span: Span, key: str) -> TitleMatch | None:
         """A title on show is preferred to a better-known one of the same name."""
-        snapshot, title_indices = self._snapshot, self._names.titles_by_key[key]
+        snapshot, title_indices = self._snapshot, self._list_titles(span, key)
         shown_indices = [index for index in title_indices if index in self._shown_indices]
         best_index = (shown_indices or title_indices)[0]
         name_key = build_name_key(snapshot.names[best_index])
@@ -136,7 +150,7 @@ class TitleFinder:
         return TitleMatch(span, TitleMention(best_index, tuple(namesakes)))
 
     def _resolve_key(self, span: Span, key: str) -> TitleMatch | None:
-        match = self._resolve_by_year(span, self._names.titles_by_key[key])
+        match = self._resolve_by_year(span, self._list_titles(span, key))
         if match or self._has_bracketed_year(span.end):
             return match
         return self._resolve_by_evidence(span, key)

@@ -24,6 +24,7 @@ MAX_FAME = 9.0
 # The lead of the first guess over the second.
 MIN_CERTAIN_MARGIN = 4.0
 MIN_LIKELY_MARGIN = 1.5
+MIN_CERTAIN_COVERAGE = 0.6
 MIN_LIKELY_COVERAGE = 0.4
 MAX_RUNNER_UP_GAP = 5.0
 
@@ -84,4 +85,5 @@ def rank_guesses(snapshot: CatalogueSnapshot, request: Request) -> Guesses:
     plausible = [
         index for index in title_indices if scores[best] - scores[index] <= MAX_RUNNER_UP_GAP
     ]
-    return Guesses(plausible, "certain" if margin >= MIN_CERTAIN_MARGIN else "likely")
+    is_certain = margin >= MIN_CERTAIN_MARGIN and matches.coverage[best] >= MIN_CERTAIN_COVERAGE
+    return Guesses(plausible, "certain" if is_certain else "likely")

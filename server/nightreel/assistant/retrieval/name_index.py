@@ -15,6 +15,8 @@ from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 # A title keeps its full name unless another, shortened to that name, is far better known.
 ALIAS_VOTE_FACTOR = 0.05
+# A namesake with a smaller share of the best-known title's votes is unlikely to be meant.
+MIN_NAMESAKE_VOTE_SHARE = 0.08
 MIN_SHORTENED_VOTE_COUNT = 50_000
 MIN_NICKNAME_LENGTH = 6
 MIN_LAST_WORD_LENGTH = 4
