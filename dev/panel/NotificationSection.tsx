@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DAY_MS } from '../../src/constants/time';
+import { ignoreFailure } from '../../src/utils/ignoreFailure';
 import { formatCount } from '../../src/utils/text';
 import { FAKE_PERMISSIONS, FAKE_PROMPT_ANSWERS } from '../fakes/fakeNotifier';
 import type { PreviewControls } from '../preview/previewWindow';
@@ -73,7 +74,7 @@ export function NotificationSection({
       />
       <PanelButton
         label="Run background refresh"
-        onPress={() => Promise.allSettled([backgroundRefresh.runTask()])}
+        onPress={() => ignoreFailure(backgroundRefresh.runTask())}
       />
     </PanelSection>
   );

@@ -26,7 +26,7 @@ async function fetchTitle(
     await titleCache.loadTitles([titleId]);
     const knownTitle =
       queryClient.getQueryData<Title>(getTitleKey(titleId, region)) ??
-      titleCache.state.getState().get(titleId)?.title;
+      titleCache.findTitle(titleId);
     if (!knownTitle) {
       throw error;
     }

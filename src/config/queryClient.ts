@@ -8,6 +8,7 @@ import {
 import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { Database } from '../database/database';
 import { createQueryCacheStorage } from '../database/queryCacheStorage';
+import { ignoreFailure } from '../utils/ignoreFailure';
 
 /** Increment when the shape of a persisted response changes. */
 const CACHE_VERSION = '1';
@@ -55,13 +56,13 @@ export async function loadQueryClient(
   };
 
   // A cache that cannot be restored is discarded by the persister and refetched.
-  await Promise.allSettled([
+  await ignoreFailure(
     persistQueryClientRestore({
       ...persistence,
       maxAge: CACHE_MAX_AGE_MS,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     }),
-  ]);
+  );
 
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   function saveCache(): Promise<void> {

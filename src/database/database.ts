@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { DatabaseDriver } from '../services/database/databaseDriver';
+import { ignoreFailure } from '../utils/ignoreFailure';
 import { MIGRATIONS } from './migrations';
 
 /** What a named query needs: the database, or one of its transactions. */
@@ -30,7 +31,7 @@ function createDatabase(driver: DatabaseDriver): Database {
           return result;
         } catch (error) {
           // On a full disk SQLite has already rolled back, and ROLLBACK rejects.
-          await Promise.allSettled([driver.executeScript('ROLLBACK')]);
+          await ignoreFailure(driver.executeScript('ROLLBACK'));
           throw error;
         }
       }),

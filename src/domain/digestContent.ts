@@ -45,14 +45,15 @@ export function getEntryTitleIds(entry: DigestEntry): string[] {
   );
 }
 
-/** Returns the pick, or else its first alternate that `findVerifiedTitle` accepts. */
+/** Returns the pick, or else its first alternate that is cached and passes `isVerified`. */
 export function findVerifiedPick(
   entry: DigestEntry,
-  findVerifiedTitle: (titleId: string) => Title | undefined,
+  findTitle: (titleId: string) => Title | undefined,
+  isVerified: (title: Title) => boolean,
 ): VerifiedPick | undefined {
   for (const { titleId, reason } of entry.picks) {
-    const title = findVerifiedTitle(titleId);
-    if (title) {
+    const title = findTitle(titleId);
+    if (title && isVerified(title)) {
       return { title, reason };
     }
   }

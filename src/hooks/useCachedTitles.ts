@@ -1,13 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { CachedTitles } from '../store/titleCache';
+import type { Title } from '../types/catalogue';
 import { useRuntime } from './useRuntime';
 import { useViewerAccess } from './useViewerAccess';
 
 interface CachedTitlesResult {
   /** Stored titles appear here before any response arrives. */
   cachedTitles: CachedTitles;
+  /** Its identity changes with `cachedTitles`. */
+  findTitle: (titleId: string) => Title | undefined;
   isPending: boolean;
   isError: boolean;
   refetch: () => void;
@@ -30,5 +34,9 @@ export function useCachedTitles(
     gcTime: 0,
   });
   const cachedTitles = useStore(titleCache.state);
-  return { cachedTitles, isPending, isError, refetch };
+  const findTitle = useCallback(
+    (titleId: string) => cachedTitles.get(titleId)?.title,
+    [cachedTitles],
+  );
+  return { cachedTitles, findTitle, isPending, isError, refetch };
 }

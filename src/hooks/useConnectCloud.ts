@@ -4,6 +4,7 @@ import { showToast } from '../components/common/toast';
 import type { SyncConnection } from '../domain/sync/syncConnection';
 import type { SyncProblem } from '../domain/sync/syncStatus';
 import { getSyncProblem } from '../runtime/sync/syncEngine';
+import { isOnboardingComplete } from '../runtime/viewer';
 import { profileSetting } from '../store/viewerSettings';
 import { useRuntime } from './useRuntime';
 import { useSyncEngine } from './useSyncEngine';
@@ -16,14 +17,14 @@ interface CloudConnector {
 
 // Not a TanStack mutation, whose cache would keep the password in its variables.
 export function useConnectCloud(): CloudConnector {
-  const { settings } = useRuntime();
+  const runtime = useRuntime();
   const engine = useSyncEngine();
   const [isConnecting, setIsConnecting] = useState(false);
 
   async function connectCloud(
     connection: SyncConnection,
   ): Promise<SyncProblem | null> {
-    const isRestoring = settings.getValue(profileSetting) === null;
+    const isRestoring = !isOnboardingComplete(runtime);
     setIsConnecting(true);
     try {
       await engine.connectCloud(connection);
@@ -33,7 +34,7 @@ export function useConnectCloud(): CloudConnector {
       setIsConnecting(false);
     }
 
-    const profile = settings.getValue(profileSetting);
+    const profile = runtime.settings.getValue(profileSetting);
     if (isRestoring && profile) {
       const name = profile.firstName && `, ${profile.firstName}`;
       showToast({ message: `Welcome back${name}. Your lists are here.` });

@@ -1,12 +1,9 @@
 import { useStore } from 'zustand';
 
-import { profileSetting } from '../store/viewerSettings';
+import { isOnboardingComplete } from '../runtime/viewer';
 import { useRuntime } from './useRuntime';
 
 export function useIsOnboarded(): boolean {
-  const { settings } = useRuntime();
-  return useStore(
-    settings.state,
-    () => settings.getValue(profileSetting) !== null,
-  );
+  const runtime = useRuntime();
+  return useStore(runtime.settings.state, () => isOnboardingComplete(runtime));
 }

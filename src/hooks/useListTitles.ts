@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { HOUR_MS } from '../constants/time';
 import type { Title } from '../types/catalogue';
@@ -23,17 +23,13 @@ export function useListTitles(
   maxAgeMs?: number,
 ): ListTitles {
   const titleIds = useMemo(() => [...list.keys()], [list]);
-  const { cachedTitles, isPending, isError, refetch } = useCachedTitles(
+  const { findTitle, isPending, isError, refetch } = useCachedTitles(
     titleIds,
     maxAgeMs,
   );
-  const findTitle = useCallback(
-    (titleId: string) => cachedTitles.get(titleId)?.title,
-    [cachedTitles],
-  );
 
   function getAbsence(): TitleAbsence | null {
-    if (titleIds.every(titleId => cachedTitles.has(titleId))) {
+    if (titleIds.every(findTitle)) {
       return null;
     }
     if (isPending) {

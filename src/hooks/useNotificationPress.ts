@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { profileSetting } from '../store/viewerSettings';
+import { isOnboardingComplete } from '../runtime/viewer';
 import type { NotificationTarget } from '../types/notification';
 import { useRuntime } from './useRuntime';
 
@@ -19,14 +19,14 @@ function createNavigationAction({
 /** Opens the screen of a pressed notification above the current one, after a cold start too. */
 export function useNotificationPress(): void {
   const navigation = useNavigation();
-  const { services, settings } = useRuntime();
+  const runtime = useRuntime();
   useEffect(
     () =>
-      services.notifier.setPressListener(target => {
-        if (settings.getValue(profileSetting)) {
+      runtime.services.notifier.setPressListener(target => {
+        if (isOnboardingComplete(runtime)) {
           navigation.dispatch(createNavigationAction(target));
         }
       }),
-    [navigation, services, settings],
+    [navigation, runtime],
   );
 }

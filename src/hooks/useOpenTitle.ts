@@ -18,6 +18,7 @@ export function useOpenTitle(): (title: Title) => void {
       }
       const queryKey = getTitleKey(title.id, getProfile(runtime).region);
       if (!runtime.queryClient.getQueryData(queryKey)) {
+        // An `updatedAt` this old makes the data stale, so the screen refetches it.
         runtime.queryClient.setQueryData(queryKey, title, { updatedAt: 1 });
       }
       navigation.dispatch(

@@ -5,6 +5,7 @@ import type { AppRuntime } from '../runtime/appRuntime';
 import { getClockTicks } from '../runtime/clockTicks';
 import { getViewerAccess } from '../runtime/viewer';
 import type { ViewerAccess } from '../types/catalogue';
+import { combineCleanups } from '../utils/combineCleanups';
 import { memoizeByReference } from '../utils/memoizeByReference';
 import { useRuntime } from './useRuntime';
 
@@ -16,11 +17,10 @@ const getAccessStore = memoizeByReference((runtime: AppRuntime) => {
       return access;
     },
     subscribe(listener: () => void): () => void {
-      const unsubscribers = [
+      return combineCleanups([
         runtime.settings.state.subscribe(listener),
         getClockTicks(runtime).subscribe(listener),
-      ];
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+      ]);
     },
   };
 });

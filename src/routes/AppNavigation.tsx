@@ -9,7 +9,7 @@ import { ToastHost } from '../components/common/toast';
 import { RatingSheetProvider } from '../components/rating/RatingSheetProvider';
 import { colors } from '../constants/theme';
 import { useRuntime } from '../hooks/useRuntime';
-import { profileSetting } from '../store/viewerSettings';
+import { isOnboardingComplete } from '../runtime/viewer';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -24,9 +24,9 @@ const navigationTheme: Theme = {
 };
 
 export function AppNavigation() {
-  const { settings } = useRuntime();
+  const runtime = useRuntime();
   // The screens that links lead to exist only after onboarding.
-  const canOpenLinks = () => settings.getValue(profileSetting) !== null;
+  const canOpenLinks = () => isOnboardingComplete(runtime);
 
   return (
     <NavigationContainer

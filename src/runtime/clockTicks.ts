@@ -1,8 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { MINUTE_MS } from '../constants/time';
+import { combineCleanups } from '../utils/combineCleanups';
 import { memoizeByReference } from '../utils/memoizeByReference';
+import { subscribeToForeground } from './appEvents';
 import type { AppRuntime } from './appRuntime';
 
 /** A counter whose subscribers re-read whatever depends on the time. */
@@ -25,12 +26,9 @@ export function startClockTicks(runtime: AppRuntime): () => void {
     getClockTicks(runtime).setState(tickCount => tickCount + 1, true);
   }
 
-  const unsubscribe = focusManager.subscribe(
-    isFocused => isFocused && emitTick(),
-  );
   scheduleTick();
-  return () => {
-    clearTimeout(timer);
-    unsubscribe();
-  };
+  return combineCleanups([
+    subscribeToForeground(emitTick),
+    () => clearTimeout(timer),
+  ]);
 }

@@ -22,6 +22,10 @@ export function getProfile(runtime: AppRuntime): Profile {
   return runtime.settings.getValue(profileSetting) ?? DEFAULT_PROFILE;
 }
 
+export function isOnboardingComplete(runtime: AppRuntime): boolean {
+  return runtime.settings.getValue(profileSetting) !== null;
+}
+
 /** Saves the fields that `update` returns. The first save completes onboarding. */
 export function updateProfile(
   runtime: AppRuntime,

@@ -5,14 +5,14 @@ import { NothingToRestore } from '../components/sync/NothingToRestore';
 import { PendingEraseNotice } from '../components/sync/PendingEraseNotice';
 import { SyncedDataGroup } from '../components/sync/SyncedDataGroup';
 import { SyncStatusPanel } from '../components/sync/SyncStatusPanel';
+import { useIsOnboarded } from '../hooks/useIsOnboarded';
 import { useSetting } from '../hooks/useSetting';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { syncStateSetting } from '../store/syncSettings';
-import { profileSetting } from '../store/viewerSettings';
 
 /** Before onboarding is complete, this is the restore screen. */
 export function CloudSyncScreen() {
-  const isRestoring = useSetting(profileSetting) === null;
+  const isRestoring = !useIsOnboarded();
   const { activeCloud, pendingErases } = useSetting(syncStateSetting);
   const { status } = useSyncStatus();
   const account = activeCloud?.account;

@@ -15,6 +15,8 @@ export type CachedTitles = ReadonlyMap<string, CachedTitle>;
 export interface TitleCache {
   /** The titles loaded or saved since launch, by id. */
   state: StoreApi<CachedTitles>;
+  /** Reads `state`, so call `loadTitles` first. */
+  findTitle(titleId: string): Title | undefined;
   saveTitles(titles: readonly Title[], region: string): Promise<void>;
   /** Loads the stored titles among `titleIds` into `state`, without a request. */
   loadTitles(titleIds: readonly string[]): Promise<void>;
@@ -38,6 +40,10 @@ export function createTitleCache(
   const state = createStore<CachedTitles>(() => new Map());
   let generation = 0;
 
+  function findTitle(titleId: string): Title | undefined {
+    return state.getState().get(titleId)?.title;
+  }
+
   function publishTitles(cachedTitles: readonly CachedTitle[]): void {
     if (cachedTitles.length > 0) {
       const nextState = new Map(state.getState());
@@ -53,7 +59,7 @@ export function createTitleCache(
     const fetchedAt = clock.getNow().getTime();
     const cachedTitles = titles
       // A title taken from this cache keeps its original region and age.
-      .filter(title => title !== state.getState().get(title.id)?.title)
+      .filter(title => title !== findTitle(title.id))
       .map(title => ({ title, region, fetchedAt }));
     if (cachedTitles.length > 0) {
       await upsertTitles(database, cachedTitles);
@@ -94,13 +100,14 @@ export function createTitleCache(
     // A title that has left the catalogue keeps its name in lists, without offers.
     const withdrawnTitles = staleIds
       .filter(id => !fetchedIds.has(id))
-      .flatMap(id => state.getState().get(id) ?? [])
-      .map(({ title }) => ({ ...title, availability: [] }));
+      .flatMap(id => findTitle(id) ?? [])
+      .map(title => ({ ...title, availability: [] }));
     await saveTitles([...titles, ...withdrawnTitles], region);
   }
 
   return {
     state,
+    findTitle,
     saveTitles,
     loadTitles,
     refreshTitles,

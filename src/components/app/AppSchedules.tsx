@@ -1,25 +1,34 @@
 import { useEffect } from 'react';
 
 import { usePlatformRefresh } from '../../api/platforms';
-import { useCatalogueUpdates } from '../../hooks/useCatalogueUpdates';
-import { useEntitlementRefresh } from '../../hooks/useEntitlementRefresh';
 import { useEraseCleanup } from '../../hooks/useEraseCleanup';
-import { useNotificationSchedule } from '../../hooks/useNotificationSchedule';
+import { useNotificationPress } from '../../hooks/useNotificationPress';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useSyncSchedule } from '../../hooks/useSyncSchedule';
 import { useWeatherSummary } from '../../hooks/useWeatherSummary';
+import { startUpdateListener } from '../../runtime/catalogueUpdates/updateListener';
 import { startClockTicks } from '../../runtime/clockTicks';
+import { startNotificationScheduler } from '../../runtime/notifications/notificationScheduler';
+import { startEntitlementScheduler } from '../../runtime/subscription/entitlementScheduler';
+import { startSyncScheduler } from '../../runtime/sync/syncScheduler';
+import { combineCleanups } from '../../utils/combineCleanups';
 
 /** Runs the work that belongs to no screen. It is a leaf, so its updates re-render nothing else. */
 export function AppSchedules() {
   const runtime = useRuntime();
-  useEffect(() => startClockTicks(runtime), [runtime]);
-  useCatalogueUpdates();
-  useEntitlementRefresh();
+  useEffect(
+    () =>
+      combineCleanups([
+        startClockTicks(runtime),
+        startUpdateListener(runtime),
+        startEntitlementScheduler(runtime),
+        startNotificationScheduler(runtime),
+        startSyncScheduler(runtime),
+      ]),
+    [runtime],
+  );
   useEraseCleanup();
-  useNotificationSchedule();
+  useNotificationPress();
   usePlatformRefresh();
-  useSyncSchedule();
   useWeatherSummary();
   return null;
 }

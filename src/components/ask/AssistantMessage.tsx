@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
-import type { CachedTitles } from '../../store/titleCache';
 import type { Title } from '../../types/catalogue';
 import type { Message } from '../../types/conversation';
 import { AppText } from '../common/AppText';
@@ -14,7 +13,7 @@ import { SuggestionCard } from './SuggestionCard';
 
 interface AssistantMessageProps {
   message: Message;
-  cachedTitles: CachedTitles;
+  findTitle: (titleId: string) => Title | undefined;
   skippedTitleIds: readonly string[];
   onSkip: (titleId: string) => void;
 }
@@ -22,7 +21,7 @@ interface AssistantMessageProps {
 /** Verifies its stored cards again, so that one leaves when it is watched, skipped or withdrawn. */
 export function AssistantMessage({
   message,
-  cachedTitles,
+  findTitle,
   skippedTitleIds,
   onSkip,
 }: AssistantMessageProps) {
@@ -31,7 +30,7 @@ export function AssistantMessage({
   // Subjects come first, so that a best guess leads whether it has a card or a link.
   const titles = [
     ...new Set([...subjectTitleIds, ...cards.map(card => card.titleId)]),
-  ].flatMap(id => cachedTitles.get(id)?.title ?? []);
+  ].flatMap(id => findTitle(id) ?? []);
 
   function renderTitle(title: Title) {
     const card = cards.find(({ titleId }) => titleId === title.id);

@@ -20,8 +20,8 @@ const POSTERS_WIDTH = 66;
 
 function ConversationPosters({ titleIds }: { titleIds: string[] }) {
   const posterIds = titleIds.slice(0, 2);
-  const { cachedTitles } = useCachedTitles(posterIds);
-  const [front, back] = posterIds.map(id => cachedTitles.get(id)?.title);
+  const { findTitle } = useCachedTitles(posterIds);
+  const [front, back] = posterIds.map(findTitle);
 
   return (
     <View style={styles.posters}>

@@ -49,7 +49,7 @@ export function MessageList({
   const [hiddenTurnCount, setHiddenTurnCount] = useState(
     Math.max(0, turns.length - TURNS_PER_PAGE),
   );
-  const { cachedTitles } = useCachedTitles(
+  const { findTitle } = useCachedTitles(
     getReferencedTitleIds(conversation),
     MAX_AVAILABILITY_AGE_MS,
   );
@@ -103,7 +103,7 @@ export function MessageList({
           {turn.reply && (
             <AssistantMessage
               message={turn.reply}
-              cachedTitles={cachedTitles}
+              findTitle={findTitle}
               skippedTitleIds={conversation.skippedTitleIds}
               onSkip={actions.skipTitle}
             />

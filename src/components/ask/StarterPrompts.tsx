@@ -22,8 +22,8 @@ function useLatestLikedTitle(): Title | undefined {
     const { context } = buildRecommendationRequest(access, library);
     return context.likedTitleIds?.slice(0, 1) ?? [];
   }, [access, library]);
-  const { cachedTitles } = useCachedTitles(titleIds);
-  return titleIds.map(id => cachedTitles.get(id)?.title)[0];
+  const { findTitle } = useCachedTitles(titleIds);
+  return titleIds.map(findTitle)[0];
 }
 
 export function StarterPrompts({

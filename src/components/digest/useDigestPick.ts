@@ -37,10 +37,7 @@ export function useDigestPick(digest: StoredDigest): DigestPickState {
     digest.picks.map(({ titleId }) => titleId),
     MAX_AVAILABILITY_AGE_MS,
   );
-  const pick = findVerifiedPick(digest, titleId => {
-    const title = titles.cachedTitles.get(titleId)?.title;
-    return title && verifyTitle(title) ? title : undefined;
-  });
+  const pick = findVerifiedPick(digest, titles.findTitle, verifyTitle);
 
   const needsPicks =
     !pick && !titles.isPending && isPremium && hasAnyPlatform(access);

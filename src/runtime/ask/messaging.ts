@@ -12,6 +12,7 @@ import { verifyTitle } from '../../domain/verification';
 import { hasSentMessageSetting } from '../../store/askSettings';
 import type { Title } from '../../types/catalogue';
 import type { Message, MessageContent } from '../../types/conversation';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import type { AppRuntime } from '../appRuntime';
 import {
@@ -84,8 +85,8 @@ async function storeReply(
     weather: getCachedWeatherSummary(runtime),
     conversation,
     isTitleShown(titleId) {
-      const cached = titleCache.state.getState().get(titleId);
-      return cached !== undefined && isVerified(cached.title);
+      const title = titleCache.findTitle(titleId);
+      return title !== undefined && isVerified(title);
     },
   });
   const { content, titles } = await getVerifiedReply(
@@ -133,7 +134,7 @@ async function deliverMessage(
     throw error;
   }
   await reloadConversations(runtime);
-  void Promise.allSettled([storeReply(runtime, conversationId, message)])
+  void ignoreFailure(storeReply(runtime, conversationId, message))
     .then(() => reloadConversations(runtime))
     .then(clearSendingId);
 }

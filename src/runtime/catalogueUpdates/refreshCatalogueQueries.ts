@@ -1,9 +1,12 @@
 import { recommendationKeys } from '../../api/recommendationKeys';
 import { hasAnyPlatform } from '../../domain/offers';
-import { profileSetting } from '../../store/viewerSettings';
 import type { HomeRows, Title } from '../../types/catalogue';
 import type { AppRuntime } from '../appRuntime';
-import { getRecommendationRequest, getViewerAccess } from '../viewer';
+import {
+  getRecommendationRequest,
+  getViewerAccess,
+  isOnboardingComplete,
+} from '../viewer';
 
 /** Their content changes in place, so they are refetched at once. */
 const IN_PLACE_QUERY_KEYS = [['title'], ['filter-options']];
@@ -57,7 +60,7 @@ async function refreshWatchlistOffers(runtime: AppRuntime): Promise<void> {
 export async function refreshCatalogueQueries(
   runtime: AppRuntime,
 ): Promise<void> {
-  const { queryClient, settings } = runtime;
+  const { queryClient } = runtime;
   const refreshes = [
     ...LIST_QUERY_KEYS.map(queryKey =>
       queryClient.invalidateQueries({ queryKey, refetchType: 'none' }),
@@ -66,7 +69,7 @@ export async function refreshCatalogueQueries(
       queryClient.invalidateQueries({ queryKey }),
     ),
   ];
-  if (settings.getValue(profileSetting)) {
+  if (isOnboardingComplete(runtime)) {
     refreshes.push(refreshHomeRows(runtime), refreshWatchlistOffers(runtime));
   }
   await Promise.allSettled(refreshes);

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { combineCleanups } from '../../utils/combineCleanups';
 import type { AppRuntime } from '../appRuntime';
 import { refreshCatalogueQueries } from './refreshCatalogueQueries';
 
@@ -41,13 +42,10 @@ export function startUpdateListener(runtime: AppRuntime): () => void {
     }
   }
 
-  const unsubscribers = [
+  updateConnection();
+  return combineCleanups([
     focusManager.subscribe(updateConnection),
     onlineManager.subscribe(updateConnection),
-  ];
-  updateConnection();
-  return () => {
-    unsubscribers.forEach(unsubscribe => unsubscribe());
-    stopListening();
-  };
+    stopListening,
+  ]);
 }

@@ -11,7 +11,6 @@ import {
 import { verifyTitle } from '../../domain/verification';
 import { MAX_EXCLUDED_TITLE_IDS } from '../../domain/viewerContext';
 import type { DigestRequest } from '../../services/recommendations/recommendationSource';
-import { profileSetting } from '../../store/viewerSettings';
 import type { DigestEntry, StoredDigest } from '../../types/digest';
 import { addDays } from '../../utils/calendarDate';
 import { memoizeByReference } from '../../utils/memoizeByReference';
@@ -22,6 +21,7 @@ import {
   getRecommendationRequest,
   getToday,
   getVerificationCriteria,
+  isOnboardingComplete,
 } from '../viewer';
 import { digestKeys } from './digestKeys';
 import { getScheduledDates } from './digestSchedule';
@@ -44,13 +44,12 @@ async function buildDigestRequest(
   await runtime.titleCache.loadTitles(keptDigests.flatMap(getEntryTitleIds));
   const request = getRecommendationRequest(runtime);
   const criteria = getVerificationCriteria(runtime);
-  const cachedTitles = runtime.titleCache.state.getState();
+
   const pickIds = keptDigests.flatMap(digest => [
     digest.picks[0]?.titleId,
-    findVerifiedPick(digest, titleId => {
-      const title = cachedTitles.get(titleId)?.title;
-      return title && verifyTitle(title, criteria) ? title : undefined;
-    })?.title.id,
+    findVerifiedPick(digest, runtime.titleCache.findTitle, title =>
+      verifyTitle(title, criteria),
+    )?.title.id,
   ]);
   // Watched titles that the context has no room for would fail verification as picks.
   const sentIds = new Set(request.context.watchedTitleIds);
@@ -92,10 +91,7 @@ async function saveDigests(
 /** Fetches today's digest and the scheduled ones, where they are absent or were chosen for another taste. */
 export function fetchUpcomingDigests(runtime: AppRuntime): Promise<void> {
   return getContentMutex(runtime).runExclusive(async () => {
-    if (
-      !isPremiumActive(runtime) ||
-      !runtime.settings.getValue(profileSetting)
-    ) {
+    if (!isPremiumActive(runtime) || !isOnboardingComplete(runtime)) {
       return;
     }
     const today = getToday(runtime);

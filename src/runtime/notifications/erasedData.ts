@@ -4,8 +4,8 @@ import {
   handledMarkerIdsSetting,
 } from '../../store/notificationSettings';
 import { syncStateSetting } from '../../store/syncSettings';
-import { profileSetting } from '../../store/viewerSettings';
 import type { AppRuntime } from '../appRuntime';
+import { isOnboardingComplete } from '../viewer';
 import { digestKeys } from './digestKeys';
 
 export function getAppliedMarkerIds({ settings }: AppRuntime): string[] | null {
@@ -39,7 +39,7 @@ export async function clearErasedData(runtime: AppRuntime): Promise<void> {
   const handledIds = settings.getValue(handledMarkerIdsSetting);
   const hasNewMarker =
     handledIds !== null && appliedIds?.some(id => !handledIds.includes(id));
-  if (hasNewMarker || settings.getValue(profileSetting) === null) {
+  if (hasNewMarker || !isOnboardingComplete(runtime)) {
     await clearNotificationData(runtime);
   }
   if (appliedIds !== null || handledIds !== null) {

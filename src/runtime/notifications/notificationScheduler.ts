@@ -1,8 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-
 import { entitlementSetting } from '../../store/entitlementSetting';
 import { digestSetting } from '../../store/notificationSettings';
 import { profileSetting } from '../../store/viewerSettings';
+import { combineCleanups } from '../../utils/combineCleanups';
+import { ignoreFailure } from '../../utils/ignoreFailure';
+import { subscribeToForeground, subscribeToReconnect } from '../appEvents';
 import type { AppRuntime } from '../appRuntime';
 import { updateAlertBaselines } from './alerts';
 import { getAppliedMarkerIds } from './erasedData';
@@ -18,20 +19,16 @@ function serializeInputs(runtime: AppRuntime): string {
   ]);
 }
 
-/** A failure leaves the stored schedule in place, and the next event tries again. */
-function ignoreFailure(operation: Promise<void>): void {
-  void Promise.allSettled([operation]);
-}
-
 /**
  * Refreshes notifications at once, on foreground, on reconnect and when their
- * inputs change. Returns a function that stops it.
+ * inputs change. A failure leaves the stored schedule in place until the next
+ * event. Returns a function that stops it.
  */
 export function startNotificationScheduler(runtime: AppRuntime): () => void {
   let inputs = serializeInputs(runtime);
 
   function runRefresh(): void {
-    ignoreFailure(refreshNotifications(runtime));
+    void ignoreFailure(refreshNotifications(runtime));
   }
 
   function handleSettingsChange(): void {
@@ -42,19 +39,19 @@ export function startNotificationScheduler(runtime: AppRuntime): () => void {
     }
   }
 
-  const unsubscribers = [
-    focusManager.subscribe(isFocused => isFocused && runRefresh()),
-    onlineManager.subscribe(isOnline => isOnline && runRefresh()),
+  const stopScheduler = combineCleanups([
+    subscribeToForeground(runRefresh),
+    subscribeToReconnect(runRefresh),
     getPermissionStore(runtime).subscribe(runRefresh),
     runtime.settings.state.subscribe(handleSettingsChange),
     runtime.library.state.subscribe((next, previous) => {
       if (next.watchlist !== previous.watchlist) {
-        ignoreFailure(updateAlertBaselines(runtime));
+        void ignoreFailure(updateAlertBaselines(runtime));
       }
     }),
-  ];
-  ignoreFailure(runtime.services.backgroundRefresh.registerTask());
+  ]);
+  void ignoreFailure(runtime.services.backgroundRefresh.registerTask());
   runRefresh();
 
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  return stopScheduler;
 }

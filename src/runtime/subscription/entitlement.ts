@@ -8,6 +8,7 @@ import type {
   RestoreResult,
 } from '../../services/billing/billing';
 import { entitlementSetting } from '../../store/entitlementSetting';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import type { AppRuntime } from '../appRuntime';
 
@@ -43,11 +44,11 @@ export function isPremiumActive({ settings, services }: AppRuntime): boolean {
 /** Caches the store's answer. Never rejects: without an answer, the cache stands. */
 export async function refreshEntitlement(runtime: AppRuntime): Promise<void> {
   const sequenceNumber = issueSequenceNumber(runtime);
-  await Promise.allSettled([
+  await ignoreFailure(
     runtime.services.billing
       .getEntitlement()
       .then(answer => saveEntitlement(runtime, answer, sequenceNumber)),
-  ]);
+  );
 }
 
 export async function purchasePlan(

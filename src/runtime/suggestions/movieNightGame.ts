@@ -42,8 +42,7 @@ async function loadTitles(
   titleIds: string[],
 ): Promise<Title[]> {
   await titleCache.loadTitles(titleIds);
-  const cachedTitles = titleCache.state.getState();
-  return titleIds.flatMap(titleId => cachedTitles.get(titleId)?.title ?? []);
+  return titleIds.flatMap(titleId => titleCache.findTitle(titleId) ?? []);
 }
 
 function loadAcceptedTitles(

@@ -1,7 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 
 import { getNextSyncDelay } from '../../domain/sync/syncSchedule';
 import { syncStateSetting } from '../../store/syncSettings';
+import { combineCleanups } from '../../utils/combineCleanups';
+import { subscribeToReconnect } from '../appEvents';
 import type { AppRuntime } from '../appRuntime';
 import { getSyncEngine } from './syncEngine';
 
@@ -41,21 +43,12 @@ export function startSyncScheduler(runtime: AppRuntime): () => void {
     }
   }
 
-  function handleConnectivityChange(isOnline: boolean): void {
-    if (isOnline) {
-      runSync();
-    }
-  }
-
-  const unsubscribers = [
+  const stopScheduler = combineCleanups([
     engine.activity.subscribe(scheduleNextSync),
     focusManager.subscribe(handleFocusChange),
-    onlineManager.subscribe(handleConnectivityChange),
-  ];
+    subscribeToReconnect(runSync),
+    () => clearTimeout(timer),
+  ]);
   runSync();
-
-  return () => {
-    clearTimeout(timer);
-    unsubscribers.forEach(unsubscribe => unsubscribe());
-  };
+  return stopScheduler;
 }

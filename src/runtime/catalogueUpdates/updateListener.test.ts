@@ -3,45 +3,34 @@ import {
   onlineManager,
   QueryObserver,
 } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
 
-import { buildAccess, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
-import { renderWithRuntime } from '../../test/renderApp';
-import { recommendationKeys } from '../api/recommendationKeys';
-import { MAX_REFRESH_DELAY_MS } from '../runtime/catalogueUpdates/updateListener';
-import { getRecommendationRequest } from '../runtime/viewer';
-import type { HomeRows, Title } from '../types/catalogue';
-import { useCatalogueUpdates } from './useCatalogueUpdates';
+import { buildAccess, buildTitle } from '../../../test/builders';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { buildWatchlistChange } from '../../../test/libraryChanges';
+import { recommendationKeys } from '../../api/recommendationKeys';
+import { getRecommendationRequest } from '../viewer';
+import type { HomeRows, Title } from '../../types/catalogue';
+import { MAX_REFRESH_DELAY_MS, startUpdateListener } from './updateListener';
 
 const alien = buildTitle({ name: 'Alien' });
 const heat = buildTitle({ name: 'Heat' });
 const jaws = buildTitle({ name: 'Jaws' });
 const HOME_KEY = recommendationKeys.getKey('home', buildAccess());
 
-function Listener() {
-  useCatalogueUpdates();
-  return null;
-}
+let stopListener: () => void;
 
 function waitForRefresh() {
-  return act(() => jest.advanceTimersByTimeAsync(MAX_REFRESH_DELAY_MS));
+  return jest.advanceTimersByTimeAsync(MAX_REFRESH_DELAY_MS);
 }
 
 function getNames(titles: readonly Title[] = []) {
   return titles.map(title => title.name);
 }
 
-async function renderListener() {
+async function startListener() {
   const { runtime, services } = await createTestRuntime({
     titles: [alien, heat],
-    library: [
-      {
-        list: 'watchlist',
-        titleId: heat.id,
-        value: { addedAt: 1, alertOn: false },
-      },
-    ],
+    library: [buildWatchlistChange(heat)],
   });
   const { queryClient } = runtime;
   queryClient.setQueryData(
@@ -51,7 +40,7 @@ async function renderListener() {
     ),
   );
   jest.useFakeTimers();
-  await renderWithRuntime(<Listener />, runtime);
+  stopListener = startUpdateListener(runtime);
 
   return {
     runtime,
@@ -66,13 +55,14 @@ async function renderListener() {
 }
 
 afterEach(() => {
+  stopListener();
   jest.useRealTimers();
   focusManager.setFocused(undefined);
   onlineManager.setOnline(true);
 });
 
 test('refreshes the rows of Home after an import', async () => {
-  const { getHome, importTitles } = await renderListener();
+  const { getHome, importTitles } = await startListener();
 
   await importTitles([jaws, alien]);
 
@@ -80,7 +70,7 @@ test('refreshes the rows of Home after an import', async () => {
 });
 
 test('keeps the featured titles in their order', async () => {
-  const { getHome, importTitles } = await renderListener();
+  const { getHome, importTitles } = await startListener();
 
   await importTitles([jaws, heat, alien]);
 
@@ -88,17 +78,16 @@ test('keeps the featured titles in their order', async () => {
 });
 
 test('refreshes the offers of the watchlist', async () => {
-  const { runtime, importTitles } = await renderListener();
+  const { runtime, importTitles } = await startListener();
   await runtime.titleCache.saveTitles([heat], 'GB');
 
   await importTitles([{ ...heat, availability: [] }]);
 
-  const cached = runtime.titleCache.state.getState().get(heat.id);
-  expect(cached?.title.availability).toEqual([]);
+  expect(runtime.titleCache.findTitle(heat.id)?.availability).toEqual([]);
 });
 
 test('marks an open list stale without refetching it', async () => {
-  const { runtime, importTitles } = await renderListener();
+  const { runtime, importTitles } = await startListener();
   const queryFn = jest.fn(async () => []);
   const observer = new QueryObserver(runtime.queryClient, {
     queryKey: ['browse'],
@@ -115,7 +104,7 @@ test('marks an open list stale without refetching it', async () => {
 });
 
 test('keeps the rows and shows no error when the refresh fails', async () => {
-  const { runtime, services, getHome, importTitles } = await renderListener();
+  const { runtime, services, getHome, importTitles } = await startListener();
   services.catalogueData.isReachable = false;
 
   await importTitles([jaws]);
@@ -125,7 +114,7 @@ test('keeps the rows and shows no error when the refresh fails', async () => {
 });
 
 test('does not refresh when it reconnects to the same version', async () => {
-  const { services, getHome } = await renderListener();
+  const { services, getHome } = await startListener();
   services.catalogueData.titles = [jaws];
 
   focusManager.setFocused(false);
@@ -136,7 +125,7 @@ test('does not refresh when it reconnects to the same version', async () => {
 });
 
 test('catches up on an import that it missed in the background', async () => {
-  const { getHome, importTitles } = await renderListener();
+  const { getHome, importTitles } = await startListener();
   focusManager.setFocused(false);
   await importTitles([jaws]);
 
@@ -150,7 +139,7 @@ test.each([
   ['in the background', () => focusManager.setFocused(false)],
   ['offline', () => onlineManager.setOnline(false)],
 ])('is disconnected while %s', async (_state, enterState) => {
-  const { services } = await renderListener();
+  const { services } = await startListener();
   expect(services.catalogueUpdates.isConnected()).toBe(true);
 
   enterState();
