@@ -10,8 +10,7 @@ from dev.sample.licensing import LICENSING, PlatformProfile
 from nightreel.catalogue.feed_schemas import FeedOffer, FeedTitle
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID, REGIONS
 from nightreel.catalogue.schemas import OfferType
-
-STAGE_KINDS = ("comedy", "theatre", "concert")
+from nightreel.recommendations.rows import STAGE_KINDS
 
 # In each run of 4 licensed titles, the first arrived recently and the second leaves soon.
 SCHEDULE_CYCLE_LENGTH = 4

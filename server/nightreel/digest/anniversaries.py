@@ -3,7 +3,7 @@
 import calendar
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 
 import numpy as np
 from babel.dates import format_date
@@ -28,6 +28,9 @@ YEAR_ONLY_NOISE = 0.3
 # Scores span less than 2, so a fresh release from this month beats a repeat from this week.
 WEEK_BONUS = 2
 REPEAT_PENALTY = 4
+# Outweighs the rest, so a title falls on consecutive days only when the month has no other.
+CONSECUTIVE_PENALTY = 200
+ONE_DAY = timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -49,6 +52,11 @@ def _number_calendar_days(dates: DateArray) -> IntArray:
     month_starts = dates.astype("datetime64[M]")
     start_days = MONTH_START_DAYS[month_starts.astype(np.int32) % 12]
     return np.asarray(start_days + (dates - month_starts).astype(np.int32), dtype=np.int32)
+
+
+def _list_adjacent_titles(plan: dict[date, _Anniversary], day: date) -> list[int]:
+    """Return the title indices planned for the day before `day` and the day after."""
+    return [plan[other].title_index for other in (day - ONE_DAY, day + ONE_DAY) if other in plan]
 
 
 def _plan_month(
@@ -80,6 +88,10 @@ def _plan_month(
     for day in sorted(set(days).difference(plan)):
         is_this_week = np.abs(offsets - (day.day - 1)) <= WEEK_RADIUS_DAYS
         day_scores = np.where(is_this_week, scores + WEEK_BONUS, scores)
+        day_scores[np.isin(title_indices, _list_adjacent_titles(plan, day))] -= CONSECUTIVE_PENALTY
+        if day in (days[0], days[-1]):
+            # The adjacent month is planned separately, and may use its own titles a day away.
+            day_scores[~is_this_month] -= CONSECUTIVE_PENALTY
         for best in select_top(day_scores, is_this_week | is_this_month, 1):
             label_prefix = "This week in" if is_this_week[best] else "This month in"
             plan[day] = _Anniversary(int(title_indices[best]), label_prefix, int(ages[best]))

@@ -5,13 +5,14 @@ from datetime import date
 
 import numpy as np
 
+from nightreel.digest.repeats import demote_used_titles
 from nightreel.recommendations.arrays import BoolArray, FloatArray
 from nightreel.recommendations.eligibility import (
     build_index_mask,
     build_unseen_mask,
 )
 from nightreel.recommendations.reasons import describe_suggestions
-from nightreel.recommendations.selection import add_noise, select_top, select_varied
+from nightreel.recommendations.selection import select_top, select_varied
 from nightreel.recommendations.suggestions import Candidate
 from nightreel.recommendations.viewer import Viewer
 
@@ -33,8 +34,7 @@ def _score_picks(viewer: Viewer, is_used: BoolArray, dates: Sequence[date]) -> F
     scores = viewer.scores.copy()
     varied = select_varied(viewer.snapshot, scores, viewer.is_eligible & ~is_used, len(dates))
     scores[varied] = np.linspace(2, 1, len(varied), endpoint=False)
-    shuffled_scores = add_noise(np.zeros_like(scores), 1, seed=dates[0].toordinal())
-    scores[is_used] = shuffled_scores[is_used] - PICK_PENALTY
+    demote_used_titles(scores, is_used, PICK_PENALTY, dates[0])
     return scores
 
 

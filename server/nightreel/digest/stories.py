@@ -6,9 +6,9 @@ from datetime import date
 import numpy as np
 
 from nightreel.digest.facts import describe_fact
+from nightreel.digest.repeats import demote_used_titles
 from nightreel.digest.sections import SectionDraft
 from nightreel.recommendations.eligibility import build_index_mask
-from nightreel.recommendations.selection import add_noise
 from nightreel.recommendations.viewer import Viewer
 
 TriviaReader = Callable[[Sequence[str]], Mapping[str, str]]
@@ -33,9 +33,7 @@ def _choose_subjects(
     is_liked = build_index_mask(snapshot, viewer.liked_indices)
     is_used = build_index_mask(snapshot, snapshot.find_indices(used_ids))
     scores = viewer.scores.copy()
-    # Once every story has been told, repeats come in a shuffled order.
-    shuffled_scores = add_noise(np.zeros_like(scores), 1, seed=dates[0].toordinal())
-    scores[is_used] = shuffled_scores[is_used] - REPEAT_PENALTY
+    demote_used_titles(scores, is_used, REPEAT_PENALTY, dates[0])
     scores[viewer.is_excluded] = -np.inf
     scores[snapshot.has_trivia] += TRIVIA_BONUS
     scores[is_liked] += LIKED_BONUS

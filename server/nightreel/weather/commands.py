@@ -4,7 +4,7 @@ import click
 from flask.cli import AppGroup
 
 from nightreel.database import explain_database_errors
-from nightreel.settings import Settings
+from nightreel.settings import load_settings
 from nightreel.weather.errors import WeatherLoadError
 from nightreel.weather.refresh import refresh_weather
 
@@ -17,7 +17,7 @@ weather_commands = AppGroup("weather", help="Manage the weather observations.")
 @click.argument("source", required=False)
 def refresh_observations(source: str | None) -> None:
     """Load a METAR bulk CSV, gzipped or plain, from a path or URL (default: METAR_SOURCE)."""
-    source = source or Settings().metar_source
+    source = source or load_settings().metar_source
     if not source:
         raise click.UsageError("Pass SOURCE or set METAR_SOURCE to a path or URL.")
     try:
