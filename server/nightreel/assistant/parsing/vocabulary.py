@@ -123,6 +123,9 @@ def _build_vocabulary() -> dict[tuple[str, ...], Criterion | None]:
 
 _CRITERION_BY_PHRASE = _build_vocabulary()
 _MAX_PHRASE_LENGTH = max(map(len, _CRITERION_BY_PHRASE))
+_PHRASE_PREFIXES = frozenset(
+    phrase[:end] for phrase in _CRITERION_BY_PHRASE for end in range(len(phrase))
+)
 _PHRASE_WORDS = frozenset(word for phrase in _CRITERION_BY_PHRASE for word in phrase)
 _CORRECTIONS = sorted(
     word for word in _PHRASE_WORDS | FILLER_WORDS if len(word) >= MIN_CORRECTION_LENGTH
@@ -141,14 +144,16 @@ def is_filler(word: str) -> bool:
 
 
 def _match_longest_phrase(utterance: Utterance, start: int) -> PhraseMatch | None:
-    if not {utterance.get_word(start), utterance.get_word(start).removesuffix("s")} & _PHRASE_WORDS:
-        return None
-    for end in range(min(start + _MAX_PHRASE_LENGTH, len(utterance.tokens)), start, -1):
-        *words, last_word = utterance.get_words(Span(start, end))
-        for phrase in ((*words, last_word), (*words, last_word.removesuffix("s"))):
-            if phrase in _CRITERION_BY_PHRASE and end <= utterance.find_clause_end(start):
-                return PhraseMatch(Span(start, end), _CRITERION_BY_PHRASE[phrase])
-    return None
+    longest = None
+    words: tuple[str, ...] = ()
+    for end, token in enumerate(utterance.tokens[start : start + _MAX_PHRASE_LENGTH], start + 1):
+        if words and (words not in _PHRASE_PREFIXES or token.starts_clause):
+            break
+        for phrase in ((*words, token.word.removesuffix("s")), (*words, token.word)):
+            if phrase in _CRITERION_BY_PHRASE:
+                longest = PhraseMatch(Span(start, end), _CRITERION_BY_PHRASE[phrase])
+        words = (*words, token.word)
+    return longest
 
 
 def find_phrases(utterance: Utterance) -> list[PhraseMatch]:

@@ -1,12 +1,12 @@
 """BM25 over the text of every title."""
 
+from array import array
 from collections import Counter
+from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import chain
 
 import numpy as np
 from scipy.sparse import csc_array, csr_array
-from sklearn.feature_extraction.text import CountVectorizer
 
 from nightreel.assistant.terms import extract_terms, get_term_weight
 from nightreel.recommendations.arrays import BoolArray, FloatArray
@@ -72,20 +72,30 @@ def _join_full_text(record: TitleRecord) -> str:
 def _saturate_counts(counts: csr_array) -> csc_array:
     lengths = counts.sum(axis=1)
     # Weighted by length, so that titles without a plot do not make every plot look long.
-    mean_length = np.average(lengths, weights=lengths + 1)
+    mean_length = max((lengths**2).sum() / max(lengths.sum(), 1), 1)
     norms = BM25_K1 * (1 - BM25_B + BM25_B * lengths / mean_length)
     counts.data *= (BM25_K1 + 1) / (counts.data + np.repeat(norms, np.diff(counts.indptr)))
     return counts.tocsc()
 
 
-def build_text_index(read_records: RecordReader) -> TextIndex:
-    vectorizer = CountVectorizer(analyzer=extract_terms, dtype=np.float32)
-    # CountVectorizer refuses an empty vocabulary, so one extra row always supplies a term.
-    full_texts = chain(map(_join_full_text, read_records()), ["film"])
-    counts = csr_array(vectorizer.fit_transform(full_texts))
-    summaries = vectorizer.transform(chain(map(_join_summary, read_records()), [""]))
-    return TextIndex(
-        column_by_term={term: int(column) for term, column in vectorizer.vocabulary_.items()},
-        full_text=_saturate_counts(counts)[:-1],
-        summaries=csc_array(summaries[:-1], dtype=np.bool_),
+def _count_terms(texts: Iterable[str], column_by_term: dict[str, int]) -> csr_array:
+    """Return a matrix of texts by terms. A new term is added to `column_by_term`."""
+    columns, counts, offsets = array("i"), array("f"), array("i", [0])
+    for text in texts:
+        term_counts = Counter(extract_terms(text))
+        columns.extend(column_by_term.setdefault(term, len(column_by_term)) for term in term_counts)
+        counts.extend(term_counts.values())
+        offsets.append(len(columns))
+    arrays = (
+        np.array(counts, np.float32),
+        np.array(columns, np.int32),
+        np.array(offsets, np.int32),
     )
+    return csr_array(arrays, shape=(len(offsets) - 1, len(column_by_term)))
+
+
+def build_text_index(read_records: RecordReader) -> TextIndex:
+    column_by_term: dict[str, int] = {}
+    counts = _count_terms(map(_join_full_text, read_records()), column_by_term)
+    summaries = _count_terms(map(_join_summary, read_records()), column_by_term)
+    return TextIndex(column_by_term, _saturate_counts(counts), csc_array(summaries, dtype=np.bool_))
