@@ -7,7 +7,7 @@ export const WATCHED_CSV = `Date,Name,Year,Letterboxd URI
 2024-03-04,The Lantern Keeper,2019,https://boxd.it/a4
 `;
 
-export const WATCHLIST_CSV = `Date,Name,Year,Letterboxd URI
+const WATCHLIST_CSV = `Date,Name,Year,Letterboxd URI
 2024-04-01,Dune,2021,https://boxd.it/b1
 2024-04-02,Alien,1979,https://boxd.it/a1
 `;
@@ -23,7 +23,7 @@ export const DIARY_CSV = `Date,Name,Year,Letterboxd URI,Rating,Rewatch,Tags,Watc
 2024-03-03,"Crouching Tiger, Hidden Dragon",2000,https://boxd.it/c3,,,,2022-01-02
 `;
 
-export const REVIEWS_CSV = `Date,Name,Year,Letterboxd URI,Rating,Rewatch,Review,Tags,Watched Date
+const REVIEWS_CSV = `Date,Name,Year,Letterboxd URI,Rating,Rewatch,Review,Tags,Watched Date
 2024-03-01,Alien,1979,https://boxd.it/c1,5,Yes,"The <i>cat</i> lives.
 Good.",,2023-10-31
 `;

@@ -65,17 +65,7 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
           title={`Backup from ${formatShortDate(backup.exportedOn, today)}`}
           message="We’ll add what’s missing. Anything already on this phone stays as it is."
         />
-        <SettingsGroup title="In this backup">
-          {CONTENTS.map(({ field, icon, label }) => (
-            <SettingsRow
-              key={field}
-              icon={icon}
-              label={label}
-              value={backup[field].length.toLocaleString('en-GB')}
-            />
-          ))}
-        </SettingsGroup>
-        <SettingsGroup footer="Your city is never in a backup.">
+        <SettingsGroup>
           <SettingsRow
             icon={User}
             label="Restore my settings too"
@@ -85,6 +75,19 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
               onChange: setIncludesPreferences,
             }}
           />
+        </SettingsGroup>
+        <SettingsGroup
+          title="In this backup"
+          footer="Your city is never in a backup."
+        >
+          {CONTENTS.map(({ field, icon, label }) => (
+            <SettingsRow
+              key={field}
+              icon={icon}
+              label={label}
+              value={backup[field].length.toLocaleString('en-GB')}
+            />
+          ))}
         </SettingsGroup>
       </ScrollContent>
       <PinnedFooter

@@ -21,7 +21,7 @@ export function ImportOffer() {
 
   return (
     <Button
-      label="Import from Letterboxd, Netflix and more"
+      label="Import from Letterboxd and more"
       icon={Import}
       variant="link"
       size="compact"

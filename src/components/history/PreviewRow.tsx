@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   shrinking: { flexShrink: 1 },
   textRow: {

@@ -41,7 +41,7 @@ export interface ImportPlan {
   choices: ImportBaseline['choices'];
 }
 
-export interface ImportPlanInput {
+interface ImportPlanInput {
   groups: readonly RowGroup[];
   /** The choices made in this preview. */
   choices: ImportBaseline['choices'];
