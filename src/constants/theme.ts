@@ -161,7 +161,7 @@ export const shadows = {
   floating: '0 6px 24px 6px rgba(0,0,0,0.7)',
 } as const;
 
-/** The largest text scale in a bar whose height is fixed. */
+/** The largest text scale in a header or a row of tabs, which must stay on one line. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const DISABLED_OPACITY = 0.4;

@@ -1,9 +1,11 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
@@ -20,6 +22,25 @@ import { useListTitles } from '../hooks/useListTitles';
 import type { RootScreenProps } from '../routes/types';
 
 const POSTER_WIDTH = 54;
+/** Below this window width, at normal text size, a label would squeeze the title's name. */
+const MIN_WINDOW_WIDTH_FOR_LABEL = 300;
+
+function RestoreButton({
+  name,
+  onPress,
+}: {
+  name: string;
+  onPress: () => void;
+}) {
+  const { width, fontScale } = useWindowDimensions();
+  const props = { accessibilityLabel: `Restore ${name}`, onPress };
+
+  return width / fontScale < MIN_WINDOW_WIDTH_FOR_LABEL ? (
+    <IconButton {...props} icon={RotateCcw} variant="tinted" />
+  ) : (
+    <Button {...props} label="Restore" variant="tinted" size="compact" />
+  );
+}
 
 export function NotInterestedScreen({
   navigation,
@@ -46,11 +67,8 @@ export function NotInterestedScreen({
           title={title}
           posterWidth={POSTER_WIDTH}
           trailing={
-            <Button
-              label="Restore"
-              accessibilityLabel={`Restore ${title.name}`}
-              variant="tinted"
-              size="compact"
+            <RestoreButton
+              name={title.name}
               onPress={() => restoreTitle(titleId)}
             />
           }

@@ -16,8 +16,8 @@ import { sizes, spacing } from '../constants/theme';
 import type { OnboardingScreenProps } from '../routes/types';
 import type { OnboardingAnswers } from '../runtime/completeOnboarding';
 
-/** The height of the text and controls under the collage, at the default text size. */
-const FORM_HEIGHT = 420;
+/** In a narrower window, "More watching." would wrap in the display size. */
+const MIN_WINDOW_WIDTH_FOR_DISPLAY = 360;
 
 export function OnboardingNameScreen({
   navigation,
@@ -25,7 +25,10 @@ export function OnboardingNameScreen({
   const { field } = useController<OnboardingAnswers, 'firstName'>({
     name: 'firstName',
   });
-  const { height } = useWindowDimensions();
+  const headingVariant =
+    useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_DISPLAY
+      ? 'title'
+      : 'display';
   const insets = useSafeAreaInsets();
   const openNextStep = () => navigation.navigate('OnboardingPlatforms');
 
@@ -34,16 +37,16 @@ export function OnboardingNameScreen({
       <KeyboardAwareScrollView
         bottomOffset={sizes.button + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingTop: insets.top + spacing.xxl },
-        ]}
+        contentContainerStyle={styles.content}
       >
-        <PosterCollage height={height - FORM_HEIGHT} style={styles.collage} />
+        <PosterCollage
+          minHeight={insets.top + 2 * sizes.headerHeight}
+          style={styles.collage}
+        />
         <Wordmark />
-        <AppText variant="display" role="heading">
+        <AppText variant={headingVariant} role="heading">
           Less scrolling.{'\n'}
-          <AppText variant="display" color="accent">
+          <AppText variant={headingVariant} color="accent">
             More watching.
           </AppText>
         </AppText>
@@ -79,13 +82,12 @@ export function OnboardingNameScreen({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
   field: { marginTop: spacing.md },
-  collage: { position: 'absolute', top: 0, left: 0, right: 0 },
+  collage: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xxxl },
   promise: {
     flexDirection: 'row',
     alignItems: 'center',

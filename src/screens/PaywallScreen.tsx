@@ -57,14 +57,10 @@ export function PaywallScreen({
         }
         contentContainerStyle={styles.content}
       >
-        <View
-          style={[
-            styles.artwork,
-            { minHeight: insets.top + sizes.headerHeight },
-          ]}
-        >
-          <PosterCollage style={styles.collage} />
-        </View>
+        <PosterCollage
+          minHeight={insets.top + sizes.headerHeight + spacing.md}
+          style={styles.collage}
+        />
         <View style={styles.offer}>
           <PremiumPitch trialPeriod={checkout.trialPeriod} />
           <CheckoutForm checkout={checkout} />
@@ -104,14 +100,14 @@ export function PaywallScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  artwork: { flexGrow: 1 },
-  collage: { position: 'absolute', inset: 0, bottom: -spacing.md },
+  collage: { marginBottom: -spacing.md },
   offer: { gap: spacing.xxl, paddingHorizontal: spacing.gutter },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
   },
   statusBarCover: {
     position: 'absolute',

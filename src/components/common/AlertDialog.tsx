@@ -1,5 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -20,6 +26,8 @@ interface AlertDialogProps {
   onCancel: () => void;
 }
 
+const DIALOG_WIDTH = 320;
+
 export function AlertDialog({
   visible,
   icon,
@@ -32,6 +40,8 @@ export function AlertDialog({
   onConfirm,
   onCancel,
 }: AlertDialogProps) {
+  const maxWidth = DIALOG_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+
   return (
     <Modal
       visible={visible}
@@ -51,7 +61,7 @@ export function AlertDialog({
         <View
           collapsable={false}
           onAccessibilityEscape={onCancel}
-          style={styles.dialog}
+          style={[styles.dialog, { maxWidth }]}
         >
           <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
             <Icon
@@ -98,7 +108,6 @@ const styles = StyleSheet.create({
   },
   dialog: {
     width: '100%',
-    maxWidth: 320,
     gap: spacing.sm,
     padding: spacing.xxl,
     borderRadius: radii.dialog,

@@ -21,7 +21,12 @@ export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
 
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
-      <AppText variant="micro" color={TONES[tone].label} numberOfLines={1}>
+      <AppText
+        variant="micro"
+        color={TONES[tone].label}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+      >
         {label}
       </AppText>
     </View>

@@ -30,6 +30,7 @@ export interface ButtonProps extends Omit<ScalePressableProps, 'children'> {
   isIconFilled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -39,6 +40,7 @@ export function Button({
   icon,
   isIconFilled,
   isLoading = false,
+  maxFontSizeMultiplier,
   onPress,
   style,
   ...props
@@ -69,6 +71,7 @@ export function Button({
         variant={isCompact ? 'label' : 'button'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,12 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
 
@@ -41,6 +47,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 color={isSelected ? 'accentText' : 'textSecondary'}
               >
                 {option.label}
@@ -56,6 +63,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },

@@ -17,7 +17,8 @@ interface SettingsRowProps {
   label: string;
   icon?: LucideIcon;
   description?: string;
-  value?: string;
+  /** Beside the label, or under it where both don't fit. */
+  value?: ReactNode;
   /** A view before the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -56,10 +57,12 @@ export function SettingsRow({
           >
             {label}
           </AppText>
-          {value !== undefined && (
+          {typeof value === 'string' ? (
             <AppText color="textSecondary" style={styles.value}>
               {value}
             </AppText>
+          ) : (
+            value
           )}
         </View>
         {description !== undefined && (

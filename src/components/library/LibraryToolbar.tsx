@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   searchField: { flex: 1 },
   chips: {

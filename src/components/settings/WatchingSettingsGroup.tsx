@@ -67,8 +67,13 @@ export function WatchingSettingsGroup() {
             'Platforms',
             ...selectedPlatforms.map(({ name }) => name),
           ].join(', ')}
-          value={platformIds.length === 0 ? 'None' : undefined}
-          trailing={<PlatformBadges platforms={selectedPlatforms} />}
+          value={
+            platformIds.length === 0 ? (
+              'None'
+            ) : (
+              <PlatformBadges platforms={selectedPlatforms} />
+            )
+          }
           onPress={() => navigation.navigate('Platforms')}
         />
         <SettingsRow

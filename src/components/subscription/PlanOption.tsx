@@ -53,12 +53,16 @@ export function PlanOption({
       <AppText
         variant={isPriceLong ? 'button' : 'titleSmall'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.3}
         adjustsFontSizeToFit
       >
         {plan.displayPrice}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+      >
         {plan.id === 'yearly'
           ? `${formatYearlyPricePerMonth(plan)} a month`
           : 'Billed monthly'}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, sizes } from '../../constants/theme';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -25,7 +25,12 @@ export function SyncStatusButton() {
         size={sizes.iconSmall}
         color={color}
       />
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {text.label}
       </AppText>
     </ScalePressable>

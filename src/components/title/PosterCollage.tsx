@@ -10,8 +10,7 @@ import { Image } from '../common/Image';
 import { PosterFrame } from './PosterFrame';
 
 interface PosterCollageProps {
-  /** Omit it to size the collage with `style`. */
-  height?: number;
+  minHeight: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,10 +26,10 @@ const COLUMNS: { offset: number; posters: BundledPosterName[] }[] = [
   { offset: -80, posters: ['grandBudapestHotel', 'laLaLand', 'alien', 'jaws'] },
 ];
 
-/** A tilted wall of posters that fades to black at its base. */
-export function PosterCollage({ height, style }: PosterCollageProps) {
+/** A tilted wall of posters that takes a column's free height and fades to black at its base. */
+export function PosterCollage({ minHeight, style }: PosterCollageProps) {
   return (
-    <View aria-hidden style={[styles.collage, { height }, style]}>
+    <View aria-hidden style={[styles.collage, { minHeight }, style]}>
       <View style={styles.columns}>
         {COLUMNS.map(({ offset, posters }) => (
           <View key={offset} style={[styles.column, { top: offset }]}>
@@ -49,8 +48,15 @@ export function PosterCollage({ height, style }: PosterCollageProps) {
 }
 
 const styles = StyleSheet.create({
-  collage: { alignItems: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  collage: {
+    flexGrow: 1,
+    alignItems: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   columns: {
+    position: 'absolute',
+    top: 0,
     flexDirection: 'row',
     gap: spacing.gridGap,
     height: 400,

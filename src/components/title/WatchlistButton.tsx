@@ -6,7 +6,10 @@ import { useLibraryActions } from '../../hooks/useLibraryActions';
 import type { Title } from '../../types/catalogue';
 import { Button, type ButtonProps } from '../common/Button';
 
-interface WatchlistButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
+interface WatchlistButtonProps extends Pick<
+  ButtonProps,
+  'size' | 'style' | 'maxFontSizeMultiplier'
+> {
   title: Title;
 }
 

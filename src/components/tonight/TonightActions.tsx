@@ -18,10 +18,17 @@ interface TonightActionsProps {
   onSkip: () => void;
 }
 
+/** At a larger scale the four secondary buttons would stack and leave the pick no room. */
+const MAX_SECONDARY_FONT_SCALE = 1.3;
+
 export function TonightActions({ title, onSkip }: TonightActionsProps) {
   const { dismissTitle } = useLibraryActions();
   const openRatingSheet = useRatingSheet();
   const size = useIsShortWindow() ? 'compact' : 'regular';
+  const secondaryProps = {
+    maxFontSizeMultiplier: MAX_SECONDARY_FONT_SCALE,
+    style: styles.button,
+  };
 
   return (
     <ToastClearance style={styles.actions}>
@@ -33,9 +40,9 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
           variant="secondary"
           size={size}
           onPress={() => onSkip()}
-          style={styles.button}
+          {...secondaryProps}
         />
-        <WatchlistButton title={title} size={size} style={styles.button} />
+        <WatchlistButton title={title} size={size} {...secondaryProps} />
       </View>
       <View style={styles.row}>
         <Button
@@ -44,7 +51,7 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
           variant="plain"
           size="compact"
           onPress={() => openRatingSheet(title)}
-          style={styles.button}
+          {...secondaryProps}
         />
         <Button
           label="Not interested"
@@ -52,7 +59,7 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
           variant="plain"
           size="compact"
           onPress={() => dismissTitle(title)}
-          style={styles.button}
+          {...secondaryProps}
         />
       </View>
     </ToastClearance>

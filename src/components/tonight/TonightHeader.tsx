@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -11,7 +16,11 @@ export function TonightHeader() {
   return (
     <ScreenHeader onClose={navigation.goBack} buttonVariant="overlay">
       <View style={styles.pill}>
-        <AppText variant="subheading" role="heading">
+        <AppText
+          variant="subheading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           Tonight
         </AppText>
       </View>

@@ -36,7 +36,6 @@ interface TonightPickProps {
 const MAX_DISPLAY_NAME_LENGTH = 26;
 /** The text starts at this fraction of the backdrop's height, where the scrim is 75% black. */
 const TEXT_POSITION = 0.76;
-const MIN_BACKDROP_HEIGHT = 200;
 
 export function TonightPick({
   pick: { title, reason },
@@ -51,10 +50,7 @@ export function TonightPick({
   const windowHeight = useWindowDimensions().height;
   const [bodyTop, setBodyTop] = useState(0);
   const [textOffset, setTextOffset] = useState(windowHeight / 2);
-  const backdropHeight = Math.max(
-    MIN_BACKDROP_HEIGHT,
-    (bodyTop + textOffset) / TEXT_POSITION,
-  );
+  const backdropHeight = (bodyTop + textOffset) / TEXT_POSITION;
   const isLongName = title.name.length > MAX_DISPLAY_NAME_LENGTH;
   const regularVariant = isLongName ? 'title' : 'display';
   const shortWindowVariant = isLongName ? 'heading' : 'title';
@@ -123,7 +119,7 @@ export function TonightPick({
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   body: { flexGrow: 1, paddingHorizontal: spacing.gutter },
-  artworkSpace: { flexGrow: 1 },
+  artworkSpace: { flexGrow: 1, minHeight: spacing.xxxl },
   heading: { alignItems: 'center', gap: spacing.sm },
   reasonCard: {
     flexDirection: 'row',
