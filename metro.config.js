@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { getTransformOptions } = require('./metro.transform');
+
 // Gradle, Xcode and `npm run bundle` all build the release bundle through this
 // file. The dev entries use dev/metro.config.js.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
@@ -15,5 +17,7 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = serverUrl;
 // The city table is TSV.
 config.resolver.assetExts.push('tsv');
+
+config.transformer.getTransformOptions = getTransformOptions;
 
 module.exports = config;

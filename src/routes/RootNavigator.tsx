@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useSetting } from '../hooks/useSetting';
+import { useIsOnboarded } from '../hooks/useIsOnboarded';
 import { CityScreen } from '../screens/CityScreen';
 import { CloudSyncScreen } from '../screens/CloudSyncScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
@@ -20,7 +20,6 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import { TermsScreen } from '../screens/TermsScreen';
 import { TitleDetailScreen } from '../screens/TitleDetailScreen';
 import { TonightScreen } from '../screens/TonightScreen';
-import { profileSetting } from '../store/viewerSettings';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
@@ -31,9 +30,12 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** These screens are pushed, because a native modal would cover toasts on iOS. */
 const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
-/** The available screens follow the profile, so finishing onboarding, restoring and erasing need no navigation call. */
+/**
+ * The available screens follow the profile, so finishing onboarding, restoring and erasing
+ * need no navigation call. `getComponent` defers a screen's module until it opens.
+ */
 export function RootNavigator() {
-  const isOnboarded = useSetting(profileSetting) !== null;
+  const isOnboarded = useIsOnboarded();
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
@@ -41,43 +43,67 @@ export function RootNavigator() {
     >
       {isOnboarded ? (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="TitleDetail" component={TitleDetailScreen} />
-          <Stack.Screen name="HomeRow" component={HomeRowScreen} />
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen
+            name="TitleDetail"
+            getComponent={() => TitleDetailScreen}
+          />
+          <Stack.Screen name="HomeRow" getComponent={() => HomeRowScreen} />
           <Stack.Screen
             name="Tonight"
-            component={TonightScreen}
+            getComponent={() => TonightScreen}
             options={SLIDE_UP_OPTIONS}
           />
           <Stack.Screen
             name="MovieNight"
-            component={MovieNightScreen}
+            getComponent={() => MovieNightScreen}
             options={SLIDE_UP_OPTIONS}
           />
-          <Stack.Screen name="Conversation" component={ConversationScreen} />
-          <Stack.Screen name="Conversations" component={ConversationsScreen} />
+          <Stack.Screen
+            name="Conversation"
+            getComponent={() => ConversationScreen}
+          />
+          <Stack.Screen
+            name="Conversations"
+            getComponent={() => ConversationsScreen}
+          />
           <Stack.Screen
             name="Paywall"
-            component={PaywallScreen}
+            getComponent={() => PaywallScreen}
             options={SLIDE_UP_OPTIONS}
           />
-          <Stack.Screen name="Terms" component={TermsScreen} />
-          <Stack.Screen name="Digest" component={DigestScreen} />
-          <Stack.Screen name="DigestHistory" component={DigestHistoryScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
-          <Stack.Screen name="Platforms" component={PlatformsScreen} />
-          <Stack.Screen name="City" component={CityScreen} />
-          <Stack.Screen name="NotInterested" component={NotInterestedScreen} />
-          <Stack.Screen name="PlatformValue" component={PlatformValueScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+          <Stack.Screen name="Digest" getComponent={() => DigestScreen} />
+          <Stack.Screen
+            name="DigestHistory"
+            getComponent={() => DigestHistoryScreen}
+          />
+          <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+          <Stack.Screen name="Platforms" getComponent={() => PlatformsScreen} />
+          <Stack.Screen name="City" getComponent={() => CityScreen} />
+          <Stack.Screen
+            name="NotInterested"
+            getComponent={() => NotInterestedScreen}
+          />
+          <Stack.Screen
+            name="PlatformValue"
+            getComponent={() => PlatformValueScreen}
+          />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingNavigator} />
+        <Stack.Screen
+          name="Onboarding"
+          getComponent={() => OnboardingNavigator}
+        />
       )}
       <Stack.Group navigationKey={isOnboarded ? 'main' : 'onboarding'}>
-        <Stack.Screen name="CloudSync" component={CloudSyncScreen} />
-        <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
+        <Stack.Screen name="CloudSync" getComponent={() => CloudSyncScreen} />
+        <Stack.Screen
+          name="ImportHistory"
+          getComponent={() => ImportHistoryScreen}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

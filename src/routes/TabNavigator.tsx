@@ -41,11 +41,11 @@ export function TabNavigator() {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Browse" getComponent={() => BrowseScreen} />
       <Tab.Screen
         name="Ask"
-        component={AskScreen}
+        getComponent={() => AskScreen}
         listeners={({ navigation }) => ({
           tabPress(event) {
             if (!isPremiumActive(runtime)) {
@@ -57,8 +57,8 @@ export function TabNavigator() {
           },
         })}
       />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
