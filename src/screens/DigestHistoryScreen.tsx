@@ -33,7 +33,7 @@ export function DigestHistoryScreen({
         tone={date === today ? 'accent' : 'plain'}
         anniversary={anniversary}
         description={story ? `Story: ${story.headline}` : undefined}
-        onPress={() => navigation.push('Digest', { date })}
+        onPress={() => navigation.navigate('Digest', { date })}
         style={styles.link}
       />
     );

@@ -28,7 +28,7 @@ export function DigestScreen({ navigation, route }: RootScreenProps<'Digest'>) {
     if (routes.at(-2)?.name === 'DigestHistory') {
       navigation.goBack();
     } else {
-      navigation.push('DigestHistory');
+      navigation.navigate('DigestHistory');
     }
   }
 

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
@@ -7,16 +6,17 @@ import CloudSnow from 'lucide-react-native/icons/cloud-snow';
 import Cloudy from 'lucide-react-native/icons/cloudy';
 import Haze from 'lucide-react-native/icons/haze';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { spacing } from '../../constants/theme';
 import type { WeatherObservation } from '../../domain/weather';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { useWeatherSummary } from '../../hooks/useWeatherSummary';
+import { getClockTicks } from '../../runtime/clockTicks';
 import { getWeekday } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
@@ -49,15 +49,15 @@ function getSalutation(hour: number): string {
 }
 
 export function Greeting() {
-  const { clock } = useServices();
+  const runtime = useRuntime();
   const { firstName } = useProfile();
   const weekday = getWeekday(useToday());
   const weather = useWeatherSummary();
   const weatherIcon = findWeatherIcon(weather);
   const isShortWindow = useIsShortWindow();
   const headingVariant = isShortWindow ? 'titleSmall' : 'title';
-  const salutation = useSyncExternalStore(focusManager.subscribe, () =>
-    getSalutation(clock.getNow().getHours()),
+  const salutation = useStore(getClockTicks(runtime), () =>
+    getSalutation(runtime.services.clock.getNow().getHours()),
   );
 
   return (

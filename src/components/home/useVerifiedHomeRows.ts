@@ -14,7 +14,12 @@ export function useVerifiedHomeRows(homeRows: HomeRows): HomeRows {
         .filter(verifyTitle)
         .slice(0, FEATURED_TITLE_COUNT),
       rows: homeRows.rows
-        .map(row => ({ ...row, items: row.items.filter(verifyTitle) }))
+        // An unchanged row keeps its identity, so that its rail does not re-render.
+        .map(row =>
+          row.items.every(verifyTitle)
+            ? row
+            : { ...row, items: row.items.filter(verifyTitle) },
+        )
         .filter(row => row.items.length > 0),
     }),
     [homeRows, verifyTitle],
