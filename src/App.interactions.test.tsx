@@ -10,6 +10,7 @@ import {
 import { buildTitle } from '../test/builders';
 import { createTestRuntime } from '../test/createTestRuntime';
 import { buildWatchlistChange } from '../test/libraryChanges';
+import { openLikesStep } from '../test/onboarding';
 import { pressControl } from '../test/pressControl';
 import { launchApp, renderApp } from '../test/renderApp';
 import { eraseLocalData } from './runtime/eraseLocalData';
@@ -37,11 +38,8 @@ async function renderAppWithPosterLog(options = {}) {
   return { runtime, posterNames };
 }
 
-async function openLikesStep() {
-  await pressControl('button', 'Get started');
-  await pressControl('checkbox', 'Netflix');
-  await pressControl('button', 'Continue');
-  await pressControl('button', 'Skip');
+async function openLikesGrid() {
+  await openLikesStep();
   await screen.findByRole('checkbox', { name: 'Jaws, 1979' });
 }
 
@@ -80,7 +78,7 @@ describe('renders', () => {
 
   test('a like in onboarding re-renders only its poster', async () => {
     const { posterNames } = await renderAppWithPosterLog({ profile: null });
-    await openLikesStep();
+    await openLikesGrid();
     posterNames.length = 0;
 
     await pressControl('checkbox', 'Heat, 1979');
@@ -90,7 +88,7 @@ describe('renders', () => {
 
   test('a keystroke does not re-render onboarding’s grid', async () => {
     await renderApp({ titles, profile: null });
-    await openLikesStep();
+    await openLikesGrid();
     const gridProps = getListProps();
 
     fireEvent.changeText(screen.getByRole('searchbox'), 'a');
@@ -170,7 +168,7 @@ describe('an erase', () => {
     services.recommendations.getHomeRows = () => new Promise(() => {});
 
     await act(() => runtime.settings.setValue(profileSetting, null));
-    await openLikesStep();
+    await openLikesGrid();
     await fireEventAsync.press(screen.getByRole('button', { name: 'Skip' }));
 
     expect(await screen.findByLabelText('Loading Home')).toBeOnTheScreen();

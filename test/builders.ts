@@ -5,11 +5,20 @@ import type {
   Title,
   ViewerAccess,
 } from '../src/types/catalogue';
+import type { City } from '../src/types/city';
 import type { WatchedEntry } from '../src/types/records';
 
 /** A Thursday, at 18:00 local time. */
 export const TEST_NOW = new Date(2026, 10, 26, 18);
 export const TEST_TODAY = '2026-11-26';
+
+export const TEST_CITY: City = {
+  name: 'Manchester',
+  area: 'England',
+  countryCode: 'GB',
+  latitude: 53.48,
+  longitude: -2.24,
+};
 
 export function buildOffer(fields: Partial<Availability> = {}): Availability {
   return {

@@ -3,7 +3,7 @@ import { loadAppRuntime } from '../src/runtime/appRuntime';
 import { updateProfile } from '../src/runtime/viewer';
 import type { Title } from '../src/types/catalogue';
 import type { LibraryChange, Profile } from '../src/types/records';
-import { buildPlatform, TEST_NOW } from './builders';
+import { buildPlatform, TEST_CITY, TEST_NOW } from './builders';
 import { createMemorySettingsStorage } from './memorySettingsStorage';
 import { createSqlJsDriver } from './sqlJsDriver';
 import { testNativeViews } from './testNativeViews';
@@ -16,16 +16,6 @@ export interface TestRuntimeOptions {
   library?: LibraryChange[];
 }
 
-const CITIES = [
-  {
-    name: 'Manchester',
-    area: 'England',
-    countryCode: 'GB',
-    latitude: 53.48,
-    longitude: -2.24,
-  },
-];
-
 /** To simulate a restart, pass a copy of the returned `services` to `loadAppRuntime`. */
 export async function createTestRuntime({
   titles = [],
@@ -37,7 +27,7 @@ export async function createTestRuntime({
     ...createFakeServices(),
     serverUrl: 'https://nightreel.example',
     deviceRegion: 'GB',
-    cities: { loadCities: async () => CITIES },
+    cities: { loadCities: async () => [TEST_CITY] },
     nativeViews: testNativeViews,
     openDatabaseDriver: async () => driver,
     settingsStorage: createMemorySettingsStorage(),

@@ -1,7 +1,7 @@
 import { findDevelopmentSources } from './developmentSources';
 
 describe('findDevelopmentSources', () => {
-  it.each([
+  test.each([
     '/dev/fakes/fakeBilling.ts',
     '/test/builders.ts',
     '/src/domain/offers.test.ts',
@@ -9,7 +9,7 @@ describe('findDevelopmentSources', () => {
     expect(findDevelopmentSources(['/index.js', source])).toEqual([source]);
   });
 
-  it.each(['/src/App.tsx', '/node_modules/expo/src/dev/index.ts'])(
+  test.each(['/src/App.tsx', '/node_modules/expo/src/dev/index.ts'])(
     'accepts %s',
     source => {
       expect(findDevelopmentSources([source])).toEqual([]);

@@ -2,3 +2,5 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');

@@ -1,11 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 
-import { ROOT_DIRECTORY } from './paths';
-
-const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+import { PYTHON_PATH, SERVER_DIRECTORY } from './paths';
 
 /** Runs `python -m moduleName` in server/, from its virtual environment. */
 export function spawnPythonModule(

@@ -56,13 +56,13 @@ test('a delivery falls on its own date at the chosen local time', () => {
 });
 
 describe('after a westward flight', () => {
-  it('does not repeat a notification that was delivered', () => {
+  test('does not repeat a notification that was delivered', () => {
     const plan = planToday({ hour: 15, offsetHours: -5, isPending: false });
 
     expect(plan.notification).toBeNull();
   });
 
-  it('moves a pending notification to 19:00 local time', () => {
+  test('moves a pending notification to 19:00 local time', () => {
     const plan = planToday({ hour: 15, offsetHours: -5, isPending: true });
 
     expect(plan.notification?.timestamp).toBe(LOCAL_EVENING);

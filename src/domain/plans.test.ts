@@ -52,5 +52,8 @@ test('claims no saving when the store lists one plan', () => {
 
 test('formats the monthly equivalent in the currency of the plan', () => {
   const plan = { ...buildPlan('yearly', 4800), currencyCode: 'JPY' };
-  expect(formatYearlyPricePerMonth(plan)).toMatch(/¥400$/);
+  // The symbol and its position depend on the machine's locale.
+  expect(formatYearlyPricePerMonth(plan)).toBe(
+    (400).toLocaleString(undefined, { style: 'currency', currency: 'JPY' }),
+  );
 });

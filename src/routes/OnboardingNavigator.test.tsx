@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildTitle } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { openCityStep, openLikesStep } from '../../test/onboarding';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
 import { getProfile } from '../runtime/viewer';
@@ -13,17 +14,6 @@ async function launchOnboarding(overrides = {}) {
   const testRuntime = await createTestRuntime({ titles, profile: null });
   await launchApp(Object.assign(testRuntime.services, overrides));
   return testRuntime;
-}
-
-async function openCityStep() {
-  await pressControl('button', 'Get started');
-  await pressControl('checkbox', 'Netflix');
-  await pressControl('button', 'Continue');
-}
-
-async function openLikesStep() {
-  await openCityStep();
-  await pressControl('button', 'Skip');
 }
 
 test('saves the name, region and platforms', async () => {

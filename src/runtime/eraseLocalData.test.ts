@@ -1,12 +1,11 @@
-import { buildTitle, buildWatchedEntry } from '../../test/builders';
+import { buildTitle } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { eraseLocalData } from './eraseLocalData';
 
 async function createErasedRuntime() {
   const testRuntime = await createTestRuntime({
-    library: [
-      { list: 'watched', titleId: 'alien', value: buildWatchedEntry() },
-    ],
+    library: [buildWatchedChange({ id: 'alien' })],
   });
   await testRuntime.runtime.titleCache.saveTitles([buildTitle()], 'GB');
   testRuntime.runtime.queryClient.setQueryData(['search', 'alien'], []);

@@ -7,6 +7,8 @@ import {
 
 import { buildTitle, buildWatchedEntry } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { buildWatchedChange } from '../../test/libraryChanges';
+import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
 import { refreshEntitlement } from '../runtime/subscription/entitlement';
 import { updateProfile } from '../runtime/viewer';
@@ -25,10 +27,6 @@ async function launchAsSubscriber({ path = 'ask', ...options } = {}) {
   return testRuntime;
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 async function typeMessage(text) {
   await fireEventAsync.changeText(
     await screen.findByLabelText('Message'),
@@ -38,7 +36,7 @@ async function typeMessage(text) {
 
 async function startChat(options) {
   const testRuntime = await launchAsSubscriber(options);
-  await pressButton('70s horror');
+  await pressControl('button', '70s horror');
   await screen.findByRole('button', { name: 'Skip: Alien' });
   return testRuntime;
 }
@@ -54,8 +52,8 @@ describe('the Ask tab', () => {
     await launchAsSubscriber();
     await screen.findByText(/Never your city/);
 
-    await pressButton('70s horror');
-    await pressButton('New conversation');
+    await pressControl('button', '70s horror');
+    await pressControl('button', 'New conversation');
 
     await screen.findByText(/Evening, Maya/);
     expect(screen.queryByText(/Never your city/)).not.toBeOnTheScreen();
@@ -67,7 +65,7 @@ describe('the Ask tab', () => {
       library: [{ list: 'watched', titleId: 'heat', value }],
     });
 
-    await pressButton('Like Heat');
+    await pressControl('button', 'Like Heat');
 
     expect(
       await screen.findByRole('heading', {
@@ -91,7 +89,7 @@ describe('the Ask tab', () => {
     await typeMessage('A comedy');
     driver.setReadOnly(true);
 
-    await pressButton('Send');
+    await pressControl('button', 'Send');
 
     await screen.findByText('Couldn’t save that. Try again.');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('A comedy');
@@ -102,7 +100,7 @@ describe('a conversation', () => {
   test('adds a card’s title to the watchlist', async () => {
     const { runtime } = await startChat();
 
-    await pressButton('Watchlist: Heat');
+    await pressControl('button', 'Watchlist: Heat');
 
     await screen.findByRole('button', { name: 'Saved: Heat' });
     expect(runtime.library.state.getState().watchlist.has('heat')).toBe(true);
@@ -110,10 +108,10 @@ describe('a conversation', () => {
 
   test('brings a skipped card back on Undo', async () => {
     await startChat();
-    await pressButton('Skip: Heat');
+    await pressControl('button', 'Skip: Heat');
     await waitForCardRemoval('Heat');
 
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
 
     expect(await screen.findByLabelText('Skip: Heat')).toBeOnTheScreen();
   });
@@ -130,9 +128,7 @@ describe('a conversation', () => {
 
   test('puts a watched best guess before the cards of weaker guesses', async () => {
     const { services } = await launchAsSubscriber({
-      library: [
-        { list: 'watched', titleId: 'jaws', value: buildWatchedEntry() },
-      ],
+      library: [buildWatchedChange({ id: 'jaws' })],
     });
     services.assistant.enqueueReply({
       intent: 'identify',
@@ -140,7 +136,7 @@ describe('a conversation', () => {
       cards: [{ titleId: 'alien', reason: 'It has teeth.' }],
     });
 
-    await pressButton('Name a film from one scene');
+    await pressControl('button', 'Name a film from one scene');
 
     expect(await screen.findByTestId('assistant-message')).toHaveTextContent(
       /Jaws.*You’ve seen it.*Alien.*It has teeth/,
@@ -149,7 +145,7 @@ describe('a conversation', () => {
 
   test('sends a follow-up chip as a message', async () => {
     await startChat();
-    await pressButton('More like these');
+    await pressControl('button', 'More like these');
 
     expect(await screen.findByLabelText('Skip: Rocky')).toBeOnTheScreen();
   });
@@ -157,11 +153,11 @@ describe('a conversation', () => {
   test('marks a refused message failed, and answers it on Retry', async () => {
     const { services } = await launchAsSubscriber();
     services.assistant.setMode('refusal');
-    await pressButton('70s horror');
+    await pressControl('button', '70s horror');
     await screen.findByText('No reply came through');
 
     services.assistant.setMode('canned');
-    await pressButton('Retry');
+    await pressControl('button', 'Retry');
 
     await screen.findByLabelText('Skip: Alien');
     expect(screen.queryByText('No reply came through')).not.toBeOnTheScreen();
@@ -171,9 +167,9 @@ describe('a conversation', () => {
     await startChat();
     await typeMessage('Half a thou');
 
-    await pressButton('Back');
-    await pressButton('Conversations');
-    await pressButton(/^70s horror/);
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Conversations');
+    await pressControl('button', /^70s horror/);
 
     expect(await screen.findByDisplayValue('Half a thou')).toBeOnTheScreen();
   });
@@ -183,15 +179,15 @@ describe('a conversation', () => {
     for (let turn = 2; turn <= 7; turn++) {
       await typeMessage(`Turn ${turn}`);
       await waitFor(() => expect(screen.getByLabelText('Send')).toBeEnabled());
-      await pressButton('Send');
+      await pressControl('button', 'Send');
     }
-    await pressButton('Back');
-    await pressButton('Conversations');
-    await pressButton(/^70s horror/);
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Conversations');
+    await pressControl('button', /^70s horror/);
     await screen.findByText('Turn 2');
     expect(screen.queryByLabelText('Skip: Alien')).not.toBeOnTheScreen();
 
-    await pressButton('Show earlier messages');
+    await pressControl('button', 'Show earlier messages');
 
     expect(screen.getByLabelText('Skip: Alien')).toBeOnTheScreen();
   });
@@ -210,7 +206,7 @@ describe('a question from Title detail', () => {
   test('waits in the composer when it is the viewer’s first message', async () => {
     const { services } = await launchAsSubscriber({ path: 'titles/heat' });
 
-    await pressButton(/^Is it worth my evening/);
+    await pressControl('button', /^Is it worth my evening/);
 
     await screen.findByDisplayValue('Is Heat (1979) worth my evening?');
     expect(screen.getByText(/Never your city/)).toBeOnTheScreen();
@@ -223,7 +219,7 @@ describe('a question from Title detail', () => {
     });
     await runtime.settings.setValue(hasSentMessageSetting, true);
 
-    await pressButton(/^Is it worth my evening/);
+    await pressControl('button', /^Is it worth my evening/);
 
     await screen.findByTestId('assistant-message');
     expect(services.assistant.requests).toMatchObject([
@@ -234,12 +230,12 @@ describe('a question from Title detail', () => {
 
 test('a deleted conversation leaves the list, and Undo brings it back', async () => {
   await startChat();
-  await pressButton('Back');
-  await pressButton('Conversations');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Conversations');
 
-  await pressButton('Delete: 70s horror');
+  await pressControl('button', 'Delete: 70s horror');
   await screen.findByText('No conversations yet');
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
 
   expect(await screen.findByText('Today · 3 titles')).toBeOnTheScreen();
 });

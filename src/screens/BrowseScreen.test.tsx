@@ -9,6 +9,7 @@ import {
 
 import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { getCardNames } from '../../test/posterCards';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const titles = [
@@ -49,12 +50,6 @@ async function chooseFilter(filterLabel, choiceLabel) {
 
 function typeSearchText(text) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
-}
-
-function getCardNames() {
-  return screen
-    .queryAllByTestId('poster-card')
-    .map(card => card.props.accessibilityLabel.split(',')[0]);
 }
 
 function buildNumberedTitles(count) {

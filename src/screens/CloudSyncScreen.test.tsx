@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryCloud } from '../../dev/fakes/fakeCloud';
 import { WEBDAV_TEST_LOGIN } from '../../dev/fakes/webDavTestLogin';
+import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
 import {
   createConnectedDevice,
@@ -13,14 +14,9 @@ import {
 
 let cloud;
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function openCloudSync(device) {
   await launchApp(device.services, 'settings');
-  await pressButton(/^Cloud sync/);
+  await pressControl('button', /^Cloud sync/);
 }
 
 async function fillWebDavForm(fields = {}) {
@@ -40,47 +36,47 @@ beforeEach(() => {
 describe('turning sync on', () => {
   beforeEach(async () => openCloudSync(await createDevice(cloud)));
 
-  it('connects iCloud with one tap', async () => {
-    await pressButton('Sync with iCloud');
+  test('connects iCloud with one tap', async () => {
+    await pressControl('button', 'Sync with iCloud');
 
     expect(
       await screen.findByRole('heading', { name: 'Synced just now' }),
     ).toBeOnTheScreen();
   });
 
-  it('connects a WebDAV server', async () => {
+  test('connects a WebDAV server', async () => {
     await fillWebDavForm();
-    await pressButton('Connect');
+    await pressControl('button', 'Connect');
 
     expect(
       await screen.findByText('viewer on cloud.example.com'),
     ).toBeOnTheScreen();
   });
 
-  it('refuses an address that is not HTTPS', async () => {
+  test('refuses an address that is not HTTPS', async () => {
     await fillWebDavForm({ url: 'http://cloud.example.com' });
-    await pressButton('Connect');
+    await pressControl('button', 'Connect');
 
     expect(await screen.findByText(/Use an https/)).toBeOnTheScreen();
   });
 
-  it('keeps the typed login after a wrong password', async () => {
+  test('keeps the typed login after a wrong password', async () => {
     await fillWebDavForm({ password: 'wrong' });
-    await pressButton('Connect');
+    await pressControl('button', 'Connect');
 
     expect(await screen.findByText(/refused the password/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Username')).toHaveDisplayValue('viewer');
   });
 
-  it('asks before discarding a typed login', async () => {
+  test('asks before discarding a typed login', async () => {
     await fillWebDavForm();
-    await pressButton('Back');
+    await pressControl('button', 'Back');
 
     expect(screen.getByText('Leave without connecting?')).toBeOnTheScreen();
   });
 });
 
-it('shows the WebDAV form at once on a phone without iCloud', async () => {
+test('shows the WebDAV form at once on a phone without iCloud', async () => {
   const device = await createDevice(cloud);
   device.services.syncStores.providers = ['webdav'];
 
@@ -97,7 +93,7 @@ describe('with sync on', () => {
     device = await createConnectedDevice(cloud);
   });
 
-  it('says that changes will sync later while offline', async () => {
+  test('says that changes will sync later while offline', async () => {
     await openCloudSync(device);
 
     act(() => onlineManager.setOnline(false));
@@ -106,7 +102,7 @@ describe('with sync on', () => {
     await act(async () => onlineManager.setOnline(true));
   });
 
-  it('resumes after the viewer re-enters a refused password', async () => {
+  test('resumes after the viewer re-enters a refused password', async () => {
     device.services.syncStores.setFault('unauthorized');
     await openCloudSync(device);
     device.services.syncStores.setFault(null);
@@ -115,30 +111,30 @@ describe('with sync on', () => {
     await act(async () =>
       fireEvent.changeText(passwordField, WEBDAV_TEST_LOGIN.password),
     );
-    await pressButton('Reconnect');
+    await pressControl('button', 'Reconnect');
 
     expect(
       await screen.findByRole('heading', { name: 'Synced just now' }),
     ).toBeOnTheScreen();
   });
 
-  it('removes a damaged file after a confirmation', async () => {
+  test('removes a damaged file after a confirmation', async () => {
     await openTestDirectory(cloud).writeFile('device-other.json', '{');
     await openCloudSync(device);
 
-    await pressButton('Remove the damaged file');
-    await pressButton('Remove');
+    await pressControl('button', 'Remove the damaged file');
+    await pressControl('button', 'Remove');
 
     expect(
       await screen.findByRole('heading', { name: 'Synced just now' }),
     ).toBeOnTheScreen();
   });
 
-  it('turns off after a confirmation', async () => {
+  test('turns off after a confirmation', async () => {
     await openCloudSync(device);
 
-    await pressButton('Turn off sync');
-    await pressButton('Turn off');
+    await pressControl('button', 'Turn off sync');
+    await pressControl('button', 'Turn off');
 
     expect(screen.getByText('Your lists on every device')).toBeOnTheScreen();
   });
@@ -148,12 +144,12 @@ describe('restoring during onboarding', () => {
   async function restoreNewDevice() {
     const device = await createDevice(cloud, { profile: null });
     await launchApp(device.services);
-    await pressButton('Restore from your cloud');
+    await pressControl('button', 'Restore from your cloud');
     await fillWebDavForm();
-    await pressButton('Connect and restore');
+    await pressControl('button', 'Connect and restore');
   }
 
-  it('skips onboarding when the cloud has a profile', async () => {
+  test('skips onboarding when the cloud has a profile', async () => {
     await syncInOrder(await createConnectedDevice(cloud));
 
     await restoreNewDevice();
@@ -161,7 +157,7 @@ describe('restoring during onboarding', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  it('says so when the cloud is empty', async () => {
+  test('says so when the cloud is empty', async () => {
     await restoreNewDevice();
 
     expect(await screen.findByText('Nothing to restore yet')).toBeOnTheScreen();

@@ -1,12 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildOffer,
-  buildTitle,
-  buildWatchedEntry,
-  TEST_TODAY,
-} from '../../test/builders';
+import { buildOffer, buildTitle, TEST_TODAY } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { enableDigest, prepareNotifications } from '../../test/notifications';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
@@ -17,11 +13,7 @@ let app;
 
 function markWatched(...titleIds) {
   return app.runtime.library.applyChanges(
-    titleIds.map(titleId => ({
-      list: 'watched',
-      titleId,
-      value: buildWatchedEntry(),
-    })),
+    titleIds.map(id => buildWatchedChange({ id })),
   );
 }
 

@@ -7,19 +7,15 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import { buildOffer, buildTitle, buildWatchedEntry } from '../../test/builders';
+import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { buildWatchedChange } from '../../test/libraryChanges';
+import { getCardNames } from '../../test/posterCards';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const alien = buildTitle({ name: 'Alien' });
 const heat = buildTitle({ name: 'Heat' });
 const jaws = buildTitle({ name: 'Jaws' });
-
-function getCardNames() {
-  return screen
-    .queryAllByTestId('poster-card')
-    .map(card => card.props.accessibilityLabel.split(',')[0]);
-}
 
 function waitForCards(expectedNames) {
   return waitFor(() => expect(getCardNames()).toEqual(expectedNames));
@@ -69,11 +65,7 @@ test('hides a title as soon as it is watched', async () => {
   const { runtime } = await renderApp({ titles: [alien, heat] });
   await waitForCards(['Alien', 'Heat']);
 
-  await act(() =>
-    runtime.library.applyChanges([
-      { list: 'watched', titleId: alien.id, value: buildWatchedEntry() },
-    ]),
-  );
+  await act(() => runtime.library.applyChanges([buildWatchedChange(alien)]));
 
   expect(getCardNames()).toEqual(['Heat']);
 });

@@ -1,15 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildTitle, buildWatchedEntry } from '../../test/builders';
+import { buildTitle } from '../../test/builders';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { renderApp } from '../../test/renderApp';
 import { pressControl } from '../../test/pressControl';
 import { getProfile } from '../runtime/viewer';
 
-const rating = {
-  list: 'watched',
-  titleId: 'alien',
-  value: buildWatchedEntry(),
-} as const;
+const rating = buildWatchedChange({ id: 'alien' });
 
 function renderSettings(options = {}) {
   return renderApp({ path: 'settings', titles: [buildTitle()], ...options });

@@ -1,8 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildOffer, buildTitle, buildWatchedEntry } from '../../test/builders';
+import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
 
@@ -99,9 +100,7 @@ test('leaves watched titles out of the similar ones', async () => {
 
   await renderApp({
     titles: [alien, jaws, carrie],
-    library: [
-      { list: 'watched', titleId: jaws.id, value: buildWatchedEntry() },
-    ],
+    library: [buildWatchedChange(jaws)],
     path: PATH,
   });
 

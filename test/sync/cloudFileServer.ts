@@ -5,10 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { ROOT_DIRECTORY } from '../../scripts/support/paths';
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../../scripts/support/paths';
 
-const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
-const PYTHON_PATH = join(SERVER_DIRECTORY, '.venv/bin/python');
 const SERVER_SCRIPT = `
 import pathlib, sys, flask, werkzeug.serving
 from dev.cloud_files import create_cloud_files_blueprint

@@ -30,22 +30,22 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
       store = harness.createStore();
     });
 
-    it('lists nothing in a new cloud', async () => {
+    test('lists nothing in a new cloud', async () => {
       expect(await store.listFiles()).toEqual([]);
     });
 
-    it('lists exactly the files that were written', async () => {
+    test('lists exactly the files that were written', async () => {
       await store.writeFile('a.json', '1');
       await store.writeFile('b.json', '2');
 
       expect(await listNames()).toEqual(['a.json', 'b.json']);
     });
 
-    it('reads a missing file as null', async () => {
+    test('reads a missing file as null', async () => {
       expect(await store.readFile('a.json')).toBeNull();
     });
 
-    it.each([
+    test.each([
       ['text outside ASCII', '{"note":"Amélie 千尋 🍿 <&>\\n"}'],
       ['two megabytes', LARGE_CONTENT],
     ])('gives another client %s unchanged', async (_, content) => {
@@ -54,14 +54,14 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
       expect(await harness.createStore().readFile('a.json')).toBe(content);
     });
 
-    it('replaces the content of an existing file', async () => {
+    test('replaces the content of an existing file', async () => {
       await store.writeFile('a.json', 'the longer content');
       await store.writeFile('a.json', 'short');
 
       expect(await store.readFile('a.json')).toBe('short');
     });
 
-    it('never reports the old revision for new content', async () => {
+    test('never reports the old revision for new content', async () => {
       await store.writeFile('a.json', '1');
       const [before] = await store.listFiles();
       await store.writeFile('a.json', '12');
@@ -70,7 +70,7 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
       expect(after.revision ?? 'unknown').not.toBe(before.revision);
     });
 
-    it('deletes only the named file', async () => {
+    test('deletes only the named file', async () => {
       await store.writeFile('a.json', '1');
       await store.writeFile('b.json', '2');
 
@@ -79,7 +79,7 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
       expect(await listNames()).toEqual(['b.json']);
     });
 
-    it('deletes a missing file without an error', async () => {
+    test('deletes a missing file without an error', async () => {
       await expect(store.deleteFile('a.json')).resolves.toBeUndefined();
     });
 
@@ -89,13 +89,13 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
         harness.setFault(fault);
       });
 
-      it('rejects a write with a code that names the cause', async () => {
+      test('rejects a write with a code that names the cause', async () => {
         await expect(
           store.writeFile('a.json', LARGE_CONTENT),
         ).rejects.toMatchObject({ code: harness.expectedErrorCodes[fault] });
       });
 
-      it('keeps the previous content', async () => {
+      test('keeps the previous content', async () => {
         await expect(
           store.writeFile('a.json', LARGE_CONTENT),
         ).rejects.toThrow();
@@ -104,7 +104,7 @@ export function describeSyncStoreContract(getHarness: () => CloudHarness) {
         expect(await store.readFile('a.json')).toBe('original');
       });
 
-      it('leaves one complete file once a retry succeeds', async () => {
+      test('leaves one complete file once a retry succeeds', async () => {
         await expect(
           store.writeFile('a.json', LARGE_CONTENT),
         ).rejects.toThrow();

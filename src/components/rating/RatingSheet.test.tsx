@@ -11,6 +11,7 @@ import {
   TEST_TODAY,
 } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
+import { buildWatchedChange } from '../../../test/libraryChanges';
 import { pressControl } from '../../../test/pressControl';
 import { renderWithRuntime } from '../../../test/renderApp';
 import { RatingSheet } from './RatingSheet';
@@ -20,9 +21,7 @@ const storedEntry = buildWatchedEntry({ stars: 5, note: 'The cat lives.' });
 
 async function renderSheet(entry?) {
   const { runtime, driver } = await createTestRuntime({
-    library: entry
-      ? [{ list: 'watched', titleId: alien.id, value: entry }]
-      : [],
+    library: entry ? [buildWatchedChange(alien, entry)] : [],
   });
   const onClose = jest.fn();
   await renderWithRuntime(

@@ -26,17 +26,17 @@ const FILE = {
 const CONTENT = serializeDeviceFile(FILE);
 
 describe('the device file', () => {
-  it('reads back what was written', () => {
+  test('reads back what was written', () => {
     expect(parseDeviceFile(CONTENT)).toEqual({ status: 'valid', file: FILE });
   });
 
-  it('has the same text for records in another order', () => {
+  test('has the same text for records in another order', () => {
     const records = [...FILE.records].reverse();
 
     expect(serializeDeviceFile({ ...FILE, records })).toBe(CONTENT);
   });
 
-  it('is damaged when cut at any point', () => {
+  test('is damaged when cut at any point', () => {
     const statuses = [...CONTENT].map(
       (_, length) => parseDeviceFile(CONTENT.slice(0, length)).status,
     );
@@ -44,7 +44,7 @@ describe('the device file', () => {
     expect(new Set(statuses)).toEqual(new Set(['damaged']));
   });
 
-  it.each([
+  test.each([
     ['is a web page', '<html></html>'],
     ['is null', 'null'],
     ['has no version', '{"records":[]}'],
@@ -55,13 +55,13 @@ describe('the device file', () => {
     expect(parseDeviceFile(content).status).toBe('damaged');
   });
 
-  it('is of a newer format whatever else it holds', () => {
+  test('is of a newer format whatever else it holds', () => {
     expect(parseDeviceFile('{"formatVersion":2,"records":7}').status).toBe(
       'newer-format',
     );
   });
 
-  it.each([
+  test.each([
     'device-a.json.upload',
     'device-a (conflicted copy).json',
     'a.json',

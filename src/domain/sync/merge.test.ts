@@ -29,25 +29,25 @@ const replicaArbitrary = fc.array(
 );
 
 describe('mergeRecords', () => {
-  it('keeps the later write, even if it is a tombstone', () => {
+  test('keeps the later write, even if it is a tombstone', () => {
     const tombstone = buildRecord({ value: null, updatedAt: 2 });
 
     expect(mergeRecords([[tombstone], [buildRecord()]])).toEqual([tombstone]);
   });
 
-  it('breaks a tie in favour of the greater device id', () => {
+  test('breaks a tie in favour of the greater device id', () => {
     const expected = buildRecord({ deviceId: 'b' });
 
     expect(mergeRecords([[buildRecord()], [expected]])).toEqual([expected]);
   });
 
-  it('keeps one title’s records in different lists apart', () => {
+  test('keeps one title’s records in different lists apart', () => {
     const records = [buildRecord(), buildRecord({ list: 'watchlist' })];
 
     expect(mergeRecords([records])).toEqual(records);
   });
 
-  it('gives one result for any order, grouping and repetition', () => {
+  test('gives one result for any order, grouping and repetition', () => {
     fc.assert(
       fc.property(
         replicaArbitrary,
@@ -67,7 +67,7 @@ describe('mergeRecords', () => {
 });
 
 describe('mergeProfiles', () => {
-  it('keeps the latest profile and skips devices without one', () => {
+  test('keeps the latest profile and skips devices without one', () => {
     const latest = { createdAt: 1, updatedAt: 2, deviceId: 'a' };
 
     expect(

@@ -8,7 +8,7 @@ function parseLogin(fields) {
 }
 
 describe('webDavLoginSchema', () => {
-  it.each([
+  test.each([
     ['cloud.example.com/dav', 'https://cloud.example.com/dav'],
     [' HTTPS://Cloud.Example.com/dav/ ', 'https://cloud.example.com/dav'],
     ['nas.example.com:5006', 'https://nas.example.com:5006'],
@@ -19,7 +19,7 @@ describe('webDavLoginSchema', () => {
     expect(parseLogin({ url }).output.url).toBe(expectedUrl);
   });
 
-  it.each([
+  test.each([
     ['', 'Enter your server’s WebDAV address'],
     ['my cloud', 'doesn’t look like a web address'],
     ['http://cloud.example.com', 'Use an https:// address'],
@@ -32,7 +32,7 @@ describe('webDavLoginSchema', () => {
     expect(parseLogin({ url }).issues[0].message).toContain(expectedMessage);
   });
 
-  it('keeps the spaces around a password', () => {
+  test('keeps the spaces around a password', () => {
     expect(parseLogin({ password: ' secret ' }).output.password).toBe(
       ' secret ',
     );

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { describeSyncStatus } from './syncStatusText';
 
 describe('describeSyncStatus', () => {
-  it.each([
+  test.each([
     [-HOUR_MS, 'Synced just now'],
     [MINUTE_MS - 1, 'Synced just now'],
     [2 * MINUTE_MS, 'Synced 2 min ago'],

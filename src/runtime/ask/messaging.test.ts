@@ -1,75 +1,14 @@
-import {
-  buildOffer,
-  buildTitle,
-  buildWatchedEntry,
-} from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
-import {
-  selectConversation,
-  selectConversationSummaries,
-} from '../../database/conversations';
-import { citySetting } from '../../store/viewerSettings';
+import { buildOffer, buildTitle } from '../../../test/builders';
+import { buildWatchedChange } from '../../../test/libraryChanges';
+import { buildCards, createChat, TITLES } from '../../../test/testChat';
+import { selectConversation } from '../../database/conversations';
 import { loadAppRuntime } from '../appRuntime';
-import { eraseLocalData } from '../eraseLocalData';
-import { removeConversation, skipTitle } from './conversationEdits';
+import { skipTitle } from './conversationEdits';
 import {
-  createViewerMessage,
   getSendingMessageIds,
   sendMessage,
   startConversation,
 } from './messaging';
-import { getWeatherQuery } from './weather';
-
-const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky', 'Fargo'].map(name =>
-  buildTitle({ name }),
-);
-const CITY = {
-  name: 'Manchester',
-  area: 'England',
-  countryCode: 'GB',
-  latitude: 53.48,
-  longitude: -2.24,
-};
-
-function buildCards(...titleIds) {
-  return titleIds.map(titleId => ({ titleId, reason: 'A reason.' }));
-}
-
-function buildWatchedChange(titleId, fields) {
-  return { list: 'watched', titleId, value: buildWatchedEntry(fields) };
-}
-
-async function createChat(options) {
-  const testRuntime = await createTestRuntime({ titles: TITLES, ...options });
-  const { runtime, services } = testRuntime;
-  const chat = {
-    ...testRuntime,
-    assistant: services.assistant,
-    id: null,
-    async waitForMessages() {
-      while (getSendingMessageIds(runtime).getState()[chat.id]) {
-        await new Promise(setImmediate);
-      }
-      return (await selectConversation(runtime.database, chat.id)).messages;
-    },
-    /** Resolves to the conversation's last message once the send has settled. */
-    async sendText(text) {
-      if (chat.id) {
-        await sendMessage(runtime, chat.id, createViewerMessage(runtime, text));
-      } else {
-        chat.id = await startConversation(runtime, text);
-      }
-      return (await chat.waitForMessages()).at(-1);
-    },
-    async loadWeather() {
-      await runtime.settings.setValue(citySetting, CITY);
-      await runtime.queryClient.prefetchQuery(
-        getWeatherQuery(services.weather, CITY),
-      );
-    },
-  };
-  return chat;
-}
 
 function getCardIds(message) {
   return message.cards.map(card => card.titleId);
@@ -77,7 +16,9 @@ function getCardIds(message) {
 
 describe('verification', () => {
   test('keeps the first three cards that pass', async () => {
-    const chat = await createChat({ library: [buildWatchedChange('heat')] });
+    const chat = await createChat({
+      library: [buildWatchedChange({ id: 'heat' })],
+    });
     const reply = await chat.sendText('Anything');
 
     expect(getCardIds(reply)).toEqual(['alien', 'jaws', 'rocky']);
@@ -134,7 +75,9 @@ describe('verification', () => {
   });
 
   test('keeps the answer about a watched title, without its card', async () => {
-    const chat = await createChat({ library: [buildWatchedChange('heat')] });
+    const chat = await createChat({
+      library: [buildWatchedChange({ id: 'heat' })],
+    });
     chat.assistant.enqueueReply({
       intent: 'opinion',
       text: 'Yes.',
@@ -151,9 +94,15 @@ describe('verification', () => {
 
   test('drops the 501st most recently watched title, which the server is not told', async () => {
     const recentChanges = Array.from({ length: 500 }, (_, index) =>
-      buildWatchedChange(`recent-${index}`, { watchedOn: '2026-01-01' }),
+      buildWatchedChange(
+        { id: `recent-${index}` },
+        { watchedOn: '2026-01-01' },
+      ),
     );
-    const oldChange = buildWatchedChange('alien', { watchedOn: '2001-01-01' });
+    const oldChange = buildWatchedChange(
+      { id: 'alien' },
+      { watchedOn: '2001-01-01' },
+    );
     const chat = await createChat({ library: [oldChange, ...recentChanges] });
 
     const reply = await chat.sendText('Anything');
@@ -174,7 +123,9 @@ describe('verification', () => {
 describe('the request', () => {
   test('holds the listed context and nothing else', async () => {
     const chat = await createChat({
-      library: [buildWatchedChange('heat', { stars: 5, note: 'Private' })],
+      library: [
+        buildWatchedChange({ id: 'heat' }, { stars: 5, note: 'Private' }),
+      ],
     });
     await chat.loadWeather();
 
@@ -297,50 +248,5 @@ describe('failures', () => {
 
     await expect(chat.sendText('Anything')).rejects.toThrow();
     expect(chat.assistant.requests).toEqual([]);
-  });
-});
-
-describe('stored conversations', () => {
-  test('a summary lists each title once, without the skipped ones', async () => {
-    const chat = await createChat();
-    await chat.sendText('Anything');
-    await skipTitle(chat.runtime, chat.id, 'heat');
-    chat.assistant.enqueueReply({
-      intent: 'identify',
-      cards: buildCards('jaws'),
-      subjectTitleIds: ['jaws', 'fargo'],
-      titles: TITLES,
-    });
-    await chat.sendText('The one with the shark');
-
-    expect(await selectConversationSummaries(chat.runtime.database)).toEqual([
-      expect.objectContaining({ titleIds: ['alien', 'jaws', 'fargo'] }),
-    ]);
-  });
-
-  test('undoing a deletion restores the messages and skips', async () => {
-    const chat = await createChat();
-    await chat.sendText('Anything');
-    await skipTitle(chat.runtime, chat.id, 'heat');
-    const original = await selectConversation(chat.runtime.database, chat.id);
-
-    const undoDeletion = await removeConversation(chat.runtime, chat.id);
-    await undoDeletion();
-
-    expect(await selectConversation(chat.runtime.database, chat.id)).toEqual(
-      original,
-    );
-  });
-
-  test.each([
-    ['deleting', chat => removeConversation(chat.runtime, chat.id)],
-    ['erasing', chat => eraseLocalData(chat.runtime)],
-  ])('%s leaves no message behind', async (_name, removeData) => {
-    const chat = await createChat();
-    await chat.sendText('Anything');
-
-    await removeData(chat);
-
-    expect(await chat.driver.selectRows('SELECT * FROM messages')).toEqual([]);
   });
 });

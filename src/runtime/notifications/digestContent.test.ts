@@ -1,9 +1,6 @@
-import {
-  buildTitle,
-  buildWatchedEntry,
-  TEST_TODAY,
-} from '../../../test/builders';
+import { buildTitle, TEST_TODAY } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
+import { buildWatchedChange } from '../../../test/libraryChanges';
 import { enableDigest } from '../../../test/notifications';
 import { selectDigests } from '../../database/digests';
 import { eraseLocalData } from '../eraseLocalData';
@@ -16,11 +13,7 @@ let app, getDigests;
 
 function markWatched(titleIds) {
   return app.runtime.library.applyChanges(
-    titleIds.map(titleId => ({
-      list: 'watched',
-      titleId,
-      value: buildWatchedEntry(),
-    })),
+    titleIds.map(id => buildWatchedChange({ id })),
   );
 }
 
@@ -68,13 +61,13 @@ describe('with 30 days stored', () => {
     await fetchUpcomingDigests(app.runtime);
   });
 
-  it('sends no further request on the same day', async () => {
+  test('sends no further request on the same day', async () => {
     await fetchUpcomingDigests(app.runtime);
 
     expect(getDigests).toHaveBeenCalledTimes(1);
   });
 
-  it('asks for the one new date, with the used picks and stories', async () => {
+  test('asks for the one new date, with the used picks and stories', async () => {
     app.services.clock.setNow(new Date(2026, 10, 27, 12));
 
     await fetchUpcomingDigests(app.runtime);
@@ -86,7 +79,7 @@ describe('with 30 days stored', () => {
     });
   });
 
-  it('fetches the later dates again when the platforms change', async () => {
+  test('fetches the later dates again when the platforms change', async () => {
     await updateProfile(app.runtime, () => ({ platformIds: ['prime-video'] }));
 
     await fetchUpcomingDigests(app.runtime);
@@ -94,7 +87,7 @@ describe('with 30 days stored', () => {
     expect(getLastRequest().dates).toHaveLength(29);
   });
 
-  it('counts an alternate that replaced a watched pick as used', async () => {
+  test('counts an alternate that replaced a watched pick as used', async () => {
     await markWatched(['alien']);
 
     await fetchUpcomingDigests(app.runtime);
@@ -102,7 +95,7 @@ describe('with 30 days stored', () => {
     expect(getLastRequest().usedPickTitleIds).toEqual(['alien', 'jaws']);
   });
 
-  it('counts the 501st most recently watched title as used', async () => {
+  test('counts the 501st most recently watched title as used', async () => {
     await markWatched(Array.from({ length: 501 }, (_, index) => `t${index}`));
 
     await fetchUpcomingDigests(app.runtime);
@@ -110,7 +103,7 @@ describe('with 30 days stored', () => {
     expect(getLastRequest().usedPickTitleIds).toContain('t500');
   });
 
-  it('withholds a digest that is days ahead', async () => {
+  test('withholds a digest that is days ahead', async () => {
     expect(await loadDigest(app.runtime, '2026-12-01')).toBeNull();
   });
 });

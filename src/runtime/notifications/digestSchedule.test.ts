@@ -140,11 +140,11 @@ describe('when Premium expires', () => {
     await app.runTask();
   });
 
-  it('cancels the schedule', () => {
+  test('cancels the schedule', () => {
     expect(app.getPending()).toEqual([]);
   });
 
-  it('keeps the delivered digests and adds no more', async () => {
+  test('keeps the delivered digests and adds no more', async () => {
     expect(await loadHistoryDates(app, '2026-12-25')).toEqual([
       '2026-11-27',
       '2026-11-26',
@@ -184,7 +184,7 @@ describe('with sync on', () => {
     );
   });
 
-  it('cancels the schedule after an erase on another device', async () => {
+  test('cancels the schedule after an erase on another device', async () => {
     await deviceA.eraseAllData();
 
     await deviceB.runTask();
@@ -192,7 +192,7 @@ describe('with sync on', () => {
     expect(deviceB.getPending()).toEqual([]);
   });
 
-  it('clears the digest when the other device has also started again', async () => {
+  test('clears the digest when the other device has also started again', async () => {
     await deviceA.eraseAllData();
     const deviceC = await createConnectedDevice(cloud, { profile: null });
     deviceC.setClockOffset(DAY_MS);

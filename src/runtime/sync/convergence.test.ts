@@ -19,12 +19,12 @@ function assertForAllScenarios(seed, assertOutcome) {
 }
 
 describe('three devices with random edits, deletions, erases, outages and clock skew', () => {
-  it('converge', () =>
+  test('converge', () =>
     assertForAllScenarios(1, ({ finalStates: [first, ...others] }) => {
       expect(others).toEqual([first, first]);
     }));
 
-  it('keep nothing that was written before an erase', () =>
+  test('keep nothing that was written before an erase', () =>
     assertForAllScenarios(2, ({ finalStates: [state], writes, lastErase }) => {
       const erasedWrites = writes.filter(
         write => write.wasJoined && write.stepIndex < lastErase.stepIndex,
@@ -34,7 +34,7 @@ describe('three devices with random edits, deletions, erases, outages and clock 
       }
     }));
 
-  it('lose a write from well after an erase only to a newer write', () =>
+  test('lose a write from well after an erase only to a newer write', () =>
     assertForAllScenarios(3, ({ finalStates: [state], writes, lastErase }) => {
       const marginEnd = lastErase.elapsedMs + 2 * HOUR_MS + MAX_CLOCK_SKEW_MS;
       const laterWrites = writes.filter(write => write.elapsedMs > marginEnd);
@@ -45,7 +45,7 @@ describe('three devices with random edits, deletions, erases, outages and clock 
       }
     }));
 
-  it('never bring back a value that a device saw and replaced', () =>
+  test('never bring back a value that a device saw and replaced', () =>
     assertForAllScenarios(4, ({ finalStates: [state], writes }) => {
       const replacedRecords = writes.flatMap(
         write => write.replacedRecord ?? [],

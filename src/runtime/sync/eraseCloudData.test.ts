@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 describe('an erase', () => {
-  it('leaves only a marker, even after an interrupted upload', async () => {
+  test('leaves only a marker, even after an interrupted upload', async () => {
     await directory.writeFile(`${deviceB.fileName}.upload`, '{"profile":');
 
     await deviceA.eraseAllData();
@@ -40,7 +40,7 @@ describe('an erase', () => {
     ]);
   });
 
-  it('clears a cloud that is too full for the marker', async () => {
+  test('clears a cloud that is too full for the marker', async () => {
     deviceA.services.syncStores.setFault('storage-full');
 
     await deviceA.eraseAllData();
@@ -48,7 +48,7 @@ describe('an erase', () => {
     expect(await directory.listFiles()).toEqual([]);
   });
 
-  it('wipes a device that comes online later, which uploads nothing old', async () => {
+  test('wipes a device that comes online later, which uploads nothing old', async () => {
     await deviceB.saveEntry('heat');
     await deviceA.eraseAllData();
 
@@ -59,7 +59,7 @@ describe('an erase', () => {
     expect(await readCloudText()).not.toMatch(/alien|heat|Maya/);
   });
 
-  it('leaves both devices with only a title added after starting again', async () => {
+  test('leaves both devices with only a title added after starting again', async () => {
     await deviceA.eraseAllData();
     await deviceA.saveEntry('heat');
     await deviceA.engine.connectCloud(TEST_CONNECTION);
@@ -70,7 +70,7 @@ describe('an erase', () => {
     expect(deviceB.getTitleIds()).toEqual(['heat']);
   });
 
-  it('keeps only another device’s edits from more than two hours later', async () => {
+  test('keeps only another device’s edits from more than two hours later', async () => {
     await deviceA.eraseAllData();
     deviceB.setClockOffset(2 * HOUR_MS);
     await deviceB.saveEntry('heat');
@@ -82,7 +82,7 @@ describe('an erase', () => {
     expect(deviceB.getTitleIds()).toEqual(['jaws']);
   });
 
-  it('is applied once by each device', async () => {
+  test('is applied once by each device', async () => {
     await deviceA.eraseAllData();
     await syncInOrder(deviceB);
     await deviceB.saveEntry('heat');
@@ -92,7 +92,7 @@ describe('an erase', () => {
     expect(deviceB.getTitleIds()).toEqual(['heat']);
   });
 
-  it('does not wipe a device that connects for the first time', async () => {
+  test('does not wipe a device that connects for the first time', async () => {
     const device = await createDevice(cloud);
     await device.saveEntry('heat');
     await deviceA.eraseAllData();
@@ -102,7 +102,7 @@ describe('an erase', () => {
     expect(device.getTitleIds()).toEqual(['heat']);
   });
 
-  it('still wipes a device that has re-entered its password', async () => {
+  test('still wipes a device that has re-entered its password', async () => {
     await deviceA.eraseAllData();
 
     await deviceB.engine.connectCloud(TEST_CONNECTION);
@@ -110,7 +110,7 @@ describe('an erase', () => {
     expect(deviceB.getTitleIds()).toEqual([]);
   });
 
-  it('makes readers ignore an old file that arrives afterwards', async () => {
+  test('makes readers ignore an old file that arrives afterwards', async () => {
     const oldContent = await directory.readFile(deviceB.fileName);
     await deviceA.eraseAllData();
     await directory.writeFile(deviceB.fileName, oldContent);
@@ -120,7 +120,7 @@ describe('an erase', () => {
     expect(deviceA.getTitleIds()).toEqual([]);
   });
 
-  it('is not undone by a sync that was already downloading', async () => {
+  test('is not undone by a sync that was already downloading', async () => {
     const { listFiles } = directory;
     jest.spyOn(directory, 'listFiles').mockImplementationOnce(async () => {
       await eraseCloudData(deviceA.runtime);
@@ -146,7 +146,7 @@ describe('an offline erase', () => {
     deviceA.services.syncStores.setFault(null);
   });
 
-  it('finishes after a restart', async () => {
+  test('finishes after a restart', async () => {
     const runtime = await loadAppRuntime({ ...deviceA.services });
 
     await getSyncEngine(runtime).runSync();
@@ -154,7 +154,7 @@ describe('an offline erase', () => {
     expect(await readCloudText()).not.toContain('alien');
   });
 
-  it('keeps the password only until it has finished', async () => {
+  test('keeps the password only until it has finished', async () => {
     expect(removePassword).not.toHaveBeenCalled();
 
     await syncInOrder(deviceA);
@@ -162,14 +162,14 @@ describe('an offline erase', () => {
     expect(removePassword).toHaveBeenCalledTimes(1);
   });
 
-  it('finishes before that cloud can be restored', async () => {
+  test('finishes before that cloud can be restored', async () => {
     await deviceA.engine.connectCloud(TEST_CONNECTION);
 
     expect(deviceA.getTitleIds()).toEqual([]);
     expect(deviceA.getProblem()).toBeNull();
   });
 
-  it('leaves the cloud as it is once cancelled', async () => {
+  test('leaves the cloud as it is once cancelled', async () => {
     await deviceA.engine.cancelPendingErases();
 
     await syncInOrder(deviceA);

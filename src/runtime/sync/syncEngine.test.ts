@@ -1,19 +1,15 @@
-import { buildTitle } from '../../../test/builders';
 import { createMemoryCloud } from '../../../dev/fakes/fakeCloud';
 import { WEBDAV_TEST_LOGIN } from '../../../dev/fakes/webDavTestLogin';
 import {
   createConnectedDevice,
-  createDevice,
   openTestDirectory,
   syncInOrder,
-  TEST_CONNECTION,
 } from '../../../test/sync/testDevice';
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
 import { citySetting } from '../../store/viewerSettings';
 import { loadAppRuntime } from '../appRuntime';
 import { updateProfile } from '../viewer';
 import { getSyncEngine } from './syncEngine';
-import { completeOnboarding } from '../completeOnboarding';
 
 let cloud, directory, deviceA, deviceB;
 
@@ -27,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('syncing two devices', () => {
-  it('carries the watchlist, the journal and "not interested"', async () => {
+  test('carries the watchlist, the journal and "not interested"', async () => {
     await deviceA.runtime.library.applyChanges([
       {
         list: 'watchlist',
@@ -44,7 +40,7 @@ describe('syncing two devices', () => {
     );
   });
 
-  it('carries a profile edit', async () => {
+  test('carries a profile edit', async () => {
     await updateProfile(deviceB.runtime, () => ({ platformIds: ['mubi'] }));
 
     await syncInOrder(deviceB, deviceA);
@@ -52,7 +48,7 @@ describe('syncing two devices', () => {
     expect(deviceA.getProfile().platformIds).toEqual(['mubi']);
   });
 
-  it('never uploads the city', async () => {
+  test('never uploads the city', async () => {
     const [city] = await deviceA.services.cities.loadCities();
     await deviceA.runtime.settings.setValue(citySetting, city);
     await deviceA.saveEntry('heat');
@@ -64,7 +60,7 @@ describe('syncing two devices', () => {
     expect(content).not.toContain(String(city.latitude));
   });
 
-  it('removes a deleted title from both when a stale device syncs', async () => {
+  test('removes a deleted title from both when a stale device syncs', async () => {
     await deviceA.deleteEntry('alien');
     await deviceB.saveEntry('heat');
 
@@ -74,7 +70,7 @@ describe('syncing two devices', () => {
     expect(deviceB.getTitleIds()).toEqual(['heat']);
   });
 
-  it('lets a later edit win on a clock that is an hour slow', async () => {
+  test('lets a later edit win on a clock that is an hour slow', async () => {
     deviceB.setClockOffset(-HOUR_MS);
     await deviceB.saveEntry('alien', { stars: 2 });
 
@@ -83,7 +79,7 @@ describe('syncing two devices', () => {
     expect(deviceA.getJournal().get('alien').stars).toBe(2);
   });
 
-  it('keeps an edit made while a sync is uploading', async () => {
+  test('keeps an edit made while a sync is uploading', async () => {
     const { writeFile } = directory;
     jest
       .spyOn(directory, 'writeFile')
@@ -98,7 +94,7 @@ describe('syncing two devices', () => {
     expect(deviceB.getTitleIds()).toEqual(['alien', 'heat', 'jaws']);
   });
 
-  it('uploads again when its file disappears from the cloud', async () => {
+  test('uploads again when its file disappears from the cloud', async () => {
     await directory.deleteFile(deviceA.fileName);
 
     await syncInOrder(deviceA);
@@ -110,7 +106,7 @@ describe('syncing two devices', () => {
 describe('a sync with no change', () => {
   beforeEach(() => syncInOrder(deviceA, deviceB));
 
-  it('uploads and downloads nothing', async () => {
+  test('uploads and downloads nothing', async () => {
     const writeFile = jest.spyOn(directory, 'writeFile');
     const readFile = jest.spyOn(directory, 'readFile');
 
@@ -120,7 +116,7 @@ describe('a sync with no change', () => {
     expect(readFile).not.toHaveBeenCalled();
   });
 
-  it('uploads nothing after a restart', async () => {
+  test('uploads nothing after a restart', async () => {
     const writeFile = jest.spyOn(directory, 'writeFile');
     const engine = getSyncEngine(await loadAppRuntime({ ...deviceB.services }));
 
@@ -140,11 +136,11 @@ describe.each(['unauthorized', 'storage-full', 'unreachable'])(
       await syncInOrder(deviceA);
     });
 
-    it('reports the cause', () => {
+    test('reports the cause', () => {
       expect(deviceA.getProblem()).toBe(fault);
     });
 
-    it('delivers the change once the cloud recovers', async () => {
+    test('delivers the change once the cloud recovers', async () => {
       deviceA.services.syncStores.setFault(null);
 
       await syncInOrder(deviceA, deviceB);
@@ -154,7 +150,7 @@ describe.each(['unauthorized', 'storage-full', 'unreachable'])(
   },
 );
 
-it('retries a merge that the database refused', async () => {
+test('retries a merge that the database refused', async () => {
   await deviceA.saveEntry('heat');
   deviceB.driver.setReadOnly(true);
   await syncInOrder(deviceA, deviceB);
@@ -172,7 +168,7 @@ describe('with a truncated file', () => {
     await directory.writeFile(deviceA.fileName, content.slice(0, -20));
   });
 
-  it('leaves local data untouched and says why', async () => {
+  test('leaves local data untouched and says why', async () => {
     const records = deviceB.runtime.library.getRecords();
 
     await syncInOrder(deviceB);
@@ -181,7 +177,7 @@ describe('with a truncated file', () => {
     expect(deviceB.getProblem()).toBe('damaged-file');
   });
 
-  it('still uploads this device’s changes', async () => {
+  test('still uploads this device’s changes', async () => {
     await deviceB.saveEntry('heat');
 
     await syncInOrder(deviceB, deviceA);
@@ -189,13 +185,13 @@ describe('with a truncated file', () => {
     expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
   });
 
-  it('recovers when the file’s own device syncs', async () => {
+  test('recovers when the file’s own device syncs', async () => {
     await syncInOrder(deviceB, deviceA, deviceB);
 
     expect(deviceB.getProblem()).toBeNull();
   });
 
-  it('removes only that file on request', async () => {
+  test('removes only that file on request', async () => {
     await syncInOrder(deviceB);
 
     await deviceB.engine.deleteDamagedFiles();
@@ -206,7 +202,7 @@ describe('with a truncated file', () => {
   });
 });
 
-it('leaves local data untouched beside a file of a newer format, and says why', async () => {
+test('leaves local data untouched beside a file of a newer format, and says why', async () => {
   const records = deviceB.runtime.library.getRecords();
   await directory.writeFile(deviceA.fileName, '{"formatVersion":2}');
 
@@ -216,115 +212,14 @@ it('leaves local data untouched beside a file of a newer format, and says why', 
   expect(deviceB.getProblem()).toBe('newer-format');
 });
 
-describe('a new device', () => {
-  async function createOnboardedDevice(clockOffsetMs = MINUTE_MS) {
-    const device = await createDevice(cloud, { profile: null });
-    device.setClockOffset(clockOffsetMs);
-    await updateProfile(device.runtime, () => ({ firstName: 'Default' }));
-    return device;
-  }
-
-  it('restores the profile and the lists before onboarding', async () => {
-    const device = await createConnectedDevice(cloud, { profile: null });
-
-    expect(device.getProfile()).toEqual(deviceA.getProfile());
-    expect(device.getTitleIds()).toEqual(['alien']);
-  });
-
-  it.each([MINUTE_MS, -HOUR_MS])(
-    'does not overwrite the cloud’s profile with a clock offset of %d ms',
-    async clockOffsetMs => {
-      const device = await createOnboardedDevice(clockOffsetMs);
-
-      await device.engine.connectCloud(TEST_CONNECTION);
-      await syncInOrder(deviceA);
-
-      expect(deviceA.getProfile().firstName).toBe('Maya');
-      expect(device.getProfile().firstName).toBe('Maya');
-    },
-  );
-
-  it('does not overwrite a profile that the cloud lists late', async () => {
-    const device = await createOnboardedDevice();
-    const listFiles = jest.spyOn(directory, 'listFiles').mockResolvedValue([]);
-    await device.engine.connectCloud(TEST_CONNECTION);
-    listFiles.mockRestore();
-
-    await syncInOrder(deviceA, device);
-
-    expect(device.getProfile().firstName).toBe('Maya');
-  });
-
-  async function createDeviceWithLikes(names: string[]) {
-    const device = await createDevice(cloud, { profile: null });
-    await completeOnboarding(device.runtime, {
-      firstName: '',
-      selection: { region: 'GB', platformIds: [], bundleRoute: false },
-      city: null,
-      likedTitles: names.map(name => buildTitle({ name })),
-    });
-    return device;
-  }
-
-  it('adds its onboarding likes to the cloud’s journal', async () => {
-    const device = await createDeviceWithLikes(['Heat']);
-
-    await device.engine.connectCloud(TEST_CONNECTION);
-    await syncInOrder(deviceA);
-
-    expect(deviceA.getTitleIds()).toEqual(['alien', 'heat']);
-  });
-
-  it('does not overwrite a journal entry with an onboarding like', async () => {
-    const device = await createDeviceWithLikes(['Alien']);
-
-    await device.engine.connectCloud(TEST_CONNECTION);
-    await syncInOrder(deviceA);
-
-    expect(deviceA.getJournal().get('alien').note).toBe('The cat lives.');
-  });
-
-  it('does not overwrite a journal entry that the cloud lists late', async () => {
-    const device = await createDeviceWithLikes(['Alien']);
-    const listFiles = jest.spyOn(directory, 'listFiles').mockResolvedValue([]);
-    await device.engine.connectCloud(TEST_CONNECTION);
-    listFiles.mockRestore();
-
-    await syncInOrder(deviceA, device);
-
-    expect(deviceA.getJournal().get('alien').note).toBe('The cat lives.');
-  });
-
-  it('uploads nothing while the only profile is in damaged files', async () => {
-    await directory.writeFile(deviceA.fileName, '{');
-    await directory.writeFile(deviceB.fileName, '{');
-    const device = await createOnboardedDevice();
-
-    await device.engine.connectCloud(TEST_CONNECTION);
-
-    expect(await directory.readFile(device.fileName)).toBeNull();
-  });
-
-  it('stays disconnected after a wrong password', async () => {
-    const device = await createDevice(cloud);
-
-    await expect(
-      device.engine.connectCloud({ ...TEST_CONNECTION, password: 'wrong' }),
-    ).rejects.toMatchObject({ code: 'unauthorized' });
-    await syncInOrder(device);
-
-    expect(device.getTitleIds()).toEqual([]);
-  });
-});
-
 describe('the connection', () => {
-  it('keeps the password out of ordinary settings', () => {
+  test('keeps the password out of ordinary settings', () => {
     const settingTexts = deviceA.runtime.settings.state.getState().values();
 
     expect([...settingTexts].join()).not.toContain(WEBDAV_TEST_LOGIN.password);
   });
 
-  it('stops uploading when turned off, and keeps both copies', async () => {
+  test('stops uploading when turned off, and keeps both copies', async () => {
     await deviceA.engine.disconnectCloud();
     await deviceA.saveEntry('heat');
 
@@ -334,7 +229,7 @@ describe('the connection', () => {
     expect(deviceB.getTitleIds()).toEqual(['alien']);
   });
 
-  it('forgets the password when turned off', async () => {
+  test('forgets the password when turned off', async () => {
     const removeItem = jest.spyOn(deviceA.services.secureStorage, 'removeItem');
 
     await deviceA.engine.disconnectCloud();

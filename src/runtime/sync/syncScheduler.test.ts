@@ -45,11 +45,11 @@ describe('the sync scheduler', () => {
     jest.useRealTimers();
   });
 
-  it('syncs when it starts', () => {
+  test('syncs when it starts', () => {
     expect(device.getTitleIds()).toEqual(['alien']);
   });
 
-  it('sends a burst of changes as one upload', async () => {
+  test('sends a burst of changes as one upload', async () => {
     const writeFile = jest.spyOn(directory, 'writeFile');
     await device.saveEntry('heat');
     await device.saveEntry('jaws');
@@ -61,7 +61,7 @@ describe('the sync scheduler', () => {
     ]);
   });
 
-  it('picks up another device’s change while in the foreground', async () => {
+  test('picks up another device’s change while in the foreground', async () => {
     await saveOnOtherDevice('heat');
 
     await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
@@ -69,7 +69,7 @@ describe('the sync scheduler', () => {
     expect(device.getTitleIds()).toContain('heat');
   });
 
-  it('sends waiting changes when the app leaves the foreground', async () => {
+  test('sends waiting changes when the app leaves the foreground', async () => {
     await device.saveEntry('heat');
 
     focusManager.setFocused(false);
@@ -78,7 +78,7 @@ describe('the sync scheduler', () => {
     expect(await directory.readFile(device.fileName)).toContain('heat');
   });
 
-  it('waits in the background, and syncs on foreground', async () => {
+  test('waits in the background, and syncs on foreground', async () => {
     focusManager.setFocused(false);
     await saveOnOtherDevice('heat');
     await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -90,7 +90,7 @@ describe('the sync scheduler', () => {
     expect(device.getTitleIds()).toContain('heat');
   });
 
-  it('syncs on reconnect', async () => {
+  test('syncs on reconnect', async () => {
     onlineManager.setOnline(false);
     await saveOnOtherDevice('heat');
 
@@ -100,7 +100,7 @@ describe('the sync scheduler', () => {
     expect(device.getTitleIds()).toContain('heat');
   });
 
-  it('doubles the delay after each failure, up to 15 minutes', async () => {
+  test('doubles the delay after each failure, up to 15 minutes', async () => {
     const attemptTimes = [];
     jest.spyOn(directory, 'listFiles').mockImplementation(async () => {
       attemptTimes.push(Date.now() / SECOND_MS);
@@ -115,7 +115,7 @@ describe('the sync scheduler', () => {
     expect(delays).toEqual([5, 10, 20, 40, 80, 160, 320, 640, 900, 900]);
   });
 
-  it('does not repeat a refused password on a timer', async () => {
+  test('does not repeat a refused password on a timer', async () => {
     const listFiles = failRequests('unauthorized');
 
     await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -123,7 +123,7 @@ describe('the sync scheduler', () => {
     expect(listFiles).toHaveBeenCalledTimes(1);
   });
 
-  it('retries an erase until it finishes', async () => {
+  test('retries an erase until it finishes', async () => {
     const listFiles = failRequests('unreachable');
     await device.eraseAllData();
     listFiles.mockRestore();
@@ -133,7 +133,7 @@ describe('the sync scheduler', () => {
     expect(await directory.readFile(device.fileName)).toBeNull();
   });
 
-  it('makes no request while sync is off', async () => {
+  test('makes no request while sync is off', async () => {
     await device.engine.disconnectCloud();
     const listFiles = jest.spyOn(directory, 'listFiles');
     await device.saveEntry('heat');

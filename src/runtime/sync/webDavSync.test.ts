@@ -29,7 +29,7 @@ describe('two devices on a real WebDAV server', () => {
 
   afterEach(() => server.stop());
 
-  it.each([
+  test.each([
     ['a wrong password', 'unauthorized', () => server.setPassword('changed')],
     ['a full disk', 'storage-full', () => server.setQuota(1)],
     [
@@ -49,7 +49,7 @@ describe('two devices on a real WebDAV server', () => {
     expect(deviceB.getTitleIds()).toEqual(['alien', 'heat']);
   });
 
-  it('leave only a marker on the server after an erase', async () => {
+  test('leave only a marker on the server after an erase', async () => {
     await deviceA.eraseAllData();
 
     expect(await createWebDavSyncStore(server.login).listFiles()).toMatchObject(

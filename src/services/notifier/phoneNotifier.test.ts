@@ -72,7 +72,7 @@ beforeEach(() => {
 });
 
 describe('the schedule', () => {
-  it('uses a one-shot exact trigger', async () => {
+  test('uses a one-shot exact trigger', async () => {
     const notification = buildNotification();
 
     await notifier.replaceSchedule([notification]);
@@ -84,7 +84,7 @@ describe('the schedule', () => {
     });
   });
 
-  it('uses an inexact alarm without the exact-alarm permission', async () => {
+  test('uses an inexact alarm without the exact-alarm permission', async () => {
     setSystemSettings({ alarm: AndroidNotificationSetting.DISABLED });
 
     await notifier.replaceSchedule([buildNotification()]);
@@ -94,13 +94,13 @@ describe('the schedule', () => {
     });
   });
 
-  it('gives an overdue notification a trigger that Notifee accepts', async () => {
+  test('gives an overdue notification a trigger that Notifee accepts', async () => {
     await notifier.replaceSchedule([buildNotification(-1)]);
 
     expect(() => validateTrigger(getLastTrigger())).not.toThrow();
   });
 
-  it('cancels the pending notifications that it no longer holds', async () => {
+  test('cancels the pending notifications that it no longer holds', async () => {
     library.getTriggerNotificationIds.mockResolvedValue([
       'digest-1',
       'digest-2',
@@ -113,7 +113,7 @@ describe('the schedule', () => {
     ]);
   });
 
-  it('keeps the earliest 50 notifications', async () => {
+  test('keeps the earliest 50 notifications', async () => {
     await notifier.replaceSchedule(
       Array.from({ length: 60 }, (_, index) => buildNotification(60 - index)),
     );
@@ -123,7 +123,7 @@ describe('the schedule', () => {
     ).toEqual(Array.from({ length: 50 }, (_, index) => `digest-${index + 1}`));
   });
 
-  it('is cancelled together with delivered notifications', async () => {
+  test('is cancelled together with delivered notifications', async () => {
     await notifier.cancelAllNotifications();
 
     expect(library.cancelAllNotifications).toHaveBeenCalledWith();
@@ -131,7 +131,7 @@ describe('the schedule', () => {
 });
 
 describe('a notification', () => {
-  it.each(['digest', 'alerts'])(
+  test.each(['digest', 'alerts'])(
     'uses the created channel %s',
     async channel => {
       await notifier.showNotification(buildNotification(1, { channel }));
@@ -145,14 +145,14 @@ describe('a notification', () => {
     },
   );
 
-  it('passes Notifee’s validation with its target', async () => {
+  test('passes Notifee’s validation with its target', async () => {
     await notifier.showNotification(buildNotification());
 
     const [notification] = library.displayNotification.mock.lastCall;
     expect(validateNotification(notification).data).toEqual(TARGET);
   });
 
-  it.each([
+  test.each([
     ['android', '&lt;b&gt;Tom &amp; Jerry'],
     ['ios', '<b>Tom & Jerry'],
   ])('keeps a name as text on %s', async (system, expectedTitle) => {
@@ -169,7 +169,7 @@ describe('a notification', () => {
 });
 
 describe('permission', () => {
-  it.each([
+  test.each([
     ['DENIED', false],
     ['NOT_DETERMINED', false],
     ['AUTHORIZED', true],
@@ -180,31 +180,31 @@ describe('permission', () => {
     expect(await notifier.getPermissions()).toMatchObject({ isGranted });
   });
 
-  it('allows exact alarms on an Android version without that setting', async () => {
+  test('allows exact alarms on an Android version without that setting', async () => {
     setSystemSettings({ alarm: AndroidNotificationSetting.NOT_SUPPORTED });
 
     expect((await notifier.getPermissions()).canScheduleExactly).toBe(true);
   });
 
-  it('is not requested by scheduling', async () => {
+  test('is not requested by scheduling', async () => {
     await notifier.replaceSchedule([buildNotification()]);
 
     expect(library.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('is requested without a badge', async () => {
+  test('is requested without a badge', async () => {
     await notifier.requestPermission();
 
     expect(library.requestPermission).toHaveBeenCalledWith({ badge: false });
   });
 
-  it('has its settings opened by Notifee on Android', async () => {
+  test('has its settings opened by Notifee on Android', async () => {
     await notifier.openNotificationSettings();
 
     expect(library.openNotificationSettings).toHaveBeenCalled();
   });
 
-  it('has its settings opened by Linking on iOS', async () => {
+  test('has its settings opened by Linking on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
 
     await notifier.openNotificationSettings();
@@ -212,7 +212,7 @@ describe('permission', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it('for exact alarms has its own settings page', async () => {
+  test('for exact alarms has its own settings page', async () => {
     await notifier.openExactAlarmSettings();
 
     expect(library.openAlarmPermissionSettings).toHaveBeenCalled();
@@ -220,7 +220,7 @@ describe('permission', () => {
 });
 
 describe('a press', () => {
-  it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  test.each(['onForegroundEvent', 'onBackgroundEvent'])(
     'is reported from %s',
     async method => {
       const listener = await addListener();
@@ -231,7 +231,7 @@ describe('a press', () => {
     },
   );
 
-  it('is reported from a cold start', async () => {
+  test('is reported from a cold start', async () => {
     library.getInitialNotification.mockResolvedValue({
       notification: PRESSED_NOTIFICATION,
     });
@@ -239,13 +239,13 @@ describe('a press', () => {
     expect((await addListener()).mock.calls).toEqual([[TARGET]]);
   });
 
-  it('is held until the app has rendered', async () => {
+  test('is held until the app has rendered', async () => {
     await library.onBackgroundEvent.mock.lastCall[0](PRESS_EVENT);
 
     expect((await addListener()).mock.calls).toEqual([[TARGET]]);
   });
 
-  it('is reported once when a cold start also raises an event', async () => {
+  test('is reported once when a cold start also raises an event', async () => {
     library.getInitialNotification.mockResolvedValue({
       notification: PRESSED_NOTIFICATION,
     });
@@ -256,7 +256,7 @@ describe('a press', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     ['a dismissal', { ...PRESS_EVENT, type: EventType.DISMISSED }],
     [
       'an unknown target',

@@ -16,14 +16,14 @@ jest.mock('react-native-keychain', () => {
 });
 
 describe('keychainSecureStorage', () => {
-  it('keeps a separate value for each key', async () => {
+  test('keeps a separate value for each key', async () => {
     await keychainSecureStorage.setItem('first', 'one');
     await keychainSecureStorage.setItem('second', 'two');
 
     expect(await keychainSecureStorage.getItem('first')).toBe('one');
   });
 
-  it('reads a removed key as null', async () => {
+  test('reads a removed key as null', async () => {
     await keychainSecureStorage.setItem('key', 'value');
 
     await keychainSecureStorage.removeItem('key');
@@ -31,7 +31,7 @@ describe('keychainSecureStorage', () => {
     expect(await keychainSecureStorage.getItem('key')).toBeNull();
   });
 
-  it('keeps values out of backups and other devices', async () => {
+  test('keeps values out of backups and other devices', async () => {
     await keychainSecureStorage.setItem('key', 'value');
 
     expect(setGenericPassword).toHaveBeenLastCalledWith(
@@ -41,7 +41,7 @@ describe('keychainSecureStorage', () => {
     );
   });
 
-  it('rejects when the keychain refuses a value', async () => {
+  test('rejects when the keychain refuses a value', async () => {
     setGenericPassword.mockResolvedValueOnce(false);
 
     await expect(keychainSecureStorage.setItem('key', 'value')).rejects.toThrow(

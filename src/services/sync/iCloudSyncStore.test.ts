@@ -34,25 +34,25 @@ describe('the iCloud store', () => {
       iCloudContainer.files.set(placeholderPath, { content: '', mtimeMs: 0 });
     });
 
-    it('lists it under its real name', async () => {
+    test('lists it under its real name', async () => {
       expect(await createICloudSyncStore().listFiles()).toEqual([
         { name: 'a.json', revision: null },
       ]);
     });
 
-    it('asks iOS to download it', async () => {
+    test('asks iOS to download it', async () => {
       await createICloudSyncStore().listFiles();
 
       expect(iCloudContainer.requestedDownloads).toEqual([placeholderPath]);
     });
 
-    it('reports it as pending, not as missing', async () => {
+    test('reports it as pending, not as missing', async () => {
       await expect(
         createICloudSyncStore().readFile('a.json'),
       ).rejects.toMatchObject({ code: 'download-pending' });
     });
 
-    it('deletes it', async () => {
+    test('deletes it', async () => {
       const store = createICloudSyncStore();
 
       await store.deleteFile('a.json');

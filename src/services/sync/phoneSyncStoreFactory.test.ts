@@ -5,7 +5,7 @@ import { createPhoneSyncStoreFactory } from './phoneSyncStoreFactory';
 describe('createPhoneSyncStoreFactory', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it.each([
+  test.each([
     ['ios', ['icloud', 'webdav']],
     ['android', ['webdav']],
   ])('on %s offers %j', (operatingSystem, expectedProviders) => {

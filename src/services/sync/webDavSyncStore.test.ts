@@ -27,7 +27,7 @@ describe('the WebDAV store', () => {
     },
   }));
 
-  it('signs in with a password outside Latin-1', async () => {
+  test('signs in with a password outside Latin-1', async () => {
     const password = 'café€';
     server.setPassword(password);
 
@@ -36,7 +36,7 @@ describe('the WebDAV store', () => {
     expect(await store.listFiles()).toEqual([]);
   });
 
-  it('neither sends nor stores cookies', async () => {
+  test('neither sends nor stores cookies', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
     await createWebDavSyncStore(server.login).listFiles();
@@ -45,7 +45,7 @@ describe('the WebDAV store', () => {
     fetchSpy.mockRestore();
   });
 
-  it('reports a website that is not WebDAV as an invalid address', async () => {
+  test('reports a website that is not WebDAV as an invalid address', async () => {
     const store = createWebDavSyncStore({
       ...server.login,
       url: server.origin,
@@ -56,7 +56,7 @@ describe('the WebDAV store', () => {
     });
   });
 
-  it('reports a path that does not exist as an invalid address', async () => {
+  test('reports a path that does not exist as an invalid address', async () => {
     const url = `${server.login.url}/missing`;
 
     await expect(
@@ -64,7 +64,7 @@ describe('the WebDAV store', () => {
     ).rejects.toMatchObject({ code: 'invalid-address' });
   });
 
-  it('reports a stopped server as unreachable', async () => {
+  test('reports a stopped server as unreachable', async () => {
     await server.stop();
 
     await expect(
@@ -72,7 +72,7 @@ describe('the WebDAV store', () => {
     ).rejects.toMatchObject({ code: 'unreachable' });
   });
 
-  it('refuses plain HTTP outside loopback before any request', () => {
+  test('refuses plain HTTP outside loopback before any request', () => {
     const url = 'http://cloud.example.com/dav';
 
     expect(() => createWebDavSyncStore({ ...server.login, url })).toThrow(
