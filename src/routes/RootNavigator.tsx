@@ -24,11 +24,9 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-/** These screens are pushed, because a native modal would cover toasts on iOS. */
-const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 /**
  * The available screens follow the profile, so finishing onboarding, restoring and erasing
@@ -36,10 +34,13 @@ const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
  */
 export function RootNavigator() {
   const isOnboarded = useIsOnboarded();
+  const screenOptions = useStackOptions('default');
+  // These screens are pushed, because a native modal would cover toasts on iOS.
+  const slideUpOptions = useStackOptions('slide_from_bottom');
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={screenOptions}
     >
       {isOnboarded ? (
         <>
@@ -52,12 +53,12 @@ export function RootNavigator() {
           <Stack.Screen
             name="Tonight"
             getComponent={() => TonightScreen}
-            options={SLIDE_UP_OPTIONS}
+            options={slideUpOptions}
           />
           <Stack.Screen
             name="MovieNight"
             getComponent={() => MovieNightScreen}
-            options={SLIDE_UP_OPTIONS}
+            options={slideUpOptions}
           />
           <Stack.Screen
             name="Conversation"
@@ -70,7 +71,7 @@ export function RootNavigator() {
           <Stack.Screen
             name="Paywall"
             getComponent={() => PaywallScreen}
-            options={SLIDE_UP_OPTIONS}
+            options={slideUpOptions}
           />
           <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
           <Stack.Screen name="Digest" getComponent={() => DigestScreen} />

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { gradients, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { Gradient } from './Gradient';
 import { ToastClearance } from './ToastClearance';
 
 interface PinnedFooterProps {
@@ -11,10 +12,11 @@ interface PinnedFooterProps {
   action: ButtonProps;
 }
 
-/** A screen's main button, under its scrolling content. */
+/** A screen's main button, under scrolling content that fades into it. */
 export function PinnedFooter({ status, action }: PinnedFooterProps) {
   return (
     <ToastClearance style={styles.footer}>
+      <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
       {status !== undefined && (
         <AppText
           variant="caption"
@@ -36,5 +38,13 @@ const styles = StyleSheet.create({
     gap: spacing.gridGap,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    left: 0,
+    right: 0,
+    height: spacing.xl,
+    pointerEvents: 'none',
   },
 });

@@ -15,7 +15,6 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { LeaveDialog } from '../common/LeaveDialog';
 import { reportSaveFailure } from '../common/reportSaveFailure';
-import { SettingsDivider } from '../common/SettingsDivider';
 import { ChoiceSheet } from './ChoiceSheet';
 import { SOURCE_NAMES } from './importText';
 import { PinnedFooter } from '../common/PinnedFooter';
@@ -117,7 +116,6 @@ export function ImportPreview({
           </View>
         }
       />
-      <SettingsDivider />
       <PinnedFooter
         status={
           plan.undecided.length > 0

@@ -10,7 +10,6 @@ import { MAX_FILE_MEGABYTES } from '../../domain/history/limits';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { ScrollContent } from '../common/ScrollContent';
-import { SettingsDivider } from '../common/SettingsDivider';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { PosterStack } from '../title/PosterStack';
@@ -77,7 +76,6 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
           ))}
         </SettingsGroup>
       </ScrollContent>
-      <SettingsDivider />
       <PinnedFooter
         status="From your file, only names, years and ids go to our server. Never ratings, dates or notes."
         action={{

@@ -24,7 +24,7 @@ function usePosterWidth(maxWidth: number, reservedHeight: number): number {
 
 /** Leaves room for the caption and the choice buttons. */
 export function useCardWidth(): number {
-  return usePosterWidth(292, useIsShortWindow() ? 252 : 270);
+  return usePosterWidth(340, useIsShortWindow() ? 252 : 270);
 }
 
 /** Leaves room for the heading, the avatars, the caption and two buttons. */

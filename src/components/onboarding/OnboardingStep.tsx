@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, gradients, radii, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { Button, type ButtonProps } from '../common/Button';
-import { Gradient } from '../common/Gradient';
 import { PinnedFooter } from '../common/PinnedFooter';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -63,10 +62,7 @@ export function OnboardingStep({
           ))}
         </View>
       </ScreenHeader>
-      <View style={styles.content}>
-        {children}
-        <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
-      </View>
+      <View style={styles.content}>{children}</View>
       <PinnedFooter status={status} action={action} />
     </Screen>
   );
@@ -83,12 +79,4 @@ const styles = StyleSheet.create({
   },
   completedSegment: { backgroundColor: colors.accent },
   content: { flex: 1 },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.xxl,
-    pointerEvents: 'none',
-  },
 });

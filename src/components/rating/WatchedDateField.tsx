@@ -71,6 +71,7 @@ export function WatchedDateField({ value, onChange }: WatchedDateFieldProps) {
             <FilterChip
               key={label}
               label={label}
+              aria-label={date === value ? `${label}, selected` : label}
               isOnSheet
               isSelected={date === value}
               leadingIcon={date === value ? Check : undefined}
