@@ -78,7 +78,7 @@ def check_slots(
     for label in slots.get("genre", []):
         patterns = [named for genre, named in GENRE_PATTERNS.items() if re.search(genre, label)]
         if patterns:
-            yield "genres", all(re.search(pattern, reply.text) for pattern in patterns)
+            yield "genres", all(re.search(pattern, reply.text.lower()) for pattern in patterns)
     for label in slots.get("year", []):
         if year := find_expected_year(label):
             yield "years", year in reply.text

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from nightreel.assistant.retrieval.name_index import NameIndex, build_name_index
-from nightreel.assistant.retrieval.text_index import TextIndex, build_text_index
+from nightreel.assistant.retrieval.text_index import TextIndex, TextIndexBuilder
 from nightreel.recommendations.records import RecordReader
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
@@ -17,7 +17,11 @@ class AssistantIndex:
 def build_assistant_index(
     snapshot: CatalogueSnapshot, read_records: RecordReader
 ) -> AssistantIndex:
-    return AssistantIndex(build_name_index(snapshot, read_records), build_text_index(read_records))
+    texts, original_names = TextIndexBuilder(), []
+    for record in read_records():
+        texts.add_title(record)
+        original_names.append(record.original_name)
+    return AssistantIndex(build_name_index(snapshot, original_names), texts.build_index())
 
 
 def get_name_index(snapshot: CatalogueSnapshot) -> NameIndex:

@@ -44,10 +44,11 @@ class AssistantEngine:
     def get_reply(self, request: AssistantRequest) -> AssistantReply:
         snapshot = self.snapshots.get_snapshot()
         seed = f"{request.context.date} {len(request.messages)} {request.messages[-1].text}"
+        replies = [message.text for message in request.messages if message.role == "assistant"]
         context = ReplyContext(
             viewer=Viewer(snapshot, request),
             request=parse_conversation(request, snapshot),
-            phrases=Phrasebook(request.context, seed, is_opening=len(request.messages) == 1),
+            phrases=Phrasebook(request.context, seed, replies[-1] if replies else ""),
         )
         answer = self._answer_request(context)
         reason_by_index = answer.draft.reason_by_index

@@ -1,5 +1,7 @@
 """Conversations of several messages, on the sample catalogue."""
 
+from itertools import pairwise
+
 import pytest
 
 from tests.assistant.chat import SHOWN_CARD_COUNT, Chat
@@ -164,3 +166,15 @@ def test_a_stage_kind_replaces_a_documentary(chat):
     reply = chat.send_messages("a documentary", "make it a concert")
 
     assert reply.all_cards_satisfy(lambda title: title["kind"] == "concert")
+
+
+def test_a_further_question_does_not_repeat_the_card(chat):
+    first, second = map(chat.send_message, ["is Heat good?", "who's in it?"])
+
+    assert (first.card_ids, second.card_ids) == (["heat-1995"], [])
+
+
+def test_consecutive_replies_are_worded_differently(chat):
+    texts = [chat.send_message(text).text for text in ["a drama", *["more"] * 6]]
+
+    assert all(earlier != later for earlier, later in pairwise(texts))

@@ -66,6 +66,7 @@ def test_era_and_genre_hold(chat, text, genre, years):
         ("I don't like sci-fi or fantasy", {"sci-fi", "fantasy"}),
         ("no crime, drama or action please", {"crime", "drama", "action"}),
         ("no more dramas", {"drama"}),
+        ("my girlfriend hates horror and I hate war films", {"horror", "war"}),
     ],
 )
 def test_a_negation_holds(chat, text, genres):

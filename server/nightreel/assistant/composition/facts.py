@@ -145,5 +145,5 @@ def compose_fact(context: ReplyContext, subjects: list[TitleDetails]) -> Draft:
             "by_director", director=subjects[0].title.directors[0]
         )
     return Draft(
-        [*sentences, describe_assumption(context)], prompts, build_subject_cards(context, subjects)
+        [describe_assumption(context), *sentences], prompts, build_subject_cards(context, subjects)
     )

@@ -20,7 +20,8 @@ from nightreel.recommendations.traits import (
 )
 
 VERDICTS_BEST_FIRST = ("must-see", "worth-it", "mixed", "skip")
-MIN_SHARED_TRAIT_COUNT = 2
+MIN_SHARED_TRAIT_COUNT = 3
+MAX_DISTANT_TRAIT_COUNT = 1
 
 
 def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) -> str:
@@ -35,7 +36,8 @@ def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) 
     moods = set(traits.moods).difference(IMPLIED_MOOD_BY_GENRE.values())
     shared_count = len([*traits.genres, *moods, *traits.themes, *traits.directors])
     if shared_count < MIN_SHARED_TRAIT_COUNT:
-        return context.phrases.render_phrase("opinion.distant_fit")
+        is_distant = shared_count <= MAX_DISTANT_TRAIT_COUNT
+        return context.phrases.render_phrase("opinion.distant_fit") if is_distant else ""
     phrase = describe_traits(
         traits, f"from {join_names(traits.directors)}" if traits.directors else ""
     )
@@ -70,7 +72,7 @@ def _render_verdict(context: ReplyContext, details: TitleDetails, review: Review
 def _compose_single(context: ReplyContext, details: TitleDetails) -> Draft:
     phrases = context.phrases
     review = _complete_review(context, details)
-    strength, reservation = " ".join(review.strengths[:2]), " ".join(review.reservations[:2])
+    strength, reservation = " ".join(review.strengths[:1]), " ".join(review.reservations[:1])
     if review.verdict == "skip":
         argument = [
             reservation,
@@ -89,6 +91,7 @@ def _compose_single(context: ReplyContext, details: TitleDetails) -> Draft:
     is_dead_end = review.verdict == "skip" or not context.viewer.is_eligible[details.index]
     return Draft(
         sentences=[
+            describe_assumption(context),
             _render_verdict(context, details, review),
             review.summary or "",
             PARAGRAPH_BREAK,
@@ -97,7 +100,6 @@ def _compose_single(context: ReplyContext, details: TitleDetails) -> Draft:
             audience,
             _describe_fit(context, details, review),
             describe_status(context, details),
-            describe_assumption(context),
         ],
         prompts=list_namesake_prompts(context, "opinion")
         + phrases.list_prompts("after_refusal" if is_dead_end else "after_opinion"),

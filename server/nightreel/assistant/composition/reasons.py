@@ -9,7 +9,8 @@ from nightreel.recommendations.reasons import (
     describe_suggestion,
     find_closest_likes,
 )
-from nightreel.recommendations.traits import find_shared_traits
+from nightreel.recommendations.themes import THEMES
+from nightreel.recommendations.traits import SharedTraits, find_shared_traits, join_names
 
 MAX_REASON_LENGTH = 170
 MIN_SHARED_MOOD_COUNT = 2
@@ -58,13 +59,28 @@ def _build_similar_reason(context: ReplyContext, details: TitleDetails) -> str:
     return shared and _join_parts(shared, summary if has_room else "", length)
 
 
+def _describe_bond(traits: SharedTraits) -> str:
+    """Name the most telling thing that two titles share, or return "" for a mere genre."""
+    if traits.directors:
+        return f"from {traits.directors[0]}"
+    if traits.themes:
+        return f"about {THEMES[traits.themes[0]].topic}"
+    if traits.cast:
+        return f"got {traits.cast[0]} in it"
+    moods = traits.moods[:MIN_SHARED_MOOD_COUNT]
+    return join_names(moods) if len(moods) == MIN_SHARED_MOOD_COUNT else ""
+
+
 def _build_own_reason(context: ReplyContext, details: TitleDetails, liked_index: int | None) -> str:
     snapshot, summary = context.viewer.snapshot, _get_summary(details)
     if liked_index is None:
         reason = summary or describe_merits(snapshot, details.index)
     elif summary:
-        liked_name = snapshot.names[liked_index]
-        reason = f"{summary} {context.phrases.render_phrase('reason.liked', title=liked_name)}"
+        shared = _describe_bond(find_shared_traits(snapshot, details.index, liked_index))
+        title = snapshot.names[liked_index]
+        reason = (
+            f"{summary} {context.phrases.render_phrase('reason.liked', title=title, shared=shared)}"
+        )
     else:
         reason = describe_suggestion(snapshot, details.index, [liked_index])
     return _join_parts(
@@ -73,17 +89,15 @@ def _build_own_reason(context: ReplyContext, details: TitleDetails, liked_index:
 
 
 def _find_telling_likes(context: ReplyContext, title_indices: list[int]) -> dict[int, int]:
-    """Pair each liked title with the first suggestion that shares more than a genre with it."""
+    """Map the first suggestion that has a bond with a liked title to that title."""
     snapshot = context.viewer.snapshot
     closest_likes = find_closest_likes(snapshot, title_indices, context.viewer.liked_indices)
-    like_by_title: dict[int, int] = {}
     for index, liked_index in zip(title_indices, closest_likes, strict=True):
-        if liked_index is not None and liked_index not in like_by_title.values():
-            traits = find_shared_traits(snapshot, index, liked_index)
-            has_moods = len(traits.moods) >= MIN_SHARED_MOOD_COUNT
-            if traits.directors or traits.cast or traits.themes or has_moods:
-                like_by_title[index] = liked_index
-    return like_by_title
+        if liked_index is not None and _describe_bond(
+            find_shared_traits(snapshot, index, liked_index)
+        ):
+            return {index: liked_index}
+    return {}
 
 
 def build_reasons(context: ReplyContext, suggestions: list[TitleDetails]) -> dict[int, str]:

@@ -54,6 +54,9 @@ def describe_status(context: ReplyContext, details: TitleDetails) -> str:
 
 
 def build_subject_cards(context: ReplyContext, subjects: list[TitleDetails]) -> dict[int, str]:
+    """A further question about the same title does not repeat its card."""
+    if context.request.is_follow_up:
+        return {}
     return {
         details.index: describe_merits(context.viewer.snapshot, details.index)
         for details in subjects

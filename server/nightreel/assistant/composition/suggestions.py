@@ -1,7 +1,7 @@
 """Words a list of suggestions, or the lack of one. The text neither names nor counts cards."""
 
 from nightreel.assistant.composition.draft import Draft, ReplyContext, TitleDetails
-from nightreel.assistant.composition.phrasebook import PHRASES
+from nightreel.assistant.composition.phrasebook import PHRASES, capitalise_first
 from nightreel.assistant.composition.prompts import list_refinement_prompts
 from nightreel.assistant.composition.reasons import build_reasons
 from nightreel.assistant.composition.subjects import describe_assumption, list_namesake_prompts
@@ -72,16 +72,17 @@ def compose_suggestions(
     titles = join_names([seed.title.name for seed in seeds])
     return Draft(
         sentences=[
+            describe_assumption(context),
             request.unknown_title and render("missing.seed", unknown=request.unknown_title),
             _choose_remark(context, moment),
             render(
                 f"suggestions.{_choose_lead(context, description)}",
                 description=description,
+                Description=capitalise_first(description),
                 titles=titles,
             ),
             exclusions and render("suggestions.exclusions", exclusions=exclusions),
             request.unknown_quality and render("missing.quality", word=request.unknown_quality),
-            describe_assumption(context),
         ],
         prompts=list_namesake_prompts(context, "similar")
         + list_refinement_prompts(context, suggestions),

@@ -62,6 +62,9 @@ def parse_question(
     if question is None or question.intent == "chat":
         return question
     unique_subjects = tuple({subject.title_index: subject for subject in subjects}.values())
-    return replace(
+    question = replace(
         question, subjects=unique_subjects[:MAX_SUBJECT_COUNT], unknown_title=message.unknown_title
     )
+    was_question = previous.intent in ("opinion", "fact")
+    is_same_subject = question.subject_indices == previous.subject_indices
+    return replace(question, is_follow_up=was_question and is_same_subject)

@@ -60,5 +60,5 @@ def parse_namesake_choice(
         if all(
             era.at_least.get("years", 0) <= year <= era.at_most.get("years", year) for era in eras
         ):
-            return replace(previous, subjects=(TitleMention(index),))
+            return replace(previous, subjects=(TitleMention(index),), is_follow_up=False)
     return None

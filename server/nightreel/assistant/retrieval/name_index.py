@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from rapidfuzz import process
@@ -10,7 +10,6 @@ from rapidfuzz.distance import OSA
 
 from nightreel.assistant.terms import is_common_word
 from nightreel.catalogue.names import build_name_key, split_words, strip_article
-from nightreel.recommendations.records import RecordReader, TitleRecord
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 # A title keeps its full name unless another, shortened to that name, is far better known.
@@ -58,14 +57,14 @@ def find_closest_key(key: str, keys: list[str]) -> str | None:
     return match[0]
 
 
-def _list_aliases(record: TitleRecord) -> Iterator[str]:
+def _list_aliases(name: str, vote_count: int) -> Iterator[str]:
     """Yield shortened names: "Fury Road", "Godfather 2", "Eternal Sunshine", "Totoro"."""
-    parts = SUBTITLE_SEPARATOR.split(record.name)
+    parts = SUBTITLE_SEPARATOR.split(name)
     yield from (part for part in parts if not GENERIC_SUBTITLE.fullmatch(part))
-    yield PART_WORD.sub("", record.name)
-    if (record.vote_count or 0) < MIN_SHORTENED_VOTE_COUNT:
+    yield PART_WORD.sub("", name)
+    if vote_count < MIN_SHORTENED_VOTE_COUNT:
         return
-    words = strip_article(split_words(record.name))
+    words = strip_article(split_words(name))
     for index, word in enumerate(words):
         if index > 0 and (len(word) >= MIN_LAST_WORD_LENGTH or word.isdigit()):
             yield " ".join(words[: index + 1])
@@ -73,15 +72,17 @@ def _list_aliases(record: TitleRecord) -> Iterator[str]:
             yield word
 
 
-def _index_titles(read_records: RecordReader) -> dict[str, tuple[int, ...]]:
+def _index_titles(
+    snapshot: CatalogueSnapshot, original_names: Sequence[str | None]
+) -> dict[str, tuple[int, ...]]:
     entries: list[tuple[float, str, int]] = []
-    for title_index, record in enumerate(read_records()):
-        vote_count = (record.vote_count or 0) + 1
+    for title_index, vote_count in enumerate(snapshot.vote_counts.tolist()):
+        name = snapshot.names[title_index]
+        aliases = (alias for alias in _list_aliases(name, vote_count) if alias != name)
+        factors = dict.fromkeys(aliases, ALIAS_VOTE_FACTOR)
+        factors |= dict.fromkeys((name, original_names[title_index] or name), 1)
         weights = {
-            build_name_key(alias): vote_count * ALIAS_VOTE_FACTOR for alias in _list_aliases(record)
-        }
-        weights |= {
-            build_name_key(name or ""): vote_count for name in (record.name, record.original_name)
+            build_name_key(text): (vote_count + 1) * factor for text, factor in factors.items()
         }
         entries.extend((-weight, key, title_index) for key, weight in weights.items() if key)
     titles_by_key: defaultdict[str, list[int]] = defaultdict(list)
@@ -101,7 +102,9 @@ def _rank_people(snapshot: CatalogueSnapshot) -> list[tuple[str, float]]:
     return sorted(vote_counts.items(), key=lambda entry: -entry[1])
 
 
-def build_name_index(snapshot: CatalogueSnapshot, read_records: RecordReader) -> NameIndex:
+def build_name_index(
+    snapshot: CatalogueSnapshot, original_names: Sequence[str | None]
+) -> NameIndex:
     person_by_key: dict[str, str] = {}
     person_by_surname: dict[str, str] = {}
     for name, vote_count in _rank_people(snapshot):
@@ -111,7 +114,7 @@ def build_name_index(snapshot: CatalogueSnapshot, read_records: RecordReader) ->
             # The last two parts cover "De Niro" and "del Toro".
             for surname in (parts[-1:], parts[-2:]):
                 person_by_surname.setdefault(build_name_key(" ".join(surname)), name)
-    titles_by_key = _index_titles(read_records)
+    titles_by_key = _index_titles(snapshot, original_names)
     return NameIndex(
         titles_by_key=titles_by_key,
         title_keys=list(titles_by_key),

@@ -1,16 +1,17 @@
 """BM25 over the text of every title."""
 
 from array import array
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import count
 
 import numpy as np
 from scipy.sparse import csc_array, csr_array
 
 from nightreel.assistant.terms import extract_terms, get_term_weight
 from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.records import RecordReader, TitleRecord
+from nightreel.recommendations.records import TitleRecord
 
 BM25_K1 = 1.2
 BM25_B = 0.85
@@ -60,15 +61,6 @@ class TextIndex:
         return np.asarray(self.summaries[:, columns].sum(axis=1) >= max(len(terms), 1))
 
 
-def _join_summary(record: TitleRecord) -> str:
-    return " ".join([record.overview or "", *record.keywords])
-
-
-def _join_full_text(record: TitleRecord) -> str:
-    people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
-    return " ".join([record.name, _join_summary(record), record.plot or "", *people])
-
-
 def _saturate_counts(counts: csr_array) -> csc_array:
     lengths = counts.sum(axis=1)
     # Weighted by length, so that titles without a plot do not make every plot look long.
@@ -78,24 +70,47 @@ def _saturate_counts(counts: csr_array) -> csc_array:
     return counts.tocsc()
 
 
-def _count_terms(texts: Iterable[str], column_by_term: dict[str, int]) -> csr_array:
-    """Return a matrix of texts by terms. A new term is added to `column_by_term`."""
-    columns, counts, offsets = array("i"), array("f"), array("i", [0])
-    for text in texts:
-        term_counts = Counter(extract_terms(text))
-        columns.extend(column_by_term.setdefault(term, len(column_by_term)) for term in term_counts)
-        counts.extend(term_counts.values())
-        offsets.append(len(columns))
-    arrays = (
-        np.array(counts, np.float32),
-        np.array(columns, np.int32),
-        np.array(offsets, np.int32),
-    )
-    return csr_array(arrays, shape=(len(offsets) - 1, len(column_by_term)))
+class _CountMatrixBuilder:
+    def __init__(self) -> None:
+        self._columns, self._counts, self._offsets = array("i"), array("f"), array("i", [0])
+
+    def add_row(self, columns: Iterable[int]) -> None:
+        counts = Counter(columns)
+        self._columns.extend(counts)
+        self._counts.extend(counts.values())
+        self._offsets.append(len(self._columns))
+
+    def build_matrix(self, column_count: int) -> csr_array:
+        arrays = (
+            np.array(self._counts, np.float32),
+            np.array(self._columns, np.int32),
+            np.array(self._offsets, np.int32),
+        )
+        return csr_array(arrays, shape=(len(self._offsets) - 1, column_count))
 
 
-def build_text_index(read_records: RecordReader) -> TextIndex:
-    column_by_term: dict[str, int] = {}
-    counts = _count_terms(map(_join_full_text, read_records()), column_by_term)
-    summaries = _count_terms(map(_join_summary, read_records()), column_by_term)
-    return TextIndex(column_by_term, _saturate_counts(counts), csc_array(summaries, dtype=np.bool_))
+class TextIndexBuilder:
+    """Accumulates one title at a time, so that the catalogue can be streamed."""
+
+    def __init__(self) -> None:
+        self._column_by_term: defaultdict[str, int] = defaultdict(count().__next__)
+        self._full_text = _CountMatrixBuilder()
+        self._summaries = _CountMatrixBuilder()
+
+    def _list_columns(self, *texts: str | None) -> list[int]:
+        terms = extract_terms(" ".join(filter(None, texts)))
+        return list(map(self._column_by_term.__getitem__, terms))
+
+    def add_title(self, record: TitleRecord) -> None:
+        people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
+        summary = self._list_columns(record.overview, *record.keywords)
+        self._summaries.add_row(summary)
+        self._full_text.add_row(summary + self._list_columns(record.name, record.plot, *people))
+
+    def build_index(self) -> TextIndex:
+        term_count = len(self._column_by_term)
+        return TextIndex(
+            column_by_term=dict(self._column_by_term),
+            full_text=_saturate_counts(self._full_text.build_matrix(term_count)),
+            summaries=csc_array(self._summaries.build_matrix(term_count), dtype=np.bool_),
+        )
