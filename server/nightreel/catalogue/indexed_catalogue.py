@@ -7,6 +7,8 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from sqlalchemy.exc import SQLAlchemyError
+
 from nightreel.catalogue.index_storage import download_index, ensure_stored_index
 from nightreel.catalogue.schemas import BrowseQuery, FilterOptions, Health, SearchQuery, Title
 from nightreel.catalogue.state import CatalogueState, get_catalogue_state
@@ -18,6 +20,11 @@ from nightreel.database import db
 class LoadedIndex:
     state: CatalogueState
     index: TitleIndex
+
+
+def read_state() -> CatalogueState:
+    with db.engine.connect() as connection:
+        return get_catalogue_state(connection)
 
 
 def load_index() -> LoadedIndex:
@@ -58,8 +65,9 @@ class IndexedCatalogue:
         return self._get_loaded_index().state.version
 
     def get_health(self) -> Health:
-        with self._lock:
-            loaded = self._refresh_index()
+        # Raises while the database is down, even between two version checks.
+        read_state()
+        loaded = self._get_loaded_index()
         return Health(
             catalogue_version=loaded.state.version,
             title_count=loaded.index.title_count,
@@ -67,16 +75,26 @@ class IndexedCatalogue:
         )
 
     def _get_loaded_index(self) -> LoadedIndex:
-        # While one request checks the version or downloads an index, the others use this one.
-        if self._loaded and (time.monotonic() < self._next_check_time or self._lock.locked()):
-            return self._loaded
-        with self._lock:
-            return self._refresh_index()
-
-    def _refresh_index(self) -> LoadedIndex:
-        with db.engine.connect() as connection:
-            state = get_catalogue_state(connection)
-        if self._loaded is None or self._loaded.state != state:
-            self._loaded = load_index()
+        if self._loaded is None:
+            return self._load_once()
+        loaded = self._loaded
+        if time.monotonic() < self._next_check_time:
+            return loaded
+        # Moved first, so that concurrent requests do not all check.
         self._next_check_time = time.monotonic() + self._check_interval_seconds
-        return self._loaded
+        try:
+            state = read_state()
+        except SQLAlchemyError:
+            self._next_check_time = 0.0
+            raise
+        if state != loaded.state and self._loaded is loaded:
+            # Requests wait for the short download. Under gevent it would otherwise receive one
+            # socket buffer per round of requests, and take minutes on a saturated worker.
+            self._loaded = None
+        return self._loaded or self._load_once()
+
+    def _load_once(self) -> LoadedIndex:
+        with self._lock:
+            if self._loaded is None:
+                self._loaded = load_index()
+            return self._loaded

@@ -11,6 +11,7 @@ import sys
 import threading
 from collections.abc import Sequence
 from pathlib import Path
+from tempfile import TemporaryFile
 
 from nightreel.database import create_unpooled_engine
 from nightreel.recommendations.snapshot import CatalogueSnapshot, ExtensionBuilder
@@ -27,23 +28,22 @@ class SnapshotBuildError(Exception):
 def load_snapshot_in_child_process(
     database_url: str, extension_builders: Sequence[ExtensionBuilder[object]]
 ) -> CatalogueSnapshot:
-    with subprocess.Popen(
-        [sys.executable, "-m", MODULE_NAME],
-        stdin=subprocess.PIPE,
-        stdout=subprocess.PIPE,
-        cwd=PACKAGE_PARENT_DIRECTORY,
-    ) as process:
-        assert process.stdin is not None
-        assert process.stdout is not None
-        # The URL may hold a password, which a command-line argument would expose.
-        pickle.dump((database_url, extension_builders), process.stdin)
-        process.stdin.flush()
-        try:
-            snapshot: CatalogueSnapshot = pickle.load(process.stdout)
-        except (EOFError, pickle.UnpicklingError):
-            raise SnapshotBuildError(
-                f"The snapshot process exited with status {process.wait()}."
-            ) from None
+    # A file, because under gevent a busy worker reads one pipe buffer per round of requests.
+    with TemporaryFile() as output:
+        with subprocess.Popen(
+            [sys.executable, "-m", MODULE_NAME],
+            stdin=subprocess.PIPE,
+            stdout=output,
+            cwd=PACKAGE_PARENT_DIRECTORY,
+        ) as process:
+            assert process.stdin is not None
+            # The URL may hold a password, which a command-line argument would expose.
+            pickle.dump((database_url, extension_builders), process.stdin)
+            process.stdin.flush()
+            if exit_status := process.wait():
+                raise SnapshotBuildError(f"The snapshot process exited with status {exit_status}.")
+        output.seek(0)
+        snapshot: CatalogueSnapshot = pickle.load(output)
     return snapshot
 
 
@@ -58,7 +58,6 @@ def write_snapshot() -> None:
     threading.Thread(target=exit_with_parent, daemon=True).start()
     snapshot = load_snapshot(create_unpooled_engine(database_url), extension_builders)
     pickle.dump(snapshot, sys.stdout.buffer, protocol=pickle.HIGHEST_PROTOCOL)
-    sys.stdout.buffer.flush()
 
 
 if __name__ == "__main__":
