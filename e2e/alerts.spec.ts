@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import {
   getNotifications,
@@ -14,7 +15,7 @@ test('“Tell me when it arrives” notifies of the arrival, and a press opens t
   page,
 }) => {
   await device.openApp({ viewer: {}, path: '/titles/severance-2022' });
-  await page.getByRole('button', { name: 'Tell me when it arrives' }).click();
+  await pressButton(page, 'Tell me when it arrives');
   await expect(page.getByText('We’ll tell you when it arrives')).toBeVisible();
   await device.restartApp();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();

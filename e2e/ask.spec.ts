@@ -5,18 +5,17 @@ import {
   getCardNames,
   getComposer,
   openAskAsSubscriber,
-  openAskTab,
-  selectFakeAssistant,
   sendMessage,
 } from './support/ask';
-import { getButton } from './support/catalogue';
+import { getButton, openTab, pressButton } from './support/controls';
+import { selectFakeAssistant, setNetworkState } from './support/fakes';
 import { test } from './support/fixtures';
-import { setNetworkState } from './support/sync';
+import { saveRating } from './support/library';
 
 async function resumeConversationAfterRestart(device) {
   await device.restartApp();
-  await openAskTab(device.page);
-  await getButton(device.page, 'Conversations').click();
+  await openTab(device.page, 'Ask');
+  await pressButton(device.page, 'Conversations');
   await device.page.getByTestId('conversation-row').first().click();
 }
 
@@ -27,12 +26,11 @@ test('check 3: a watched title never appears on a card', async ({
   await openAskAsSubscriber(device);
   const firstReply = await askAssistant(page, 'something like Alien');
   const [closestName] = await getCardNames(firstReply);
-  await getButton(page, `Watched: ${closestName}`).click();
-  await page.getByRole('radio', { name: '4 stars' }).click();
-  await getButton(page, 'Save to journal').click();
+  await pressButton(page, `Watched: ${closestName}`);
+  await saveRating(page, 4);
   await expect(getButton(page, `Skip: ${closestName}`)).toBeHidden();
 
-  await getButton(page, 'New conversation').click();
+  await pressButton(page, 'New conversation');
   await askAssistant(page, 'something like Alien');
   await askAssistant(page, 'more');
 
@@ -50,7 +48,7 @@ test('check 4: a skipped title stays out of the chat and the journal', async ({
     await askAssistant(page, 'a comedy'),
   );
 
-  await getButton(page, `Skip: ${skippedName}`).click();
+  await pressButton(page, `Skip: ${skippedName}`);
   await expect(getButton(page, `Skip: ${skippedName}`)).toBeHidden();
   const secondReply = await askAssistant(page, 'more');
 
@@ -117,7 +115,7 @@ test('a message that times out fails, and Retry answers it', async ({
   await expect(page.getByText('No reply came through')).toBeVisible();
 
   await setNetworkState(page, 'online');
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(page.getByTestId('suggestion-card')).toHaveCount(3);
 });
@@ -144,7 +142,7 @@ test('a conversation resumed after a restart keeps its request and skips', async
   const [skippedName, ...keptNames] = await getCardNames(
     await askAssistant(page, 'a horror film'),
   );
-  await getButton(page, `Skip: ${skippedName}`).click();
+  await pressButton(page, `Skip: ${skippedName}`);
   await expect(page.getByText('Skipped for this chat')).toBeVisible();
 
   await resumeConversationAfterRestart(device);
@@ -173,7 +171,7 @@ test('the reply is scrolled to its start', async ({ device, page }) => {
 
 test('the scene prompt leads to naming a film', async ({ device, page }) => {
   await openAskAsSubscriber(device);
-  await getButton(page, 'Name a film from one scene').click();
+  await pressButton(page, 'Name a film from one scene');
   await expect(page.getByTestId('assistant-message')).toBeVisible();
 
   const reply = await askAssistant(page, 'a weatherman relives the same day');

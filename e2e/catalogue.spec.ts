@@ -1,13 +1,10 @@
 import { expect } from '@playwright/test';
 
-import {
-  getButton,
-  getPosterLabels,
-  scrollList,
-  waitForPersistedHome,
-} from './support/catalogue';
+import { getPosterLabels, waitForPersistedHome } from './support/catalogue';
+import { getButton, goBack, pressButton, scrollList } from './support/controls';
+import { setNetworkState } from './support/fakes';
 import { test } from './support/fixtures';
-import { setNetworkState } from './support/sync';
+import { saveRating } from './support/library';
 
 const OKJA_PATH = '/titles/okja-2017';
 
@@ -20,14 +17,14 @@ test('check 1: after onboarding with two platforms, Home shows only their titles
   page,
 }) => {
   await device.openApp();
-  await getButton(page, 'Get started').click();
+  await pressButton(page, 'Get started');
   await page.getByRole('checkbox', { name: 'Netflix' }).click();
   await page.getByRole('checkbox', { name: 'Disney+' }).click();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await expect(page.getByLabel('Type your city')).toBeVisible();
-  await getButton(page, 'Skip').click();
+  await pressButton(page, 'Skip');
   await expect(page.getByText('Pick three you love')).toBeVisible();
-  await getButton(page, 'Skip').click();
+  await pressButton(page, 'Skip');
 
   const rows = page.getByTestId('home-rows');
   await expect(rows.getByText('Live on stage')).toBeAttached();
@@ -44,7 +41,7 @@ test('check 2: Watch opens the title in the platform’s app', async ({
   await device.openApp({ viewer: {}, path: OKJA_PATH });
   await device.installApp('nflx');
 
-  await getButton(page, 'Watch on Netflix').click();
+  await pressButton(page, 'Watch on Netflix');
 
   await expect
     .poll(device.getOpenedUrls)
@@ -57,7 +54,7 @@ test('check 2: Watch opens the title’s web page when the app is absent', async
 }) => {
   await device.openApp({ viewer: {}, path: OKJA_PATH });
 
-  await getButton(page, 'Watch on Netflix').click();
+  await pressButton(page, 'Watch on Netflix');
 
   await expect
     .poll(device.getOpenedUrls)
@@ -69,10 +66,10 @@ test('check 12: Browse filtered to 1970s horror shows only 1970s horror', async 
   page,
 }) => {
   await device.openApp({ viewer: {}, path: '/browse' });
-  await getButton(page, 'Genre').click();
+  await pressButton(page, 'Genre');
   await page.getByRole('checkbox', { name: 'Horror' }).click();
   await page.getByRole('checkbox', { name: '1970s' }).click();
-  await getButton(page, /^Show \d+ titles?$/).click();
+  await pressButton(page, /^Show \d+ titles?$/);
 
   const cards = page.getByTestId('poster-grid').getByTestId('poster-card');
   await expect(cards.first()).toBeVisible();
@@ -81,7 +78,7 @@ test('check 12: Browse filtered to 1970s horror shows only 1970s horror', async 
     const detail = page.getByTestId('title-detail');
     await expect(detail.getByText(/· 197\d ·/)).toBeVisible();
     await expect(detail.getByText(/(^|· )Horror( ·|$)/)).toBeVisible();
-    await getButton(page, 'Back').click();
+    await goBack(page);
   }
 });
 
@@ -110,7 +107,7 @@ test('Search ranks the intended title first', async ({ device, page }) => {
   ]) {
     await page.getByRole('searchbox').fill(text);
     await expect(getFirstResult(page)).toContainText(expectedText);
-    await getButton(page, 'Clear search').click();
+    await pressButton(page, 'Clear search');
   }
 });
 
@@ -122,7 +119,7 @@ test('Search treats symbols as text', async ({ device, page }) => {
     await expect(
       getFirstResult(page).or(page.getByText('No luck with that one')),
     ).toBeVisible();
-    await getButton(page, 'Clear search').click();
+    await pressButton(page, 'Clear search');
   }
 });
 
@@ -205,12 +202,11 @@ test('a rating leaves the rows in place on return to Home', async ({
   await card.scrollIntoViewIfNeeded();
   const headingBox = await heading.boundingBox();
   await card.click();
-  await getButton(page, 'Mark watched').click();
-  await page.getByRole('radio', { name: '5 stars' }).click();
-  await getButton(page, 'Save to journal').click();
+  await pressButton(page, 'Mark watched');
+  await saveRating(page, 5);
   const refetch = page.waitForResponse('**/recommendations/home');
 
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await (await refetch).finished();
 
   expect(await heading.boundingBox()).toEqual(headingBox);
@@ -220,7 +216,7 @@ test('a rating leaves the rows in place on return to Home', async ({
 
 test('a swipe down closes a sheet', async ({ device, page }) => {
   await device.openApp({ viewer: {}, path: OKJA_PATH });
-  await getButton(page, 'Mark watched').click();
+  await pressButton(page, 'Mark watched');
   await page.getByText('How was Okja?').hover();
 
   await page.mouse.down();
@@ -235,7 +231,7 @@ test('a press on the scrim asks before it discards a note', async ({
   page,
 }) => {
   await device.openApp({ viewer: {}, path: OKJA_PATH });
-  await getButton(page, 'Mark watched').click();
+  await pressButton(page, 'Mark watched');
   await page.getByRole('textbox', { name: 'Note' }).fill('That pig.');
 
   await page.getByTestId('sheet-scrim').click({ position: { x: 195, y: 150 } });

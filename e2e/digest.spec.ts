@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton, openTab, pressButton } from './support/controls';
+import { resumeApp, setBillingState, setNow } from './support/fakes';
 import { test } from './support/fixtures';
 import {
   denyPermissionPrompt,
@@ -8,17 +10,15 @@ import {
   getNotifications,
   getNotifierState,
   openPremiumApp,
-  resumeApp,
   runBackgroundRefresh,
   setClock,
 } from './support/notifications';
+import { eraseAllData } from './support/sync';
+import { createTimeZoneSetter } from './support/timeZone';
 
-function subscribeAt(page: Page, isoTime: string): Promise<void> {
-  return page.evaluate(time => {
-    const { billing, clock } = window.nightreelDev.services;
-    clock.setNow(new Date(time));
-    billing.setState('active');
-  }, isoTime);
+async function subscribeAt(page: Page, isoTime: string): Promise<void> {
+  await setNow(page, isoTime);
+  await setBillingState(page, 'active');
 }
 
 /** Returns the local hour of each pending notification. */
@@ -35,9 +35,7 @@ test('check 7: a daily digest at 19:00 opens with three sections', async ({
   page,
 }) => {
   await openPremiumApp(device, { path: '/settings' });
-  await expect(page.getByRole('button', { name: /^Arrives at/ })).toContainText(
-    '19:00',
-  );
+  await expect(getButton(page, /^Arrives at/)).toContainText('19:00');
   await enableDailyDigest(page);
 
   await setClock(page, 0, '18:59');
@@ -63,7 +61,7 @@ test('check 8: with the digest off, the next day sends no notification', async (
   await openPremiumApp(device, { path: '/settings' });
   await enableDailyDigest(page);
 
-  await page.getByRole('tab', { name: 'Off' }).click();
+  await openTab(page, 'Off');
   await expect
     .poll(() => getNotifierState(page))
     .toMatchObject({ pendingCount: 0 });
@@ -76,7 +74,7 @@ test('check 8: with the digest off, the next day sends no notification', async (
 
 test('the digest arrives at the chosen time', async ({ device, page }) => {
   await openPremiumApp(device, { path: '/settings' });
-  await page.getByRole('button', { name: /^Arrives at/ }).click();
+  await pressButton(page, /^Arrives at/);
   await page.getByLabel('Digest time').fill('21:30');
   await enableDailyDigest(page);
 
@@ -115,16 +113,13 @@ test('a press that launches the app opens that date’s digest, offline', async 
 });
 
 test.describe('after a flight', () => {
-  // Playwright's own override is fixed for a context, and would block the one below.
   test.use({ timezoneId: '' });
 
   test('the digest arrives at 19:00 local time, once', async ({
     device,
     page,
   }) => {
-    const session = await page.context().newCDPSession(page);
-    const setTimeZone = (timezoneId: string) =>
-      session.send('Emulation.setTimezoneOverride', { timezoneId });
+    const setTimeZone = await createTimeZoneSetter(page);
     await setTimeZone('Europe/London');
     await openPremiumApp(device, { path: '/settings' });
     await enableDailyDigest(page);
@@ -148,12 +143,12 @@ test('each day has another pick and stays in the history', async ({
   for (let dayCount = 0; dayCount < 5; dayCount++) {
     await setClock(page, dayCount, '12:00');
     await resumeApp(page);
-    const pick = page.getByRole('button', { name: /^Your pick/ });
+    const pick = getButton(page, /^Your pick/);
     await expect
       .poll(async () => picks.add(await pick.getAttribute('aria-label')).size)
       .toBe(dayCount + 1);
   }
-  await page.getByRole('button', { name: 'Past digests' }).click();
+  await pressButton(page, 'Past digests');
 
   await expect(page.getByText(/^Story: /)).toHaveCount(5);
 });
@@ -164,8 +159,8 @@ test('a free viewer reaches today’s digest through the paywall', async ({
 }) => {
   await device.openApp({ viewer: DIGEST_VIEWER, path: '/digest' });
 
-  await page.getByRole('button', { name: 'See Premium' }).click();
-  await page.getByRole('button', { name: /free trial/i }).click();
+  await pressButton(page, 'See Premium');
+  await pressButton(page, /free trial/i);
 
   await expect(page.getByTestId('digest-pick')).toBeVisible();
   expect(await getNotifierState(page)).toMatchObject({
@@ -181,9 +176,9 @@ test('a denied viewer gets the digest after enabling it in system settings', asy
     path: '/settings',
     beforeRender: denyPermissionPrompt,
   });
-  await page.getByRole('tab', { name: 'Daily' }).click();
+  await openTab(page, 'Daily');
 
-  await page.getByRole('button', { name: 'Enable in system settings' }).click();
+  await pressButton(page, 'Enable in system settings');
 
   await expect(page.getByText('Your next digest arrives today.')).toBeVisible();
 });
@@ -192,8 +187,7 @@ test('erasing the data cancels the schedule', async ({ device, page }) => {
   await openPremiumApp(device, { path: '/settings' });
   await enableDailyDigest(page);
 
-  await page.getByRole('button', { name: 'Erase my data' }).click();
-  await page.getByRole('button', { name: 'Erase', exact: true }).click();
+  await eraseAllData(page);
 
   await expect
     .poll(() => getNotifierState(page))

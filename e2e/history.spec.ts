@@ -5,13 +5,13 @@ import {
   LETTERBOXD_FILES,
   NETFLIX_CSV,
 } from '../test/history/historyFiles';
+import { openTab, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import {
   chooseFile,
   exportFile,
   openImport,
   openImportFromOnboarding,
-  pressButton,
   readLibrary,
 } from './support/history';
 
@@ -38,13 +38,13 @@ test('imports a Letterboxd ZIP, and undoes it after a restart', async ({
   });
 
   await device.restartApp();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await openImport(page);
   await pressButton(page, /^Not imported/);
   await expect(page.getByText('The Lantern Keeper (2019)')).toBeVisible();
   await pressButton(page, 'Close');
   await pressButton(page, /^Undo import/);
-  await pressButton(page, /^Undo$/);
+  await pressButton(page, 'Undo');
   await expect.poll(() => readLibrary(page)).toEqual(EMPTY_LIBRARY);
 });
 
@@ -55,7 +55,7 @@ test('imports a Netflix history during onboarding, with a choice', async ({
   await device.openApp();
   await openImportFromOnboarding(page);
   await chooseFile(page, 'NetflixViewingHistory.csv', NETFLIX_CSV);
-  await page.getByRole('tab', { name: 'Needs a choice, 1' }).click();
+  await openTab(page, 'Needs a choice, 1');
   await pressButton(page, /^Dune/);
   await pressButton(page, /^Dune · 1984/);
   await pressButton(page, 'Import 3 titles');
@@ -85,13 +85,13 @@ test('export, erase and import give back the same library', async ({
   const expected = await readLibrary(page);
   const backup = await exportFile(page, /^Export a backup/);
   await pressButton(page, 'Erase my data');
-  await pressButton(page, /^Erase$/);
+  await pressButton(page, 'Erase');
 
   await openImportFromOnboarding(page);
   await chooseFile(page, 'backup.json', backup);
-  await pressButton(page, /^Restore$/);
+  await pressButton(page, 'Restore');
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Maya')).toBeVisible();
   expect(await readLibrary(page)).toEqual(expected);
 });

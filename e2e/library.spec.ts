@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { openTab, pressButton, swipeHorizontally } from './support/controls';
+import { setNow } from './support/fakes';
 import { test } from './support/fixtures';
 import {
   getTitleRow,
   openWatchedTab,
   seedLargeJournal,
-  swipeHorizontally,
 } from './support/library';
+import { createTimeZoneSetter } from './support/timeZone';
 
 /** Covers the extra rows that the list mounts ahead of a fast scroll. */
 const MAX_MOUNTED_ROW_COUNT = 80;
@@ -20,46 +22,38 @@ test('a swipe removes a title, and Undo restores it', async ({
 }) => {
   await device.openApp({ viewer: VIEWER, path: '/library' });
   await swipeHorizontally(getTitleRow(page, 'Alien'), -110);
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await pressButton(page, 'Remove');
   await expect(getTitleRow(page, 'Alien')).toBeHidden();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
   await getTitleRow(page, 'Alien').click();
   await expect(page).toHaveURL(/titles\/alien-1979/);
 });
 
-test.describe(() => {
-  // Chromium allows one time zone override, which this test changes.
+test.describe('across time zones', () => {
   test.use({ timezoneId: '' });
 
   test('a date saved late at night in Los Angeles is the same in Tokyo', async ({
     device,
     page,
   }) => {
-    const setNow = time => () =>
-      page.evaluate(
-        isoTime => window.nightreelDev.services.clock.setNow(new Date(isoTime)),
-        time,
-      );
-    const session = await page.context().newCDPSession(page);
-    const setTimeZone = timezoneId =>
-      session.send('Emulation.setTimezoneOverride', { timezoneId });
+    const setTimeZone = await createTimeZoneSetter(page);
 
     await setTimeZone('America/Los_Angeles');
     await device.openApp({
       viewer: VIEWER,
       path: '/library',
-      beforeRender: setNow('2026-07-20T23:30:00-07:00'),
+      beforeRender: () => setNow(page, '2026-07-20T23:30:00-07:00'),
     });
     await swipeHorizontally(getTitleRow(page, 'Alien'), 110);
-    await page.getByRole('button', { name: 'Save to journal' }).click();
+    await pressButton(page, 'Save to journal');
     await expect(page.getByText('Moved to Watched')).toBeVisible();
 
     await setTimeZone('Asia/Tokyo');
     await device.restartApp({
-      beforeRender: setNow('2026-07-23T09:00:00+09:00'),
+      beforeRender: () => setNow(page, '2026-07-23T09:00:00+09:00'),
     });
-    await page.getByRole('tab', { name: 'Library' }).click();
+    await openTab(page, 'Library');
     await openWatchedTab(page);
     expect(await page.evaluate(() => new Date().getTimezoneOffset())).toBe(
       -540,

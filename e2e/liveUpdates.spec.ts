@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import provider from '../server/dev/provider.json';
 import { DAY_MS } from '../src/constants/time';
 import { startApiServer } from './support/apiServer';
-import { getButton } from './support/catalogue';
+import { getButton } from './support/controls';
 import { test as baseTest } from './support/fixtures';
 
 const SERVER_START_TIMEOUT_MS = 180_000;

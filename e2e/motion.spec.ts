@@ -1,14 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { motion } from '../src/constants/theme';
-import { getButton } from './support/catalogue';
-import { test } from './support/fixtures';
 import {
   dragHorizontally,
-  getTitleRow,
+  getButton,
+  pressButton,
   swipeHorizontally,
-} from './support/library';
+} from './support/controls';
+import { test } from './support/fixtures';
+import { getTitleRow } from './support/library';
 import { findMovingViews, getTiltDegrees } from './support/motion';
+import { holdRequests } from './support/requests';
 import { expectTurn, playTurn, startMovieNight } from './support/suggestions';
 
 async function holdWatchlistButton(device) {
@@ -21,7 +23,7 @@ async function holdWatchlistButton(device) {
 }
 
 async function findMovingSkeletons(device) {
-  await device.page.route('**/recommendations/home', () => {});
+  await holdRequests(device.page, '**/recommendations/home');
   await device.openApp({ viewer: {} });
   return findMovingViews(device.page, () =>
     expect(device.page.getByLabel('Loading Home')).toBeVisible(),
@@ -104,7 +106,7 @@ test.describe('with Reduce Motion', () => {
       await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
 
       const movingViews = await findMovingViews(page, () =>
-        getButton(page, buttonName).click(),
+        pressButton(page, buttonName),
       );
 
       expect(movingViews).toEqual([]);
@@ -119,7 +121,7 @@ test.describe('with Reduce Motion', () => {
     await swipeHorizontally(getTitleRow(page, 'Jaws'), -110);
 
     const movingViews = await findMovingViews(page, () =>
-      getButton(page, 'Remove').click(),
+      pressButton(page, 'Remove'),
     );
 
     expect(movingViews).toEqual([]);

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getComposer, openAskTab, setBillingState } from './support/ask';
+import { getComposer } from './support/ask';
+import { getButton, openTab, pressButton } from './support/controls';
+import { setBillingState } from './support/fakes';
 import { test } from './support/fixtures';
 
 test('check 5: a free viewer meets the paywall, and the trial opens the chat', async ({
@@ -9,10 +11,10 @@ test('check 5: a free viewer meets the paywall, and the trial opens the chat', a
 }) => {
   await device.openApp({ viewer: {} });
 
-  await openAskTab(page);
+  await openTab(page, 'Ask');
   await expect(page.getByText('7 days free')).toBeVisible();
   await expect(getComposer(page)).toBeHidden();
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await pressButton(page, 'Start 7-day free trial');
 
   await expect(getComposer(page)).toBeVisible();
 });
@@ -26,9 +28,9 @@ test('check 6: a viewer whose trial was used sees no trial badge', async ({
     beforeRender: () => setBillingState(page, 'trial-used'),
   });
 
-  await openAskTab(page);
+  await openTab(page, 'Ask');
 
-  await expect(page.getByRole('button', { name: 'Subscribe' })).toBeVisible();
+  await expect(getButton(page, 'Subscribe')).toBeVisible();
   await expect(page.getByText(/days free|free trial/)).toHaveCount(0);
 });
 
@@ -37,13 +39,13 @@ test('a purchase begun from Title detail ends in the question about that title',
   page,
 }) => {
   await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
-  await page.getByRole('button', { name: /Is it worth my evening/ }).click();
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await pressButton(page, /Is it worth my evening/);
+  await pressButton(page, 'Start 7-day free trial');
 
   await expect(getComposer(page)).toHaveValue(
     'Is Dune (2021) worth my evening?',
   );
-  await page.getByRole('button', { name: 'Send' }).click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByTestId('assistant-message')).toContainText('Dune');
 });

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { getButton, pressButton, swipeHorizontally } from './support/controls';
+import { setNetworkState } from './support/fakes';
 import { test } from './support/fixtures';
-import { swipeHorizontally } from './support/library';
 import { expectTurn, playTurn, startMovieNight } from './support/suggestions';
 
 function getCardName(page) {
@@ -17,7 +18,7 @@ function getSavedGame(page) {
 
 async function openGame(device) {
   await device.openApp({ viewer: {} });
-  await device.page.getByRole('button', { name: 'Movie night' }).click();
+  await pressButton(device.page, 'Movie night');
   await startMovieNight(device.page);
   await expectTurn(device.page, 'Maya');
 }
@@ -49,8 +50,8 @@ test('two swipes to the right make a match, across a restart', async ({
   await expectTurn(page, 'Sam');
 
   await device.restartApp();
-  await page.getByRole('button', { name: 'Movie night' }).click();
-  await page.getByRole('button', { name: /^Resume your game/ }).click();
+  await pressButton(page, 'Movie night');
+  await pressButton(page, /^Resume your game/);
   await swipeHorizontally(page.getByTestId('movie-night-card'), 150);
   await expect(page.getByText('It’s a match')).toBeVisible();
 });
@@ -60,7 +61,7 @@ test('a double tap does not answer for the next player', async ({
   page,
 }) => {
   await openGame(device);
-  await page.getByRole('button', { name: 'Yes', exact: true }).dblclick();
+  await getButton(page, 'Yes').dblclick();
   await playTurn(page, 'Sam', 'No');
   await expect(page.getByText('2 / 20')).toBeVisible();
 });
@@ -91,8 +92,8 @@ test('a second game with the same players has a different order', async ({
   await openGame(device);
   const firstGame = await getSavedGame(page);
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Movie night' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Movie night');
   await startMovieNight(page);
   await expectTurn(page, 'Maya');
   expect((await getSavedGame(page)).batches).not.toEqual(firstGame.batches);
@@ -111,12 +112,11 @@ test('Tonight works offline after a restart', async ({ device, page }) => {
   await expect.poll(readQueryCache).toContain('score');
 
   await device.restartApp({
-    beforeRender: () =>
-      page.evaluate(() => window.nightreelDev.network.setState('offline')),
+    beforeRender: () => setNetworkState(page, 'offline'),
   });
-  await page.getByRole('button', { name: 'Tonight', exact: true }).click();
+  await pressButton(page, 'Tonight');
   shownNames.push(await pickName.innerText());
-  await page.getByRole('button', { name: 'Another' }).click();
+  await pressButton(page, 'Another');
   shownNames.push(await pickName.innerText());
   expect(new Set(shownNames).size).toBe(3);
 });

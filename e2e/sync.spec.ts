@@ -1,16 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from './support/catalogue';
+import { getButton, goBack, openTab, pressButton } from './support/controls';
+import { setNetworkState } from './support/fakes';
 import { test } from './support/fixtures';
-import { getTitleRow, openWatchedTab } from './support/library';
-import {
-  eraseAllData,
-  goBack,
-  openTab,
-  restoreFromCloud,
-  setNetworkState,
-  turnOnSync,
-} from './support/sync';
+import { getTitleRow, openWatchedTab, saveRating } from './support/library';
+import { eraseAllData, restoreFromCloud, turnOnSync } from './support/sync';
 
 const SYNCED_LABEL = 'Cloud sync: Synced';
 
@@ -38,9 +32,8 @@ test('check 10: a rating added in airplane mode is saved, and reaches the second
   await setNetworkState(page, 'offline');
   await openTab(page, 'Library');
   await getTitleRow(page, 'Dune').click();
-  await getButton(page, 'Mark watched').click();
-  await page.getByRole('radio', { name: '4 stars' }).click();
-  await getButton(page, 'Save to journal').click();
+  await pressButton(page, 'Mark watched');
+  await saveRating(page, 4);
   await expect(getButton(page, 'Watched')).toBeVisible();
   await goBack(page);
   await expect(getButton(page, 'Cloud sync: Will sync later')).toBeVisible();
@@ -70,7 +63,7 @@ test('a title removed on one device disappears from the other', async ({
 }) => {
   await openTab(page, 'Library');
   await getTitleRow(page, 'Jaws').click();
-  await getButton(page, 'In watchlist').click();
+  await pressButton(page, 'In watchlist');
   await expect(getButton(page, 'Watchlist')).toBeVisible();
   await goBack(page);
   await expect(getButton(page, SYNCED_LABEL)).toBeVisible();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { MEDIUM_PHONE } from '../dev/preview/phoneModels';
 import { spacing } from '../src/constants/theme';
-import { getButton } from './support/catalogue';
+import { getButton, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 
 async function expectToastAbove(page, top) {
@@ -19,7 +19,7 @@ test('a toast sits above the tab bar', async ({ device, page }) => {
   await device.openApp({ viewer: {} });
   const { y } = await page.getByRole('tablist').boundingBox();
 
-  await getButton(page, 'Watchlist').click();
+  await pressButton(page, 'Watchlist');
 
   await expectToastAbove(page, y);
 });
@@ -28,7 +28,7 @@ test('a toast sits above Tonight’s buttons', async ({ device, page }) => {
   await device.openApp({ viewer: {}, path: '/tonight' });
   const { y } = await getButton(page, /^Watch on/).boundingBox();
 
-  await getButton(page, 'Watchlist').click();
+  await pressButton(page, 'Watchlist');
 
   await expectToastAbove(page, y);
 });
@@ -39,7 +39,7 @@ test('a toast sits at the safe area without pinned controls', async ({
 }) => {
   await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
 
-  await getButton(page, 'Watchlist').click();
+  await pressButton(page, 'Watchlist');
 
   await expectToastAbove(page, MEDIUM_PHONE.height - MEDIUM_PHONE.bottomInset);
 });

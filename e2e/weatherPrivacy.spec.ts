@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { askAssistant, openAskTab } from './support/ask';
-import { getButton } from './support/catalogue';
+import { askAssistant } from './support/ask';
+import { openTab, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 
 /** Ten minutes after the reports in fixtures/metars.csv, which are model-written. */
@@ -30,13 +30,13 @@ function recordRequests(page) {
 }
 
 async function completeOnboardingInStockport(page) {
-  await getButton(page, 'Get started').click();
+  await pressButton(page, 'Get started');
   await page.getByRole('checkbox', { name: 'Netflix' }).click();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await page.getByLabel('Type your city').pressSequentially('Stockport');
-  await getButton(page, 'Stockport, England').click();
-  await getButton(page, 'Continue').click();
-  await page.getByRole('button', { name: /^Skip/ }).click();
+  await pressButton(page, 'Stockport, England');
+  await pressButton(page, 'Continue');
+  await pressButton(page, /^Skip/);
 }
 
 /** The preview's code, fonts and city list, which a phone has in its bundle, and Metro's sockets. */
@@ -59,8 +59,8 @@ test('from onboarding to a chat, the weather is sent and the city is not', async
   });
 
   await completeOnboardingInStockport(page);
-  await openAskTab(page);
-  await getButton(page, 'Start 7-day free trial').click();
+  await openTab(page, 'Ask');
+  await pressButton(page, 'Start 7-day free trial');
   await expect(page.getByText('friday · rain, 12°C')).toBeVisible();
   await askAssistant(page, 'something for tonight');
 

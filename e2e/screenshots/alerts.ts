@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import {
   denyPermissionPrompt,
@@ -36,10 +37,10 @@ test('alert bell with notifications denied', async ({ device, page }) => {
     beforeRender: denyPermissionPrompt,
   });
   await page.getByRole('switch', { name: 'Alerts for Severance' }).click();
-  await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
+  await expect(getButton(page, 'Not now')).toBeVisible();
   await captureScreen(page, 'alerts-denied-dialog');
 
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await pressButton(page, 'Not now');
   await captureScreen(page, 'alerts-denied');
 });
 
@@ -49,13 +50,13 @@ test('arrival alert button', async ({ device, page }) => {
     path: '/titles/severance-2022',
     beforeRender: denyPermissionPrompt,
   });
-  const button = page.getByRole('button', { name: 'Tell me when it arrives' });
+  const button = getButton(page, 'Tell me when it arrives');
   await button.scrollIntoViewIfNeeded();
   await captureScreen(page, 'alerts-arrival');
 
   await button.click();
-  await page
-    .getByRole('button', { name: 'Enable in system settings' })
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await getButton(page, 'Enable in system settings').evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'alerts-arrival-denied');
 });

@@ -2,27 +2,25 @@ import { expect } from '@playwright/test';
 
 import type { ViewerSeed } from '../../dev/seedViewer';
 import { DAY_MS } from '../../src/constants/time';
+import { TEST_CITY } from '../../test/builders';
 import {
   askAssistant,
   getComposer,
   openAskAsSubscriber,
-  selectFakeAssistant,
   sendMessage,
-  setBillingState,
 } from '../support/ask';
 import { captureScreen } from '../support/captureScreen';
-import { getButton } from '../support/catalogue';
+import { getButton, goBack, pressButton } from '../support/controls';
+import {
+  selectFakeAssistant,
+  setBillingState,
+  setNetworkState,
+  setNow,
+} from '../support/fakes';
 import { test } from '../support/fixtures';
-import { setNetworkState } from '../support/sync';
 
 const VIEWER: ViewerSeed = {
-  city: {
-    name: 'Manchester',
-    area: 'England',
-    countryCode: 'GB',
-    latitude: 53.48,
-    longitude: -2.24,
-  },
+  city: TEST_CITY,
   watched: [{ titleId: 'parasite-2019', stars: 5 }],
 };
 
@@ -34,12 +32,10 @@ test('ask: a conversation', async ({ device, page }) => {
   await askAssistant(page, 'I’ve got 90 minutes. Cheer me up.');
   await captureScreen(page, 'ask-conversation');
 
-  await page
-    .getByRole('button', { name: /^Watchlist: / })
+  await getButton(page, /^Watchlist: /)
     .first()
     .click();
-  await page
-    .getByRole('button', { name: /^Skip: / })
+  await getButton(page, /^Skip: /)
     .nth(1)
     .click();
   await captureScreen(page, 'ask-saved-and-skipped');
@@ -54,7 +50,7 @@ test('ask: replying and failed', async ({ device, page }) => {
   await captureScreen(page, 'ask-failed');
 
   await selectFakeAssistant(page, 'no-response');
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await captureScreen(page, 'ask-replying');
 });
 
@@ -105,14 +101,14 @@ test('ask: first question from Title detail', async ({ device, page }) => {
     path: '/titles/dune-2021',
     beforeRender: () => setBillingState(page, 'active'),
   });
-  await page.getByRole('button', { name: /Is it worth my evening/ }).click();
+  await pressButton(page, /Is it worth my evening/);
   await expect(getComposer(page)).toBeVisible();
   await captureScreen(page, 'ask-first-question');
 });
 
 test('ask: conversations', async ({ device, page }) => {
   await openAskAsSubscriber(device, VIEWER);
-  await getButton(page, 'Conversations').click();
+  await pressButton(page, 'Conversations');
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await captureScreen(page, 'ask-conversations-empty');
 
@@ -123,16 +119,13 @@ test('ask: conversations', async ({ device, page }) => {
     [2, 'Proper old-school horror'],
     [0, 'I’ve got 90 minutes. Cheer me up.'],
   ] as const) {
-    await getButton(page, 'New conversation').click();
-    await page.evaluate(
-      time => window.nightreelDev.services.clock.setNow(new Date(time)),
-      Date.now() - ageDays * DAY_MS,
-    );
+    await pressButton(page, 'New conversation');
+    await setNow(page, Date.now() - ageDays * DAY_MS);
     await expect(page.getByTestId('assistant-message')).toHaveCount(0);
     await askAssistant(page, text);
   }
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Conversations').click();
+  await goBack(page);
+  await pressButton(page, 'Conversations');
   await expect(page.getByText('This week')).toBeVisible();
   await captureScreen(page, 'ask-conversations');
 });

@@ -1,20 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import {
-  getButton,
-  scrollList,
-  waitForPersistedHome,
-} from '../support/catalogue';
+import { getButton, openTab, pressButton } from '../support/controls';
+import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
-import { setNetworkState } from '../support/sync';
+import { holdRequests } from '../support/requests';
 
 const viewer = { watched: [{ titleId: 'interstellar-2014', stars: 5 }] };
 const LONG_NAME_PATH = '/titles/the-englishman-who-went-up-a-hill-1995';
-
-function holdRequests(page, urlPattern) {
-  return page.route(urlPattern, () => {});
-}
 
 async function removeArtwork(page) {
   await page.route('**/api/v1/**', async route => {
@@ -35,7 +28,7 @@ test('Home', async ({ device, page }) => {
   await scrollList(page.getByTestId('home-rows'), 780);
   await captureScreen(page, 'home-scrolled');
 
-  await getButton(page, 'See all: Because you liked Interstellar').click();
+  await pressButton(page, 'See all: Because you liked Interstellar');
   await expect(page.getByTestId('poster-grid')).toBeVisible();
   await captureScreen(page, 'home-row');
 
@@ -80,7 +73,7 @@ test('an unreachable server', async ({ device, page }) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'home-error');
 
-  await page.getByRole('tab', { name: 'Browse' }).click();
+  await openTab(page, 'Browse');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'browse-error');
 
@@ -91,20 +84,20 @@ test('an unreachable server', async ({ device, page }) => {
 
 test('Browse', async ({ device, page }) => {
   await device.openApp({ viewer, path: '/browse' });
-  await getButton(page, 'Type').click();
+  await pressButton(page, 'Type');
   await page.getByRole('checkbox', { name: 'Film' }).click();
   await expect(getButton(page, /^Show \d+ films/)).toBeVisible();
   await captureScreen(page, 'browse-filters');
 
-  await getButton(page, /^Show \d+ films/).click();
+  await pressButton(page, /^Show \d+ films/);
   await captureScreen(page, 'browse');
 
-  await getButton(page, 'Language').click();
+  await pressButton(page, 'Language');
   await captureScreen(page, 'browse-filters-language');
 
   await page.getByRole('checkbox', { name: 'Korean' }).click();
   await page.getByRole('checkbox', { name: 'Theatre' }).click();
-  await getButton(page, 'No matches').click();
+  await pressButton(page, 'No matches');
   await captureScreen(page, 'browse-empty');
 });
 
@@ -148,19 +141,19 @@ test('Title detail and the rating sheet', async ({ device, page }) => {
   await expect(getButton(page, 'Mark watched')).toBeVisible();
   await captureScreen(page, 'title-detail');
 
-  await getButton(page, 'Mark watched').click();
+  await pressButton(page, 'Mark watched');
   await page.getByRole('radio', { name: '4 stars' }).click();
   await captureScreen(page, 'rating-sheet');
 
   await page.getByRole('textbox', { name: 'Note' }).fill('All that rain.');
-  await getButton(page, /^Watched on/).click();
+  await pressButton(page, /^Watched on/);
   await captureScreen(page, 'rating-sheet-date');
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await captureScreen(page, 'rating-sheet-discard');
 
-  await getButton(page, 'Keep writing').click();
-  await getButton(page, 'Save to journal').click();
+  await pressButton(page, 'Keep writing');
+  await pressButton(page, 'Save to journal');
   await expect(page.getByText('Your rating')).toBeVisible();
   await captureScreen(page, 'title-detail-watched');
 
@@ -170,7 +163,7 @@ test('Title detail and the rating sheet', async ({ device, page }) => {
 
 test('a title on another platform', async ({ device, page }) => {
   await device.openApp({ viewer, path: '/titles/severance-2022' });
-  await getButton(page, 'Watchlist').click();
+  await pressButton(page, 'Watchlist');
   await captureScreen(page, 'title-detail-unavailable');
 });
 
@@ -209,7 +202,7 @@ test('a catalogue without artwork', async ({ device, page }) => {
   await expect(page.getByText('New on your platforms')).toBeAttached();
   await captureScreen(page, 'home-no-artwork');
 
-  await page.getByRole('tab', { name: 'Browse' }).click();
+  await openTab(page, 'Browse');
   await expect(page.getByTestId('poster-grid')).toBeVisible();
   await captureScreen(page, 'browse-no-artwork');
 });

@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Digest } from '../../src/services/recommendations/recommendationSource';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, LONG_NAME } from '../support/captureScreen';
+import { getButton, goBack, openTab, pressButton } from '../support/controls';
+import { resumeApp, setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import {
   denyPermissionPrompt,
@@ -9,19 +11,9 @@ import {
   enableDailyDigest,
   getNotifications,
   openPremiumApp,
-  resumeApp,
   setClock,
 } from '../support/notifications';
-
-const LONG_NAME =
-  'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb';
-
-function setNetwork(page: Page, state: 'offline' | 'slow'): Promise<void> {
-  return page.evaluate(
-    networkState => window.nightreelDev.network.setState(networkState),
-    state,
-  );
-}
+import { rewriteItems } from '../support/requests';
 
 async function captureSettingsGroup(page: Page, name: string): Promise<void> {
   await page
@@ -32,14 +24,14 @@ async function captureSettingsGroup(page: Page, name: string): Promise<void> {
 
 test('digest', async ({ device, page }) => {
   await openPremiumApp(device, { path: '/digest' });
-  await expect(page.getByRole('button', { name: /^Watch on/ })).toBeVisible();
+  await expect(getButton(page, /^Watch on/)).toBeVisible();
   await captureScreen(page, 'digest');
 
-  await page.getByRole('button', { name: 'Turn on' }).scrollIntoViewIfNeeded();
+  await getButton(page, 'Turn on').scrollIntoViewIfNeeded();
   await captureScreen(page, 'digest-end');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  const card = page.getByRole('button', { name: /^Your evening digest/ });
+  await goBack(page);
+  const card = getButton(page, /^Your evening digest/);
   await card.evaluate(element => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'digest-home-card');
 });
@@ -49,7 +41,7 @@ test('digest schedule, notification and history', async ({ device, page }) => {
   await enableDailyDigest(page);
   await captureSettingsGroup(page, 'digest-settings');
 
-  await page.getByRole('button', { name: /^Arrives at/ }).click();
+  await pressButton(page, /^Arrives at/);
   await page.evaluate(() =>
     window.nightreelDev.services.notifier.state.setState({
       canScheduleExactly: false,
@@ -64,16 +56,16 @@ test('digest schedule, notification and history', async ({ device, page }) => {
 
   await getNotifications(page).click();
   await setClock(page, 8, '12:00');
-  await setNetwork(page, 'offline');
+  await setNetworkState(page, 'offline');
   await page.evaluate(() =>
     window.nightreelDev.services.notifier.cancelAllNotifications(),
   );
   await resumeApp(page);
-  await page.getByRole('button', { name: 'Past digests' }).click();
+  await pressButton(page, 'Past digests');
   await expect(page.getByText('Yesterday')).toBeVisible();
   await captureScreen(page, 'digest-history');
 
-  await page.getByRole('button', { name: /^Yesterday/ }).click();
+  await pressButton(page, /^Yesterday/);
   await expect(page.getByText('You’re offline').last()).toBeVisible();
   await captureScreen(page, 'digest-offline');
 });
@@ -83,18 +75,18 @@ test('digest settings with notifications denied', async ({ device, page }) => {
     path: '/settings',
     beforeRender: denyPermissionPrompt,
   });
-  await page.getByRole('tab', { name: 'Daily' }).click();
+  await openTab(page, 'Daily');
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureSettingsGroup(page, 'digest-settings-denied');
 });
 
 test('digest without Premium', async ({ device, page }) => {
   await device.openApp({ viewer: DIGEST_VIEWER, path: '/digest' });
-  await expect(page.getByRole('button', { name: 'See Premium' })).toBeVisible();
+  await expect(getButton(page, 'See Premium')).toBeVisible();
   await captureScreen(page, 'digest-locked');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await goBack(page);
+  await openTab(page, 'Settings');
   await captureSettingsGroup(page, 'digest-settings-free');
 });
 
@@ -102,7 +94,7 @@ test('digest loading', async ({ device, page }) => {
   await openPremiumApp(device, {
     viewer: {},
     path: '/digest',
-    beforeRender: () => setNetwork(page, 'slow'),
+    beforeRender: () => setNetworkState(page, 'slow'),
   });
   await expect(page.getByLabel('Loading your digest')).toBeVisible();
   await captureScreen(page, 'digest-loading');
@@ -112,12 +104,12 @@ test('digest error and empty history', async ({ device, page }) => {
   await openPremiumApp(device, {
     viewer: {},
     path: '/digest',
-    beforeRender: () => setNetwork(page, 'offline'),
+    beforeRender: () => setNetworkState(page, 'offline'),
   });
   await expect(page.getByText('hasn’t reached your phone')).toBeVisible();
   await captureScreen(page, 'digest-error');
 
-  await page.getByRole('button', { name: 'Past digests' }).click();
+  await pressButton(page, 'Past digests');
   await expect(page.getByText('No digests yet')).toBeVisible();
   await captureScreen(page, 'digest-history-empty');
 });
@@ -138,9 +130,7 @@ test('digest of a date without one', async ({ device, page }) => {
 });
 
 test('digest with long names and missing data', async ({ device, page }) => {
-  await page.route('**/digests', async route => {
-    const response = await route.fetch();
-    const { items } = (await response.json()) as { items: Digest[] };
+  await rewriteItems<Digest>(page, '**/digests', items => {
     for (const { picks, anniversary } of items) {
       for (const { title } of [...picks, anniversary!]) {
         Object.assign(title, {
@@ -152,7 +142,7 @@ test('digest with long names and missing data', async ({ device, page }) => {
       }
       anniversary!.headline = `${LONG_NAME} turns 63`;
     }
-    await route.fulfill({ response, json: { items } });
+    return items;
   });
   await openPremiumApp(device, { path: '/digest' });
   await expect(page.getByTestId('digest-pick')).toBeVisible();

@@ -7,14 +7,16 @@ import {
   WATCHED_CSV,
 } from '../../test/history/historyFiles';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, goBack, openTab, pressButton } from '../support/controls';
+import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import {
   chooseFile,
   exportFile,
   openImport,
   openImportFromOnboarding,
-  pressButton,
 } from '../support/history';
+import { holdRequests } from '../support/requests';
 
 const ARCHIVE = buildZip({
   ...LETTERBOXD_FILES,
@@ -47,13 +49,6 @@ const WATCHLIST = [
 
 const PLATFORM_VALUE_ROW = 'Which platforms earn their price';
 
-function setNetworkState(page, state) {
-  return page.evaluate(
-    next => window.nightreelDev.network.setState(next),
-    state,
-  );
-}
-
 test('import', async ({ device, page }) => {
   await device.openApp({
     viewer: { watched: [{ titleId: 'parasite-2019', stars: 5 }] },
@@ -67,17 +62,17 @@ test('import', async ({ device, page }) => {
   await chooseFile(page, 'letterboxd.zip', ARCHIVE);
   await expect(page.getByTestId('import-preview')).toBeVisible();
   await captureScreen(page, 'history-matched');
-  await page.getByRole('tab', { name: /^Not found/ }).click();
+  await openTab(page, /^Not found/);
   await captureScreen(page, 'history-not-found');
-  await page.getByRole('tab', { name: /^Skipped/ }).click();
+  await openTab(page, /^Skipped/);
   await captureScreen(page, 'history-skipped');
-  await page.getByRole('tab', { name: /^Needs a choice/ }).click();
+  await openTab(page, /^Needs a choice/);
   await captureScreen(page, 'history-undecided');
   await pressButton(page, /^Dune/);
   await captureScreen(page, 'history-choice');
   await pressButton(page, /^Dune · 1984/);
   await pressButton(page, /^Heat · 1995/);
-  await pressButton(page, 'Back');
+  await goBack(page);
   await captureScreen(page, 'history-leave');
   await pressButton(page, 'Stay');
 
@@ -104,7 +99,7 @@ test('questions, progress and errors', async ({ device, page }) => {
   await expect(page.getByText('Which list is this?')).toBeVisible();
   await captureScreen(page, 'history-list-question');
 
-  await pressButton(page, 'Back');
+  await goBack(page);
   await captureScreen(page, 'history-onboarding-offer');
   await pressButton(page, /^Import from/);
   await chooseFile(page, 'netflix.csv', NETFLIX_CSV.replace('6/19', '6/9'));
@@ -117,7 +112,7 @@ test('questions, progress and errors', async ({ device, page }) => {
   await captureScreen(page, 'history-offline');
 
   await setNetworkState(page, 'online');
-  await page.route('**/titles/matches', () => {});
+  await holdRequests(page, '**/titles/matches');
   await pressButton(page, 'Try again');
   await captureScreen(page, 'history-progress');
 });
@@ -160,10 +155,10 @@ test('platform value without titles', async ({ device, page }) => {
   });
   await setNetworkState(page, 'offline');
   await pressButton(page, PLATFORM_VALUE_ROW);
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'platform-value-error');
 
-  await page.route('**/titles/batch*', () => {});
+  await holdRequests(page, '**/titles/batch*');
   await setNetworkState(page, 'online');
   await captureScreen(page, 'platform-value-loading');
 });

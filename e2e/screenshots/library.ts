@@ -2,13 +2,17 @@ import { expect } from '@playwright/test';
 
 import { addDays, toCalendarDate } from '../../src/utils/calendarDate';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
 import {
   dragHorizontally,
+  pressButton,
+  swipeHorizontally,
+} from '../support/controls';
+import { setNetworkState } from '../support/fakes';
+import { test } from '../support/fixtures';
+import {
   getTitleRow,
   openWatchedTab,
   seedLargeJournal,
-  swipeHorizontally,
 } from '../support/library';
 
 const TODAY = toCalendarDate(new Date());
@@ -66,7 +70,7 @@ test('watchlist', async ({ device, page }) => {
   await swipeHorizontally(getTitleRow(page, 'Jaws'), -110);
   await captureScreen(page, 'library-swipe-remove');
 
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await pressButton(page, 'Remove');
   await expect(page.getByText('Removed from your watchlist')).toBeVisible();
   await captureScreen(page, 'library-removed');
 
@@ -80,14 +84,14 @@ test('sort and filter', async ({ device, page }) => {
     path: '/library',
     beforeRender: allowNotifications,
   });
-  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await pressButton(page, /^Sort by/);
   await captureScreen(page, 'library-sort');
 
-  await page.getByRole('button', { name: 'Leaving soon' }).click();
+  await pressButton(page, 'Leaving soon');
   await page.getByRole('checkbox', { name: 'On my platforms' }).click();
   await captureScreen(page, 'library-filtered');
 
-  await page.getByRole('button', { name: 'Search your watchlist' }).click();
+  await pressButton(page, 'Search your watchlist');
   await page.getByRole('searchbox').fill('zardoz');
   await captureScreen(page, 'library-no-matches');
 });
@@ -136,11 +140,11 @@ test('absent titles', async ({ device, page }) => {
   await expect(page.getByText('No longer listed')).toBeVisible();
   await captureScreen(page, 'library-unlisted-title');
 
-  await page.evaluate(() => window.nightreelDev.network.setState('slow'));
+  await setNetworkState(page, 'slow');
   await openWatchedTab(page);
   await captureScreen(page, 'library-loading-title');
 
-  await page.evaluate(() => window.nightreelDev.network.setState('offline'));
+  await setNetworkState(page, 'offline');
   await expect(page.getByText('Not loaded yet')).toBeVisible();
   await captureScreen(page, 'library-offline');
 });
@@ -151,7 +155,7 @@ for (const [name, dismissed] of [
 ]) {
   test(name, async ({ device, page }) => {
     await device.openApp({ viewer: { dismissed }, path: '/settings' });
-    await page.getByRole('button', { name: /^Not interested/ }).click();
+    await pressButton(page, /^Not interested/);
     await captureScreen(page, name);
   });
 }

@@ -1,11 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('the four steps', async ({ device, page }) => {
   await device.openApp();
@@ -41,7 +39,7 @@ test('the four steps', async ({ device, page }) => {
 
 test('unreachable server', async ({ device, page }) => {
   await device.openApp();
-  await page.evaluate(() => window.nightreelDev.network.setState('offline'));
+  await setNetworkState(page, 'offline');
   await pressButton(page, 'Get started');
   await expect(page.getByText('Couldn’t load the platforms')).toBeVisible();
   await captureScreen(page, 'onboarding-platforms-error');

@@ -1,16 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openAskTab, setBillingState } from '../support/ask';
 import { captureScreen } from '../support/captureScreen';
+import { openTab, pressButton } from '../support/controls';
+import { setBillingState } from '../support/fakes';
 import { test } from '../support/fixtures';
 
 async function startTrial(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await pressButton(page, 'Start 7-day free trial');
 }
 
 test('paywall: the trial and its outcomes', async ({ device, page }) => {
   await device.openApp({ viewer: {} });
-  await openAskTab(page);
+  await openTab(page, 'Ask');
   await expect(page.getByText('7 days free')).toBeVisible();
   await captureScreen(page, 'paywall');
 
@@ -25,7 +26,7 @@ test('paywall: the trial and its outcomes', async ({ device, page }) => {
   await startTrial(page);
   await captureScreen(page, 'paywall-pending');
 
-  await page.getByRole('button', { name: 'Terms' }).click();
+  await pressButton(page, 'Terms');
   await captureScreen(page, 'paywall-terms');
 });
 
@@ -46,7 +47,7 @@ test('paywall: no trial, long prices', async ({ device, page }) => {
         ];
       }),
   });
-  await openAskTab(page);
+  await openTab(page, 'Ask');
   await page.getByRole('radio', { name: /Monthly/ }).click();
   await captureScreen(page, 'paywall-no-trial');
 });
@@ -56,7 +57,7 @@ test('paywall: loading', async ({ device, page }) => {
   await page.evaluate(() => {
     window.nightreelDev.services.billing.getPlans = () => new Promise(() => {});
   });
-  await openAskTab(page);
+  await openTab(page, 'Ask');
   await captureScreen(page, 'paywall-loading');
 });
 
@@ -72,7 +73,7 @@ test('paywall: plans unavailable', async ({ device, page }) => {
   await expect(page.getByText('Plans are unavailable')).toBeVisible();
   await captureScreen(page, 'paywall-unavailable');
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await captureScreen(page, 'ask-locked');
 });
 

@@ -1,24 +1,16 @@
 import { expect } from '@playwright/test';
 
+import { TEST_CITY } from '../../test/builders';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
+import { setBillingState } from '../support/fakes';
 import { test } from '../support/fixtures';
-
-const MANCHESTER = {
-  name: 'Manchester',
-  area: 'England',
-  countryCode: 'GB',
-  latitude: 53.48,
-  longitude: -2.24,
-};
 
 test('settings', async ({ device, page }) => {
   await device.openApp({
-    viewer: { profile: { bundleRoute: true }, city: MANCHESTER },
+    viewer: { profile: { bundleRoute: true }, city: TEST_CITY },
     path: '/settings',
-    beforeRender: () =>
-      page.evaluate(() =>
-        window.nightreelDev.services.billing.setState('active'),
-      ),
+    beforeRender: () => setBillingState(page, 'active'),
   });
   await expect(page.getByText('United Kingdom')).toBeVisible();
   await captureScreen(page, 'settings');
@@ -26,7 +18,7 @@ test('settings', async ({ device, page }) => {
   await page.getByText('No account. No ads.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
 
-  await page.getByRole('button', { name: 'Erase my data' }).click();
+  await pressButton(page, 'Erase my data');
   await captureScreen(page, 'settings-erase');
 });
 
@@ -48,9 +40,9 @@ for (const [name, rowName] of [
   ['credits', /^Credits/],
 ] as const) {
   test(`${name} page`, async ({ device, page }) => {
-    await device.openApp({ viewer: { city: MANCHESTER }, path: '/settings' });
-    await page.getByRole('button', { name: rowName }).click();
-    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await device.openApp({ viewer: { city: TEST_CITY }, path: '/settings' });
+    await pressButton(page, rowName);
+    await expect(getButton(page, 'Back')).toBeVisible();
     await captureScreen(page, `settings-${name}`);
   });
 }

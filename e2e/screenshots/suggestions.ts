@@ -1,18 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, LONG_NAME } from '../support/captureScreen';
+import { dragHorizontally, pressButton } from '../support/controls';
+import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
-import { dragHorizontally } from '../support/library';
-import {
-  expectTurn,
-  playTurn,
-  rewriteSuggestions,
-  startMovieNight,
-} from '../support/suggestions';
+import { rewriteItems } from '../support/requests';
+import { expectTurn, playTurn, startMovieNight } from '../support/suggestions';
 
 const VIEWER = { watched: [{ titleId: 'spirited-away-2001', stars: 5 }] };
-const LONG_NAME =
-  'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb';
 const LONG_PLAYER_NAME = 'Bartholomew-Maximilian';
 const MISSING_FIELDS = {
   posterUrl: null,
@@ -32,41 +27,34 @@ function overrideTitles(...overrides) {
     }));
 }
 
-function setNetwork(page, state) {
-  return page.evaluate(
-    nextState => window.nightreelDev.network.setState(nextState),
-    state,
-  );
-}
-
 test('tonight', async ({ device, page }) => {
   await device.openApp({ viewer: VIEWER, path: '/tonight' });
   await expect(page.getByTestId('tonight-pick')).toBeVisible();
   await captureScreen(page, 'tonight');
 
-  await setNetwork(page, 'offline');
+  await setNetworkState(page, 'offline');
   await page.evaluate(async () => {
     const { queryClient } = await window.nightreelDev.loadRuntime();
     await queryClient.refetchQueries({ queryKey: ['recommendations'] });
   });
-  await page.getByRole('button', { name: 'Another' }).click();
+  await pressButton(page, 'Another');
   await captureScreen(page, 'tonight-offline');
 });
 
 test('tonight with awkward titles', async ({ device, page }) => {
-  await rewriteSuggestions(
+  await rewriteItems(
     page,
-    'tonight',
+    '**/recommendations/tonight',
     overrideTitles({ name: LONG_NAME }, MISSING_FIELDS),
   );
   await device.openApp({ viewer: VIEWER, path: '/tonight' });
   await expect(page.getByTestId('tonight-pick')).toBeVisible();
   await captureScreen(page, 'tonight-long-name');
 
-  await page.getByRole('button', { name: 'Another' }).click();
+  await pressButton(page, 'Another');
   await captureScreen(page, 'tonight-missing-data');
 
-  await page.getByRole('button', { name: 'Another' }).click();
+  await pressButton(page, 'Another');
   await captureScreen(page, 'tonight-exhausted');
 });
 
@@ -78,7 +66,7 @@ for (const [name, state, role, label] of [
     await device.openApp({
       viewer: {},
       path: '/tonight',
-      beforeRender: () => setNetwork(page, state),
+      beforeRender: () => setNetworkState(page, state),
     });
     await expect(page.getByRole(role, { name: label })).toBeVisible();
     await captureScreen(page, `tonight-${name}`);
@@ -86,7 +74,7 @@ for (const [name, state, role, label] of [
 
   test(`movie night ${name}`, async ({ device, page }) => {
     await device.openApp({ viewer: {}, path: '/movie-night' });
-    await setNetwork(page, state);
+    await setNetworkState(page, state);
     await startMovieNight(page);
     await expect(page.getByRole(role, { name: label })).toBeVisible();
     await captureScreen(page, `movie-night-${name}`);
@@ -103,7 +91,7 @@ test('tonight without platforms', async ({ device, page }) => {
 
 test('movie night', async ({ device, page }) => {
   await device.openApp({ viewer: VIEWER, path: '/movie-night' });
-  await page.getByRole('button', { name: 'Deal the cards' }).click();
+  await pressButton(page, 'Deal the cards');
   await captureScreen(page, 'movie-night-players-error');
 
   await page.getByRole('textbox', { name: 'Second player' }).fill('Sam');
@@ -124,14 +112,14 @@ test('movie night', async ({ device, page }) => {
   await expect(page.getByText('It’s a match')).toBeVisible();
   await captureScreen(page, 'movie-night-match');
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Movie night' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Movie night');
   await captureScreen(page, 'movie-night-resume');
 });
 
 test('movie night with awkward titles', async ({ device, page }) => {
   let requestCount = 0;
-  await rewriteSuggestions(page, 'movie-night', items =>
+  await rewriteItems(page, '**/recommendations/movie-night', items =>
     ++requestCount === 1
       ? overrideTitles({ name: LONG_NAME }, MISSING_FIELDS)(items)
       : [],
@@ -146,7 +134,7 @@ test('movie night with awkward titles', async ({ device, page }) => {
   await expect(page.getByText('It’s a match')).toBeVisible();
   await captureScreen(page, 'movie-night-match-long-name');
 
-  await page.getByRole('button', { name: 'Keep playing' }).click();
+  await pressButton(page, 'Keep playing');
   await captureScreen(page, 'movie-night-missing-data');
 
   await playTurn(page, 'Maya', 'No');

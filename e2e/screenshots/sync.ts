@@ -2,15 +2,14 @@ import { expect } from '@playwright/test';
 
 import { WEBDAV_TEST_LOGIN } from '../../dev/fakes/webDavTestLogin';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, goBack, openTab, pressButton } from '../support/controls';
+import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import {
   eraseAllData,
   fillWebDavForm,
-  goBack,
   openCloudSync,
-  openTab,
   restoreFromCloud,
-  setNetworkState,
   turnOnSync,
 } from '../support/sync';
 
@@ -28,7 +27,7 @@ async function setFault(page, fault) {
 
 async function syncWithFault(page, fault) {
   await setFault(page, fault);
-  await page.getByRole('button', { name: /^(Sync now|Try again)$/ }).click();
+  await pressButton(page, /^(Sync now|Try again)$/);
 }
 
 async function syncWithOtherFile(page, content) {
@@ -53,14 +52,14 @@ test('sync setup', async ({ device, page }) => {
   await captureWithText(page, 'Sync with iCloud', 'sync-setup-icloud');
 
   await setFault(page, 'signed-out');
-  await page.getByRole('button', { name: 'Sync with iCloud' }).click();
+  await pressButton(page, 'Sync with iCloud');
   await captureWithText(page, 'iCloud Drive is off', 'sync-setup-signed-out');
   await setFault(page, null);
 
-  await page.getByRole('tab', { name: 'WebDAV' }).click();
+  await openTab(page, 'WebDAV');
   await captureScreen(page, 'sync-setup-webdav');
 
-  const connectButton = page.getByRole('button', { name: 'Connect' });
+  const connectButton = getButton(page, 'Connect');
   await page.getByLabel('Server address').fill('http://cloud.example.com');
   await connectButton.click();
   await captureWithText(page, 'Use an https', 'sync-setup-invalid');
@@ -85,9 +84,9 @@ test('sync connected', async ({ device, page }) => {
   await captureWithText(page, 'You’re offline', 'sync-offline');
   await setNetworkState(page, 'online');
 
-  await page.getByRole('button', { name: 'Turn off sync' }).click();
+  await pressButton(page, 'Turn off sync');
   await captureWithText(page, 'Turn off sync?', 'sync-turn-off');
-  await page.getByRole('button', { name: 'Keep it on' }).click();
+  await pressButton(page, 'Keep it on');
 
   await goBack(page);
   await captureWithText(page, 'Erase my data', 'sync-settings-row');
@@ -99,7 +98,7 @@ test('sync connected', async ({ device, page }) => {
   await captureWithText(page, 'Jaws', 'sync-library-offline');
 
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Erase my data' }).click();
+  await pressButton(page, 'Erase my data');
   await captureWithText(page, 'Erase all your data?', 'sync-erase');
 });
 
@@ -126,7 +125,7 @@ test('sync problems', async ({ device, page }) => {
 
 test('sync restore', async ({ device, page }) => {
   await device.openApp();
-  await page.getByRole('button', { name: 'Restore from your cloud' }).click();
+  await pressButton(page, 'Restore from your cloud');
   await captureWithText(page, 'Restore from iCloud', 'sync-restore');
   await goBack(page);
 

@@ -1,38 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { FakeAssistantService } from '../../dev/fakes/fakeAssistantService';
-import type { FakeBilling } from '../../dev/fakes/fakeBilling';
 import type { ViewerSeed } from '../../dev/seedViewer';
+import { openTab, pressButton } from './controls';
 import type { Device } from './device';
-
-export async function setBillingState(
-  page: Page,
-  state: Parameters<FakeBilling['setState']>[0],
-): Promise<void> {
-  await page.evaluate(
-    value => window.nightreelDev.services.billing.setState(value),
-    state,
-  );
-}
-
-/** Replaces the server's engine with the fake assistant in `mode`. */
-export async function selectFakeAssistant(
-  page: Page,
-  mode: Parameters<FakeAssistantService['setMode']>[0],
-): Promise<void> {
-  await page.evaluate(value => {
-    const { assistant } = window.nightreelDev.switches;
-    assistant.setMode('fake');
-    assistant.fake.setMode(value);
-  }, mode);
-}
+import { setBillingState } from './fakes';
 
 export function getComposer(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Message' });
-}
-
-export async function openAskTab(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Ask' }).click();
 }
 
 export async function openAskAsSubscriber(
@@ -43,13 +17,13 @@ export async function openAskAsSubscriber(
     viewer,
     beforeRender: page => setBillingState(page, 'active'),
   });
-  await openAskTab(device.page);
+  await openTab(device.page, 'Ask');
   await expect(getComposer(device.page)).toBeVisible();
 }
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
   await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 }
 
 /** Sends `text`, and returns the reply once it is on screen. */

@@ -8,6 +8,9 @@ import { findHorizontalOverflow, findSmallControls } from './layoutProblems';
 /** Longer than the app's image fades, sheet springs and screen transitions. */
 const ANIMATION_DURATION_MS = 700;
 
+export const LONG_NAME =
+  'Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb';
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -1,20 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Returns labels such as "Alien, 1979, Film, rated 8.5, 1h 57m, on Netflix". */
 export function getPosterLabels(container: Locator): Promise<string[]> {
   return container
     .getByTestId('poster-card')
     .evaluateAll(cards => cards.map(card => card.ariaLabel ?? ''));
-}
-
-export function scrollList(list: Locator, offset: number): Promise<void> {
-  return list.evaluate((element, top) => {
-    element.scrollTop = top;
-  }, offset);
 }
 
 /** Waits until the query cache on disk holds Home's rows and the platforms. */

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from './controls';
 
 /** Starts on Settings. */
 export function openImport(page: Page): Promise<void> {

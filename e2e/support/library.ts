@@ -1,31 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** Drags `target` horizontally from its centre. The button stays down. */
-export async function dragHorizontally(
-  target: Locator,
-  distance: number,
-): Promise<void> {
-  const { mouse } = target.page();
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  await mouse.down();
-  await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 12 });
-}
-
-export async function swipeHorizontally(
-  target: Locator,
-  distance: number,
-): Promise<void> {
-  await dragHorizontally(target, distance);
-  await target.page().mouse.up();
-}
+import { formatCount } from '../../src/utils/text';
+import { openTab, pressButton } from './controls';
 
 export function getTitleRow(page: Page, name: string): Locator {
   return page.getByTestId('title-row').filter({ hasText: name });
 }
 
 export function openWatchedTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: /^Watched/ }).click();
+  return openTab(page, /^Watched/);
+}
+
+/** Fills in and saves the rating sheet, which must be open. */
+export async function saveRating(page: Page, stars: number): Promise<void> {
+  await page.getByRole('radio', { name: formatCount(stars, 'star') }).click();
+  await pressButton(page, 'Save to journal');
 }
 
 /** Stores `entryCount` journal entries named "Film 1" onwards, the most recent first. */

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** A view that jumps to its place takes at most an initial, a measured and a final position. */
+/** A view that moves without animation takes at most an initial, a measured and a final position. */
 const MAX_JUMP_POSITION_COUNT = 3;
 const SETTLE_DURATION_MS = 1500;
 

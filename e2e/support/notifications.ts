@@ -2,7 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { ViewerSeed } from '../../dev/seedViewer';
 import type { Title } from '../../src/types/catalogue';
+import { openTab } from './controls';
 import type { Device, OpenAppOptions } from './device';
+import { setBillingState } from './fakes';
+import { rewriteItems } from './requests';
 
 export const DIGEST_VIEWER: ViewerSeed = {
   watched: [
@@ -27,10 +30,6 @@ export function setClock(
     },
     [dayCount, timeOfDay] as const,
   );
-}
-
-export function resumeApp(page: Page): Promise<void> {
-  return page.evaluate(() => window.nightreelDev.services.resumeApp());
 }
 
 export function runBackgroundRefresh(page: Page): Promise<void> {
@@ -79,9 +78,7 @@ export function openPremiumApp(
     ...options,
     async beforeRender(page) {
       await setClock(page, 0, '12:00');
-      await page.evaluate(() =>
-        window.nightreelDev.services.billing.setState('active'),
-      );
+      await setBillingState(page, 'active');
       await beforeRender?.(page);
     },
   });
@@ -89,20 +86,21 @@ export function openPremiumApp(
 
 /** Selects Daily on the Settings screen, and waits until 30 days are scheduled. */
 export async function enableDailyDigest(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Daily' }).click();
+  await openTab(page, 'Daily');
   await expect
     .poll(() => getNotifierState(page))
     .toMatchObject({ pendingCount: 30 });
 }
 
 /** From now on, the server's batch responses put every title on Netflix. */
-export async function moveTitlesToNetflix(page: Page): Promise<void> {
-  await page.route('**/titles/batch*', async route => {
-    const response = await route.fetch();
-    const { items } = (await response.json()) as { items: Title[] };
-    for (const offer of items.flatMap(title => title.availability)) {
-      offer.platformId = 'netflix';
-    }
-    await route.fulfill({ response, json: { items } });
-  });
+export function moveTitlesToNetflix(page: Page): Promise<void> {
+  return rewriteItems<Title>(page, '**/titles/batch*', titles =>
+    titles.map(title => ({
+      ...title,
+      availability: title.availability.map(offer => ({
+        ...offer,
+        platformId: 'netflix',
+      })),
+    })),
+  );
 }

@@ -1,26 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Suggestion } from '../../src/types/catalogue';
-
-/** Rewrites the real server's response to `POST /recommendations/<name>`. */
-export async function rewriteSuggestions(
-  page: Page,
-  name: 'tonight' | 'movie-night',
-  rewrite: (items: Suggestion[]) => Suggestion[],
-): Promise<void> {
-  await page.route(`**/recommendations/${name}`, async route => {
-    const response = await route.fetch();
-    const { items } = await response.json();
-    await route.fulfill({ response, json: { items: rewrite(items) } });
-  });
-}
+import { pressButton } from './controls';
 
 export async function startMovieNight(
   page: Page,
   secondName = 'Sam',
 ): Promise<void> {
   await page.getByRole('textbox', { name: 'Second player' }).fill(secondName);
-  await page.getByRole('button', { name: /^Deal/ }).click();
+  await pressButton(page, /^Deal/);
 }
 
 export function expectTurn(page: Page, playerName: string): Promise<void> {
@@ -36,5 +23,5 @@ export async function playTurn(
   buttonName: 'Yes' | 'No' | 'Undo',
 ): Promise<void> {
   await expectTurn(page, playerName);
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  await pressButton(page, buttonName);
 }

@@ -1,26 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import { WEBDAV_TEST_LOGIN } from '../../dev/fakes/webDavTestLogin';
-import type { NetworkState } from '../../dev/simulatedNetwork';
 import type { WebDavLogin } from '../../src/domain/sync/syncConnection';
-
-export async function setNetworkState(
-  page: Page,
-  state: NetworkState,
-): Promise<void> {
-  await page.evaluate(
-    value => window.nightreelDev.network.setState(value),
-    state,
-  );
-}
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
+import { getButton, openTab, pressButton } from './controls';
 
 export async function openCloudSync(page: Page): Promise<void> {
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: /^Cloud sync/ }).click();
+  await pressButton(page, /^Cloud sync/);
 }
 
 export async function fillWebDavForm(
@@ -28,7 +14,7 @@ export async function fillWebDavForm(
   fields: Partial<WebDavLogin> = {},
 ): Promise<void> {
   const { url, username, password } = { ...WEBDAV_TEST_LOGIN, ...fields };
-  await page.getByRole('tab', { name: 'WebDAV' }).click();
+  await openTab(page, 'WebDAV');
   await page.getByLabel('Server address').fill(url);
   await page.getByLabel('Username').fill(username);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -41,24 +27,20 @@ export async function turnOnSync(
 ): Promise<void> {
   await openCloudSync(page);
   await fillWebDavForm(page, fields);
-  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+  await pressButton(page, 'Connect');
   await expect(page.getByRole('heading', { name: /^Synced/ })).toBeVisible();
 }
 
 /** Restores from WebDAV, starting on the first onboarding step. */
 export async function restoreFromCloud(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Restore from your cloud' }).click();
+  await pressButton(page, 'Restore from your cloud');
   await fillWebDavForm(page);
-  await page.getByRole('button', { name: 'Connect and restore' }).click();
+  await pressButton(page, 'Connect and restore');
 }
 
 /** Starts on Settings. */
 export async function eraseAllData(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Erase my data' }).click();
-  await page.getByRole('button', { name: 'Erase', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
-}
-
-export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Erase my data');
+  await pressButton(page, 'Erase');
+  await expect(getButton(page, 'Get started')).toBeVisible();
 }
