@@ -32,6 +32,12 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on a phone. Without it, a list
+         measures each row as 0 and renders all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,10 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { LibraryItem } from '../../domain/libraryItems';
 import type { ListTitles } from '../../hooks/useListTitles';
+import { useRuntime } from '../../hooks/useRuntime';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { OpenRowContext, type SwipeableRef } from './SwipeableRow';
@@ -20,6 +22,7 @@ interface LibraryListProps {
 
 /** A fast fling mounts extra rows, which would otherwise stay mounted. */
 const MAX_RECYCLED_ROW_COUNT = 10;
+const FIRST_PAGE_ITEM_COUNT = 20;
 
 function getItemKey(item: LibraryItem): string {
   return `${item.type}/${item.type === 'title' ? item.titleId : item.label}`;
@@ -33,6 +36,15 @@ export function LibraryList({
   renderRow,
 }: LibraryListProps) {
   const openRowRef = useRef<SwipeableRef>(null);
+  const { titleCache } = useRuntime();
+
+  // A child's effect runs first, so the top rows do not wait for thousands of titles to load.
+  useEffect(() => {
+    const titleIds = items
+      .slice(0, FIRST_PAGE_ITEM_COUNT)
+      .flatMap(item => (item.type === 'title' ? item.titleId : []));
+    void ignoreFailure(titleCache.loadTitles(titleIds));
+  }, [items, titleCache]);
 
   function renderItem({ item }: ListRenderItemInfo<LibraryItem>) {
     if (item.type === 'title') {
