@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import {
   StyleSheet,
+  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
@@ -43,6 +44,10 @@ export function TitleRow({
 }: TitleRowProps) {
   const openTitle = useOpenTitle();
   const { platform } = usePlayableOffer(title);
+  const nameLineCount = Math.max(
+    2,
+    Math.round(2 * useWindowDimensions().fontScale),
+  );
 
   return (
     <View testID="title-row" style={[styles.row, style]}>
@@ -54,7 +59,7 @@ export function TitleRow({
       >
         <Poster title={title} width={posterWidth} />
         <View style={styles.text}>
-          <AppText variant="subheading" numberOfLines={2}>
+          <AppText variant="subheading" numberOfLines={nameLineCount}>
             {title.name}
           </AppText>
           {children ?? (
