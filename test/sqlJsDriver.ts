@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { DatabaseDriver } from '../src/services/database/databaseDriver';
 
-export interface TestDatabaseDriver extends DatabaseDriver {
+interface TestDatabaseDriver extends DatabaseDriver {
   /** Makes SQLite reject every write, as on a full disk. */
   setReadOnly(isReadOnly: boolean): void;
 }

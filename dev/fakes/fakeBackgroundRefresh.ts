@@ -1,6 +1,6 @@
 import type { BackgroundRefresh } from '../../src/services/backgroundRefresh/backgroundRefresh';
 
-export interface FakeBackgroundRefresh extends BackgroundRefresh {
+interface FakeBackgroundRefresh extends BackgroundRefresh {
   /** Runs the task as the system would. Rejects unless it is defined and registered. */
   runTask(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../../src/api/client';
-import { getPlayableOffers, hasAnyPlatform } from '../../src/domain/offers';
+import { hasAnyPlatform, hasPlayableOffer } from '../../src/domain/offers';
 import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
 import type {
   BrowseFilters,
@@ -59,8 +59,7 @@ export function createFakeCatalogueSource(
 
   function getAccessibleTitles(access: ViewerAccess): Title[] {
     return getRegionTitles(data, access.region).filter(
-      title =>
-        !hasAnyPlatform(access) || getPlayableOffers(title, access).length > 0,
+      title => !hasAnyPlatform(access) || hasPlayableOffer(title, access),
     );
   }
 

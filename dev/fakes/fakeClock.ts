@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/clock/clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setNow(date: Date): void;
 }
 

@@ -3,7 +3,7 @@ import type {
   Haptics,
 } from '../../src/services/haptics/haptics';
 
-export interface FakeHaptics extends Haptics {
+interface FakeHaptics extends Haptics {
   playedFeedback: HapticFeedback[];
 }
 

@@ -1,6 +1,6 @@
 import type { ImageCache } from '../../src/services/imageCache/imageCache';
 
-export interface FakeImageCache extends ImageCache {
+interface FakeImageCache extends ImageCache {
   getClearCount(): number;
 }
 

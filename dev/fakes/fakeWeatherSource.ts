@@ -4,7 +4,7 @@ export const FAKE_WEATHER_MODES = ['fixed', 'failure', 'no-response'] as const;
 
 type FakeWeatherMode = (typeof FAKE_WEATHER_MODES)[number];
 
-export interface FakeWeatherSource extends WeatherSource {
+interface FakeWeatherSource extends WeatherSource {
   getMode(): FakeWeatherMode;
   setMode(mode: FakeWeatherMode): void;
 }

@@ -1,7 +1,7 @@
 import type { Title, ViewerAccess } from '../types/catalogue';
 import { countDaysBetween } from '../utils/calendarDate';
 import { getImminentLeavingDate } from './availabilityWindow';
-import { getPlayableOffers } from './offers';
+import { getPlayableOffers, hasPlayableOffer } from './offers';
 
 const WARNING_DAY_COUNT = 7;
 
@@ -42,7 +42,7 @@ function getCurrentState(title: Title, access: ViewerAccess): AlertState {
   return {
     titleId: title.id,
     accessKey: getAccessKey(access),
-    isAvailable: getPlayableOffers(title, access).length > 0,
+    isAvailable: hasPlayableOffer(title, access),
     isWarned: getWarningDate(title, access) !== null,
   };
 }

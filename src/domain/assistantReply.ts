@@ -15,7 +15,7 @@ const SUBJECT_INTENTS: AssistantReply['intent'][] = [
   'fact',
 ];
 
-export interface VerifiedReply {
+interface VerifiedReply {
   content: MessageContent;
   /** The titles that `content` refers to. */
   titles: Title[];

@@ -1,11 +1,15 @@
 import type { Title, ViewerAccess } from '../types/catalogue';
-import { countDaysBetween, formatShortDate } from '../utils/calendarDate';
+import {
+  countDaysBetween,
+  findRelativeDayName,
+  formatShortDate,
+} from '../utils/calendarDate';
 import { getPlayableOffers } from './offers';
 import { isOfferNew } from './titleOffers';
 
 export const LEAVING_SOON_DAYS = 30;
 
-export interface AvailabilityBadge {
+interface AvailabilityBadge {
   label: string;
   tone: 'success' | 'warning';
 }
@@ -25,8 +29,9 @@ export function getImminentLeavingDate(
 
 /** Returns "today", "tomorrow" or "30 Nov". */
 export function formatLeavingDate(leavingOn: string, today: string): string {
-  const dayCount = countDaysBetween(today, leavingOn);
-  return ['today', 'tomorrow'][dayCount] ?? formatShortDate(leavingOn, today);
+  return (
+    findRelativeDayName(leavingOn, today) ?? formatShortDate(leavingOn, today)
+  );
 }
 
 /**

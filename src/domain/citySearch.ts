@@ -3,7 +3,7 @@ import { normalizeText } from '../utils/text';
 
 const MAX_RESULT_COUNT = 6;
 
-export interface IndexedCity {
+interface IndexedCity {
   city: City;
   /** The normalised name, followed by the normalised area. */
   searchText: string;

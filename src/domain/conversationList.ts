@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { ConversationSummary } from '../types/conversation';
 import {
   countDaysBetween,
@@ -6,8 +7,6 @@ import {
   toCalendarDate,
 } from '../utils/calendarDate';
 import { capitalizeText } from '../utils/text';
-
-const DAYS_PER_WEEK = 7;
 
 export type ConversationListItem =
   | { type: 'heading'; key: string }

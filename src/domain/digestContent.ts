@@ -1,12 +1,6 @@
 import type { Digest } from '../services/recommendations/recommendationSource';
 import type { RecommendationRequest, Title } from '../types/catalogue';
 import type { DigestEntry, DigestSection } from '../types/digest';
-import {
-  getMonthName,
-  getWeekday,
-  parseCalendarDate,
-} from '../utils/calendarDate';
-import { capitalizeText } from '../utils/text';
 
 export interface VerifiedPick {
   title: Title;
@@ -79,11 +73,4 @@ export function getDigestRequestKey({
 /** Keeps the age in "Alien turns 47" from wrapping onto a line of its own. */
 export function formatHeadline(headline: string): string {
   return headline.replace(/ (\d+)$/, '\u00a0$1');
-}
-
-/** Returns "Friday 26 November", with the year outside the year of `today`. */
-export function formatDigestDate(date: string, today: string): string {
-  const year = date.slice(0, 4);
-  const text = `${capitalizeText(getWeekday(date))} ${parseCalendarDate(date).getDate()} ${getMonthName(date)}`;
-  return today.startsWith(year) ? text : `${text} ${year}`;
 }

@@ -11,14 +11,11 @@ import {
   toCalendarDate,
   type Weekday,
 } from '../utils/calendarDate';
+import { formatTimeOfDay } from '../utils/formatTime';
 import { isEntitled, type Entitlement } from './entitlement';
 
 const SCHEDULE_DAY_COUNT = 30;
 const THRICE_WEEKLY_DAYS: Weekday[] = ['monday', 'wednesday', 'friday'];
-
-export function formatTimeOfDay({ hour, minute }: DigestSettings): string {
-  return [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
-}
 
 /** Returns the chosen wall-clock time on `date`. A time that daylight saving skips moves forward. */
 export function getDeliveryTimestamp(

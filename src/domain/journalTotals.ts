@@ -1,6 +1,11 @@
 import type { Title } from '../types/catalogue';
 import type { Library } from '../types/records';
-import { parseCalendarDate, toCalendarDate } from '../utils/calendarDate';
+import {
+  getMonthStart,
+  parseCalendarDate,
+  toCalendarDate,
+} from '../utils/calendarDate';
+import { getTotalRuntime } from './titleLength';
 
 const MONTH_COUNT = 12;
 
@@ -17,19 +22,6 @@ export interface JournalTotals {
   averageStars: number | null;
   /** The last twelve months, ending with the current one. */
   months: MonthlyCount[];
-}
-
-export function isEpisodic(title: Title): boolean {
-  return title.kind === 'series' || title.seasons !== null;
-}
-
-/** Returns the minutes that all of `title` takes. A series' `runtimeMin` is one episode, so it does not count. */
-export function getTotalRuntime(title: Title): number | null {
-  return title.totalRuntimeMin ?? (isEpisodic(title) ? null : title.runtimeMin);
-}
-
-export function getMonthStart(calendarDate: string): string {
-  return `${calendarDate.slice(0, 7)}-01`;
 }
 
 function listRecentMonthStarts(today: string): string[] {

@@ -1,12 +1,12 @@
 import type { Title, ViewerAccess } from '../types/catalogue';
 import type { Library } from '../types/records';
-import { getMonthName } from '../utils/calendarDate';
+import { formatMonth, getMonthStart } from '../utils/calendarDate';
 import { memoizeByReference } from '../utils/memoizeByReference';
 import { normalizeText } from '../utils/text';
 import { getImminentLeavingDate } from './availabilityWindow';
-import { getMonthStart, getTotalRuntime } from './journalTotals';
 import { compareWatchedEntries } from './library';
-import { getPlayableOffers } from './offers';
+import { hasPlayableOffer } from './offers';
+import { getTotalRuntime } from './titleLength';
 
 export const WATCHLIST_SORTS = [
   'recent',
@@ -25,7 +25,7 @@ export interface LibraryFilter {
   isPlayableOnly: boolean;
 }
 
-export interface LibraryQuery<Sort> extends LibraryFilter {
+interface LibraryQuery<Sort> extends LibraryFilter {
   sort: Sort;
   access: ViewerAccess;
   /** Returns `undefined` for a title that is not cached. */
@@ -101,7 +101,7 @@ function createMatcher({
   const words = normalizeText(text).split(' ').filter(Boolean);
   return (titleId, note) => {
     const title = findTitle(titleId);
-    if (isPlayableOnly && !(title && getPlayableOffers(title, access).length)) {
+    if (isPlayableOnly && !(title && hasPlayableOffer(title, access))) {
       return false;
     }
     return words.every(
@@ -116,15 +116,6 @@ function toTitleItem(titleId: string): LibraryItem {
   return { type: 'title', titleId };
 }
 
-function formatMonthHeading(monthStart: string | null, today: string): string {
-  if (monthStart === null) {
-    return 'No date';
-  }
-  const year = monthStart.slice(0, 4);
-  const monthName = getMonthName(monthStart);
-  return today.startsWith(year) ? monthName : `${monthName} ${year}`;
-}
-
 function insertMonthHeadings(
   titleIds: string[],
   watched: Library['watched'],
@@ -137,7 +128,8 @@ function insertMonthHeadings(
     const monthStart = watchedOn ? getMonthStart(watchedOn) : null;
     if (monthStart !== currentMonthStart) {
       currentMonthStart = monthStart;
-      const label = formatMonthHeading(monthStart, today);
+      const label =
+        monthStart === null ? 'No date' : formatMonth(monthStart, today);
       items.push({ type: 'heading', label });
     }
     items.push(toTitleItem(titleId));

@@ -43,6 +43,10 @@ export function getPlayableOffers(
   ];
 }
 
+export function hasPlayableOffer(title: Title, access: ViewerAccess): boolean {
+  return getPlayableOffers(title, access).length > 0;
+}
+
 export function hasAnyPlatform(access: ViewerAccess): boolean {
   return access.platformIds.length > 0 || access.bundleRoute;
 }

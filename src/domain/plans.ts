@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../constants/time';
 import type { Entitlement, PlanId } from './entitlement';
 
 export type TrialPeriod = { count: number; unit: 'day' | 'month' | 'year' };
@@ -11,9 +12,6 @@ export interface Plan {
   /** Null unless the store offers this account a free trial. */
   trialPeriod: TrialPeriod | null;
 }
-
-const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
 
 /** Parses a store's ISO 8601 duration, such as `P1W`, `P1W3D` or `P1M`. */
 export function parseTrialPeriod(duration: string): TrialPeriod | null {

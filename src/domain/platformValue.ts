@@ -1,6 +1,11 @@
 import type { Platform, Title, ViewerAccess } from '../types/catalogue';
-import { getTotalRuntime } from './journalTotals';
-import { getPlayableOffers, isOfferCurrent, isOfferIncluded } from './offers';
+import {
+  getPlayableOffers,
+  hasPlayableOffer,
+  isOfferCurrent,
+  isOfferIncluded,
+} from './offers';
+import { getTotalRuntime } from './titleLength';
 
 export interface TitleTotals {
   titles: Title[];
@@ -95,9 +100,7 @@ export function computePlatformValue(
     .sort((first, second) => compareTotals(first.exclusive, second.exclusive));
   return {
     playable: computeTotals(
-      watchlistTitles.filter(
-        title => getPlayableOffers(title, access).length > 0,
-      ),
+      watchlistTitles.filter(title => hasPlayableOffer(title, access)),
     ),
     owned,
     others,

@@ -5,6 +5,7 @@ import type {
   ViewerAccess,
 } from '../types/catalogue';
 import { countDaysBetween } from '../utils/calendarDate';
+import { formatRating } from '../utils/formatTitle';
 import {
   formatLeavingDate,
   getImminentLeavingDate,
@@ -18,7 +19,7 @@ const MAX_RATING = 10;
 const MAX_LEAVING_BOOST = 1;
 
 /** One visit to Tonight. */
-export interface TonightSession {
+interface TonightSession {
   /** The last picks of earlier visits. */
   recentPickIds: readonly string[];
   /** What has been shown, in order. */
@@ -38,7 +39,7 @@ function explainHomeTitle({ rating }: Title, seedTitle: Title | null): string {
   }
   return rating === null
     ? 'It’s on your platforms tonight.'
-    : `Viewers rate it ${rating.toFixed(1)} out of 10.`;
+    : `Viewers rate it ${formatRating(rating)} out of 10.`;
 }
 
 /** Scores Home's titles by rating, with those similar to a liked title above the rest. */

@@ -1,6 +1,6 @@
 import type { Title, ViewerAccess } from '../types/catalogue';
 import type { Library } from '../types/records';
-import { getPlayableOffers } from './offers';
+import { hasPlayableOffer } from './offers';
 
 export interface VerificationCriteria {
   access: ViewerAccess;
@@ -19,6 +19,6 @@ export function verifyTitle(
     !criteria.watched.has(title.id) &&
     !criteria.dismissed.has(title.id) &&
     !criteria.skippedTitleIds?.includes(title.id) &&
-    getPlayableOffers(title, criteria.access).length > 0
+    hasPlayableOffer(title, criteria.access)
   );
 }

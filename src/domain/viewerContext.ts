@@ -7,7 +7,7 @@ import type { Library, Profile } from '../types/records';
 import { getWeekday, parseCalendarDate } from '../utils/calendarDate';
 import { compareWatchedEntries } from './library';
 
-export const MIN_LIKED_STARS = 4;
+const MIN_LIKED_STARS = 4;
 export const MAX_EXCLUDED_TITLE_IDS = 10_000;
 const MAX_LIKED_TITLE_IDS = 30;
 const MAX_WATCHED_TITLE_IDS = 500;

@@ -3,6 +3,7 @@ import type { PlatformSelection } from '../domain/platformSelection';
 import { citySetting } from '../store/viewerSettings';
 import type { Title } from '../types/catalogue';
 import type { City } from '../types/city';
+import { MAX_STARS } from '../types/records';
 import type { AppRuntime } from './appRuntime';
 import { updateProfile } from './viewer';
 
@@ -26,7 +27,7 @@ export async function completeOnboarding(
     return buildWatchedChanges(
       library,
       id,
-      { stars: 5, watchedOn, note },
+      { stars: MAX_STARS, watchedOn, note },
       timestamp,
     );
   });

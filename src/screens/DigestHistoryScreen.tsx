@@ -9,12 +9,12 @@ import { StateView } from '../components/common/StateView';
 import { DigestLink } from '../components/digest/DigestLink';
 import { TitleRowsSkeleton } from '../components/title/TitleRowsSkeleton';
 import { spacing } from '../constants/theme';
-import { formatDigestDate } from '../domain/digestContent';
 import { useDigestHistory } from '../hooks/useDigests';
 import { useToday } from '../hooks/useToday';
 import type { RootScreenProps } from '../routes/types';
 import type { StoredDigest } from '../types/digest';
-import { countDaysBetween } from '../utils/calendarDate';
+import { findRelativeDayName, formatWeekdayDate } from '../utils/calendarDate';
+import { capitalizeText } from '../utils/text';
 
 export function DigestHistoryScreen({
   navigation,
@@ -26,10 +26,9 @@ export function DigestHistoryScreen({
     const { date, anniversary, story } = item;
     return (
       <DigestLink
-        label={
-          ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
-          formatDigestDate(date, today)
-        }
+        label={capitalizeText(
+          findRelativeDayName(date, today) ?? formatWeekdayDate(date, today),
+        )}
         tone={date === today ? 'accent' : 'plain'}
         anniversary={anniversary}
         description={story ? `Story: ${story.headline}` : undefined}

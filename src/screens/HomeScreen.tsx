@@ -10,7 +10,7 @@ import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
 import { hasAnyPlatform } from '../domain/offers';
 import { useVerifyTitle } from '../hooks/useVerifyTitle';
 import { useViewerAccess } from '../hooks/useViewerAccess';
-import { formatSavedTime } from '../utils/formatSavedTime';
+import { formatSavedTime } from '../utils/formatTime';
 
 export function HomeScreen() {
   const access = useViewerAccess();

@@ -10,9 +10,10 @@ import { SyncStatusButton } from '../components/sync/SyncStatusButton';
 import { spacing } from '../constants/theme';
 import { useLibrary } from '../hooks/useLibrary';
 import { joinMeta } from '../utils/formatTitle';
+import { formatNumber } from '../utils/text';
 
 function formatTabLabel(name: string, titleCount: number): string {
-  return joinMeta([name, titleCount && titleCount.toLocaleString('en-GB')]);
+  return joinMeta([name, titleCount && formatNumber(titleCount)]);
 }
 
 export function LibraryScreen() {

@@ -4,6 +4,7 @@ import { isCalendarDate } from '../utils/calendarDate';
 
 export const MAX_FIRST_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_STARS = 5;
 
 const timestampSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
@@ -22,7 +23,7 @@ export const watchedEntrySchema = v.object({
   addedAt: timestampSchema,
   watchedOn: v.nullable(v.pipe(v.string(), v.check(isCalendarDate))),
   stars: v.nullable(
-    v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(5)),
+    v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_STARS)),
   ),
   note: v.nullable(v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH))),
 });

@@ -3,6 +3,7 @@
  * It never passes through UTC, and string order equals date order.
  */
 import { DAY_MS } from '../constants/time';
+import { capitalizeText } from './text';
 
 const MONTH_NAMES = [
   'January',
@@ -76,11 +77,57 @@ export function getMonthName(calendarDate: string): string {
   return MONTH_NAMES[parseCalendarDate(calendarDate).getMonth()]!;
 }
 
+export function getMonthStart(calendarDate: string): string {
+  return `${calendarDate.slice(0, 7)}-01`;
+}
+
+function getYear(calendarDate: string): number {
+  return parseCalendarDate(calendarDate).getFullYear();
+}
+
+function getDayOfMonth(calendarDate: string): number {
+  return parseCalendarDate(calendarDate).getDate();
+}
+
+/** Appends the year of `calendarDate` to `text`, unless it is the year of `today`. */
+function appendYear(text: string, calendarDate: string, today: string): string {
+  const year = getYear(calendarDate);
+  return year === getYear(today) ? text : `${text} ${year}`;
+}
+
 /** Returns "30 Nov", or "30 Nov 2019" outside the year of `today`. */
 export function formatShortDate(calendarDate: string, today: string): string {
-  const date = parseCalendarDate(calendarDate);
-  const dayAndMonth = `${date.getDate()} ${getMonthName(calendarDate).slice(0, 3)}`;
-  return date.getFullYear() === parseCalendarDate(today).getFullYear()
-    ? dayAndMonth
-    : `${dayAndMonth} ${date.getFullYear()}`;
+  const month = getMonthName(calendarDate).slice(0, 3);
+  return appendYear(
+    `${getDayOfMonth(calendarDate)} ${month}`,
+    calendarDate,
+    today,
+  );
+}
+
+/** Returns "30 November 2019". */
+export function formatLongDate(calendarDate: string): string {
+  return `${getDayOfMonth(calendarDate)} ${getMonthName(calendarDate)} ${getYear(calendarDate)}`;
+}
+
+/** Returns "Monday 30 November", with the year outside the year of `today`. */
+export function formatWeekdayDate(calendarDate: string, today: string): string {
+  const weekday = capitalizeText(getWeekday(calendarDate));
+  const text = `${weekday} ${getDayOfMonth(calendarDate)} ${getMonthName(calendarDate)}`;
+  return appendYear(text, calendarDate, today);
+}
+
+/** Returns "November", or "November 2019" outside the year of `today`. */
+export function formatMonth(calendarDate: string, today: string): string {
+  return appendYear(getMonthName(calendarDate), calendarDate, today);
+}
+
+/** Returns `undefined` for a date that is more than one day from `today`. */
+export function findRelativeDayName(
+  calendarDate: string,
+  today: string,
+): string | undefined {
+  return ['yesterday', 'today', 'tomorrow'][
+    countDaysBetween(today, calendarDate) + 1
+  ];
 }

@@ -23,11 +23,16 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns "1,200". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 /** Returns "1 title" or "1,200 titles". */
 export function formatCount(
   count: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

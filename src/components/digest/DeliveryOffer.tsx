@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { formatTimeOfDay } from '../../domain/digestSchedule';
 import { useDigestSettings } from '../../hooks/useDigestSettings';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { formatTimeOfDay } from '../../utils/formatTime';
 import { NotificationsOffNotice } from '../alerts/NotificationsOffNotice';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

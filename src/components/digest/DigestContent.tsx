@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatDigestDate } from '../../domain/digestContent';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useToday } from '../../hooks/useToday';
 import type { StoredDigest } from '../../types/digest';
+import { formatWeekdayDate } from '../../utils/calendarDate';
 import { AppText } from '../common/AppText';
 import { LoadingView } from '../common/LoadingView';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -39,7 +39,7 @@ export function DigestContent({ digest }: { digest: StoredDigest }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <AppText variant={isShortWindow ? 'titleSmall' : 'title'} role="heading">
-        {formatDigestDate(digest.date, today)}
+        {formatWeekdayDate(digest.date, today)}
       </AppText>
       {isOffline && (
         <OfflineBanner

@@ -3,7 +3,6 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 
-import { formatDigestDate } from '../../domain/digestContent';
 import { useDigestHistory, useNextDeliveryDate } from '../../hooks/useDigests';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useHasAlerts } from '../../hooks/useHasAlerts';
@@ -11,7 +10,10 @@ import { useNotificationPermission } from '../../hooks/useNotificationPermission
 import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import { digestSetting } from '../../store/notificationSettings';
-import { countDaysBetween } from '../../utils/calendarDate';
+import {
+  findRelativeDayName,
+  formatWeekdayDate,
+} from '../../utils/calendarDate';
 import { NotificationsOffNotice } from '../alerts/NotificationsOffNotice';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
@@ -22,8 +24,7 @@ function describeNextDelivery(date: string | null, today: string): string {
     return 'Your next digest will be scheduled once it has loaded.';
   }
   const day =
-    ['today', 'tomorrow'][countDaysBetween(today, date)] ??
-    `on ${formatDigestDate(date, today)}`;
+    findRelativeDayName(date, today) ?? `on ${formatWeekdayDate(date, today)}`;
   return `Your next digest arrives ${day}.`;
 }
 

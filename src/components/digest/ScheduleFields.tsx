@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatTimeOfDay } from '../../domain/digestSchedule';
 import { useDigestSettings } from '../../hooks/useDigestSettings';
+import { formatTimeOfDay } from '../../utils/formatTime';
 import { DateTimePicker } from '../common/DateTimePicker';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { SettingsRow } from '../common/SettingsRow';

@@ -14,7 +14,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { restoreBackup } from '../../runtime/history/restoreBackup';
 import { formatShortDate } from '../../utils/calendarDate';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 import { reportSaveFailure } from '../common/reportSaveFailure';
 import { ScrollContent } from '../common/ScrollContent';
 import { SettingsGroup } from '../common/SettingsGroup';
@@ -85,7 +85,7 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
               key={field}
               icon={icon}
               label={label}
-              value={backup[field].length.toLocaleString('en-GB')}
+              value={formatNumber(backup[field].length)}
             />
           ))}
         </SettingsGroup>

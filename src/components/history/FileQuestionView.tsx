@@ -7,7 +7,7 @@ import type {
   FileAnswers,
   FileQuestion,
 } from '../../domain/history/historyFile';
-import { getMonthName, parseCalendarDate } from '../../utils/calendarDate';
+import { formatLongDate } from '../../utils/calendarDate';
 import { ScrollContent } from '../common/ScrollContent';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
@@ -16,11 +16,6 @@ import { StatusHero } from '../common/StatusHero';
 interface FileQuestionViewProps {
   question: FileQuestion;
   onAnswer: (answer: FileAnswers) => void;
-}
-
-function formatLongDate(calendarDate: string): string {
-  const date = parseCalendarDate(calendarDate);
-  return `${date.getDate()} ${getMonthName(calendarDate)} ${date.getFullYear()}`;
 }
 
 export function FileQuestionView({

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, type ColorName } from '../../constants/theme';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ScalePressable } from '../common/ScalePressable';
@@ -33,7 +34,7 @@ export function SectionTabs({
     <View role="tablist" style={styles.tabs}>
       {TABS.map(({ name, icon, color }) => {
         const { label, items } = sections[name];
-        const count = items.length.toLocaleString('en-GB');
+        const count = formatNumber(items.length);
         const isSelected = name === selectedName;
         return (
           <ScalePressable

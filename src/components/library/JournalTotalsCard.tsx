@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import type { JournalTotals } from '../../domain/journalTotals';
 import { formatRating } from '../../utils/formatTitle';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MonthlyBars } from './MonthlyBars';
@@ -16,11 +17,11 @@ export function JournalTotalsCard({ totals }: { totals: JournalTotals }) {
   const { titleCount, hourCount, averageStars, months } = totals;
   const figures = [
     {
-      value: titleCount.toLocaleString('en-GB'),
+      value: formatNumber(titleCount),
       unit: titleCount === 1 ? 'title' : 'titles',
     },
     {
-      value: hourCount.toLocaleString('en-GB'),
+      value: formatNumber(hourCount),
       unit: hourCount === 1 ? 'hour' : 'hours',
     },
     {

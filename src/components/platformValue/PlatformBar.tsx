@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { PlatformShare } from '../../domain/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { PlatformBadge } from '../title/PlatformBadge';
 import { formatTotals } from './formatTotals';
@@ -15,7 +16,7 @@ interface PlatformBarProps {
 }
 
 function describeExclusives({ route, held, exclusive }: PlatformShare): string {
-  const count = exclusive.titles.length.toLocaleString('en-GB');
+  const count = formatNumber(exclusive.titles.length);
   if (held.titles.length === 0) {
     return 'Nothing from your watchlist';
   }

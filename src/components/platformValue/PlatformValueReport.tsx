@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { PlatformShare, PlatformValue } from '../../domain/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -58,7 +58,7 @@ export function PlatformValueReport({
           From your watchlist
         </AppText>
         <AppText variant="title">
-          {playable.titles.length.toLocaleString('en-GB')} of{' '}
+          {formatNumber(playable.titles.length)} of{' '}
           {formatCount(watchlistCount, 'title')}
         </AppText>
         <AppText color="textSecondary">

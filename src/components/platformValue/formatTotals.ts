@@ -1,6 +1,6 @@
 import type { TitleTotals } from '../../domain/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 
 /** Returns "12 hours", "12+ hours" when a length is unknown, or `null` when none is known. */
 export function formatHours({
@@ -12,7 +12,7 @@ export function formatHours({
   }
   const hourCount = Math.max(1, Math.round(minuteCount / 60));
   return hasUnknownLength
-    ? `${hourCount.toLocaleString('en-GB')}+ hours`
+    ? `${formatNumber(hourCount)}+ hours`
     : formatCount(hourCount, 'hour');
 }
 

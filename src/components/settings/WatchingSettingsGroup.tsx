@@ -16,6 +16,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile';
 import { citySetting } from '../../store/viewerSettings';
 import type { Platform } from '../../types/catalogue';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
@@ -103,7 +104,7 @@ export function WatchingSettingsGroup() {
         <SettingsRow
           icon={EyeOff}
           label="Not interested"
-          value={dismissedCount > 0 ? String(dismissedCount) : undefined}
+          value={dismissedCount > 0 ? formatNumber(dismissedCount) : undefined}
           onPress={() => navigation.navigate('NotInterested')}
         />
       </SettingsGroup>

@@ -6,7 +6,7 @@ import type {
   SkipReason,
   TitleLookup,
 } from '../../types/history';
-import { MAX_NOTE_LENGTH } from '../../types/records';
+import { MAX_NOTE_LENGTH, MAX_STARS } from '../../types/records';
 import { getCell, type HistoryTable } from './historyTable';
 import { MAX_NAME_LENGTH } from './limits';
 import { createNetflixLookupLister } from './netflixNames';
@@ -23,7 +23,6 @@ const LAYOUTS = {
   netflix: { name: 'title', date: 'date', rating: null, pointsPerStar: 1 },
 } as const satisfies Record<HistorySource, unknown>;
 
-const MAX_STARS = 5;
 /** IMDb translates `Title Type` into the account's language. */
 const EPISODE_TYPE_PATTERN = /[eé]pis[oó]d|folge|エピソード|एपिसोड/i;
 const IMDB_ID_PATTERN = /^tt\d{7,10}$/;

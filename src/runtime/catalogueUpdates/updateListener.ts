@@ -1,11 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { SECOND_MS } from '../../constants/time';
 import { combineCleanups } from '../../utils/combineCleanups';
 import type { AppRuntime } from '../appRuntime';
 import { refreshCatalogueQueries } from './refreshCatalogueQueries';
 
 /** Every connected app hears of a version at once, so each waits a random part of this. */
-export const MAX_REFRESH_DELAY_MS = 10_000;
+export const MAX_REFRESH_DELAY_MS = 10 * SECOND_MS;
 
 /**
  * Listens while the app is in the foreground and online, and refreshes the

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { createClient, getPatcher } from 'webdav';
 
+import { MINUTE_MS } from '../../constants/time';
 import {
   isSecureUrl,
   type WebDavLogin,
@@ -14,7 +15,7 @@ import {
 const DIRECTORY_PATH = '/Nightreel';
 // Nextcloud reserves the more usual ".part".
 const UPLOAD_SUFFIX = '.upload';
-const REQUEST_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_MS = MINUTE_MS;
 
 const NOT_FOUND = 404;
 const METHOD_NOT_ALLOWED = 405;

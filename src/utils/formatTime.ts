@@ -1,5 +1,16 @@
 import { formatShortDate, toCalendarDate } from './calendarDate';
 
+/** Returns "08:05". */
+export function formatTimeOfDay({
+  hour,
+  minute,
+}: {
+  hour: number;
+  minute: number;
+}): string {
+  return [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
+}
+
 /** Returns "at 18:20" for a `timestamp` on `today`, else "on 25 Nov". */
 export function formatSavedTime(timestamp: number, today: string): string {
   const time = new Date(timestamp);
@@ -7,7 +18,5 @@ export function formatSavedTime(timestamp: number, today: string): string {
   if (date !== today) {
     return `on ${formatShortDate(date, today)}`;
   }
-  const hours = String(time.getHours()).padStart(2, '0');
-  const minutes = String(time.getMinutes()).padStart(2, '0');
-  return `at ${hours}:${minutes}`;
+  return `at ${formatTimeOfDay({ hour: time.getHours(), minute: time.getMinutes() })}`;
 }

@@ -1,4 +1,4 @@
-import { formatSavedTime } from './formatSavedTime';
+import { formatSavedTime } from './formatTime';
 
 const TIMESTAMP = new Date(2026, 10, 26, 8, 5).getTime();
 
