@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 
 import { ScrollContent } from '../components/common/ScrollContent';
+import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
-import { StepHeading } from '../components/onboarding/StepHeading';
 import { CityPicker } from '../components/profile/CityPicker';
 import type { OnboardingScreenProps } from '../routes/types';
 import type { OnboardingAnswers } from '../runtime/completeOnboarding';
@@ -28,7 +28,7 @@ export function OnboardingCityScreen({
       onSkip={skipStep}
     >
       <ScrollContent>
-        <StepHeading
+        <OnboardingHeading
           title="Rainy night or heatwave?"
           message="Add your city for picks that suit the weather."
         />

@@ -6,8 +6,8 @@ import { DebouncedSearchField } from '../components/common/DebouncedSearchField'
 import { reportSaveFailure } from '../components/common/reportSaveFailure';
 import { ImportOffer } from '../components/history/ImportOffer';
 import { LikeGrid } from '../components/onboarding/LikeGrid';
+import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
-import { StepHeading } from '../components/onboarding/StepHeading';
 import { spacing } from '../constants/theme';
 import { useLibrary } from '../hooks/useLibrary';
 import { useRuntime } from '../hooks/useRuntime';
@@ -60,7 +60,7 @@ export function OnboardingLikesScreen() {
         region={getValues('selection.region')}
         header={
           <View style={styles.header}>
-            <StepHeading
+            <OnboardingHeading
               title="Pick three you love"
               message="The more you pick, the better your first night."
             />

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 
 import { usePlatforms } from '../api/platforms';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
-import { StepHeading } from '../components/onboarding/StepHeading';
 import { PlatformPicker } from '../components/profile/PlatformPicker';
 import type { PlatformSelection } from '../domain/platformSelection';
 import type { OnboardingScreenProps } from '../routes/types';
@@ -41,7 +41,7 @@ export function OnboardingPlatformsScreen({
       }}
     >
       <ScrollContent>
-        <StepHeading
+        <OnboardingHeading
           title="Where do you watch?"
           message="Pick what you already pay for. We only suggest what you can play tonight."
         />

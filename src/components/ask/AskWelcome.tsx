@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Tv from 'lucide-react-native/icons/tv';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -8,8 +7,7 @@ import { hasAnyPlatform } from '../../domain/offers';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStartConversation } from '../../hooks/useStartConversation';
 import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { ChoosePlatformsNotice } from '../title/ChoosePlatformsNotice';
 import { PosterStack } from '../title/PosterStack';
 import { ChatLayout } from './ChatLayout';
 import { DataDisclosure } from './DataDisclosure';
@@ -51,19 +49,10 @@ export function AskWelcome() {
         {hasPlatforms ? (
           <StarterPrompts onSelect={startConversation} />
         ) : (
-          <Notice
-            icon={Tv}
-            tone="info"
+          <ChoosePlatformsNotice
             title="Where do you watch?"
             message="I only suggest what you can play."
-          >
-            <Button
-              label="Choose platforms"
-              variant="tinted"
-              size="compact"
-              onPress={() => navigation.navigate('Platforms')}
-            />
-          </Notice>
+          />
         )}
       </ScrollView>
       <DataDisclosure />

@@ -6,11 +6,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
-import { useLibrary } from '../../hooks/useLibrary';
-import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
+import { useWatchlistToggle } from '../../hooks/useWatchlistToggle';
 import type { Title } from '../../types/catalogue';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
@@ -64,8 +63,7 @@ interface SuggestionCardProps {
 export function SuggestionCard({ title, reason, onSkip }: SuggestionCardProps) {
   const openTitle = useOpenTitle();
   const openRatingSheet = useRatingSheet();
-  const { addToWatchlist, removeFromWatchlist } = useLibraryActions();
-  const isSaved = useLibrary(library => library.watchlist.has(title.id));
+  const { isSaved, toggleSaved } = useWatchlistToggle(title);
   const { platform } = usePlayableOffer(title);
 
   return (
@@ -106,9 +104,7 @@ export function SuggestionCard({ title, reason, onSkip }: SuggestionCardProps) {
             label={isSaved ? 'Saved' : 'Watchlist'}
             titleName={title.name}
             isActive={isSaved}
-            onPress={() =>
-              isSaved ? removeFromWatchlist(title.id) : addToWatchlist(title)
-            }
+            onPress={toggleSaved}
           />
           <CardAction
             icon={SkipForward}

@@ -145,7 +145,7 @@ export function Sheet({
               onPress={() => onClose()}
               style={StyleSheet.absoluteFill}
             />
-            <FooterContext.Provider value={footerView}>
+            <FooterContext value={footerView}>
               <BottomSheet
                 ref={sheetRef}
                 accessible={false}
@@ -171,7 +171,7 @@ export function Sheet({
                   </View>
                 </BottomSheetScrollView>
               </BottomSheet>
-            </FooterContext.Provider>
+            </FooterContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

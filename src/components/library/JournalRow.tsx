@@ -33,7 +33,7 @@ function describeEntry({ title, entry }: JournalRowProps, today: string) {
     .join(', ');
 }
 
-export const JournalRow = memo(function JournalRowContent({
+export const JournalRow = memo(function MemoizedJournalRow({
   title,
   entry,
 }: JournalRowProps) {

@@ -1,5 +1,4 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import type { JournalSort, WatchlistSort } from '../../domain/libraryItems';
@@ -7,10 +6,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
 import type { Setting } from '../../store/settingsStore';
 import { FilterChip } from '../common/FilterChip';
-import { Icon } from '../common/Icon';
+import { OptionRow } from '../common/OptionRow';
 import { reportSaveFailure } from '../common/reportSaveFailure';
 import { SettingsGroup } from '../common/SettingsGroup';
-import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
 
 const SORT_LABELS: Record<WatchlistSort | JournalSort, string> = {
@@ -55,22 +53,14 @@ export function SortChip<Sort extends WatchlistSort | JournalSort>({
         onClose={() => setIsSheetVisible(false)}
       >
         <SettingsGroup>
-          {sorts.map(sort => {
-            const label = SORT_LABELS[sort];
-            const isSelected = sort === currentSort;
-            return (
-              <SettingsRow
-                key={sort}
-                label={label}
-                accessibilityLabel={isSelected ? `${label}, selected` : label}
-                hasChevron={false}
-                trailing={
-                  isSelected && <Icon icon={Check} color="accentText" />
-                }
-                onPress={() => selectSort(sort)}
-              />
-            );
-          })}
+          {sorts.map(sort => (
+            <OptionRow
+              key={sort}
+              label={SORT_LABELS[sort]}
+              isSelected={sort === currentSort}
+              onPress={() => selectSort(sort)}
+            />
+          ))}
         </SettingsGroup>
       </Sheet>
     </>

@@ -17,7 +17,7 @@ import { SwipeableRow } from './SwipeableRow';
 
 export const WATCHLIST_POSTER_WIDTH = 62;
 
-export const WatchlistRow = memo(function WatchlistRowContent({
+export const WatchlistRow = memo(function MemoizedWatchlistRow({
   title,
 }: {
   title: Title;

@@ -11,7 +11,7 @@ import { ScalePressable } from '../common/ScalePressable';
 import { Poster } from '../title/Poster';
 
 /** Toggles `title` in the onboarding form's `likedTitles`. */
-export const LikePoster = memo(function LikePosterView({
+export const LikePoster = memo(function MemoizedLikePoster({
   title,
   width,
 }: {

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -9,10 +8,10 @@ import { useCitySearch } from '../../hooks/useCitySearch';
 import type { City } from '../../types/city';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { OptionRow } from '../common/OptionRow';
 import { RetryRow } from '../common/RetryRow';
 import { SearchField } from '../common/SearchField';
 import { SettingsGroup } from '../common/SettingsGroup';
-import { SettingsRow } from '../common/SettingsRow';
 import { WeatherPreview } from './WeatherPreview';
 
 interface CityPickerProps {
@@ -57,23 +56,17 @@ export function CityPicker({ city, region, onChange }: CityPickerProps) {
       )}
       {listedCities.length > 0 && (
         <SettingsGroup>
-          {listedCities.map(listedCity => {
-            const isSelected =
-              city !== null && getCityKey(city) === getCityKey(listedCity);
-            return (
-              <SettingsRow
-                key={getCityKey(listedCity)}
-                label={listedCity.name}
-                value={listedCity.area}
-                accessibilityLabel={`${listedCity.name}, ${listedCity.area}${isSelected ? ', selected' : ''}`}
-                hasChevron={false}
-                trailing={
-                  isSelected && <Icon icon={Check} color="accentText" />
-                }
-                onPress={() => selectCity(listedCity)}
-              />
-            );
-          })}
+          {listedCities.map(listedCity => (
+            <OptionRow
+              key={getCityKey(listedCity)}
+              label={listedCity.name}
+              value={listedCity.area}
+              isSelected={
+                city !== null && getCityKey(city) === getCityKey(listedCity)
+              }
+              onPress={() => selectCity(listedCity)}
+            />
+          ))}
         </SettingsGroup>
       )}
       <WeatherPreview />

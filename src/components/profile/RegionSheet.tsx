@@ -1,11 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
-
 import { useRegions } from '../../api/platforms';
-import { Icon } from '../common/Icon';
 import { LoadingView } from '../common/LoadingView';
+import { OptionRow } from '../common/OptionRow';
 import { RetryRow } from '../common/RetryRow';
 import { SettingsGroup } from '../common/SettingsGroup';
-import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
 import { Skeleton } from '../common/Skeleton';
 
@@ -34,14 +31,10 @@ export function RegionSheet({
       {regions && (
         <SettingsGroup>
           {regions.map(({ code, name }) => (
-            <SettingsRow
+            <OptionRow
               key={code}
               label={name}
-              accessibilityLabel={code === region ? `${name}, selected` : name}
-              hasChevron={false}
-              trailing={
-                code === region && <Icon icon={Check} color="accentText" />
-              }
+              isSelected={code === region}
               onPress={() => selectRegion(code)}
             />
           ))}

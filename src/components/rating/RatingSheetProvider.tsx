@@ -20,7 +20,7 @@ export function RatingSheetProvider({ children }: { children: ReactNode }) {
   }, []);
 
   return (
-    <RatingSheetContext.Provider value={openRatingSheet}>
+    <RatingSheetContext value={openRatingSheet}>
       {children}
       {request && (
         <RatingSheet
@@ -30,6 +30,6 @@ export function RatingSheetProvider({ children }: { children: ReactNode }) {
           onClose={() => setVisible(false)}
         />
       )}
-    </RatingSheetContext.Provider>
+    </RatingSheetContext>
   );
 }

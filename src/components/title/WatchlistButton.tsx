@@ -1,8 +1,7 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { useLibrary } from '../../hooks/useLibrary';
-import { useLibraryActions } from '../../hooks/useLibraryActions';
+import { useWatchlistToggle } from '../../hooks/useWatchlistToggle';
 import type { Title } from '../../types/catalogue';
 import { Button, type ButtonProps } from '../common/Button';
 
@@ -15,8 +14,7 @@ interface WatchlistButtonProps extends Pick<
 
 /** Adds the title to the watchlist, or removes it. */
 export function WatchlistButton({ title, ...props }: WatchlistButtonProps) {
-  const isSaved = useLibrary(library => library.watchlist.has(title.id));
-  const { addToWatchlist, removeFromWatchlist } = useLibraryActions();
+  const { isSaved, toggleSaved } = useWatchlistToggle(title);
 
   return (
     <Button
@@ -27,9 +25,7 @@ export function WatchlistButton({ title, ...props }: WatchlistButtonProps) {
       }
       icon={isSaved ? BookmarkCheck : Plus}
       variant={isSaved ? 'tinted' : 'secondary'}
-      onPress={() =>
-        isSaved ? removeFromWatchlist(title.id) : addToWatchlist(title)
-      }
+      onPress={toggleSaved}
     />
   );
 }

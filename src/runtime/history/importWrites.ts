@@ -22,6 +22,7 @@ import {
 } from '../../domain/history/importPlan';
 import type { HistorySource } from '../../types/history';
 import type { LibraryChange } from '../../types/records';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import type { AppRuntime } from '../appRuntime';
 import { reloadConversations } from '../ask/conversationQueries';
 import { digestKeys } from '../notifications/digestKeys';
@@ -91,9 +92,9 @@ export async function applyImportPlan(
   });
   // This is the largest write, and only a cache: if it fails, the lists fetch their titles.
   const titles = matched.map(({ title }) => title);
-  void Promise.allSettled([
+  void ignoreFailure(
     runtime.titleCache.saveTitles(titles, getProfile(runtime).region),
-  ]);
+  );
 }
 
 /** Keeps the entries, chats and preferences that the viewer has changed since. */

@@ -10,10 +10,10 @@ import {
 } from '../../database/digests';
 import { selectImportLog } from '../../database/importLog';
 import { listRestoredChanges, type Backup } from '../../domain/history/backup';
-import { profileSetting } from '../../store/viewerSettings';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import type { AppRuntime } from '../appRuntime';
 import { getReferencedTitleIds } from '../ask/conversationQueries';
-import { getProfile, getToday } from '../viewer';
+import { getProfile, getToday, isOnboardingComplete } from '../viewer';
 import {
   commitChanges,
   reloadRestoredTables,
@@ -73,7 +73,7 @@ export async function restoreBackup(
   { includesPreferences }: { includesPreferences: boolean },
 ): Promise<void> {
   const changes = listRestoredChanges(backup, runtime.library.state.getState());
-  const isOnboarded = runtime.settings.getValue(profileSetting) !== null;
+  const isOnboarded = isOnboardingComplete(runtime);
   await commitChanges(runtime, changes, async (transaction, undoChanges) => {
     const { baseline } = await selectImportLog(transaction);
     return {
@@ -105,5 +105,5 @@ export async function restoreBackup(
   }
   await reloadRestoredTables(runtime);
   // Offline, the titles are fetched when a screen needs them.
-  void Promise.allSettled([fetchReferencedTitles(runtime, backup)]);
+  void ignoreFailure(fetchReferencedTitles(runtime, backup));
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 
-export function StepHeading({
+export function OnboardingHeading({
   title,
   message,
 }: {
