@@ -13,6 +13,7 @@ from pathlib import Path
 
 import httpx
 
+from evaluation.client import create_client
 from evaluation.datasets import read_rows
 from evaluation.history_export import ExportRow, generate_export
 from nightreel.history.schemas import (
@@ -22,7 +23,6 @@ from nightreel.history.schemas import (
     TitleMatchRequest,
 )
 
-TIMEOUT_SECONDS = 120
 OUTCOMES = ("matched", "wrong", "needs a choice", "not found")
 
 
@@ -66,7 +66,7 @@ def main() -> None:
     rows = generate_export(read_rows(arguments.feed_file), arguments.row_count, arguments.seed)
     if arguments.output:
         write_imdb_ratings(rows, arguments.output)
-    with httpx.Client(base_url=arguments.server_url, timeout=TIMEOUT_SECONDS) as client:
+    with create_client(arguments.server_url) as client:
         start_time = time.perf_counter()
         matches = fetch_matches(client, rows)
         elapsed_seconds = time.perf_counter() - start_time

@@ -3,12 +3,10 @@
 import datetime
 from collections.abc import Callable
 
-import httpx
-
+from evaluation.client import create_client
 from nightreel.assistant.schemas import AssistantReply
 from nightreel.catalogue.platforms import list_platforms
 
-TIMEOUT_SECONDS = 120
 REGION = "US"
 DATE = datetime.date(2022, 5, 20)
 
@@ -17,7 +15,7 @@ ReplyFetcher = Callable[[str], AssistantReply]
 
 def create_reply_fetcher(server_url: str) -> ReplyFetcher:
     """The viewer has every platform of `REGION` and no history."""
-    client = httpx.Client(base_url=server_url, timeout=TIMEOUT_SECONDS)
+    client = create_client(server_url)
     context = {
         "likedTitleIds": [],
         "watchedTitleIds": [],

@@ -11,10 +11,10 @@ from statistics import fmean, stdev
 
 import httpx
 
+from evaluation.client import create_client
 from evaluation.datasets import read_rows
 
 CUTOFF = 10
-TIMEOUT_SECONDS = 120
 
 
 def compute_ndcg(ranked_ids: Sequence[str], relevant_ids: Collection[str]) -> float:
@@ -39,7 +39,7 @@ def main() -> None:
     parser.add_argument("labels_file", type=Path)
     arguments = parser.parse_args()
 
-    with httpx.Client(base_url=arguments.server_url, timeout=TIMEOUT_SECONDS) as client:
+    with create_client(arguments.server_url) as client:
         scores = [
             compute_ndcg(fetch_similar_ids(client, row["titleId"]), row["relevantTitleIds"])
             for row in read_rows(arguments.labels_file)

@@ -1,11 +1,9 @@
 """Catalogue routes."""
 
-from http import HTTPStatus
-
 from flask import Blueprint
 
-from nightreel.api.errors import ApiError
 from nightreel.api.operations import api_operation
+from nightreel.catalogue.errors import TitleNotFoundError
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION, REGIONS, list_platforms
 from nightreel.catalogue.schemas import (
     BatchQuery,
@@ -83,5 +81,5 @@ def get_title(title_id: str, query: RegionQuery) -> Title:
     """Get one title."""
     titles = get_services().catalogue.get_titles([title_id], query.region)
     if not titles:
-        raise ApiError(HTTPStatus.NOT_FOUND, "title_not_found", "No title has this id.")
+        raise TitleNotFoundError
     return titles[0]

@@ -4,15 +4,9 @@ from collections.abc import Sequence
 
 import numpy as np
 
+from nightreel.prose import add_article, capitalise_first, end_sentence, join_names
 from nightreel.recommendations.snapshot import CatalogueSnapshot
-from nightreel.recommendations.traits import (
-    SharedTraits,
-    add_article,
-    describe_traits,
-    end_sentence,
-    find_shared_traits,
-    join_names,
-)
+from nightreel.recommendations.traits import SharedTraits, describe_traits, find_shared_traits
 
 MAX_NAME_COUNT = 2
 MIN_RESEMBLANCE = 0.55
@@ -65,7 +59,7 @@ def describe_merits(snapshot: CatalogueSnapshot, title_index: int) -> str:
     phrase = add_article(describe_traits(traits, credit))
     rating = snapshot.ratings[title_index]
     rating_sentence = f" Rated {rating:.1f}." if rating >= MIN_QUOTED_RATING else ""
-    return f"{end_sentence(phrase[0].upper() + phrase[1:])}{rating_sentence}"
+    return f"{end_sentence(capitalise_first(phrase))}{rating_sentence}"
 
 
 def find_closest_likes(

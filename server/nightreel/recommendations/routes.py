@@ -9,6 +9,7 @@ from flask import Blueprint
 from nightreel.api.errors import ApiError
 from nightreel.api.operations import api_operation
 from nightreel.api.schemas import PAGE_SIZE, RecommendationRequest
+from nightreel.catalogue.errors import TitleNotFoundError
 from nightreel.catalogue.schemas import OfferQuery, Title, TitlePage
 from nightreel.recommendations.arrays import BoolArray, FloatArray
 from nightreel.recommendations.eligibility import build_availability_mask
@@ -129,7 +130,7 @@ def get_similar_titles(title_id: str, query: OfferQuery) -> TitlePage:
     seed_index = snapshot.index_by_id.get(title_id)
     if seed_index is None:
         if not services.catalogue.get_titles([title_id], query.region):
-            raise ApiError(HTTPStatus.NOT_FOUND, "title_not_found", "No title has this id.")
+            raise TitleNotFoundError
         # The title was just imported, and the next snapshot is still being built.
         return TitlePage(items=[], page=query.page, has_more=False)
     mask = build_related_mask(snapshot, seed_index)

@@ -1,6 +1,5 @@
 """The traits of a title that a reason may name, and their wording."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 from nightreel.recommendations.columns import LabelColumn
@@ -86,20 +85,6 @@ def find_shared_traits(
         moods=intersect_labels(snapshot.moods),
         genres=intersect_labels(snapshot.genres),
     )
-
-
-def join_names(names: Sequence[str]) -> str:
-    """Return "A", "A and B" or "A, B and C"."""
-    return f"{', '.join(names[:-1])} and {names[-1]}" if len(names) > 1 else "".join(names)
-
-
-def add_article(phrase: str) -> str:
-    return f"an {phrase}" if phrase[0] in "aeiou" else f"a {phrase}"
-
-
-def end_sentence(text: str) -> str:
-    """Add a full stop, unless a name such as "Robert Downey Jr." already ends with one."""
-    return text if text.endswith(".") else f"{text}."
 
 
 def _name_genres(traits: SharedTraits, topic: str) -> str:

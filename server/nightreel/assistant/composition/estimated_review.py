@@ -7,8 +7,8 @@ from nightreel.assistant.composition.phrasebook import PHRASES
 from nightreel.assistant.parsing.durations import format_duration
 from nightreel.assistant.parsing.ratings import ADULT_AGE_RATINGS
 from nightreel.catalogue.feed_schemas import Review
+from nightreel.prose import join_names
 from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.traits import join_names
 
 MIN_MUST_SEE_RATING = 8.0
 MIN_MUST_SEE_VOTE_COUNT = 20_000

@@ -17,13 +17,13 @@ from nightreel.assistant.composition.wording import (
     describe_seasons,
     describe_total,
     is_subscribed,
+    join_platform_names,
     list_current_offers,
-    name_platforms,
 )
 from nightreel.assistant.parsing.durations import format_duration
 from nightreel.catalogue.platforms import INCLUDED_OFFER_TYPES
+from nightreel.prose import join_names
 from nightreel.recommendations.reasons import describe_merits
-from nightreel.recommendations.traits import join_names
 
 LANGUAGE_NAMES = Locale("en").languages
 NAMED_CAST_COUNT = 4
@@ -76,7 +76,7 @@ def _answer_availability(context: ReplyContext, details: TitleDetails) -> str:
             context,
             details,
             "on_other_platform" if is_other else "on_own_platform",
-            name_platforms(own),
+            join_platform_names(own),
         )
         leaving_dates = [offer.leaving_on for offer in own if offer.leaving_on]
         if len(leaving_dates) < len(own):
@@ -84,9 +84,9 @@ def _answer_availability(context: ReplyContext, details: TitleDetails) -> str:
         last_day = max(leaving_dates)
         return f"{answer} {render('fact.leaving', date=f'{last_day.day} {last_day:%B}')}"
     if included:
-        return _render_fact(context, details, "elsewhere", name_platforms(included))
+        return _render_fact(context, details, "elsewhere", join_platform_names(included))
     if offers:
-        return _render_fact(context, details, "paid", name_platforms(offers))
+        return _render_fact(context, details, "paid", join_platform_names(offers))
     return render("fact.nowhere", title=details.dated_name)
 
 

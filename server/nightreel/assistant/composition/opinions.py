@@ -10,13 +10,12 @@ from nightreel.assistant.composition.subjects import (
     list_namesake_prompts,
 )
 from nightreel.catalogue.feed_schemas import Review
+from nightreel.prose import add_article, join_names
 from nightreel.recommendations.reasons import find_closest_liked
 from nightreel.recommendations.traits import (
     IMPLIED_MOOD_BY_GENRE,
-    add_article,
     describe_traits,
     find_shared_traits,
-    join_names,
 )
 
 VERDICTS_BEST_FIRST = ("must-see", "worth-it", "mixed", "skip")

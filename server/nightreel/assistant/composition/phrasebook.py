@@ -11,10 +11,6 @@ PHRASES = read_toml("phrases.toml")
 NAME_PROBABILITY = 0.35
 
 
-def capitalise_first(text: str) -> str:
-    return text[:1].upper() + text[1:]
-
-
 class Phrasebook:
     """Equal seeds give equal wording. Only an opening reply uses the viewer's name, and once."""
 

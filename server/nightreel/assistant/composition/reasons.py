@@ -1,8 +1,8 @@
 """The line on each card that says why the title is there."""
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
-from nightreel.assistant.composition.phrasebook import capitalise_first
 from nightreel.assistant.composition.wording import describe_seasons, describe_total
+from nightreel.prose import capitalise_first, join_names
 from nightreel.recommendations.reasons import (
     describe_merits,
     describe_similarity,
@@ -10,7 +10,7 @@ from nightreel.recommendations.reasons import (
     find_closest_likes,
 )
 from nightreel.recommendations.themes import THEMES
-from nightreel.recommendations.traits import SharedTraits, find_shared_traits, join_names
+from nightreel.recommendations.traits import SharedTraits, find_shared_traits
 
 MAX_REASON_LENGTH = 170
 MIN_SHARED_MOOD_COUNT = 2
@@ -88,7 +88,7 @@ def _build_own_reason(context: ReplyContext, details: TitleDetails, liked_index:
     )
 
 
-def _find_telling_likes(context: ReplyContext, title_indices: list[int]) -> dict[int, int]:
+def _find_related_likes(context: ReplyContext, title_indices: list[int]) -> dict[int, int]:
     """Map the first suggestion that has a bond with a liked title to that title."""
     snapshot = context.viewer.snapshot
     closest_likes = find_closest_likes(snapshot, title_indices, context.viewer.liked_indices)
@@ -104,7 +104,7 @@ def build_reasons(context: ReplyContext, suggestions: list[TitleDetails]) -> dic
     if context.request.subjects:
         reasons = {item.index: _build_similar_reason(context, item) for item in suggestions}
         return {index: reason for index, reason in reasons.items() if reason}
-    likes = _find_telling_likes(context, [item.index for item in suggestions])
+    likes = _find_related_likes(context, [item.index for item in suggestions])
     return {
         item.index: _build_own_reason(context, item, likes.get(item.index)) for item in suggestions
     }

@@ -1,15 +1,15 @@
 """Words a list of suggestions, or the lack of one. The text neither names nor counts cards."""
 
 from nightreel.assistant.composition.draft import Draft, ReplyContext, TitleDetails
-from nightreel.assistant.composition.phrasebook import PHRASES, capitalise_first
+from nightreel.assistant.composition.phrasebook import PHRASES
 from nightreel.assistant.composition.prompts import list_refinement_prompts
 from nightreel.assistant.composition.reasons import build_reasons
 from nightreel.assistant.composition.subjects import describe_assumption, list_namesake_prompts
 from nightreel.assistant.composition.wording import (
     UNNAMED_HEAD,
+    describe_criteria,
     describe_exclusions,
     describe_request,
-    describe_wishes,
 )
 from nightreel.assistant.parsing.topics import FREE_TOPIC_LABEL
 from nightreel.assistant.parsing.vocabulary import get_criterion
@@ -18,7 +18,7 @@ from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Shortfall
 from nightreel.assistant.retrieval.grading import list_own_platform_ids
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
-from nightreel.recommendations.traits import join_names
+from nightreel.prose import capitalise_first, join_names
 
 REMARK_GROUPS: tuple[Group, ...] = ("occasion", "audience", "acclaim", "genre", "mood", "kind")
 
@@ -68,7 +68,7 @@ def compose_suggestions(
     moment: Moment | None,
 ) -> Draft:
     request, render = context.request, context.phrases.render_phrase
-    description, exclusions = describe_wishes(request), describe_exclusions(request)
+    description, exclusions = describe_criteria(request), describe_exclusions(request)
     titles = join_names([seed.title.name for seed in seeds])
     return Draft(
         sentences=[
@@ -90,7 +90,7 @@ def compose_suggestions(
     )
 
 
-def _name_relaxation(criterion: Criterion) -> str:
+def _describe_relaxation(criterion: Criterion) -> str:
     is_named_topic = criterion.group == "topic" and criterion.label != FREE_TOPIC_LABEL
     if criterion.is_negated or is_named_topic or criterion.group not in PHRASES["group_names"]:
         return f"“{criterion.display_label}”"
@@ -130,7 +130,7 @@ def compose_shortfall(
             [explanation, phrases.render_phrase("shortfall.try_again")],
             phrases.list_prompts("start"),
         )
-    constraint = _name_relaxation(shortfall.relaxable)
+    constraint = _describe_relaxation(shortfall.relaxable)
     offer_key = "shortfall.offer" if shortfall.is_sufficient else "shortfall.partial_offer"
     return Draft(
         [explanation, phrases.render_phrase(offer_key, constraint=constraint)],

@@ -6,14 +6,14 @@ from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
 from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.request import Criterion
 from nightreel.assistant.retrieval.grading import grade_criterion
+from nightreel.prose import join_names
 from nightreel.recommendations.reasons import describe_merits
-from nightreel.recommendations.traits import join_names
 
 # These describe how a title was made, which spoils nothing.
 FORMAL_TOPICS = [get_criterion("black and white"), get_criterion("based on a book")]
 
 
-def _meets(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> bool:
+def _meets_criterion(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> bool:
     return bool(grade_criterion(context.viewer, criterion)[details.index])
 
 
@@ -28,10 +28,14 @@ def _judge_age(context: ReplyContext, details: TitleDetails, criterion: Criterio
         entry = "no_age_rating"
     elif criterion.group == "certificate":
         entry = "age_rating"
-    elif _meets(context, details, criterion):
+    elif _meets_criterion(context, details, criterion):
         entry = "suitable"
     else:
-        entry = "borderline" if _meets(context, details, get_criterion("kid")) else "unsuitable"
+        entry = (
+            "borderline"
+            if _meets_criterion(context, details, get_criterion("kid"))
+            else "unsuitable"
+        )
     return _render_trait(
         context, details, entry, age_rating=details.title.age_rating, label=criterion.label
     )
@@ -41,7 +45,7 @@ def _judge_person(context: ReplyContext, details: TitleDetails, criterion: Crite
     name = (criterion.list_labels("directors") + criterion.list_labels("cast"))[0]
     snapshot = context.viewer.snapshot
     names = snapshot.directors.get_labels(details.index) + snapshot.cast.get_labels(details.index)
-    if _meets(context, details, criterion):
+    if _meets_criterion(context, details, criterion):
         return _render_trait(context, details, "confirmed_credit", label=criterion.label)
     return _render_trait(
         context,
@@ -58,7 +62,7 @@ def _judge_topic(context: ReplyContext, details: TitleDetails, criterion: Criter
     if theme_ids := criterion.list_labels("stated_themes"):
         is_confirmed = theme_ids[0] in snapshot.stated_themes.get_labels(details.index)
     else:
-        is_confirmed = criterion in FORMAL_TOPICS and _meets(context, details, criterion)
+        is_confirmed = criterion in FORMAL_TOPICS and _meets_criterion(context, details, criterion)
     if is_confirmed:
         return _render_trait(context, details, "yes", label=criterion.label)
     overview = details.title.overview or describe_merits(snapshot, details.index)
@@ -67,11 +71,15 @@ def _judge_topic(context: ReplyContext, details: TitleDetails, criterion: Criter
 
 def _judge_mood(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
     # Ruling a mood out is stricter than asking for it, which leaves room for "partly".
-    entry = "no" if _meets(context, details, replace(criterion, is_negated=True)) else "partly"
+    entry = (
+        "no"
+        if _meets_criterion(context, details, replace(criterion, is_negated=True))
+        else "partly"
+    )
     verdict = _render_trait(
         context,
         details,
-        "yes" if _meets(context, details, criterion) else entry,
+        "yes" if _meets_criterion(context, details, criterion) else entry,
         label=criterion.label,
     )
     if not details.title.moods:
@@ -84,9 +92,9 @@ def _judge_mood(context: ReplyContext, details: TitleDetails, criterion: Criteri
     )
 
 
-def _judge_other(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
+def _judge_criterion(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
     merits = describe_merits(context.viewer.snapshot, details.index)
-    entry = "confirmed" if _meets(context, details, criterion) else "denied"
+    entry = "confirmed" if _meets_criterion(context, details, criterion) else "denied"
     return _render_trait(context, details, entry, merits=merits[0].lower() + merits[1:])
 
 
@@ -102,4 +110,4 @@ JUDGE_BY_GROUP = {
 def answer_trait(context: ReplyContext, details: TitleDetails) -> str:
     request = context.request
     criterion = (request.select_criteria("audience", "person") or request.criteria)[0]
-    return JUDGE_BY_GROUP.get(criterion.group, _judge_other)(context, details, criterion)
+    return JUDGE_BY_GROUP.get(criterion.group, _judge_criterion)(context, details, criterion)

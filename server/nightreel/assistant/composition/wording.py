@@ -8,7 +8,7 @@ from nightreel.assistant.parsing.topics import FREE_TOPIC_LABEL
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.catalogue.schemas import Availability, Title
-from nightreel.recommendations.traits import join_names
+from nightreel.prose import join_names
 
 ADJECTIVE_GROUPS: tuple[Group, ...] = ("acclaim", "mood", "origin")
 SUFFIX_GROUPS: tuple[Group, ...] = (
@@ -60,7 +60,7 @@ def _describe_suffix(request: Request, group: Group) -> str:
     return _join_labels(criteria, labels[:1] + shortened, " and ")
 
 
-def describe_wishes(request: Request) -> str:
+def describe_criteria(request: Request) -> str:
     """Return "tense Korean thrillers from the 2000s", or "" when nothing is required."""
     suffixes = [_describe_suffix(request, group) for group in SUFFIX_GROUPS]
     description = " ".join(filter(None, [_describe_head(request), *suffixes]))
@@ -72,7 +72,7 @@ def describe_exclusions(request: Request) -> str:
 
 
 def describe_request(request: Request) -> str:
-    wishes = describe_wishes(request) or UNNAMED_HEAD
+    wishes = describe_criteria(request) or UNNAMED_HEAD
     exclusions = describe_exclusions(request)
     return f"{wishes}, leaving out {exclusions}" if exclusions else wishes
 
@@ -101,7 +101,7 @@ def is_subscribed(offer: Availability, context: ViewerContext) -> bool:
     )
 
 
-def name_platforms(offers: Sequence[Availability]) -> str:
+def join_platform_names(offers: Sequence[Availability]) -> str:
     return join_names(
         list(dict.fromkeys(PLATFORMS_BY_ID[offer.platform_id].name for offer in offers))
     )

@@ -20,7 +20,7 @@ def consume_card_positions(utterance: Utterance) -> tuple[int, ...]:
     return tuple(position for _, position in sorted(positions))
 
 
-def _points_at_focus(message: ParsedMessage) -> bool:
+def _refers_to_focus(message: ParsedMessage) -> bool:
     is_question = bool(message.fact_topic) or message.has_cue("opinion", "compare")
     if message.has_cue("pronoun"):
         return is_question or message.has_cue("similar", "yes_no_question")
@@ -40,7 +40,7 @@ def find_subjects(
             listed_indices[item] for item in message.card_positions if -count <= item < count
         ]
         return (*message.mentions, *map(TitleMention, indices))
-    if not _points_at_focus(message):
+    if not _refers_to_focus(message):
         return ()
     indices = list(listed_indices if message.has_cue("compare") else focus_indices[:1])
     return tuple(map(TitleMention, indices))

@@ -28,16 +28,16 @@ def parse_relaxation(message: ParsedMessage, previous: Request | None) -> Reques
         return None
     return replace(
         previous,
-        criteria=_unlink_orphans(kept, previous.criteria),
+        criteria=_clear_dangling_alternatives(kept, previous.criteria),
         unknown_title="",
         is_follow_up=True,
     )
 
 
-def _unlink_orphans(
+def _clear_dangling_alternatives(
     kept: Sequence[Criterion], original: Sequence[Criterion]
 ) -> tuple[Criterion, ...]:
-    """An alternative to a criterion that has gone is an alternative to nothing."""
+    """Clear `is_alternative` on each criterion whose predecessor is not in `kept`."""
     return tuple(
         replace(
             item, is_alternative=item.is_alternative and original[original.index(item) - 1] in kept
@@ -54,7 +54,7 @@ def _is_refinement(message: ParsedMessage) -> bool:
     return message.has_cue("refine", "more") or bool(message.comparatives or message.lifted_groups)
 
 
-def _starts_again(previous: Request, message: ParsedMessage) -> bool:
+def _starts_new_request(previous: Request, message: ParsedMessage) -> bool:
     if message.has_cue("reset"):
         return True
     if message.has_cue("restart") and not message.has_cue("refine"):
@@ -89,9 +89,11 @@ def _changes_subject(previous: Request, message: ParsedMessage) -> bool:
     return is_replaced or (had_subject and names_subject)
 
 
-def carry_over(previous: Request | None, message: ParsedMessage, *, has_new_seed: bool) -> Request:
+def inherit_request(
+    previous: Request | None, message: ParsedMessage, *, has_new_seed: bool
+) -> Request:
     """Return the part of `previous` that still holds after `message`."""
-    if previous is None or _starts_again(previous, message):
+    if previous is None or _starts_new_request(previous, message):
         return Request("recommend")
     # After a question about a title, only a refinement such as "something lighter" starts from it.
     is_unanswered = bool(previous.subjects) and not previous.rejected_indices
@@ -109,8 +111,8 @@ def carry_over(previous: Request | None, message: ParsedMessage, *, has_new_seed
     return Request("recommend", lasting, rejected_indices=rejected_indices)
 
 
-def _conflicts(earlier: Criterion, later: Criterion) -> bool:
-    """Return whether `later` takes back `earlier`, or asks for a kind that rules it out."""
+def _overrides_criterion(earlier: Criterion, later: Criterion) -> bool:
+    """Return whether `later` has the conditions of `earlier`, or an incompatible kind."""
     if earlier.any_of == later.any_of:
         return True
     if earlier.is_negated or later.is_negated:
@@ -134,6 +136,6 @@ def merge_criteria(
         for item in earlier
         if item.group not in message.lifted_groups
         and (item.is_negated or item.group not in replaced_groups)
-        and not any(_conflicts(item, other) for other in later)
+        and not any(_overrides_criterion(item, other) for other in later)
     ]
-    return (*_unlink_orphans(kept, earlier), *later)
+    return (*_clear_dangling_alternatives(kept, earlier), *later)

@@ -6,7 +6,7 @@ from dataclasses import replace
 from nightreel.assistant.parsing.comparatives import resolve_comparative
 from nightreel.assistant.parsing.parsed_message import ParsedMessage
 from nightreel.assistant.parsing.people import build_person_criterion
-from nightreel.assistant.parsing.refinement import carry_over, merge_criteria
+from nightreel.assistant.parsing.refinement import inherit_request, merge_criteria
 from nightreel.assistant.request import Criterion, Request, TitleMention
 from nightreel.recommendations.snapshot import CatalogueSnapshot
 
@@ -75,7 +75,7 @@ def parse_search(
     is_seen_only = message.has_cue("seen") and not message.has_cue("liking", "similar")
     seeds = tuple(item for item in subjects if not (item.is_negated or is_seen_only))
     unknown_title = "" if is_seen_only else message.unknown_title
-    base = carry_over(previous, message, has_new_seed=bool(seeds or unknown_title))
+    base = inherit_request(previous, message, has_new_seed=bool(seeds or unknown_title))
     bounds = [resolve_comparative(name, snapshot, focus_indices) for name in message.comparatives]
     criteria = merge_criteria(base.criteria, [*message.criteria, *bounds], message)
     # Without its title, "a film like Zorblax" has nothing left to go on.

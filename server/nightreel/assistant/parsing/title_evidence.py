@@ -23,14 +23,14 @@ TAIL = 1.5
 WHOLE_MESSAGE = 2.5
 OPEN_ENDING = -1.5
 VETO = -math.inf
-ON_SHOW = 1.5
+DISPLAYED_TITLE = 1.5
 CAPITALS = 2.0
 DISTINCTIVE_WORDS = 1.0
-EVERYDAY_WORDS = -1.5
-EVERYDAY_EXPRESSION = -0.5
+COMMON_WORDS = -1.5
+COMMON_EXPRESSION = -0.5
 MODIFIER = -3.0
 SHORTENED_NAME = -0.5
-FAME_BY_MIN_VOTE_COUNT = {250_000: 1.5, 50_000: 1.0, 10_000: 0.5, 2_000: 0.0, 0: -0.5}
+POPULARITY_BY_MIN_VOTE_COUNT = {250_000: 1.5, 50_000: 1.0, 10_000: 0.5, 2_000: 0.0, 0: -0.5}
 MIN_FAMOUS_VOTE_COUNT = 100_000
 
 PLACEHOLDER_WORDS = frozenset(WORD_LISTS["placeholders"].split())
@@ -85,7 +85,7 @@ class MessageLayout:
             return VETO if self._starts_longer_name(span) else 0
         return OPEN_ENDING if len(span.positions) > 1 and is_common_word(token.word) else VETO
 
-    def _splits(self, span: Span, matches: Sequence[PhraseMatch | PersonMatch]) -> bool:
+    def _splits_match(self, span: Span, matches: Sequence[PhraseMatch | PersonMatch]) -> bool:
         edges = (span.start, span.end)
         return any(match.span.start < edge < match.span.end for match in matches for edge in edges)
 
@@ -97,7 +97,7 @@ class MessageLayout:
             return DISTINCTIVE_WORDS * ((len(words) > 1 or is_rare) + (len(words) > 2))
         name_span = Span(span.end - len(words), span.end)
         if len(words) > 1 and not any(match.span == name_span for match in self.phrases):
-            return EVERYDAY_EXPRESSION
+            return COMMON_EXPRESSION
         group_by_start = {
             match.span.start: match.criterion.group for match in self.phrases if match.criterion
         }
@@ -105,15 +105,15 @@ class MessageLayout:
         is_questioned = self.lead_by_position.get(span.start, 0) >= QUESTION_LEAD
         if group_by_start.get(span.end) in ("kind", "genre"):
             return MODIFIER - TAIL
-        return MODIFIER if is_criterion and not is_questioned else EVERYDAY_WORDS
+        return MODIFIER if is_criterion and not is_questioned else COMMON_WORDS
 
-    def _is_something_else(self, span: Span, vote_count: int, *, is_surname: bool) -> bool:
+    def _has_better_reading(self, span: Span, vote_count: int, *, is_surname: bool) -> bool:
         """Return whether `span` is better read as a person, a phrase or an everyday expression."""
         tokens = self.utterance.tokens[span.start : span.end]
         is_capitalised = any(token.is_capitalised for token in tokens)
         is_famous = vote_count >= MIN_FAMOUS_VOTE_COUNT
-        if self._splits(span, self.people) or (
-            self._splits(span, self.phrases) and not is_capitalised
+        if self._splits_match(span, self.people) or (
+            self._splits_match(span, self.phrases) and not is_capitalised
         ):
             return True
         if span.start in self.topic_positions and not is_capitalised:
@@ -132,7 +132,7 @@ class MessageLayout:
         """Return the evidence for a title at `span`, apart from any year that follows it."""
         if self._is_quoted(span):
             return MIN_EVIDENCE
-        if self._is_something_else(span, vote_count, is_surname=is_surname):
+        if self._has_better_reading(span, vote_count, is_surname=is_surname):
             return VETO
         tokens = self.utterance.tokens[span.start : span.end]
         is_whole_message = len(tokens) == len(self.utterance.tokens)
@@ -140,7 +140,11 @@ class MessageLayout:
             max(self.lead_by_position.get(span.start, 0), WHOLE_MESSAGE * is_whole_message)
             + CAPITALS * any(token.is_capitalised for token in tokens)
             + SHORTENED_NAME * (not is_full_name)
-            + next(value for limit, value in FAME_BY_MIN_VOTE_COUNT.items() if vote_count >= limit)
+            + next(
+                value
+                for limit, value in POPULARITY_BY_MIN_VOTE_COUNT.items()
+                if vote_count >= limit
+            )
             + self._weigh_words(span)
             + self._weigh_ending(span)
         )

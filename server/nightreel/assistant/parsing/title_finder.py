@@ -8,9 +8,9 @@ from nightreel.assistant.catalogue_index import get_name_index
 from nightreel.assistant.parsing.cues import NAME_CUES
 from nightreel.assistant.parsing.people import find_full_names, has_person_cue
 from nightreel.assistant.parsing.title_evidence import (
+    DISPLAYED_TITLE,
     LIKING_LEAD,
     MIN_EVIDENCE,
-    ON_SHOW,
     PLACEHOLDER_WORDS,
     QUESTION_LEAD,
     MessageLayout,
@@ -137,7 +137,7 @@ class TitleFinder:
         shown_indices = [index for index in title_indices if index in self._shown_indices]
         best_index = (shown_indices or title_indices)[0]
         name_key = build_name_key(snapshot.names[best_index])
-        evidence = ON_SHOW * bool(shown_indices) + self._layout.weigh_span(
+        evidence = DISPLAYED_TITLE * bool(shown_indices) + self._layout.weigh_span(
             span,
             int(snapshot.vote_counts[best_index]),
             is_full_name=name_key == key,

@@ -47,7 +47,7 @@ class Ranking:
     """Set when the moment changed the first title."""
 
 
-def _is_open(request: Request) -> bool:
+def _is_open_request(request: Request) -> bool:
     film = get_criterion("film")
     return all(item.group in ("runtime", "platform") or item == film for item in request.criteria)
 
@@ -64,7 +64,7 @@ def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> Flo
         )
         return np.asarray(scores + TASTE_WEIGHT_WITH_SEED * viewer.scores, dtype=np.float32)
     # Taste settles an open question. A specific one is better served by the best of its kind.
-    taste_share = 1 if _is_open(request) else SPECIFIC_TASTE_SHARE
+    taste_share = 1 if _is_open_request(request) else SPECIFIC_TASTE_SHARE
     if request.avoids_taste:
         taste_share = -1
     scores = taste_share * viewer.scores + (1 - taste_share) * snapshot.quality
@@ -114,7 +114,11 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     if request.subjects:
         return Ranking(select_top(scores, candidates.mask, MAX_CARD_COUNT))
 
-    moment = find_moment(viewer.context) if _is_open(request) and not request.is_follow_up else None
+    moment = (
+        find_moment(viewer.context)
+        if _is_open_request(request) and not request.is_follow_up
+        else None
+    )
     usual_first = select_top(scores, candidates.mask, 1)
     if moment:
         scores += MOMENT_WEIGHT * grade_criterion(viewer, Criterion("occasion", "", moment.any_of))

@@ -81,7 +81,7 @@ def _list_requirements(clauses: list[Clause]) -> list[Clause]:
     return [clause for clause in clauses if not clause.criteria[0].is_preference]
 
 
-def _intersect(mask: BoolArray, clauses: list[Clause]) -> BoolArray:
+def _intersect_clauses(mask: BoolArray, clauses: list[Clause]) -> BoolArray:
     return np.asarray(np.logical_and.reduce([mask, *(clause.mask for clause in clauses)]))
 
 
@@ -94,14 +94,14 @@ def _build_scope_mask(viewer: Viewer, request: Request) -> BoolArray:
     return np.asarray(np.logical_or.reduce(masks) & ~is_seed)
 
 
-def _build_fresh_mask(viewer: Viewer, request: Request) -> BoolArray:
+def _build_unrejected_mask(viewer: Viewer, request: Request) -> BoolArray:
     return viewer.is_eligible & ~build_index_mask(viewer.snapshot, list(request.rejected_indices))
 
 
 def retrieve_candidates(viewer: Viewer, request: Request) -> Candidates:
     clauses = _build_clauses(viewer, request)
-    mask = _build_scope_mask(viewer, request) & _build_fresh_mask(viewer, request)
-    mask = _intersect(mask, _list_requirements(clauses))
+    mask = _build_scope_mask(viewer, request) & _build_unrejected_mask(viewer, request)
+    mask = _intersect_clauses(mask, _list_requirements(clauses))
     preferences = [clause.mask for clause in clauses if clause.criteria[0].is_preference]
     for preference in (*preferences, ~(viewer.snapshot.ratings < POOR_RATING)):
         if (mask & preference).any():
@@ -121,7 +121,7 @@ def _find_relaxation(mask: BoolArray, requirements: list[Clause]) -> tuple[Crite
     for count in range(1, MAX_RELAXED_CLAUSE_COUNT + 1):
         for dropped in combinations(range(min(len(ordered), len(RELAXATION_ORDER))), count):
             kept = [clause for position, clause in enumerate(ordered) if position not in dropped]
-            if _intersect(mask, kept).any():
+            if _intersect_clauses(mask, kept).any():
                 return ordered[dropped[0]].criteria[0], count == 1
     return (ordered[0].criteria[0] if ordered else None), False
 
@@ -129,9 +129,9 @@ def _find_relaxation(mask: BoolArray, requirements: list[Clause]) -> tuple[Crite
 def explain_shortfall(viewer: Viewer, request: Request, candidates: Candidates) -> Shortfall:
     requirements = _list_requirements(candidates.clauses)
     scope = _build_scope_mask(viewer, request)
-    is_match = _intersect(scope, requirements)
+    is_match = _intersect_clauses(scope, requirements)
     shortfall = Shortfall(
-        "absent", *_find_relaxation(scope & _build_fresh_mask(viewer, request), requirements)
+        "absent", *_find_relaxation(scope & _build_unrejected_mask(viewer, request), requirements)
     )
     if (is_match & viewer.is_eligible).any():
         return replace(shortfall, cause="exhausted")
