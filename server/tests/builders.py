@@ -1,6 +1,7 @@
 """Builders of feed lines and request bodies. Keyword arguments are the JSON field names."""
 
 import datetime
+import json
 
 TODAY = datetime.date(2026, 3, 20)
 
@@ -22,6 +23,10 @@ def build_title(title_id, **fields):
         "availability": [build_offer()],
         **fields,
     }
+
+
+def encode_feed(*titles):
+    return "".join(f"{json.dumps(title, ensure_ascii=False)}\n" for title in titles).encode()
 
 
 def build_context(**fields):

@@ -1,16 +1,11 @@
 import gzip
 import io
-import json
 
 import pytest
 
 from nightreel.catalogue.feed_reader import FeedError, FeedLimits, parse_feed, read_lines
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
-from tests.builders import build_offer, build_title
-
-
-def encode_feed(*titles):
-    return "".join(json.dumps(title, ensure_ascii=False) + "\n" for title in titles).encode()
+from tests.builders import build_offer, build_title, encode_feed
 
 
 def read_feed(content, **limits):

@@ -1,7 +1,5 @@
 """Helpers for tests that act as a provider."""
 
-import json
-
 from nightreel.feeds.providers import Provider, create_token, save_provider
 
 
@@ -12,10 +10,6 @@ def add_provider(engine, provider_id, *platform_ids):
         save_provider(connection, Provider(provider_id, email, platform_ids))
         _, token = create_token(connection, provider_id)
     return {"Authorization": f"Bearer {token}"}
-
-
-def encode_feed(*titles):
-    return "".join(f"{json.dumps(title)}\n" for title in titles).encode()
 
 
 class RecordingMailer:

@@ -3,8 +3,8 @@ from sqlalchemy import update
 from nightreel.feeds.jobs import MAX_ATTEMPT_COUNT
 from nightreel.feeds.models import ImportRow
 from nightreel.feeds.reports import send_due_reports
-from tests.builders import build_offer, build_title
-from tests.feeds.support import add_provider, encode_feed
+from tests.builders import build_offer, build_title, encode_feed
+from tests.feeds.support import add_provider
 
 FEED = encode_feed(build_title("alien"))
 

@@ -6,8 +6,7 @@ from sqlalchemy import select
 from dev.app import create_dev_app
 from dev.provider import DEV_TOKEN, add_dev_provider
 from nightreel.feeds.models import TokenRow
-from tests.builders import build_title
-from tests.feeds.support import encode_feed
+from tests.builders import build_title, encode_feed
 
 FEED = encode_feed(build_title("alien", availability=[]))
 

@@ -8,8 +8,8 @@ from sqlalchemy import func, select
 
 from nightreel.feeds.models import ImportRow, UploadChunkRow
 from nightreel.feeds.routes import MAX_UNFINISHED_IMPORT_COUNT
-from tests.builders import build_offer, build_title
-from tests.feeds.support import add_provider, encode_feed
+from tests.builders import build_offer, build_title, encode_feed
+from tests.feeds.support import add_provider
 
 ALIEN, HEAT, JAWS = (build_title(title_id) for title_id in ("alien", "heat", "jaws"))
 FEED = encode_feed(ALIEN, HEAT, JAWS)

@@ -7,9 +7,9 @@ from contextlib import contextmanager
 import socketio
 
 from nightreel.live_updates.announcer import VERSION_EVENT
-from tests.builders import build_context, build_offer, build_title
-from tests.feeds.support import add_provider, encode_feed
-from tests.production.processes import WAIT_TIMEOUT_SECONDS, wait_until
+from tests.builders import build_context, build_offer, build_title, encode_feed
+from tests.feeds.support import add_provider
+from tests.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 class ProviderClient:

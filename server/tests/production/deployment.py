@@ -10,15 +10,11 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message as MessageHandler
 from sqlalchemy import make_url
 
+from dev.processes import HOST, find_free_port
 from nightreel.database import create_unpooled_engine
-from tests.production.processes import (
-    HOST,
-    WAIT_TIMEOUT_SECONDS,
-    ManagedProcess,
-    TcpProxy,
-    find_free_port,
-)
+from tests.production.processes import ManagedProcess, TcpProxy
 from tests.support import import_titles
+from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 RATE_LIMIT_PER_MINUTE = 1_000_000
 MAX_UPLOAD_BYTES = 100_000

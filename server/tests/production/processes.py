@@ -5,27 +5,10 @@ import signal
 import socket
 import subprocess
 import threading
-import time
 from contextlib import suppress
-from pathlib import Path
 
-HOST = "127.0.0.1"
-SERVER_DIRECTORY = Path(__file__).parents[2]
-WAIT_TIMEOUT_SECONDS = 120
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def wait_until(get_result, description):
-    """Return the first truthy result."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not (result := get_result()):
-        assert time.monotonic() < deadline, f"Timed out waiting until {description}"
-        time.sleep(0.05)
-    return result
+from dev.processes import HOST, SERVER_DIRECTORY
+from tests.waiting import wait_until
 
 
 class ManagedProcess:

@@ -10,9 +10,9 @@ from threading import Event
 import pytest
 from sqlalchemy import select, text
 
+from dev.processes import HOST
 from nightreel.catalogue.models import CatalogueStateRow
-from tests.builders import build_title
-from tests.feeds.support import encode_feed
+from tests.builders import build_title, encode_feed
 from tests.production.clients import (
     ProviderClient,
     browse_title_ids,
@@ -21,8 +21,8 @@ from tests.production.clients import (
     wait_until_served,
 )
 from tests.production.deployment import MAX_UPLOAD_BYTES
-from tests.production.processes import HOST, WAIT_TIMEOUT_SECONDS, wait_until
 from tests.support import import_titles
+from tests.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 FEED = encode_feed(build_title("refused", availability=[]))
 

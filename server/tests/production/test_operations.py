@@ -8,17 +8,12 @@ import httpx
 import pytest
 from redis import Redis
 
+from dev.processes import HOST, SERVER_DIRECTORY, find_free_port
 from tests.builders import build_title
 from tests.production.clients import ProviderClient, get_viewer_statuses, wait_until_served
 from tests.production.deployment import CELERY_COMMAND, GUNICORN_COMMAND
-from tests.production.processes import (
-    HOST,
-    SERVER_DIRECTORY,
-    WAIT_TIMEOUT_SECONDS,
-    find_free_port,
-    wait_until,
-)
 from tests.support import import_titles
+from tests.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.weather.metars import build_csv, build_row
 
 

@@ -1,5 +1,4 @@
 import threading
-import time
 from dataclasses import replace
 
 import pytest
@@ -12,8 +11,8 @@ from nightreel.recommendations.snapshot_process import (
 from nightreel.recommendations.snapshot_source import PollingSnapshotSource
 from tests.builders import build_title
 from tests.recommendations.snapshots import build_test_snapshot, count_plot_words
+from tests.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
-TIMEOUT_SECONDS = 10
 POLL_INTERVAL_SECONDS = 0.001
 
 
@@ -29,17 +28,10 @@ class FakeCatalogue:
 
     def load_snapshot(self):
         self.build_count += 1
-        self.can_finish_build.wait(TIMEOUT_SECONDS)
+        self.can_finish_build.wait(WAIT_TIMEOUT_SECONDS)
         if self.errors:
             raise self.errors.pop()
         return replace(build_test_snapshot(), version=self.version)
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 @pytest.fixture
@@ -60,12 +52,12 @@ def test_serves_the_previous_snapshot_until_the_next_is_built(source, catalogue)
     source.get_snapshot()
     catalogue.can_finish_build.clear()
     catalogue.version = 2
-    wait_until(lambda: catalogue.build_count == 2)
+    wait_until(lambda: catalogue.build_count == 2, "the second build starts")
 
     assert source.get_snapshot().version == 1
 
     catalogue.can_finish_build.set()
-    wait_until(lambda: source.get_snapshot().version == 2)
+    wait_until(lambda: source.get_snapshot().version == 2, "version 2 is served")
 
 
 @pytest.mark.parametrize("error", [SnapshotBuildError(), OperationalError("", {}, Exception())])
@@ -74,7 +66,7 @@ def test_retries_a_failed_rebuild(source, catalogue, error):
     catalogue.errors.append(error)
     catalogue.version = 2
 
-    wait_until(lambda: source.get_snapshot().version == 2)
+    wait_until(lambda: source.get_snapshot().version == 2, "version 2 is served")
 
     assert catalogue.build_count == 3
 
