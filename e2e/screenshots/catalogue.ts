@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { getButton, openTab, pressButton } from '../support/controls';
+import { waitForPersistedHome } from '../support/catalogue';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  scrollList,
+} from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/requests';
