@@ -169,7 +169,7 @@ test('a title only for rent says so, and has no Watch button', async ({
   await expect(getButton(page, /^Watch on/)).toBeHidden();
 });
 
-test('a swipe shows the next featured title without opening it', async ({
+test('a slow swipe shows the next featured title without opening it', async ({
   device,
   page,
 }) => {
@@ -179,6 +179,9 @@ test('a swipe shows the next featured title without opening it', async ({
   await page.mouse.move(340, 220);
   await page.mouse.down();
   await page.mouse.move(60, 220, { steps: 8 });
+  // The pointer rests before the release, so the gesture ends without velocity.
+  await page.waitForTimeout(150);
+  await page.mouse.move(60, 221);
   await page.mouse.up();
 
   await expect(getButton(page, /Showing 2 of 5/)).toBeVisible();

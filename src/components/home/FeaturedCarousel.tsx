@@ -24,6 +24,8 @@ interface FeaturedCarouselProps {
 }
 
 const SWIPE_THRESHOLD = 10;
+/** How long the release velocity is projected before the nearest slide is chosen. */
+const SNAP_MOMENTUM_SECONDS = 0.15;
 /** The largest distance from a slide, in slides, at which the carousel counts as at rest. */
 const REST_TOLERANCE = 0.02;
 
@@ -76,6 +78,9 @@ export function FeaturedCarousel({ titles, isPaused }: FeaturedCarouselProps) {
         style={{ width, height }}
         loop={hasManySlides}
         scrollEnabled={hasManySlides}
+        // The "page" mode springs back from any drag that ends without velocity.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
         autoplay={canAdvance && !isPaused && !isTouched}
         autoplayInterval={motion.carouselIntervalMs}
         progress={progress}
