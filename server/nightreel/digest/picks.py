@@ -16,7 +16,7 @@ from nightreel.recommendations.selection import select_top, select_varied
 from nightreel.recommendations.suggestions import Candidate
 from nightreel.recommendations.viewer import Viewer
 
-ALTERNATE_COUNT = 3
+ALTERNATE_COUNT = 2
 # Scores span less than 2. A title that was an alternate on every date still beats a repeated pick.
 ALTERNATE_PENALTY = 3
 PICK_PENALTY = 100

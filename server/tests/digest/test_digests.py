@@ -62,7 +62,7 @@ def test_picks_and_alternates_are_all_distinct_while_titles_remain(client, load_
     digests = fetch_digests(client, 3)
 
     suggested_ids = list_suggested_ids(pick for digest in digests for pick in digest["picks"])
-    assert len(set(suggested_ids)) == 12
+    assert len(set(suggested_ids)) == 9
 
 
 def test_a_used_pick_returns_only_after_the_others(client, load_titles):
