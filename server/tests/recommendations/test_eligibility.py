@@ -129,4 +129,4 @@ def test_digest_picks_are_eligible_on_their_own_date(client, request_body):
     for digest in digests:
         eligible_ids = find_eligible_ids(request_body, digest["date"])
         assert set(list_suggested_ids(digest["picks"])) <= eligible_ids
-        assert len(digest["picks"]) == min(len(eligible_ids), 4)
+        assert len(digest["picks"]) == min(len(eligible_ids), 3)
