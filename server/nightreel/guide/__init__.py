@@ -1,0 +1,1 @@
+"""The film guide: model-written notes on what each title is like."""
