@@ -1,5 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type IncomingMessage } from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +12,12 @@ import { v2 as webdav } from 'webdav-server';
 import { WEBDAV_TEST_LOGIN } from '../../dev/fakes/webDavTestLogin';
 
 const BASE_PATH = '/remote.php/dav';
+
+/** Returns true if it has answered `request` in place of the server. */
+type ProxyHandler = (
+  request: IncomingMessage,
+  response: ServerResponse,
+) => boolean;
 
 /** Cuts the connection once the server has stored part of the request body. */
 function interruptUpload(request: IncomingMessage) {
@@ -34,7 +44,11 @@ export async function startWebDavServer() {
   });
 
   let areUploadsInterrupted = false;
+  let proxy: ProxyHandler = () => false;
   const httpServer = createServer((request, response) => {
+    if (proxy(request, response)) {
+      return;
+    }
     if (!request.url?.startsWith(BASE_PATH)) {
       response.end('<html><body>Welcome</body></html>');
       return;
@@ -62,6 +76,9 @@ export async function startWebDavServer() {
     },
     setUploadsInterrupted(isInterrupted: boolean) {
       areUploadsInterrupted = isInterrupted;
+    },
+    setProxy(handler: ProxyHandler) {
+      proxy = handler;
     },
     async stop() {
       httpServer.closeAllConnections();

@@ -28,6 +28,11 @@ export const PROBLEM_TEXTS: Record<SyncProblem, SyncStatusText> = {
     message:
       'Check the username and password. With two-step sign-in, use an app password.',
   },
+  'digest-only': {
+    label: 'Can’t sign in',
+    title: 'Your cloud only offers Digest sign-in',
+    message: 'Turn on Basic authentication on the server. HTTPS keeps it safe.',
+  },
   forbidden: {
     label: 'No access',
     title: 'Your cloud refused access',

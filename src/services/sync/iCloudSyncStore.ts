@@ -6,6 +6,7 @@ import {
   CloudStorageScope,
 } from 'react-native-cloud-storage';
 
+import { NativeICloudDiscovery } from '../../../modules/icloud-discovery/src/NativeICloudDiscovery';
 import {
   SyncStoreError,
   type SyncFileEntry,
@@ -13,7 +14,8 @@ import {
   type SyncStoreErrorCode,
 } from './syncStore';
 
-const DIRECTORY_PATH = '/Nightreel';
+const DIRECTORY_NAME = 'Nightreel';
+const DIRECTORY_PATH = `/${DIRECTORY_NAME}`;
 // iOS lists a file that it has not downloaded as ".<name>.icloud".
 const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/;
 
@@ -59,48 +61,51 @@ export function createICloudSyncStore(): SyncStore {
     }
   }
 
-  /** iOS downloads a new file or a newer version only on request. */
-  async function requestDownload(path: string): Promise<void> {
-    try {
-      await storage.triggerSync(path);
-    } catch (error) {
-      const isLocalOnly =
-        error instanceof CloudStorageError &&
-        error.code === CloudStorageErrorCode.FILE_NOT_DOWNLOADABLE;
-      if (!isLocalOnly) {
-        throw error;
-      }
-    }
+  // The names in the latest listing that have no content on this phone yet.
+  let pendingNames = new Set<string>();
+
+  async function listLocalNames(): Promise<string[]> {
+    return (await storage.exists(DIRECTORY_PATH))
+      ? storage.readdir(DIRECTORY_PATH)
+      : [];
   }
 
-  async function getEntry(listedName: string): Promise<SyncFileEntry> {
-    const path = getFilePath(listedName);
-    const placeholderTarget = PLACEHOLDER_PATTERN.exec(listedName)?.[1];
-    await requestDownload(path);
-    if (placeholderTarget) {
-      return { name: placeholderTarget, revision: null };
+  async function getEntry(name: string): Promise<SyncFileEntry> {
+    if (pendingNames.has(name)) {
+      return { name, revision: null };
     }
-    const { mtimeMs, size } = await storage.stat(path);
-    return { name: listedName, revision: `${mtimeMs}-${size}` };
+    const { mtimeMs, size } = await storage.stat(getFilePath(name));
+    return { name, revision: `${mtimeMs}-${size}` };
   }
 
   return {
+    // The library lists only the phone's own disk, and the query may lag behind it.
     listFiles: () =>
       runSignedIn(async () => {
-        if (!(await storage.exists(DIRECTORY_PATH))) {
-          return [];
-        }
-        const listedNames = await storage.readdir(DIRECTORY_PATH);
-        return Promise.all(listedNames.map(getEntry));
+        const cloudNames =
+          await NativeICloudDiscovery!.discoverFiles(DIRECTORY_NAME);
+        const localNames = await listLocalNames();
+        const names = [
+          ...new Set([
+            ...cloudNames,
+            ...localNames.map(name => name.replace(PLACEHOLDER_PATTERN, '$1')),
+          ]),
+        ];
+        pendingNames = new Set(
+          names.filter(name => !localNames.includes(name)),
+        );
+        return Promise.all(names.map(getEntry));
       }),
 
     readFile: name =>
       runSignedIn(async () => {
-        if (await storage.exists(getPlaceholderPath(name))) {
+        if (await storage.exists(getFilePath(name))) {
+          return storage.readFile(getFilePath(name));
+        }
+        if (pendingNames.has(name)) {
           throw new SyncStoreError('download-pending');
         }
-        const path = getFilePath(name);
-        return (await storage.exists(path)) ? storage.readFile(path) : null;
+        return null;
       }),
 
     writeFile: (name, content) =>
@@ -114,7 +119,11 @@ export function createICloudSyncStore(): SyncStore {
         for (const path of [getFilePath(name), getPlaceholderPath(name)]) {
           if (await storage.exists(path)) {
             await storage.unlink(path);
+            pendingNames.delete(name);
           }
+        }
+        if (pendingNames.has(name)) {
+          throw new SyncStoreError('download-pending');
         }
       }),
   };

@@ -14,10 +14,11 @@ export interface SyncFileEntry {
  * `SyncStoreError`.
  */
 export interface SyncStore {
+  /** May lag behind other devices' writes and deletions. */
   listFiles(): Promise<SyncFileEntry[]>;
   /** Resolves to null if the file does not exist. */
   readFile(name: string): Promise<string | null>;
-  /** Atomic: after a failure the file has its previous content. */
+  /** After a failure, a cloud that writes in place may hold a truncated file. */
   writeFile(name: string, content: string): Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile(name: string): Promise<void>;
@@ -32,6 +33,7 @@ export interface SyncStoreFactory {
 export type SyncStoreErrorCode =
   | 'unreachable'
   | 'unauthorized'
+  | 'digest-only'
   | 'forbidden'
   | 'signed-out'
   | 'invalid-address'

@@ -36,6 +36,58 @@ describe('the WebDAV store', () => {
     expect(await store.listFiles()).toEqual([]);
   });
 
+  test('works behind a TLS proxy that redirects to http:// and refuses MOVE', async () => {
+    server.setProxy(({ method, url }, response) => {
+      if (method === 'MOVE') {
+        return response.writeHead(502).end();
+      }
+      return (
+        url.endsWith('/Nightreel') &&
+        response.writeHead(301, { Location: `${server.origin}/lost` }).end()
+      );
+    });
+    const store = createWebDavSyncStore(server.login);
+
+    await store.writeFile('a.json', '1');
+
+    expect(await store.listFiles()).toMatchObject([{ name: 'a.json' }]);
+  });
+
+  test('replaces a file with one PUT, which leaves nothing in a trash', async () => {
+    const store = createWebDavSyncStore(server.login);
+    await store.writeFile('a.json', '1');
+    const methods = [];
+    server.setProxy(({ method }) => !methods.push(method));
+
+    await store.writeFile('a.json', '2');
+
+    expect(methods).toEqual(['PUT']);
+  });
+
+  test.each([
+    '',
+    '<d:multistatus xmlns:d="DAV:">',
+    '<multistatus><response><href>/Nightreel/</href></response>',
+  ])('rejects the truncated listing %j', async body => {
+    server.setProxy((_, response) => response.writeHead(207).end(body));
+
+    await expect(
+      createWebDavSyncStore(server.login).listFiles(),
+    ).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  test('names Digest when the server offers no other scheme', async () => {
+    server.setProxy((_, response) =>
+      response
+        .writeHead(401, { 'WWW-Authenticate': 'Digest realm="dav", nonce="1"' })
+        .end(),
+    );
+
+    await expect(
+      createWebDavSyncStore(server.login).listFiles(),
+    ).rejects.toMatchObject({ code: 'digest-only' });
+  });
+
   test('neither sends nor stores cookies', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
 

@@ -1,5 +1,11 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { createClient, getPatcher } from 'webdav';
+import {
+  createClient,
+  getPatcher,
+  parseXML,
+  prepareFileFromProps,
+  type WebDAVClientError,
+} from 'webdav';
 
 import { MINUTE_MS } from '../../constants/time';
 import {
@@ -8,21 +14,23 @@ import {
 } from '../../domain/sync/syncConnection';
 import {
   SyncStoreError,
+  type SyncFileEntry,
   type SyncStore,
   type SyncStoreErrorCode,
 } from './syncStore';
 
-const DIRECTORY_PATH = '/Nightreel';
-// Nextcloud reserves the more usual ".part".
-const UPLOAD_SUFFIX = '.upload';
+// Without the final slash, Apache behind a TLS proxy redirects to http://.
+const DIRECTORY_PATH = '/Nightreel/';
 const REQUEST_TIMEOUT_MS = MINUTE_MS;
 
+const MULTI_STATUS = 207;
+const UNAUTHORIZED = 401;
 const NOT_FOUND = 404;
 const METHOD_NOT_ALLOWED = 405;
 const CONFLICT = 409;
 
 const ERROR_CODES_BY_STATUS: Partial<Record<number, SyncStoreErrorCode>> = {
-  401: 'unauthorized',
+  [UNAUTHORIZED]: 'unauthorized',
   403: 'forbidden',
   [NOT_FOUND]: 'invalid-address',
   [METHOD_NOT_ALLOWED]: 'invalid-address',
@@ -32,8 +40,7 @@ const ERROR_CODES_BY_STATUS: Partial<Record<number, SyncStoreErrorCode>> = {
   507: 'storage-full',
 };
 
-// The client reports a response that is not WebDAV XML by message alone.
-const PARSE_ERROR_PATTERN = /multistatus|Failed parsing/;
+const LISTING_END_PATTERN = /<\/([\w.-]+:)?multistatus\s*>/;
 
 // The client has no option to omit cookies. The system would store the server's
 // session cookie, which stays valid after a disconnect or an erase.
@@ -49,14 +56,42 @@ function getHttpStatus(error: unknown): number | null {
     : null;
 }
 
+function isDigestOnly(error: unknown): boolean {
+  const { response } = error as WebDAVClientError;
+  const challenges = response?.headers.get('www-authenticate') ?? '';
+  return /\bDigest\s/i.test(challenges) && !/\bBasic\s/i.test(challenges);
+}
+
 function getErrorCode(error: unknown): SyncStoreErrorCode {
-  const status = getHttpStatus(error);
-  if (status !== null) {
-    return ERROR_CODES_BY_STATUS[status] ?? 'server-error';
+  if (error instanceof SyncStoreError) {
+    return error.code;
   }
-  return PARSE_ERROR_PATTERN.test(String(error))
-    ? 'invalid-address'
-    : 'unreachable';
+  const status = getHttpStatus(error);
+  if (status === null) {
+    return 'unreachable';
+  }
+  return status === UNAUTHORIZED && isDigestOnly(error)
+    ? 'digest-only'
+    : (ERROR_CODES_BY_STATUS[status] ?? 'server-error');
+}
+
+/** Expo's `fetch` can resolve a truncated body, which the XML parser would accept. */
+async function parseListing(xml: string): Promise<SyncFileEntry[]> {
+  if (!LISTING_END_PATTERN.test(xml)) {
+    throw new SyncStoreError('unreachable');
+  }
+  const { multistatus } = await parseXML(xml);
+  return multistatus.response
+    .flatMap(({ href, propstat }) =>
+      propstat
+        ? prepareFileFromProps(propstat.prop, decodeURIComponent(href))
+        : [],
+    )
+    .filter(entry => entry.type === 'file')
+    .map(entry => ({
+      name: entry.basename,
+      revision: entry.etag ? `${entry.etag}-${entry.size}` : null,
+    }));
 }
 
 /** Resolves to null if `request` fails with `status`. */
@@ -95,7 +130,7 @@ function createAuthorization({ username, password }: WebDavLogin): string {
 }
 
 function getFilePath(name: string): string {
-  return `${DIRECTORY_PATH}/${name}`;
+  return DIRECTORY_PATH + name;
 }
 
 export function createWebDavSyncStore(login: WebDavLogin): SyncStore {
@@ -133,15 +168,17 @@ export function createWebDavSyncStore(login: WebDavLogin): SyncStore {
   return {
     listFiles: () =>
       runWithTimeout(async signal => {
-        const entries = await runInDirectory(signal, () =>
-          client.getDirectoryContents(DIRECTORY_PATH, { signal }),
+        const response = await runInDirectory(signal, () =>
+          client.customRequest(DIRECTORY_PATH, {
+            method: 'PROPFIND',
+            headers: { Depth: '1' },
+            signal,
+          }),
         );
-        return entries
-          .filter(entry => entry.type === 'file')
-          .map(entry => ({
-            name: entry.basename,
-            revision: entry.etag ? `${entry.etag}-${entry.size}` : null,
-          }));
+        if (response.status !== MULTI_STATUS) {
+          throw new SyncStoreError('invalid-address');
+        }
+        return parseListing(await response.text());
       }),
 
     readFile: name =>
@@ -153,18 +190,16 @@ export function createWebDavSyncStore(login: WebDavLogin): SyncStore {
         return content === null ? null : String(content);
       }),
 
-    // Many servers write a PUT in place, so an interrupted one truncates the
-    // file. A MOVE replaces it only once the upload is complete.
+    // No upload and MOVE: a TLS proxy can break MOVE, and Nextcloud moves each
+    // replaced file to its trash.
     writeFile: (name, content) =>
       runWithTimeout(async signal => {
-        const uploadPath = getFilePath(name + UPLOAD_SUFFIX);
         await runInDirectory(signal, () =>
-          client.putFileContents(uploadPath, content, {
+          client.putFileContents(getFilePath(name), content, {
             contentLength: false,
             signal,
           }),
         );
-        await client.moveFile(uploadPath, getFilePath(name), { signal });
       }),
 
     deleteFile: name =>
