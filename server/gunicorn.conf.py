@@ -31,17 +31,21 @@ def on_starting(_arbiter: Arbiter) -> None:
 
 
 def post_worker_init(worker: Worker) -> None:
-    """Load the indexes before the worker accepts a request."""
+    """Load the index before the worker accepts a request, and then follow its versions."""
     # Imported here, after gevent has patched the worker's standard library.
     import gevent
     from flask import Flask
 
     from nightreel.live_updates.announcer import get_announcer
-    from nightreel.warm_up import warm_up_app
+    from nightreel.services import EXTENSION_NAME
 
     app = cast(Flask, worker.wsgi)
-    warm_up = gevent.spawn(warm_up_app, app)
-    while not warm_up.ready():
+    catalogue = app.extensions[EXTENSION_NAME].catalogue
+    # Native threads: a greenlet would download one socket buffer per round of requests.
+    thread_pool = gevent.get_hub().threadpool
+    first_load = thread_pool.spawn(catalogue.get_index)
+    while not first_load.ready():
         worker.notify()
-        warm_up.join(timeout=1)
+        first_load.wait(timeout=1)
+    thread_pool.spawn(catalogue.poll_versions)
     get_announcer(app).start_polling()

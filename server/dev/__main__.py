@@ -4,6 +4,7 @@ import datetime
 import logging
 import shutil
 import signal
+import threading
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
@@ -29,7 +30,7 @@ CLOUD_FILES_DIRECTORY = Path(__file__).parents[1] / ".cloud-files"
 
 
 def prepare_catalogue(settings: Settings, extra_paths: Sequence[Path]) -> bool:
-    """Load the sample and the weather, build the indexes, and return whether it is the sample."""
+    """Load the sample and the weather, follow the index, and return whether it is the sample."""
     try:
         with db.engine.begin() as connection:
             is_sample = load_sample(connection, datetime.date.today(), extra_paths)
@@ -41,7 +42,9 @@ def prepare_catalogue(settings: Settings, extra_paths: Sequence[Path]) -> bool:
         raise click.ClickException(f"The sample feed is invalid.\n{error}") from None
     except WeatherLoadError as error:
         raise click.ClickException(f"METAR_SOURCE is unusable. {error}") from None
-    get_services().snapshots.get_snapshot()
+    catalogue = get_services().catalogue
+    catalogue.get_index()
+    threading.Thread(target=catalogue.poll_versions, daemon=True).start()
     return is_sample
 
 

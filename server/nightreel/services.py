@@ -8,7 +8,7 @@ from nightreel.assistant.service import AssistantService
 from nightreel.catalogue.source import CatalogueSource
 from nightreel.feeds.import_queue import ImportQueue
 from nightreel.feeds.mailer import Mailer
-from nightreel.recommendations.snapshot_source import SnapshotSource
+from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.weather.source import WeatherSource
 
 EXTENSION_NAME = "nightreel.services"
@@ -17,7 +17,6 @@ EXTENSION_NAME = "nightreel.services"
 @dataclass(frozen=True)
 class Services:
     catalogue: CatalogueSource
-    snapshots: SnapshotSource
     assistant: AssistantService
     weather: WeatherSource
     import_queue: ImportQueue
@@ -27,3 +26,7 @@ class Services:
 def get_services() -> Services:
     services: Services = current_app.extensions[EXTENSION_NAME]
     return services
+
+
+def get_index() -> CatalogueIndex:
+    return get_services().catalogue.get_index()

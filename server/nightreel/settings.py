@@ -18,7 +18,7 @@ class Settings(BaseSettings):
     )
 
     database_url: str = "postgresql+psycopg:///nightreel"
-    # How often a process looks for a new import. At 0, requests wait for its indexes to be built.
+    # How often a process looks for a new import. At 0, every request looks and waits for it.
     catalogue_check_interval_seconds: float = Field(default=0.25, ge=0)
     # The path or URL of a METAR bulk CSV. Without one the weather table stays empty.
     metar_source: str | None = None

@@ -18,11 +18,12 @@ class FakeAssistantService:
 
     def get_reply(self, request: AssistantRequest) -> AssistantReply:
         title_ids = [item for item in self.title_ids if item not in request.excluded_title_ids]
+        index = self.catalogue.get_index()
         return AssistantReply(
             intent="recommend",
             text="Here’s what I’d put on.",
             cards=[AssistantCard(title_id=item, reason="A safe bet.") for item in title_ids],
             subject_title_ids=[],
             follow_up_prompts=["More like these"],
-            titles=self.catalogue.get_titles(title_ids, request.context.region),
+            titles=index.get_titles(index.titles.find_indices(title_ids), request.context.region),
         )

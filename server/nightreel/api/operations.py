@@ -8,6 +8,7 @@ from typing import Any, get_type_hints
 
 from flask import Response, request
 from pydantic import BaseModel, ValidationError
+from pydantic_core import to_json
 
 from nightreel.api.errors import convert_validation_error
 
@@ -62,7 +63,7 @@ def api_operation(
         @wraps(view)
         def handle_request(**path_arguments: object) -> Response:
             result = view(**path_arguments, **operation.parse_request())
-            body = result if isinstance(result, bytes) else result.model_dump_json()
+            body = result if isinstance(result, bytes) else to_json(result)
             return Response(body, status, content_type="application/json")
 
         setattr(handle_request, OPERATION_ATTRIBUTE, operation)

@@ -1,11 +1,12 @@
-"""The assistant's indexes, built and swapped with the catalogue snapshot."""
+"""The assistant's part of the catalogue index."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from nightreel.assistant.retrieval.name_index import NameIndex, build_name_index
 from nightreel.assistant.retrieval.text_index import TextIndex, TextIndexBuilder
-from nightreel.recommendations.records import RecordReader
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.records import TitleRecord
+from nightreel.index.titles import TitleTable
 
 
 @dataclass(frozen=True)
@@ -14,19 +15,9 @@ class AssistantIndex:
     texts: TextIndex
 
 
-def build_assistant_index(
-    snapshot: CatalogueSnapshot, read_records: RecordReader
-) -> AssistantIndex:
-    texts, original_names = TextIndexBuilder(), []
-    for record in read_records():
+def build_assistant_index(titles: TitleTable, records: Sequence[TitleRecord]) -> AssistantIndex:
+    texts = TextIndexBuilder()
+    for record in records:
         texts.add_title(record)
-        original_names.append(record.original_name)
-    return AssistantIndex(build_name_index(snapshot, original_names), texts.build_index())
-
-
-def get_name_index(snapshot: CatalogueSnapshot) -> NameIndex:
-    return snapshot.get_extension(build_assistant_index).names
-
-
-def get_text_index(snapshot: CatalogueSnapshot) -> TextIndex:
-    return snapshot.get_extension(build_assistant_index).texts
+    original_names = [record.original_name for record in records]
+    return AssistantIndex(build_name_index(titles, original_names), texts.build_index())

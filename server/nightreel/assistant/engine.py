@@ -14,15 +14,12 @@ from nightreel.assistant.composition.guesses import compose_guesses
 from nightreel.assistant.composition.opinions import compose_opinion
 from nightreel.assistant.composition.phrasebook import Phrasebook
 from nightreel.assistant.composition.suggestions import compose_shortfall, compose_suggestions
-from nightreel.assistant.editorial import Editorial, EditorialReader
 from nightreel.assistant.parsing.conversation import parse_conversation
 from nightreel.assistant.ranking.guesses import rank_guesses
 from nightreel.assistant.ranking.suggestions import rank_suggestions
 from nightreel.assistant.retrieval.candidates import explain_shortfall, retrieve_candidates
 from nightreel.assistant.schemas import AssistantCard, AssistantReply, AssistantRequest
 from nightreel.catalogue.source import CatalogueSource
-from nightreel.recommendations.snapshot_source import SnapshotSource
-from nightreel.recommendations.titles import load_titles
 from nightreel.recommendations.viewer import Viewer
 
 MAX_PROMPT_COUNT = 4
@@ -38,11 +35,9 @@ class Answer:
 @dataclass(frozen=True)
 class AssistantEngine:
     catalogue: CatalogueSource
-    snapshots: SnapshotSource
-    read_editorials: EditorialReader
 
     def get_reply(self, request: AssistantRequest) -> AssistantReply:
-        snapshot = self.snapshots.get_snapshot()
+        snapshot = self.catalogue.get_index()
         seed = f"{request.context.date} {len(request.messages)} {request.messages[-1].text}"
         replies = [message.text for message in request.messages if message.role == "assistant"]
         context = ReplyContext(
@@ -59,7 +54,7 @@ class AssistantEngine:
             intent=context.request.intent,
             text=answer.draft.join_sentences(),
             cards=[
-                AssistantCard(title_id=snapshot.ids[index], reason=reason)
+                AssistantCard(title_id=snapshot.titles.ids[index], reason=reason)
                 for index, reason in reason_by_index.items()
             ],
             subject_title_ids=[details.title.id for details in answer.subjects],
@@ -71,16 +66,14 @@ class AssistantEngine:
         self, context: ReplyContext, title_indices: Sequence[int]
     ) -> list[TitleDetails]:
         viewer = context.viewer
-        titles = load_titles(self.catalogue, viewer.snapshot, title_indices, viewer.context.region)
-        editorials = self.read_editorials([title.id for title in titles.values()])
         return [
-            TitleDetails(index, title, editorial.review, editorial.trivia)
-            for index, title in titles.items()
-            for editorial in [editorials.get(title.id, Editorial())]
+            TitleDetails(index, viewer.get_title(index), note.review, note.trivia)
+            for index in dict.fromkeys(title_indices)
+            for note in [viewer.titles.get_note(index)]
         ]
 
     def _answer_request(self, context: ReplyContext) -> Answer:
-        request, snapshot = context.request, context.viewer.snapshot
+        request, snapshot = context.request, context.viewer.catalogue
         if request.intent == "chat":
             return Answer(compose_chat(context))
         if request.intent == "identify":
@@ -92,9 +85,7 @@ class AssistantEngine:
 
         subjects = self._load_details(context, request.subject_indices)
         if request.intent != "recommend" and not subjects:
-            # A known subject is missing when an import removed it after the snapshot was built.
-            name = request.unknown_title or snapshot.names[request.subject_indices[0]]
-            return Answer(compose_unknown_title(context, name))
+            return Answer(compose_unknown_title(context, request.unknown_title or ""))
         if request.intent == "opinion":
             return Answer(compose_opinion(context, subjects), subjects)
         if request.intent == "fact":

@@ -8,12 +8,12 @@ from sqlalchemy import ColumnElement, Connection, TableClause, delete, func, sel
 
 from nightreel.catalogue import merging
 from nightreel.catalogue.feed_reader import build_feed_error, parse_feed
-from nightreel.catalogue.index_storage import replace_stored_index
 from nightreel.catalogue.models import OfferRow, TitleRow
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.catalogue.staging import feed_offers, feed_titles, stage_feed
 from nightreel.catalogue.state import get_catalogue_state, increment_version, lock_catalogue
 from nightreel.database import Base
+from nightreel.index.storage import replace_stored_index
 
 
 @dataclass(frozen=True)

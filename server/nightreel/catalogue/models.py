@@ -77,7 +77,7 @@ class CatalogueStateRow(Base):
 
 
 class IndexChunkRow(Base):
-    """A part of one file of the title index, which web processes download."""
+    """A part of one file of the index, which web processes download."""
 
     __tablename__ = "index_chunks"
 

@@ -3,7 +3,7 @@
 from flask import Blueprint
 
 from nightreel.api.operations import api_operation
-from nightreel.catalogue.errors import TitleNotFoundError
+from nightreel.catalogue.errors import require_title_index
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION, REGIONS, list_platforms
 from nightreel.catalogue.schemas import (
     BatchQuery,
@@ -20,7 +20,9 @@ from nightreel.catalogue.schemas import (
     TitleList,
     TitlePage,
 )
-from nightreel.services import get_services
+from nightreel.catalogue.state import get_catalogue_state
+from nightreel.database import db
+from nightreel.services import get_index
 
 blueprint = Blueprint("catalogue", __name__)
 
@@ -29,7 +31,14 @@ blueprint = Blueprint("catalogue", __name__)
 @api_operation(Health)
 def get_health() -> Health:
     """Report the catalogue that this process serves. Answers 503 while the database is down."""
-    return get_services().catalogue.get_health()
+    with db.engine.connect() as connection:
+        get_catalogue_state(connection)
+    catalogue = get_index()
+    return Health(
+        catalogue_version=catalogue.state.version,
+        title_count=catalogue.titles.count,
+        is_sample=catalogue.state.is_sample,
+    )
 
 
 @blueprint.get("/regions")
@@ -51,35 +60,35 @@ def get_platforms(query: PlatformQuery) -> PlatformList:
 @api_operation(FilterOptions)
 def get_filter_options() -> FilterOptions:
     """List the genres, decades and languages that occur in the catalogue."""
-    return get_services().catalogue.get_filter_options()
+    return get_index().filter_options
 
 
 @blueprint.get("/titles")
 @api_operation(BrowsePage)
-def browse_titles(query: BrowseQuery) -> bytes:
+def browse_titles(query: BrowseQuery) -> BrowsePage:
     """List the titles that match every filter, best known first."""
-    return get_services().catalogue.browse_titles(query)
+    return get_index().browse_titles(query)
 
 
 @blueprint.get("/search")
 @api_operation(TitlePage)
-def search_titles(query: SearchQuery) -> bytes:
+def search_titles(query: SearchQuery) -> TitlePage:
     """Find titles by name, tolerating prefixes, accents, punctuation, numerals and typos."""
-    return get_services().catalogue.search_titles(query)
+    return get_index().search_titles(query)
 
 
 @blueprint.get("/titles/batch")
 @api_operation(TitleList)
 def get_titles(query: BatchQuery) -> TitleList:
     """Get titles in the order of `ids`. Unknown ids are left out."""
-    return TitleList(items=get_services().catalogue.get_titles(query.ids, query.region))
+    catalogue = get_index()
+    title_indices = catalogue.titles.find_indices(query.ids)
+    return TitleList(items=catalogue.get_titles(title_indices, query.region))
 
 
 @blueprint.get("/titles/<title_id>")
 @api_operation(Title)
 def get_title(title_id: str, query: RegionQuery) -> Title:
     """Get one title."""
-    titles = get_services().catalogue.get_titles([title_id], query.region)
-    if not titles:
-        raise TitleNotFoundError
-    return titles[0]
+    catalogue = get_index()
+    return catalogue.get_title(require_title_index(catalogue, title_id), query.region)

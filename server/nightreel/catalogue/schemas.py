@@ -3,7 +3,7 @@
 import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from nightreel.api.schemas import (
     ApiModel,
@@ -153,6 +153,9 @@ class SearchQuery(RegionQuery):
 class OfferQuery(RegionQuery):
     """A page of titles, optionally limited to those that the viewer can watch on `date`."""
 
+    # An unknown filter is refused, since ignoring it would give a wrong result.
+    model_config = ConfigDict(extra="forbid")
+
     platform_ids: Annotated[PlatformIds, CommaSeparated] = Field(default_factory=list)
     bundle_route: bool = False
     date: CalendarDate = Field(default_factory=datetime.date.today)
@@ -163,9 +166,13 @@ class OfferQuery(RegionQuery):
         return bool(self.platform_ids) or self.bundle_route
 
 
-class BrowseQuery(OfferQuery):
+class BrowseFilters(ApiModel):
     kind: TitleKind | None = None
     genre: Slug | None = None
     decade: Annotated[int, Field(ge=1800, le=2990, multiple_of=10)] | None = None
     language: LanguageCode | None = None
     runtime_band: RuntimeBand | None = None
+
+
+class BrowseQuery(BrowseFilters, OfferQuery):
+    pass

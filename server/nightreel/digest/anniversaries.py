@@ -9,10 +9,10 @@ import numpy as np
 from babel.dates import format_date
 
 from nightreel.digest.sections import SectionDraft
-from nightreel.recommendations.arrays import DateArray, FloatArray, IntArray
+from nightreel.index.arrays import DateArray, FloatArray, IntArray
+from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.recommendations.reasons import describe_merits
 from nightreel.recommendations.selection import add_noise, select_top
-from nightreel.recommendations.snapshot import CatalogueSnapshot
 from nightreel.recommendations.viewer import Viewer
 
 WEEK_RADIUS_DAYS = 3
@@ -41,8 +41,8 @@ class _Anniversary:
 
 
 def _score_titles(viewer: Viewer) -> FloatArray:
-    scores = viewer.snapshot.quality.copy()
-    scores[viewer.snapshot.kinds.build_mask(["movie"])] += FILM_BONUS
+    scores = viewer.titles.quality.copy()
+    scores[viewer.titles.kinds.build_mask(["movie"])] += FILM_BONUS
     scores[viewer.liked_indices] += LIKED_BONUS
     scores[viewer.is_excluded] = -np.inf
     return scores
@@ -60,19 +60,19 @@ def _list_adjacent_titles(plan: dict[date, _Anniversary], day: date) -> list[int
 
 
 def _plan_month(
-    snapshot: CatalogueSnapshot, title_scores: FloatArray, year: int, month: int
+    catalogue: CatalogueIndex, title_scores: FloatArray, year: int, month: int
 ) -> dict[date, _Anniversary]:
     """Spread the releases over a whole month, so that no date depends on which were requested."""
     days = [date(year, month, number + 1) for number in range(calendar.monthrange(year, month)[1])]
-    title_indices = np.flatnonzero(~np.isnat(snapshot.release_dates))
+    title_indices = np.flatnonzero(~np.isnat(catalogue.titles.release_dates))
     # Days from the first of the month to each anniversary, negative just before it.
-    offsets = _number_calendar_days(snapshot.release_dates[title_indices])
+    offsets = _number_calendar_days(catalogue.titles.release_dates[title_indices])
     offsets += WEEK_RADIUS_DAYS - MONTH_START_DAYS[month - 1]
     offsets = offsets % DAYS_IN_LEAP_YEAR - WEEK_RADIUS_DAYS
     is_nearby = offsets < len(days) + WEEK_RADIUS_DAYS
     title_indices, offsets = title_indices[is_nearby], offsets[is_nearby]
 
-    elapsed_days = np.datetime64(days[0]) - snapshot.release_dates[title_indices]
+    elapsed_days = np.datetime64(days[0]) - catalogue.titles.release_dates[title_indices]
     ages = np.rint((elapsed_days.astype(np.int32) + offsets) / MEAN_DAYS_IN_YEAR).astype(np.int32)
     scores = title_scores[title_indices]
     scores[ages % 5 == 0] += ROUND_AGE_BONUS
@@ -99,42 +99,42 @@ def _plan_month(
     return plan
 
 
-def _draft_dated_section(snapshot: CatalogueSnapshot, anniversary: _Anniversary) -> SectionDraft:
+def _draft_dated_section(catalogue: CatalogueIndex, anniversary: _Anniversary) -> SectionDraft:
     title_index = anniversary.title_index
-    release_date: date = snapshot.release_dates[title_index].item()
+    release_date: date = catalogue.titles.release_dates[title_index].item()
     release_day = format_date(release_date, "d MMMM y", locale="en_GB")
     return SectionDraft(
         title_index,
         label=f"{anniversary.label_prefix} {release_date.year}",
-        headline=f"{snapshot.names[title_index]} turns {anniversary.age}",
-        text=f"It came out on {release_day}. {describe_merits(snapshot, title_index)}",
+        headline=f"{catalogue.titles.names[title_index]} turns {anniversary.age}",
+        text=f"It came out on {release_day}. {describe_merits(catalogue, title_index)}",
     )
 
 
 def _draft_year_section(
-    snapshot: CatalogueSnapshot, title_scores: FloatArray, day: date
+    catalogue: CatalogueIndex, title_scores: FloatArray, day: date
 ) -> SectionDraft | None:
     scores = add_noise(title_scores, YEAR_ONLY_NOISE, seed=day.toordinal())
-    for title_index in select_top(scores, snapshot.years < day.year, 1):
-        year = int(snapshot.years[title_index])
+    for title_index in select_top(scores, catalogue.titles.years < day.year, 1):
+        year = int(catalogue.titles.years[title_index])
         return SectionDraft(
             title_index,
             label=f"Back in {year}",
-            headline=f"{snapshot.names[title_index]} turns {day.year - year} this year",
-            text=describe_merits(snapshot, title_index),
+            headline=f"{catalogue.titles.names[title_index]} turns {day.year - year} this year",
+            text=describe_merits(catalogue, title_index),
         )
     return None
 
 
 def find_anniversaries(viewer: Viewer, dates: Sequence[date]) -> list[SectionDraft | None]:
     """Return one anniversary per date, or None where no title is a year old."""
-    snapshot, scores = viewer.snapshot, _score_titles(viewer)
+    catalogue, scores = viewer.catalogue, _score_titles(viewer)
     plan: dict[date, _Anniversary] = {}
     for year, month in {(day.year, day.month) for day in dates}:
-        plan |= _plan_month(snapshot, scores, year, month)
+        plan |= _plan_month(catalogue, scores, year, month)
     return [
-        _draft_dated_section(snapshot, plan[day])
+        _draft_dated_section(catalogue, plan[day])
         if day in plan
-        else _draft_year_section(snapshot, scores, day)
+        else _draft_year_section(catalogue, scores, day)
         for day in dates
     ]

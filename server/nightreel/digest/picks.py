@@ -6,14 +6,11 @@ from datetime import date
 import numpy as np
 
 from nightreel.digest.repeats import demote_used_titles
-from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.eligibility import (
-    build_index_mask,
-    build_unseen_mask,
-)
+from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.reasons import describe_suggestions
+from nightreel.recommendations.schemas import Suggestion
 from nightreel.recommendations.selection import select_top, select_varied
-from nightreel.recommendations.suggestions import Candidate
+from nightreel.recommendations.suggestions import build_suggestion
 from nightreel.recommendations.viewer import Viewer
 
 ALTERNATE_COUNT = 2
@@ -24,15 +21,14 @@ PICK_PENALTY = 100
 
 def _build_date_masks(viewer: Viewer, dates: Sequence[date]) -> list[BoolArray]:
     """Return the eligible titles of each date, since offers begin and end between them."""
-    excluded_title_ids = viewer.request.excluded_title_ids
-    is_unseen = build_unseen_mask(viewer.snapshot, viewer.context, excluded_title_ids)
-    return [is_unseen & viewer.offers.build_mask(day) for day in dates]
+    contexts = (viewer.context.model_copy(update={"date": day}) for day in dates)
+    return [viewer.is_unseen & viewer.catalogue.offers.build_playable_mask(c) for c in contexts]
 
 
 def _score_picks(viewer: Viewer, is_used: BoolArray, dates: Sequence[date]) -> FloatArray:
     """Put a varied run of unused titles first, and the used ones last in a shuffled order."""
     scores = viewer.scores.copy()
-    varied = select_varied(viewer.snapshot, scores, viewer.is_eligible & ~is_used, len(dates))
+    varied = select_varied(viewer.catalogue, scores, viewer.is_eligible & ~is_used, len(dates))
     scores[varied] = np.linspace(2, 1, len(varied), endpoint=False)
     demote_used_titles(scores, is_used, PICK_PENALTY, dates[0])
     return scores
@@ -40,10 +36,10 @@ def _score_picks(viewer: Viewer, is_used: BoolArray, dates: Sequence[date]) -> F
 
 def choose_picks(
     viewer: Viewer, dates: Sequence[date], used_title_ids: Sequence[str]
-) -> list[list[Candidate]]:
+) -> list[list[Suggestion]]:
     """Return the pick and then the alternates of each of `dates`, which must not be empty."""
-    snapshot = viewer.snapshot
-    is_used = build_index_mask(snapshot, snapshot.find_indices(used_title_ids))
+    catalogue = viewer.catalogue
+    is_used = catalogue.titles.build_mask(catalogue.titles.find_indices(used_title_ids))
     scores = _score_picks(viewer, is_used, dates)
     masks = _build_date_masks(viewer, dates)
 
@@ -60,9 +56,9 @@ def choose_picks(
         title_indices.extend(alternate_indices)
 
     all_indices = list({index for title_indices in indices_by_date for index in title_indices})
-    reasons = describe_suggestions(snapshot, all_indices, viewer.liked_indices)
-    candidate_by_index = {
-        index: Candidate(index, reason, float(viewer.scores[index]))
+    reasons = describe_suggestions(catalogue, all_indices, viewer.liked_indices)
+    suggestion_by_index = {
+        index: build_suggestion(viewer, index, reason, float(viewer.scores[index]))
         for index, reason in zip(all_indices, reasons, strict=True)
     }
-    return [[candidate_by_index[index] for index in indices] for indices in indices_by_date]
+    return [[suggestion_by_index[index] for index in indices] for indices in indices_by_date]

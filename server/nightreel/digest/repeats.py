@@ -4,7 +4,7 @@ from datetime import date
 
 import numpy as np
 
-from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.selection import add_noise
 
 

@@ -1,6 +1,6 @@
 """Chooses and words each date's story."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Sequence
 from datetime import date
 
 import numpy as np
@@ -8,11 +8,7 @@ import numpy as np
 from nightreel.digest.facts import describe_fact
 from nightreel.digest.repeats import demote_used_titles
 from nightreel.digest.sections import SectionDraft
-from nightreel.recommendations.eligibility import build_index_mask
 from nightreel.recommendations.viewer import Viewer
-
-TriviaReader = Callable[[Sequence[str]], Mapping[str, str]]
-"""Returns the trivia of the given title ids, for those that have some."""
 
 # Added to the viewer's scores (0 to 1). Each outweighs all of those below it together.
 REPEAT_PENALTY = 16
@@ -29,13 +25,13 @@ def _choose_subjects(
     pick_indices: Sequence[list[int]],
     used_ids: Sequence[str],
 ) -> list[int]:
-    snapshot = viewer.snapshot
-    is_liked = build_index_mask(snapshot, viewer.liked_indices)
-    is_used = build_index_mask(snapshot, snapshot.find_indices(used_ids))
+    catalogue = viewer.catalogue
+    is_liked = catalogue.titles.build_mask(viewer.liked_indices)
+    is_used = catalogue.titles.build_mask(catalogue.titles.find_indices(used_ids))
     scores = viewer.scores.copy()
     demote_used_titles(scores, is_used, REPEAT_PENALTY, dates[0])
     scores[viewer.is_excluded] = -np.inf
-    scores[snapshot.has_trivia] += TRIVIA_BONUS
+    scores[catalogue.titles.has_trivia] += TRIVIA_BONUS
     scores[is_liked] += LIKED_BONUS
 
     subject_indices = []
@@ -47,15 +43,16 @@ def _choose_subjects(
     return subject_indices
 
 
-def _draft_story(viewer: Viewer, title_index: int, day: date, trivia: str | None) -> SectionDraft:
-    snapshot = viewer.snapshot
+def _draft_story(viewer: Viewer, title_index: int, day: date) -> SectionDraft:
+    catalogue = viewer.catalogue
+    trivia = catalogue.titles.get_note(title_index).trivia
     if title_index in viewer.liked_indices:
-        noun = NOUN_BY_KIND.get(snapshot.kinds.get_first_label(title_index) or "", "show")
+        noun = NOUN_BY_KIND.get(catalogue.titles.kinds.get_first_label(title_index) or "", "show")
         label = f"{'Behind' if trivia else 'About'} a {noun} you liked"
     else:
         label = "Behind the scenes" if trivia else "Did you know?"
-    text = trivia or describe_fact(snapshot, title_index, rotation=day.toordinal())
-    return SectionDraft(title_index, label, snapshot.names[title_index], text)
+    text = trivia or describe_fact(catalogue, title_index, rotation=day.toordinal())
+    return SectionDraft(title_index, label, catalogue.titles.names[title_index], text)
 
 
 def choose_stories(
@@ -63,19 +60,15 @@ def choose_stories(
     dates: Sequence[date],
     pick_indices: Sequence[list[int]],
     used_title_ids: Sequence[str],
-    read_trivia: TriviaReader,
 ) -> list[SectionDraft | None]:
     """Return one story per date, or None for each when every title is excluded.
 
     Trivia comes before a derived fact, and within each a liked title comes before the date's pick
     (`pick_indices`, at most one per date), which comes before any other title.
     """
-    snapshot = viewer.snapshot
     if viewer.is_excluded.all():
         return [None] * len(dates)
     subject_indices = _choose_subjects(viewer, dates, pick_indices, used_title_ids)
-    trivia_by_id = read_trivia([snapshot.ids[index] for index in subject_indices])
     return [
-        _draft_story(viewer, index, day, trivia_by_id.get(snapshot.ids[index]))
-        for index, day in zip(subject_indices, dates, strict=True)
+        _draft_story(viewer, index, day) for index, day in zip(subject_indices, dates, strict=True)
     ]

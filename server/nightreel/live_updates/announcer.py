@@ -13,7 +13,7 @@ from flask_socketio import SocketIO, emit
 
 from nightreel.database import db
 from nightreel.live_updates import served_versions
-from nightreel.services import get_services
+from nightreel.services import get_index
 
 EXTENSION_NAME = "nightreel.announcer"
 VERSION_EVENT = "catalogueVersion"
@@ -49,10 +49,7 @@ class VersionAnnouncer:
 
     def announce_new_version(self) -> None:
         with self._app.app_context():
-            services = get_services()
-            own_version = min(
-                services.catalogue.get_version(), services.snapshots.get_snapshot().version
-            )
+            own_version = get_index().state.version
             with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
                 served_versions.report_served_version(connection, self._process_id, own_version)
                 served_versions.delete_expired_reports(connection)

@@ -1,7 +1,7 @@
 """Finds the catalogue version that every web process has loaded.
 
-Each process takes seconds to load a new version. An app that refreshed before the slowest had
-finished could get the old rows back, and would keep them.
+Processes load a new version independently. An app that refreshed before the slowest had
+finished could receive the old rows, and would cache them.
 """
 
 import datetime

@@ -1,10 +1,13 @@
-"""Checks the settings and the schema before gunicorn forks. Run it as a module."""
+"""Checks the settings, the schema and the index before gunicorn forks. Run it as a module."""
+
+from contextlib import suppress
 
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy.exc import OperationalError
 
 from nightreel.database import create_unpooled_engine
+from nightreel.index.storage import ensure_stored_index
 from nightreel.settings import MIGRATIONS_DIRECTORY, load_settings, require_settings
 
 
@@ -25,6 +28,10 @@ def check_web_process() -> None:
         require_settings(settings, "redis_url", "trusted_proxy_count")
     if has_pending_migrations(settings.database_url):
         raise SystemExit("Migrations are pending: run `flask --app nightreel.wsgi db upgrade`.")
+    # After an upgrade, building here keeps the build's memory out of the workers.
+    engine = create_unpooled_engine(settings.database_url)
+    with suppress(OperationalError), engine.begin() as connection:
+        ensure_stored_index(connection)
 
 
 if __name__ == "__main__":

@@ -1,1 +1,1 @@
-"""Ranking over an in-memory catalogue snapshot, and the routes that serve suggestions."""
+"""Ranking over an in-memory catalogue catalogue, and the routes that serve suggestions."""

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from nightreel.recommendations.eligibility import build_index_mask
 from nightreel.recommendations.rows import (
     PLURAL_BY_GENRE,
     PLURAL_BY_KIND,
@@ -28,7 +27,7 @@ FEATURED_ARRIVAL_BONUS = 0.1
 FEATURED_DAILY_NOISE = 0.12
 
 ROW_SIZE = 12
-# A row looks this far down its ranking for titles that no other row has.
+# The number of a row's best titles among which it seeks those that no other row has.
 ROW_POOL_SIZE = 36
 MIN_ROW_SIZE = 6
 SEED_COUNT = 3
@@ -43,7 +42,7 @@ class FilledRow:
 
     @property
     def has_more(self) -> bool:
-        return int(self.ranking.mask.sum()) > len(self.title_indices)
+        return int(np.count_nonzero(self.ranking.mask)) > len(self.title_indices)
 
 
 @dataclass(frozen=True)
@@ -54,22 +53,22 @@ class HomeLayout:
 
 def _select_featured(viewer: Viewer) -> list[int]:
     scores = add_noise(viewer.scores, FEATURED_DAILY_NOISE, seed=viewer.today)
-    scores[viewer.snapshot.has_backdrop] += FEATURED_BACKDROP_BONUS
+    scores[viewer.titles.has_backdrop] += FEATURED_BACKDROP_BONUS
     scores[build_new_mask(viewer)] += FEATURED_ARRIVAL_BONUS
-    return select_varied(viewer.snapshot, scores, viewer.is_eligible, FEATURED_COUNT)
+    return select_varied(viewer.catalogue, scores, viewer.is_eligible, FEATURED_COUNT)
 
 
 def _select_seeds(viewer: Viewer) -> list[int]:
     """Return the latest liked title, then recent ones that differ from it."""
-    scores = np.zeros(viewer.snapshot.title_count, dtype=np.float32)
+    scores = np.zeros(viewer.titles.count, dtype=np.float32)
     scores[viewer.liked_indices] = -SEED_RECENCY_STEP * np.arange(len(viewer.liked_indices))
-    is_liked = build_index_mask(viewer.snapshot, viewer.liked_indices)
-    return select_varied(viewer.snapshot, scores, is_liked, SEED_COUNT)
+    is_liked = viewer.titles.build_mask(viewer.liked_indices)
+    return select_varied(viewer.catalogue, scores, is_liked, SEED_COUNT)
 
 
 def _select_genres(viewer: Viewer) -> list[str]:
     """Return the viewer's most liked genres. Ties rotate from day to day."""
-    genre_column = viewer.snapshot.genres
+    genre_column = viewer.titles.genres
     like_counts = Counter(
         genre for index in viewer.liked_indices for genre in genre_column.get_labels(index)
     )
@@ -99,7 +98,7 @@ def lay_out_home(viewer: Viewer) -> HomeLayout:
     hero_indices = featured_indices[:SHOWN_FEATURED_COUNT]
     # The new row sits under the carousel, so it opens with other titles.
     indices_by_row_id[new_row.id].sort(key=lambda index: index in hero_indices)
-    # The closest matches to a liked title belong in its row even when they are also news.
+    # The closest matches to a liked title belong in its row even when they are also new or leaving.
     shown_indices: set[int] = set()
     for row in liked_rows:
         indices_by_row_id[row.id] = _fill_row(row, shown_indices, MIN_ROW_SIZE)

@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from nightreel.recommendations.arrays import BoolArray, FloatArray
+from nightreel.catalogue.schemas import Title
+from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.schemas import HomeRowKind
 from nightreel.recommendations.selection import select_top
 from nightreel.recommendations.similarity import build_related_mask, score_similarity
@@ -38,7 +39,7 @@ class RankedRow:
     heading: str
     scores: FloatArray
     mask: BoolArray
-    seed_index: int | None = None
+    seed_title: Title | None = None
 
     def select_titles(self, count: int) -> list[int]:
         return select_top(self.scores, self.mask, count)
@@ -55,41 +56,43 @@ def rank_new(viewer: Viewer) -> RankedRow:
 
 
 def rank_leaving_soon(viewer: Viewer) -> RankedRow:
-    """Soonest first. A title is leaving only when its last offer that counts ends."""
+    """Soonest first. A title is leaving only when its last playable offer ends."""
     scores = (viewer.scores - viewer.days_until_leaving).astype(np.float32)
     mask = viewer.is_eligible & (viewer.days_until_leaving <= LEAVING_DAY_COUNT)
     return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", scores, mask)
 
 
 def rank_live_on_stage(viewer: Viewer) -> RankedRow:
-    mask = viewer.is_eligible & viewer.snapshot.kinds.build_mask(STAGE_KINDS)
+    mask = viewer.is_eligible & viewer.titles.kinds.build_mask(STAGE_KINDS)
     return RankedRow("live-on-stage", "live-on-stage", "Live on stage", viewer.scores, mask)
 
 
 def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
-    snapshot = viewer.snapshot
-    mask = viewer.is_eligible & build_related_mask(snapshot, seed_index)
+    catalogue = viewer.catalogue
+    mask = viewer.is_eligible & build_related_mask(catalogue, seed_index)
     return RankedRow(
-        id=f"because-you-liked:{snapshot.ids[seed_index]}",
+        id=f"because-you-liked:{catalogue.titles.ids[seed_index]}",
         kind="because-you-liked",
-        heading=f"Because you liked {snapshot.names[seed_index]}",
-        scores=score_similarity(snapshot, seed_index, mask),
+        heading=f"Because you liked {catalogue.titles.names[seed_index]}",
+        scores=score_similarity(catalogue, seed_index, mask),
         mask=mask,
-        seed_index=seed_index,
+        seed_title=viewer.get_title(seed_index),
     )
 
 
 def rank_top_rated(viewer: Viewer, category: str) -> RankedRow:
     """Rank one kind of `PLURAL_BY_KIND`, or the films of one genre of `PLURAL_BY_GENRE`."""
-    snapshot = viewer.snapshot
+    catalogue = viewer.catalogue
     if category in PLURAL_BY_KIND:
-        plural, mask = PLURAL_BY_KIND[category], snapshot.kinds.build_mask([category])
+        plural, mask = PLURAL_BY_KIND[category], catalogue.titles.kinds.build_mask([category])
     else:
         plural = PLURAL_BY_GENRE[category]
-        mask = snapshot.kinds.build_mask(["movie"]) & snapshot.genres.build_mask([category])
-    mask &= viewer.is_eligible & (snapshot.ratings >= MIN_TOP_RATING)
+        mask = catalogue.titles.kinds.build_mask(["movie"]) & catalogue.titles.genres.build_mask(
+            [category]
+        )
+    mask &= viewer.is_eligible & (catalogue.titles.ratings >= MIN_TOP_RATING)
     heading = f"Top rated {plural}"
-    return RankedRow(f"top-rated:{category}", "top-rated", heading, snapshot.quality, mask)
+    return RankedRow(f"top-rated:{category}", "top-rated", heading, catalogue.titles.quality, mask)
 
 
 RANKER_BY_ROW_ID = {
@@ -103,8 +106,8 @@ def find_row(viewer: Viewer, row_id: str) -> RankedRow | None:
     if row_id in RANKER_BY_ROW_ID:
         return RANKER_BY_ROW_ID[row_id](viewer)
     kind, _, parameter = row_id.partition(":")
-    if kind == "because-you-liked" and parameter in viewer.snapshot.index_by_id:
-        return rank_because_you_liked(viewer, viewer.snapshot.index_by_id[parameter])
+    if kind == "because-you-liked" and parameter in viewer.titles.index_by_id:
+        return rank_because_you_liked(viewer, viewer.titles.index_by_id[parameter])
     if kind == "top-rated" and parameter in PLURAL_BY_KIND | PLURAL_BY_GENRE:
         return rank_top_rated(viewer, parameter)
     return None

@@ -2,8 +2,8 @@
 
 import numpy as np
 
-from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MIN_POOL_SIZE = 60
 POOL_SIZE_FACTOR = 3
@@ -19,26 +19,26 @@ def select_top(scores: FloatArray, mask: BoolArray, count: int) -> list[int]:
         is_kept = candidate_scores >= np.partition(candidate_scores, -count)[-count]
         candidates, candidate_scores = candidates[is_kept], candidate_scores[is_kept]
     order = np.argsort(-candidate_scores, kind="stable")[:count]
-    return [int(index) for index in candidates[order]]
+    return list(candidates[order].tolist())
 
 
 def select_varied(
-    snapshot: CatalogueSnapshot, scores: FloatArray, mask: BoolArray, count: int
+    catalogue: CatalogueIndex, scores: FloatArray, mask: BoolArray, count: int
 ) -> list[int]:
-    """Like `select_top`, but a title loses ground for resembling those just before it.
+    """Like `select_top`, but a title is penalised for its likeness to those just before it.
 
     This is maximal marginal relevance with a decaying memory. It expects `scores` to span about 1.
     """
     pool = select_top(scores, mask, max(count * POOL_SIZE_FACTOR, MIN_POOL_SIZE))
-    likeness = snapshot.features.score_pairs(pool, pool)
+    penalties = REDUNDANCY_WEIGHT * catalogue.likeness.estimate_pairs(pool, pool)
     pool_scores = scores[pool]
     redundancy = np.zeros(len(pool), dtype=np.float32)
     selected = []
     for _ in range(min(count, len(pool))):
-        best = int(np.argmax(pool_scores - REDUNDANCY_WEIGHT * redundancy))
+        best = int((pool_scores - redundancy).argmax())
         selected.append(pool[best])
         pool_scores[best] = -np.inf
-        redundancy = np.maximum(redundancy * REDUNDANCY_DECAY, likeness[best])
+        redundancy = np.maximum(redundancy * REDUNDANCY_DECAY, penalties[best])
     return selected
 
 

@@ -1,38 +1,30 @@
 """How well each title suits a viewer, judged from the titles that they liked."""
 
-from collections.abc import Sequence
-
 import numpy as np
 
-from nightreel.recommendations.arrays import FloatArray
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.catalogue_index import CatalogueIndex
 
-# The closest liked title keeps a viewer's minority interests alive; the mean rewards their habits.
+# Taste is scored for this many of the most-voted candidates, which bounds a request's cost.
+MAX_CANDIDATE_COUNT = 3_000
+# The maximum over the likes preserves a minority interest; the mean favours the common ones.
 CLOSEST_LIKE_SHARE = 0.6
-# Two unrelated titles of one kind reach the first value; close relatives reach the second.
+# The likeness of two unrelated titles of one kind, and that of two very similar titles.
 BASE_LIKENESS = 0.3
-FULL_LIKENESS = 0.9
+FULL_LIKENESS = 0.8
 TASTE_SHARE = 0.55
 
 
-def score_taste(snapshot: CatalogueSnapshot, liked_indices: Sequence[int]) -> FloatArray:
-    """Return each title's likeness to `liked_indices`, from 0 to 1. No likes give all zeros."""
+def score_for_viewer(
+    catalogue: CatalogueIndex, liked_indices: list[int], mask: BoolArray
+) -> FloatArray:
+    """Blend quality with taste for the titles in `mask`, from 0 to 1: the default order."""
     if not liked_indices:
-        return np.zeros(snapshot.title_count, dtype=np.float32)
-    # One title at a time keeps the working arrays in the CPU cache on a large catalogue.
-    closest, total = np.zeros((2, snapshot.title_count), dtype=np.float32)
-    for liked_index in liked_indices:
-        likeness = snapshot.features.score_catalogue(liked_index)
-        np.maximum(closest, likeness, out=closest)
-        total += likeness
-    scores = CLOSEST_LIKE_SHARE * closest + (1 - CLOSEST_LIKE_SHARE) * total / len(liked_indices)
-    scores = (scores - BASE_LIKENESS) / (FULL_LIKENESS - BASE_LIKENESS)
-    return np.asarray(np.clip(scores, 0, 1), dtype=np.float32)
-
-
-def score_for_viewer(snapshot: CatalogueSnapshot, liked_indices: Sequence[int]) -> FloatArray:
-    """Blend taste and quality, from 0 to 1: the default order of every suggestion."""
-    if not liked_indices:
-        return snapshot.quality.copy()
-    taste = score_taste(snapshot, liked_indices)
-    return np.asarray(TASTE_SHARE * taste + (1 - TASTE_SHARE) * snapshot.quality, dtype=np.float32)
+        return catalogue.titles.quality.copy()
+    candidates = np.flatnonzero(mask)[:MAX_CANDIDATE_COUNT]
+    likeness = catalogue.likeness.estimate_pairs(liked_indices, candidates)
+    taste = CLOSEST_LIKE_SHARE * likeness.max(axis=0)
+    taste += (1 - CLOSEST_LIKE_SHARE) * likeness.mean(axis=0)
+    scores = catalogue.titles.quality * np.float32(1 - TASTE_SHARE)
+    scores[candidates] += TASTE_SHARE * np.interp(taste, (BASE_LIKENESS, FULL_LIKENESS), (0, 1))
+    return scores

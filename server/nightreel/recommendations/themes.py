@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from importlib.resources import files
 
 from nightreel.catalogue.names import split_words
+from nightreel.index.records import TitleRecord
 
 
 @dataclass(frozen=True)
@@ -88,3 +89,13 @@ def select_stated_themes(
         for theme_id, count in evidence_counts.most_common(MAX_STATED_THEME_COUNT)
         if count >= MIN_EVIDENCE_COUNT
     ]
+
+
+def list_themes(record: TitleRecord) -> list[str]:
+    return find_overview_themes(record.overview or "") + find_keyword_themes(record.keywords)
+
+
+def list_stated_themes(record: TitleRecord) -> list[str]:
+    overview_themes = find_overview_themes(record.overview or "")
+    keyword_themes = find_keyword_themes(record.keywords)
+    return select_stated_themes(overview_themes, keyword_themes, record.genres)

@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 
-from nightreel.recommendations.columns import LabelColumn
-from nightreel.recommendations.features import LEAD_CAST_COUNT
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
+from nightreel.index.columns import LabelColumn
+from nightreel.index.likeness import LEAD_CAST_COUNT
 from nightreel.recommendations.themes import THEMES
 
 MAX_MOOD_COUNT = 2
@@ -69,7 +69,7 @@ class SharedTraits:
 
 
 def find_shared_traits(
-    snapshot: CatalogueSnapshot, title_index: int, other_index: int
+    catalogue: CatalogueIndex, title_index: int, other_index: int
 ) -> SharedTraits:
     """Return what two titles have in common. A title shares all of its traits with itself."""
 
@@ -78,12 +78,12 @@ def find_shared_traits(
         return [label for label in column.get_labels(title_index)[:limit] if label in other_labels]
 
     return SharedTraits(
-        kind=next(iter(intersect_labels(snapshot.kinds)), None),
-        directors=intersect_labels(snapshot.directors),
-        cast=intersect_labels(snapshot.cast, LEAD_CAST_COUNT),
-        themes=intersect_labels(snapshot.stated_themes),
-        moods=intersect_labels(snapshot.moods),
-        genres=intersect_labels(snapshot.genres),
+        kind=next(iter(intersect_labels(catalogue.titles.kinds)), None),
+        directors=intersect_labels(catalogue.titles.directors),
+        cast=intersect_labels(catalogue.titles.cast, LEAD_CAST_COUNT),
+        themes=intersect_labels(catalogue.titles.stated_themes),
+        moods=intersect_labels(catalogue.titles.moods),
+        genres=intersect_labels(catalogue.titles.genres),
     )
 
 

@@ -52,7 +52,8 @@ def substitute_known_values(data, fields):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-@settings(max_examples=30, suppress_health_check=list(HealthCheck))
+# `too_slow` measures elapsed time, so it would fail on a busy machine.
+@settings(max_examples=30, suppress_health_check=[HealthCheck.too_slow])
 @given(data=st.data())
 def test_answers_within_its_schema_and_never_with_a_server_error(sample_app, operation, data):
     case = data.draw(st.one_of(map(operation.as_strategy, schemathesis.GenerationMode)))

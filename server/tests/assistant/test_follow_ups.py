@@ -156,10 +156,10 @@ def test_every_prompt_is_understood(sample_client, text):
 
 
 def test_a_shown_title_can_be_turned_down_by_name(chat):
-    reply = chat.send_messages("a film about space", "not interstellar")
+    reply = chat.send_messages("a film about space", "not the empire strikes back")
 
     assert "about space travel" in reply.text
-    assert reply.all_cards_satisfy(lambda title: title["id"] != "interstellar-2014")
+    assert reply.all_cards_satisfy(lambda title: title["id"] != "the-empire-strikes-back-1980")
 
 
 def test_a_stage_kind_replaces_a_documentary(chat):

@@ -147,3 +147,10 @@ def test_runs_no_query_per_row(load_titles, browse, record_queries):
         browse()
 
     assert len(statements) == 1
+
+
+@pytest.mark.parametrize("path", ["/titles", "/titles/alien/similar"])
+def test_refuses_an_unknown_filter(client, path):
+    response = client.get(f"/api/v1{path}?region=US&colour=red")
+
+    assert (response.status_code, response.json["error"]["fields"][0]["field"]) == (422, "colour")

@@ -139,3 +139,10 @@ def test_pages_through_every_match_once(load_titles, get_json):
 
     assert [page["hasMore"] for page in pages] == [True, False, False]
     assert len({title["id"] for page in pages for title in page["items"]}) == 40
+
+
+@pytest.mark.parametrize("text", ["tt0078748", "https://m.imdb.com/title/tt0078748/?ref_=nv"])
+def test_finds_a_title_by_its_imdb_id(load_titles, list_ids, text):
+    load_titles(build_title("alien", imdbId="tt0078748"), build_title("heat", imdbId="tt0113277"))
+
+    assert list_ids("/search", text=text) == ["alien"]

@@ -1,11 +1,11 @@
 from nightreel.digest.facts import FACT_WRITERS, describe_fact
-from tests.recommendations.snapshots import build_record, build_test_snapshot
+from tests.index.builders import build_record, build_test_index
 
 
 def list_facts(*records):
     """Return every fact that is told about the first record."""
-    snapshot = build_test_snapshot(*records)
-    return {describe_fact(snapshot, 0, rotation) for rotation in range(len(FACT_WRITERS))}
+    catalogue = build_test_index(*records)
+    return {describe_fact(catalogue, 0, rotation) for rotation in range(len(FACT_WRITERS))}
 
 
 def test_names_the_best_known_other_work_of_a_director_and_actor():

@@ -59,6 +59,13 @@ def test_an_arrival_on_another_platform_is_not_new(client, load_titles):
     assert "new" not in fetch_rows(client)
 
 
+def test_an_arrival_on_a_second_of_the_viewers_platforms_is_not_new(client, load_titles):
+    offers = [build_offer(addedOn=format_day(-90)), build_offer("hulu", addedOn=format_day(-1))]
+    load_titles(build_title("alien", availability=offers))
+
+    assert "new" not in fetch_rows(client, platformIds=["netflix", "hulu"])
+
+
 def test_the_leaving_row_is_ordered_by_the_last_day(client, load_titles):
     load_titles(
         build_dated_title("in-30-days", leavingOn=format_day(30)),

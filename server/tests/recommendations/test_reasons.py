@@ -5,14 +5,14 @@ from nightreel.recommendations.reasons import (
     describe_similarity,
     describe_suggestions,
 )
-from tests.recommendations.snapshots import build_record, build_test_snapshot
+from tests.index.builders import build_record, build_test_index
 
 
 def describe_pair(seed_fields, title_fields):
-    snapshot = build_test_snapshot(
+    catalogue = build_test_index(
         build_record("Heat", **seed_fields), build_record("Other", **title_fields)
     )
-    return describe_similarity(snapshot, 1, 0)
+    return describe_similarity(catalogue, 1, 0)
 
 
 def test_names_only_the_traits_that_both_titles_have():
@@ -65,15 +65,15 @@ def test_gives_no_reason_when_nothing_is_shared():
     ],
 )
 def test_describes_a_title_on_its_own(fields, expected_reason):
-    snapshot = build_test_snapshot(build_record("Title", **fields))
+    catalogue = build_test_index(build_record("Title", **fields))
 
-    assert describe_merits(snapshot, 0) == expected_reason
+    assert describe_merits(catalogue, 0) == expected_reason
 
 
 def test_does_not_credit_a_like_that_the_title_barely_resembles():
-    snapshot = build_test_snapshot(
+    catalogue = build_test_index(
         build_record("Heat", genres=["crime", "thriller", "drama"]),
         build_record("Atonement", genres=["romance", "war", "drama"]),
     )
 
-    assert describe_suggestions(snapshot, [1], liked_indices=[0]) == ["A war drama from 2000."]
+    assert describe_suggestions(catalogue, [1], liked_indices=[0]) == ["A war drama from 2000."]

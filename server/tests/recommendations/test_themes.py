@@ -4,14 +4,14 @@ import pytest
 
 from nightreel.catalogue.names import split_words
 from nightreel.recommendations.themes import THEMES
-from tests.recommendations.snapshots import build_record, build_test_snapshot
+from tests.index.builders import build_record, build_test_index
 
 TERMS = [term for theme in THEMES.values() for term in theme.terms]
 
 
 def find_themes(**fields):
-    snapshot = build_test_snapshot(build_record("Title", **fields))
-    return snapshot.themes.get_labels(0), snapshot.stated_themes.get_labels(0)
+    catalogue = build_test_index(build_record("Title", **fields))
+    return catalogue.titles.themes.get_labels(0), catalogue.titles.stated_themes.get_labels(0)
 
 
 def test_every_term_is_written_in_normalised_form():

@@ -45,16 +45,16 @@ def describe_rating(context: ReplyContext, details: TitleDetails) -> str:
 
 
 def _list_strengths(context: ReplyContext, details: TitleDetails) -> Iterator[str]:
-    snapshot, title = context.viewer.snapshot, details.title
+    snapshot, title = context.viewer.catalogue, details.title
     is_notable = (
-        snapshot.directors.build_mask(title.directors[:1])
-        & (snapshot.ratings >= MIN_NOTABLE_CREDIT_RATING)
-        & (snapshot.vote_counts >= MIN_MUST_SEE_VOTE_COUNT)
+        snapshot.titles.directors.build_mask(title.directors[:1])
+        & (snapshot.titles.ratings >= MIN_NOTABLE_CREDIT_RATING)
+        & (snapshot.titles.vote_counts >= MIN_MUST_SEE_VOTE_COUNT)
     )
     is_notable[details.index] = False
-    for index in select_top(snapshot.quality, is_notable, 1):
+    for index in select_top(snapshot.titles.quality, is_notable, 1):
         yield context.phrases.render_phrase(
-            "evidence.director", director=title.directors[0], title=snapshot.names[index]
+            "evidence.director", director=title.directors[0], title=snapshot.titles.names[index]
         )
     if title.cast and title.kind in ("movie", "series", "theatre"):
         yield context.phrases.render_phrase(

@@ -91,7 +91,7 @@ def _answer_availability(context: ReplyContext, details: TitleDetails) -> str:
 
 
 def _answer_overview(context: ReplyContext, details: TitleDetails) -> str:
-    overview = details.title.overview or describe_merits(context.viewer.snapshot, details.index)
+    overview = details.title.overview or describe_merits(context.viewer.catalogue, details.index)
     return _render_fact(context, details, "overview", overview)
 
 

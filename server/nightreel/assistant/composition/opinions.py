@@ -24,12 +24,12 @@ MAX_DISTANT_TRAIT_COUNT = 1
 
 
 def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) -> str:
-    snapshot, liked_indices = context.viewer.snapshot, context.viewer.liked_indices
+    snapshot, liked_indices = context.viewer.catalogue, context.viewer.liked_indices
     if details.index in liked_indices:
         return context.phrases.render_phrase("opinion.liked")
     if not liked_indices or is_watched(context, details) or review.verdict == "skip":
         return ""
-    likeness = snapshot.features.score_pairs([details.index], liked_indices)
+    likeness = snapshot.likeness.score_pairs([details.index], liked_indices)
     index = liked_indices[int(likeness.argmax())]
     traits = find_shared_traits(snapshot, details.index, index)
     moods = set(traits.moods).difference(IMPLIED_MOOD_BY_GENRE.values())
@@ -43,7 +43,7 @@ def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) 
     is_close = find_closest_liked(snapshot, details.index, liked_indices) is not None
     key = "opinion.close_fit" if is_close and review.verdict != "mixed" else "opinion.loose_fit"
     return context.phrases.render_phrase(
-        key, title=snapshot.names[index], traits=add_article(phrase)
+        key, title=snapshot.titles.names[index], traits=add_article(phrase)
     )
 
 

@@ -39,7 +39,7 @@ def _describe_length(context: ReplyContext, details: TitleDetails) -> str:
 
 def _describe_credit(context: ReplyContext, details: TitleDetails, reason: str) -> str:
     """Name the requested person, unless `reason` does."""
-    cast = context.viewer.snapshot.cast.get_labels(details.index)
+    cast = context.viewer.titles.cast.get_labels(details.index)
     for criterion in context.request.select_criteria("person"):
         for name in criterion.list_labels("directors") + criterion.list_labels("cast"):
             if name.split()[-1] not in reason and name in (*details.title.directors, *cast):
@@ -49,8 +49,8 @@ def _describe_credit(context: ReplyContext, details: TitleDetails, reason: str) 
 
 def _build_similar_reason(context: ReplyContext, details: TitleDetails) -> str:
     """Return "" for a title that shares nothing that can be named."""
-    snapshot, seed_indices = context.viewer.snapshot, context.request.subject_indices
-    likeness = snapshot.features.score_pairs([details.index], seed_indices)[0]
+    snapshot, seed_indices = context.viewer.catalogue, context.request.subject_indices
+    likeness = snapshot.likeness.score_pairs([details.index], seed_indices)[0]
     closest_first = (seed_indices[position] for position in (-likeness).argsort())
     reasons = (describe_similarity(snapshot, details.index, index) for index in closest_first)
     shared = next(filter(None, reasons), "")
@@ -72,12 +72,12 @@ def _describe_bond(traits: SharedTraits) -> str:
 
 
 def _build_own_reason(context: ReplyContext, details: TitleDetails, liked_index: int | None) -> str:
-    snapshot, summary = context.viewer.snapshot, _get_summary(details)
+    snapshot, summary = context.viewer.catalogue, _get_summary(details)
     if liked_index is None:
         reason = summary or describe_merits(snapshot, details.index)
     elif summary:
         shared = _describe_bond(find_shared_traits(snapshot, details.index, liked_index))
-        title = snapshot.names[liked_index]
+        title = snapshot.titles.names[liked_index]
         reason = (
             f"{summary} {context.phrases.render_phrase('reason.liked', title=title, shared=shared)}"
         )
@@ -90,7 +90,7 @@ def _build_own_reason(context: ReplyContext, details: TitleDetails, liked_index:
 
 def _find_related_likes(context: ReplyContext, title_indices: list[int]) -> dict[int, int]:
     """Map the first suggestion that has a bond with a liked title to that title."""
-    snapshot = context.viewer.snapshot
+    snapshot = context.viewer.catalogue
     closest_likes = find_closest_likes(snapshot, title_indices, context.viewer.liked_indices)
     for index, liked_index in zip(title_indices, closest_likes, strict=True):
         if liked_index is not None and _describe_bond(

@@ -2,12 +2,11 @@
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
 from nightreel.assistant.retrieval.name_index import MIN_NAMESAKE_VOTE_SHARE
-from nightreel.recommendations.eligibility import build_availability_mask
 from nightreel.recommendations.reasons import describe_merits
 
 
 def _find_notable_namesake(context: ReplyContext) -> int | None:
-    vote_counts = context.viewer.snapshot.vote_counts
+    vote_counts = context.viewer.titles.vote_counts
     for subject in context.request.subjects[:1]:
         for index in subject.namesake_indices:
             if vote_counts[index] >= MIN_NAMESAKE_VOTE_SHARE * vote_counts[subject.title_index]:
@@ -19,21 +18,21 @@ def describe_assumption(context: ReplyContext) -> str:
     """Say which of several titles with one name the reply is about."""
     if context.request.is_follow_up or (other_index := _find_notable_namesake(context)) is None:
         return ""
-    snapshot, index = context.viewer.snapshot, context.request.subject_indices[0]
+    snapshot, index = context.viewer.catalogue, context.request.subject_indices[0]
     return context.phrases.render_phrase(
         "subject.assumption",
-        title=snapshot.names[index],
-        year=snapshot.years[index],
-        other_year=snapshot.years[other_index],
+        title=snapshot.titles.names[index],
+        year=snapshot.titles.years[index],
+        other_year=snapshot.titles.years[other_index],
     )
 
 
 def list_namesake_prompts(context: ReplyContext, entry: str) -> list[str]:
     if context.request.is_follow_up or (index := _find_notable_namesake(context)) is None:
         return []
-    snapshot = context.viewer.snapshot
+    snapshot = context.viewer.catalogue
     return context.phrases.list_prompts(
-        entry, title=f"{snapshot.names[index]} ({snapshot.years[index]})"
+        entry, title=f"{snapshot.titles.names[index]} ({snapshot.titles.years[index]})"
     )
 
 
@@ -48,7 +47,9 @@ def describe_status(context: ReplyContext, details: TitleDetails) -> str:
     """Explain why the title has no card."""
     if is_watched(context, details):
         return context.phrases.render_phrase("subject.watched")
-    if not build_availability_mask(context.viewer.snapshot, context.viewer.context)[details.index]:
+    if not context.viewer.catalogue.offers.build_playable_mask(context.viewer.context)[
+        details.index
+    ]:
         return context.phrases.render_phrase("subject.unavailable")
     return ""
 
@@ -58,7 +59,7 @@ def build_subject_cards(context: ReplyContext, subjects: list[TitleDetails]) -> 
     if context.request.is_follow_up:
         return {}
     return {
-        details.index: describe_merits(context.viewer.snapshot, details.index)
+        details.index: describe_merits(context.viewer.catalogue, details.index)
         for details in subjects
         if context.viewer.is_eligible[details.index]
     }

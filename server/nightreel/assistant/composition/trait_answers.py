@@ -43,8 +43,10 @@ def _judge_age(context: ReplyContext, details: TitleDetails, criterion: Criterio
 
 def _judge_person(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
     name = (criterion.list_labels("directors") + criterion.list_labels("cast"))[0]
-    snapshot = context.viewer.snapshot
-    names = snapshot.directors.get_labels(details.index) + snapshot.cast.get_labels(details.index)
+    snapshot = context.viewer.catalogue
+    names = snapshot.titles.directors.get_labels(details.index) + snapshot.titles.cast.get_labels(
+        details.index
+    )
     if _meets_criterion(context, details, criterion):
         return _render_trait(context, details, "confirmed_credit", label=criterion.label)
     return _render_trait(
@@ -58,9 +60,9 @@ def _judge_person(context: ReplyContext, details: TitleDetails, criterion: Crite
 
 def _judge_topic(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
     """A subject that only the keywords hold may be a twist, so it is never confirmed."""
-    snapshot = context.viewer.snapshot
+    snapshot = context.viewer.catalogue
     if theme_ids := criterion.list_labels("stated_themes"):
-        is_confirmed = theme_ids[0] in snapshot.stated_themes.get_labels(details.index)
+        is_confirmed = theme_ids[0] in snapshot.titles.stated_themes.get_labels(details.index)
     else:
         is_confirmed = criterion in FORMAL_TOPICS and _meets_criterion(context, details, criterion)
     if is_confirmed:
@@ -93,7 +95,7 @@ def _judge_mood(context: ReplyContext, details: TitleDetails, criterion: Criteri
 
 
 def _judge_criterion(context: ReplyContext, details: TitleDetails, criterion: Criterion) -> str:
-    merits = describe_merits(context.viewer.snapshot, details.index)
+    merits = describe_merits(context.viewer.catalogue, details.index)
     entry = "confirmed" if _meets_criterion(context, details, criterion) else "denied"
     return _render_trait(context, details, entry, merits=merits[0].lower() + merits[1:])
 

@@ -14,8 +14,8 @@ from nightreel.assistant.parsing.durations import (
 from nightreel.assistant.parsing.eras import build_era_before, build_era_since
 from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.request import Condition, Criterion
-from nightreel.recommendations.arrays import FloatArray, IntArray
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.arrays import FloatArray, IntArray
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MINUTE_STEP = 5
 MIN_SERIES_HOURS = 2
@@ -50,21 +50,21 @@ def _bound_series_length(minutes: int, *, is_shorter: bool) -> Criterion:
 
 
 def _list_criteria(
-    comparative: str, snapshot: CatalogueSnapshot, shown: Sequence[int]
+    comparative: str, snapshot: CatalogueIndex, shown: Sequence[int]
 ) -> list[Criterion]:
     is_lower = comparative in ("older", "shorter")
     if comparative in ("older", "newer"):
-        years = _list_bounds(snapshot.years, shown, is_lower=is_lower)
+        years = _list_bounds(snapshot.titles.years, shown, is_lower=is_lower)
         return [build_era_before(year) if is_lower else build_era_since(year + 1) for year in years]
-    films = [index for index in shown if snapshot.kinds.get_labels(index) != ["series"]]
-    if runtimes := _list_bounds(snapshot.runtimes, films, is_lower=is_lower):
+    films = [index for index in shown if snapshot.titles.kinds.get_labels(index) != ["series"]]
+    if runtimes := _list_bounds(snapshot.titles.runtimes, films, is_lower=is_lower):
         return [_bound_film_length(minutes, is_shorter=is_lower) for minutes in runtimes]
-    totals = _list_bounds(snapshot.total_runtimes, shown, is_lower=is_lower)
+    totals = _list_bounds(snapshot.titles.total_runtimes, shown, is_lower=is_lower)
     return [_bound_series_length(minutes, is_shorter=is_lower) for minutes in totals]
 
 
 def resolve_comparative(
-    comparative: str, snapshot: CatalogueSnapshot, shown_indices: Sequence[int]
+    comparative: str, snapshot: CatalogueIndex, shown_indices: Sequence[int]
 ) -> Criterion:
     """A title must beat one of those on show, and ranks first if it beats their median."""
     criteria = _list_criteria(comparative, snapshot, shown_indices)

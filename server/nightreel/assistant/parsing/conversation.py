@@ -14,7 +14,7 @@ from nightreel.assistant.parsing.searches import parse_search
 from nightreel.assistant.parsing.titles import find_dated_titles
 from nightreel.assistant.request import Request
 from nightreel.assistant.schemas import AssistantRequest, ChatMessage
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 OFFER_PATTERN = re.compile(r"Shall I ([^?]{1,200})\?$")
 CREDIT_TOPICS = ("director", "cast", "overview", "age_rating")
@@ -34,7 +34,7 @@ def _choose_chat_topic(message: ParsedMessage) -> str:
 
 
 class Conversation:
-    def __init__(self, snapshot: CatalogueSnapshot, current_year: int) -> None:
+    def __init__(self, snapshot: CatalogueIndex, current_year: int) -> None:
         self._snapshot = snapshot
         self._current_year = current_year
         # What the latest message asked for.
@@ -90,7 +90,7 @@ class Conversation:
     def add_reply(self, reply: ChatMessage) -> None:
         offer = OFFER_PATTERN.search(reply.text)
         self._offer = offer[1] if offer else ""
-        shown = self._snapshot.find_indices(reply.card_title_ids)
+        shown = self._snapshot.titles.find_indices(reply.card_title_ids)
         if self.request.intent == "identify":
             # A guess that is watched or unavailable has no card, so the text is the full list.
             self._listed_indices = find_dated_titles(reply.text, self._snapshot) or shown
@@ -101,7 +101,7 @@ class Conversation:
             self._search = replace(self._search, rejected_indices=rejected_indices)
 
 
-def parse_conversation(body: AssistantRequest, snapshot: CatalogueSnapshot) -> Request:
+def parse_conversation(body: AssistantRequest, snapshot: CatalogueIndex) -> Request:
     conversation = Conversation(snapshot, body.context.date.year)
     first_text = next(message.text for message in body.messages if message.role == "user")
     # The phone sends only the latest messages, so the original request may have left the window.

@@ -4,7 +4,6 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.parsing.cues import (
     CHAT_CUES,
     COMPARATIVE_CUES,
@@ -37,7 +36,7 @@ from nightreel.assistant.parsing.vocabulary import (
 )
 from nightreel.assistant.request import Criterion
 from nightreel.assistant.terms import extract_terms
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MAX_BARE_TOPIC_WORD_COUNT = 3
 # These bound the cost of a very long message. A description is still searched in full.
@@ -53,9 +52,9 @@ def _consume_cues(utterance: Utterance, cues: dict[str, re.Pattern[str]]) -> tup
     return tuple(name for name, pattern in cues.items() if utterance.consume_matches(pattern))
 
 
-def _correct_spelling(utterance: Utterance, snapshot: CatalogueSnapshot) -> None:
+def _correct_spelling(utterance: Utterance, snapshot: CatalogueIndex) -> None:
     """Correct words that occur in no title's text, such as "comdey"."""
-    known_terms = get_text_index(snapshot).column_by_term
+    known_terms = snapshot.assistant.texts.column_by_term
     for position in list_content_positions(utterance, find_phrases(utterance)):
         word = utterance.get_word(position)
         is_known = all(term in known_terms for term in extract_terms(word))
@@ -94,7 +93,7 @@ def _list_unparsed_words(utterance: Utterance) -> tuple[str, ...]:
     return tuple(utterance.get_word(item) for item in positions if item not in cue_positions)
 
 
-def _read_bare_topic(message: ParsedMessage, snapshot: CatalogueSnapshot) -> ParsedMessage:
+def _read_bare_topic(message: ParsedMessage, snapshot: CatalogueIndex) -> ParsedMessage:
     """Take "volcanoes" or "anything on volcanoes?" as a subject when the message has no other."""
     is_plain = not (message.cues or message.chat_topic or message.fact_topic)
     has_subject = message.criteria or message.names_title or message.comparatives
@@ -102,7 +101,7 @@ def _read_bare_topic(message: ParsedMessage, snapshot: CatalogueSnapshot) -> Par
     if has_subject or not is_short or not (message.makes_request or is_plain):
         return message
     topic = build_free_topic(message.unparsed_words)
-    if not get_text_index(snapshot).build_subject_mask(topic.any_of[0].words).any():
+    if not snapshot.assistant.texts.build_subject_mask(topic.any_of[0].words).any():
         return message
     return replace(message, criteria=(topic,), unparsed_words=())
 
@@ -117,7 +116,7 @@ def _parse_long_description(text: str, utterance: Utterance, current_year: int) 
 
 
 def parse_message(
-    text: str, snapshot: CatalogueSnapshot, current_year: int, shown_indices: Sequence[int] = ()
+    text: str, snapshot: CatalogueIndex, current_year: int, shown_indices: Sequence[int] = ()
 ) -> ParsedMessage:
     """Each step consumes its words. Names go first, so that "War Horse" asks for no genre."""
     utterance = Utterance(text[:MAX_PARSED_LENGTH])
@@ -136,12 +135,12 @@ def parse_message(
     cue_text = utterance.text
     matches += consume_durations(utterance)
     matches += consume_ratings(utterance)
-    matches += consume_eras(utterance, current_year, int(snapshot.years.max(initial=0)))
+    matches += consume_eras(utterance, current_year, int(snapshot.titles.years.max(initial=0)))
     comparatives = _consume_cues(utterance, COMPARATIVE_CUES)
     story_word_count = count_story_words(utterance)
     utterance.consume_matches(IGNORED_PATTERN)
     matches += consume_phrases(utterance)
-    negated_topics, unknown_quality = consume_negated_words(utterance, get_text_index(snapshot))
+    negated_topics, unknown_quality = consume_negated_words(utterance, snapshot.assistant.texts)
 
     message = ParsedMessage(
         text=text,

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from nightreel.assistant.catalogue_index import get_name_index, get_text_index
 from nightreel.assistant.parsing.cues import NAME_CUES
 from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.parsing.vocabulary import (
@@ -14,7 +13,7 @@ from nightreel.assistant.request import Condition, Criterion
 from nightreel.assistant.retrieval.name_index import NameIndex, find_closest_key
 from nightreel.assistant.terms import is_common_word, is_dictionary_word
 from nightreel.catalogue.names import build_name_key
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MAX_NAME_LENGTH = 4
 MAX_FUZZY_SEARCH_COUNT = 3
@@ -71,16 +70,16 @@ def _list_content_runs(utterance: Utterance) -> list[Span]:
     return [run for run in runs if len(run.positions) <= MAX_NAME_LENGTH]
 
 
-def _is_surname_use(
-    utterance: Utterance, span: Span, name: str, snapshot: CatalogueSnapshot
-) -> bool:
+def _is_surname_use(utterance: Utterance, span: Span, name: str, snapshot: CatalogueIndex) -> bool:
     """Return whether a word that is also everyday English, such as "king", means the person."""
     is_alone = len(span.positions) == len(utterance.tokens)
     has_lead = span.start in utterance.find_ends(NAME_CUES["surname_lead"])
     if not (is_alone or has_lead or has_person_cue(utterance, span)):
         return False
-    credit_count = (snapshot.directors.build_mask([name]) | snapshot.cast.build_mask([name])).sum()
-    mention_count = get_text_index(snapshot).build_subject_mask(utterance.get_source(span)).sum()
+    credit_count = (
+        snapshot.titles.directors.build_mask([name]) | snapshot.titles.cast.build_mask([name])
+    ).sum()
+    mention_count = snapshot.assistant.texts.build_subject_mask(utterance.get_source(span)).sum()
     is_required = span.start in utterance.find_ends(NAME_CUES["required_person_lead"])
     return (
         is_required
@@ -89,11 +88,9 @@ def _is_surname_use(
     )
 
 
-def _match_partial_name(
-    utterance: Utterance, span: Span, snapshot: CatalogueSnapshot
-) -> str | None:
+def _match_partial_name(utterance: Utterance, span: Span, snapshot: CatalogueIndex) -> str | None:
     """Resolve a surname or a misspelt name."""
-    names, words = get_name_index(snapshot), utterance.get_words(span)
+    names, words = snapshot.assistant.names, utterance.get_words(span)
     key, singular_key = _list_keys(utterance, span)
     is_rare = not all(map(is_common_word, words))
     if len(key) < MIN_SURNAME_LENGTH:
@@ -117,15 +114,15 @@ def build_person_criterion(name: str, *, is_director: bool) -> Criterion:
     return Criterion("person", f"with {name}", (Condition(has={"cast": [name]}),))
 
 
-def _is_director(utterance: Utterance, match: PersonMatch, snapshot: CatalogueSnapshot) -> bool:
+def _is_director(utterance: Utterance, match: PersonMatch, snapshot: CatalogueIndex) -> bool:
     """The words around the name decide the role, or else the person's usual one."""
     span = match.span
     if span.start in utterance.find_ends(NAME_CUES["director_lead"]):
         return True
     if span.start in utterance.find_ends(NAME_CUES["actor_lead"]):
         return False
-    directed_count = snapshot.directors.build_mask([match.name]).sum()
-    acted_count = snapshot.cast.build_mask([match.name]).sum()
+    directed_count = snapshot.titles.directors.build_mask([match.name]).sum()
+    acted_count = snapshot.titles.cast.build_mask([match.name]).sum()
     previous_word = utterance.get_word(span.start - 1)
     if previous_word == "with" and acted_count:
         return False
@@ -133,10 +130,8 @@ def _is_director(utterance: Utterance, match: PersonMatch, snapshot: CatalogueSn
     return bool(directed_count) and (has_cue or bool(directed_count >= acted_count))
 
 
-def consume_people(
-    utterance: Utterance, snapshot: CatalogueSnapshot
-) -> list[tuple[Span, Criterion]]:
-    names = get_name_index(snapshot)
+def consume_people(utterance: Utterance, snapshot: CatalogueIndex) -> list[tuple[Span, Criterion]]:
+    names = snapshot.assistant.names
     criteria = []
 
     def consume_person(match: PersonMatch) -> None:
@@ -152,19 +147,19 @@ def consume_people(
     return criteria
 
 
-def _is_unknown_full_name(utterance: Utterance, span: Span, snapshot: CatalogueSnapshot) -> bool:
+def _is_unknown_full_name(utterance: Utterance, span: Span, snapshot: CatalogueIndex) -> bool:
     if len(span.positions) < 2 or not has_person_cue(utterance, span):
         return False
     if utterance.tokens[span.end - 1].is_capitalised:
         return True
-    has_first_name = utterance.get_word(span.start) in get_name_index(snapshot).first_names
-    is_subject = get_text_index(snapshot).build_subject_mask(utterance.get_source(span)).any()
+    has_first_name = utterance.get_word(span.start) in snapshot.assistant.names.first_names
+    is_subject = snapshot.assistant.texts.build_subject_mask(utterance.get_source(span)).any()
     return has_first_name and not (
         is_subject or all(map(is_common_word, utterance.get_words(span)))
     )
 
 
-def consume_unknown_person(utterance: Utterance, snapshot: CatalogueSnapshot) -> str:
+def consume_unknown_person(utterance: Utterance, snapshot: CatalogueIndex) -> str:
     """Return a name that `consume_people` did not know, as the viewer typed it."""
     required_starts = utterance.find_ends(NAME_CUES["required_person_lead"])
     for span in _list_content_runs(utterance):

@@ -7,7 +7,7 @@ from nightreel.assistant.parsing.cues import REFERENCE_CUES
 from nightreel.assistant.parsing.parsed_message import ParsedMessage
 from nightreel.assistant.parsing.utterance import Utterance
 from nightreel.assistant.request import Request, TitleMention
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 POSITION_BY_CUE = {"first": 0, "second": 1, "third": 2, "last": -1}
 
@@ -47,7 +47,7 @@ def find_subjects(
 
 
 def parse_namesake_choice(
-    message: ParsedMessage, previous: Request, snapshot: CatalogueSnapshot
+    message: ParsedMessage, previous: Request, snapshot: CatalogueIndex
 ) -> Request | None:
     """Repeat `previous` for "the 1984 one" or "the other one", after a name that titles share."""
     if not (previous.subjects and message.has_cue("namesake")) or message.card_positions:
@@ -56,7 +56,7 @@ def parse_namesake_choice(
     has_year = any(character.isdigit() for character in message.text)
     eras = [item.any_of[0] for item in message.criteria if item.group == "era" and has_year]
     for index in previous.subjects[0].namesake_indices:
-        year = snapshot.years[index]
+        year = snapshot.titles.years[index]
         if all(
             era.at_least.get("years", 0) <= year <= era.at_most.get("years", year) for era in eras
         ):

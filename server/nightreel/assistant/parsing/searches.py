@@ -8,7 +8,7 @@ from nightreel.assistant.parsing.parsed_message import ParsedMessage
 from nightreel.assistant.parsing.people import build_person_criterion
 from nightreel.assistant.parsing.refinement import inherit_request, merge_criteria
 from nightreel.assistant.request import Criterion, Request, TitleMention
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 # Small talk that is answered even when it holds a word of the vocabulary.
 OVERRIDING_CHAT_TOPICS = ("distress", "identity", "app", "off_topic", "rewatch", "complaint")
@@ -40,13 +40,13 @@ def _asks_for_suggestions(message: ParsedMessage) -> bool:
 
 
 def _find_implied_people(
-    message: ParsedMessage, snapshot: CatalogueSnapshot, focus_indices: Sequence[int]
+    message: ParsedMessage, snapshot: CatalogueIndex, focus_indices: Sequence[int]
 ) -> list[Criterion]:
     """Resolve "the same director" or "what else has she been in?" against the title in focus."""
     is_actor = message.has_cue("same_actor")
     if "person" in message.groups or not (is_actor or message.has_cue("same_director")):
         return []
-    column = snapshot.cast if is_actor else snapshot.directors
+    column = snapshot.titles.cast if is_actor else snapshot.titles.directors
     names = filter(None, map(column.get_first_label, focus_indices[:1]))
     return [build_person_criterion(name, is_director=not is_actor) for name in names]
 
@@ -55,7 +55,7 @@ def parse_search(
     message: ParsedMessage,
     subjects: tuple[TitleMention, ...],
     previous: Request | None,
-    snapshot: CatalogueSnapshot,
+    snapshot: CatalogueIndex,
     focus_indices: Sequence[int],
 ) -> Request | None:
     """`previous` is the latest request for suggestions."""

@@ -4,7 +4,6 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from nightreel.assistant.catalogue_index import get_name_index
 from nightreel.assistant.parsing.cues import NAME_CUES
 from nightreel.assistant.parsing.people import find_full_names, has_person_cue
 from nightreel.assistant.parsing.title_evidence import (
@@ -28,7 +27,7 @@ from nightreel.assistant.request import TitleMention
 from nightreel.assistant.retrieval.name_index import MIN_NAMESAKE_VOTE_SHARE, find_closest_key
 from nightreel.assistant.terms import is_common_word
 from nightreel.catalogue.names import ARTICLES, build_name_key
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MAX_NAME_LENGTH = 24
 MAX_MISSPELT_NAME_LENGTH = 10
@@ -49,12 +48,12 @@ class TitleMatch:
 
 class TitleFinder:
     def __init__(
-        self, utterance: Utterance, snapshot: CatalogueSnapshot, shown_indices: Sequence[int] = ()
+        self, utterance: Utterance, snapshot: CatalogueIndex, shown_indices: Sequence[int] = ()
     ) -> None:
         self._shown_indices = shown_indices
         self._utterance = utterance
         self._snapshot = snapshot
-        self._names = get_name_index(snapshot)
+        self._names = snapshot.assistant.names
         self._fuzzy_search_count = 0
         phrases = find_phrases(utterance)
         self._layout = MessageLayout(
@@ -105,13 +104,13 @@ class TitleFinder:
         """Keys have no article, so one that was typed puts The Room before Room."""
         snapshot, title_indices = self._snapshot, self._names.titles_by_key[key]
         article = self._utterance.get_word(span.start)
-        min_vote_count = MIN_NAMESAKE_VOTE_SHARE * snapshot.vote_counts[title_indices[0]]
+        min_vote_count = MIN_NAMESAKE_VOTE_SHARE * snapshot.titles.vote_counts[title_indices[0]]
 
         def has_article(index: int) -> bool:
-            is_match = article in ARTICLES and snapshot.names[index].lower().startswith(
+            is_match = article in ARTICLES and snapshot.titles.names[index].lower().startswith(
                 f"{article} "
             )
-            return is_match and bool(snapshot.vote_counts[index] >= min_vote_count)
+            return is_match and bool(snapshot.titles.vote_counts[index] >= min_vote_count)
 
         return sorted(title_indices, key=has_article, reverse=True)
 
@@ -127,7 +126,7 @@ class TitleFinder:
         )
         if year is None or not is_name:
             return None
-        errors = [abs(int(self._snapshot.years[index]) - year) for index in title_indices]
+        errors = [abs(int(self._snapshot.titles.years[index]) - year) for index in title_indices]
         mention = TitleMention(title_indices[errors.index(min(errors))])
         return TitleMatch(Span(span.start, end), mention) if min(errors) <= MAX_YEAR_ERROR else None
 
@@ -136,17 +135,19 @@ class TitleFinder:
         snapshot, title_indices = self._snapshot, self._list_titles(span, key)
         shown_indices = [index for index in title_indices if index in self._shown_indices]
         best_index = (shown_indices or title_indices)[0]
-        name_key = build_name_key(snapshot.names[best_index])
+        name_key = build_name_key(snapshot.titles.names[best_index])
         evidence = DISPLAYED_TITLE * bool(shown_indices) + self._layout.weigh_span(
             span,
-            int(snapshot.vote_counts[best_index]),
+            int(snapshot.titles.vote_counts[best_index]),
             is_full_name=name_key == key,
             is_surname=key in self._names.person_by_surname,
         )
         if evidence < MIN_EVIDENCE:
             return None
         others = (index for index in title_indices if index != best_index)
-        namesakes = (index for index in others if build_name_key(snapshot.names[index]) == name_key)
+        namesakes = (
+            index for index in others if build_name_key(snapshot.titles.names[index]) == name_key
+        )
         return TitleMatch(span, TitleMention(best_index, tuple(namesakes)))
 
     def _resolve_key(self, span: Span, key: str) -> TitleMatch | None:

@@ -3,14 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 
-from nightreel.assistant.catalogue_index import get_name_index
 from nightreel.assistant.parsing.cues import NAME_CUES, compile_cue
 from nightreel.assistant.parsing.negation import find_scope_starts, is_negated
 from nightreel.assistant.parsing.title_finder import TitleFinder
 from nightreel.assistant.parsing.utterance import CONSUMED, Span, Utterance
 from nightreel.assistant.request import Condition, Criterion, TitleMention
 from nightreel.catalogue.names import build_name_key
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.catalogue_index import CatalogueIndex
 
 MAX_REPLY_LENGTH = 500
 INDEFINITE_WORDS = ("a", "an", "any", "some", "no", "another", "best")
@@ -25,7 +24,7 @@ class NamedTitles:
 
 
 def _build_franchise(
-    utterance: Utterance, span: Span, snapshot: CatalogueSnapshot
+    utterance: Utterance, span: Span, snapshot: CatalogueIndex
 ) -> Criterion | None:
     """Read "a Harry Potter film" as any title whose name starts that way."""
     is_indefinite = utterance.get_word(span.start) in INDEFINITE_WORDS
@@ -36,7 +35,7 @@ def _build_franchise(
     ):
         return None
     name = utterance.get_source(name_span)
-    title_indices = get_name_index(snapshot).titles_by_key.get(build_name_key(name))
+    title_indices = snapshot.assistant.names.titles_by_key.get(build_name_key(name))
     if title_indices is None:
         return None
     return Criterion(
@@ -45,7 +44,7 @@ def _build_franchise(
 
 
 def consume_titles(
-    utterance: Utterance, snapshot: CatalogueSnapshot, shown_indices: Sequence[int]
+    utterance: Utterance, snapshot: CatalogueIndex, shown_indices: Sequence[int]
 ) -> NamedTitles:
     titles = NamedTitles()
     scope_starts = find_scope_starts(utterance)
@@ -66,7 +65,7 @@ def consume_titles(
     return titles
 
 
-def find_dated_titles(text: str, snapshot: CatalogueSnapshot) -> list[int]:
+def find_dated_titles(text: str, snapshot: CatalogueIndex) -> list[int]:
     """Return the titles that a reply names in the form "Alien (1979)"."""
     utterance = Utterance(text[:MAX_REPLY_LENGTH])
     return [

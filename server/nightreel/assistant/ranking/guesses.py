@@ -5,12 +5,10 @@ from typing import Literal
 
 import numpy as np
 
-from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.request import Group, LabelField, Request
-from nightreel.recommendations.arrays import FloatArray
-from nightreel.recommendations.eligibility import build_index_mask
+from nightreel.index.arrays import FloatArray
+from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.snapshot import CatalogueSnapshot
 
 MAX_GUESS_COUNT = 3
 # Coefficients of a log-linear model of which title is meant, tuned on the development scenes.
@@ -37,10 +35,10 @@ class Guesses:
     confidence: Confidence
 
 
-def _score_years(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
+def _score_years(snapshot: CatalogueIndex, request: Request) -> FloatArray:
     """Penalise titles outside the years mentioned. Memory is vague, so none is ruled out."""
     bounds = [item.any_of[0] for item in request.select_criteria("era")]
-    years = snapshot.years
+    years = snapshot.titles.years
     first_year = min((bound.at_least.get("years", 0) for bound in bounds), default=0)
     last_year = max((bound.at_most.get("years", np.inf) for bound in bounds), default=np.inf)
     distances = np.maximum(np.maximum(first_year - years, years - last_year), 0)
@@ -52,28 +50,30 @@ def _list_labels(request: Request, group: Group, *field_names: LabelField) -> li
     return [label for item in criteria for name in field_names for label in item.list_labels(name)]
 
 
-def _score_hints(snapshot: CatalogueSnapshot, request: Request) -> FloatArray:
+def _score_hints(snapshot: CatalogueIndex, request: Request) -> FloatArray:
     people = _list_labels(request, "person", "cast", "directors")
     # Most half-remembered titles are films, whether or not the description says so.
     kinds = _list_labels(request, "kind", "kinds")
-    kind_matches = snapshot.kinds.count_matches(kinds) + snapshot.kinds.count_matches(
+    kind_matches = snapshot.titles.kinds.count_matches(kinds) + snapshot.titles.kinds.count_matches(
         ["movie", *kinds]
     )
     scores = (
-        PERSON_WEIGHT * (snapshot.cast.build_mask(people) | snapshot.directors.build_mask(people))
+        PERSON_WEIGHT
+        * (snapshot.titles.cast.build_mask(people) | snapshot.titles.directors.build_mask(people))
         + YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
-        + GENRE_WEIGHT * snapshot.genres.count_matches(_list_labels(request, "genre", "genres"))
+        + GENRE_WEIGHT
+        * snapshot.titles.genres.count_matches(_list_labels(request, "genre", "genres"))
         + KIND_WEIGHT * kind_matches
-        + FAME_WEIGHT * np.minimum(np.log1p(snapshot.vote_counts), MAX_FAME)
+        + FAME_WEIGHT * np.minimum(np.log1p(snapshot.titles.vote_counts), MAX_FAME)
     )
     return np.asarray(scores, dtype=np.float32)
 
 
-def rank_guesses(snapshot: CatalogueSnapshot, request: Request) -> Guesses:
-    matches = get_text_index(snapshot).match_text(request.description)
+def rank_guesses(snapshot: CatalogueIndex, request: Request) -> Guesses:
+    matches = snapshot.assistant.texts.match_text(request.description)
     scores = TEXT_WEIGHT * matches.scores + _score_hints(snapshot, request)
-    is_candidate = (matches.scores > 0) & ~build_index_mask(
-        snapshot, list(request.rejected_indices)
+    is_candidate = (matches.scores > 0) & ~snapshot.titles.build_mask(
+        list(request.rejected_indices)
     )
     title_indices = select_top(scores, is_candidate, MAX_GUESS_COUNT)
     if not title_indices:

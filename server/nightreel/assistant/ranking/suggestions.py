@@ -4,14 +4,13 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.ranking.moment import Moment, find_moment
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Candidates
 from nightreel.assistant.retrieval.grading import grade_criterion
 from nightreel.assistant.schemas import MAX_CARD_COUNT
-from nightreel.recommendations.arrays import FloatArray
+from nightreel.index.arrays import FloatArray
 from nightreel.recommendations.selection import add_noise, select_top, select_varied
 from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.themes import THEMES
@@ -53,7 +52,7 @@ def _is_open_request(request: Request) -> bool:
 
 
 def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
-    snapshot = viewer.snapshot
+    snapshot = viewer.catalogue
     if request.subjects:
         scores = np.mean(
             [
@@ -67,16 +66,16 @@ def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> Flo
     taste_share = 1 if _is_open_request(request) else SPECIFIC_TASTE_SHARE
     if request.avoids_taste:
         taste_share = -1
-    scores = taste_share * viewer.scores + (1 - taste_share) * snapshot.quality
+    scores = taste_share * viewer.scores + (1 - taste_share) * snapshot.titles.quality
     if not request.select_criteria("audience"):
-        scores -= FAMILY_WEIGHT * snapshot.genres.build_mask(["family"])
-    scores += FILM_WEIGHT * snapshot.kinds.build_mask(["movie"])
+        scores -= FAMILY_WEIGHT * snapshot.titles.genres.build_mask(["family"])
+    scores += FILM_WEIGHT * snapshot.titles.kinds.build_mask(["movie"])
     return add_noise(scores.astype(np.float32), NOISE_AMPLITUDE, viewer.today)
 
 
 def _score_genre_focus(viewer: Viewer, request: Request) -> FloatArray:
     """Return the share of each title's genres that were asked for: a comedy that is mainly one."""
-    genres = viewer.snapshot.genres
+    genres = viewer.titles.genres
     labels = [
         label
         for item in request.select_criteria("genre", "mood")
@@ -93,7 +92,7 @@ def _score_relevance(viewer: Viewer, request: Request, candidates: Candidates) -
     theme_ids = [label for item in topics for label in item.list_labels("stated_themes")]
     own_words = " ".join(item.any_of[0].words for item in topics)
     theme_words = " ".join(term for theme_id in theme_ids for term in THEMES[theme_id].terms)
-    texts = get_text_index(viewer.snapshot)
+    texts = viewer.catalogue.assistant.texts
     all_scores = [texts.match_text(words).scores for words in (own_words, theme_words or own_words)]
     shares = [scores / max(scores[candidates.mask].max(), 1) for scores in all_scores]
     return np.asarray(np.mean(shares, axis=0), dtype=np.float32)
@@ -105,7 +104,7 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     scores += GENRE_FOCUS_WEIGHT * _score_genre_focus(viewer, request)
     scores += RELEVANCE_WEIGHT * _score_relevance(viewer, request, candidates)
     if viewer.context.date.month not in FESTIVE_MONTHS:
-        scores -= OUT_OF_SEASON_WEIGHT * viewer.snapshot.stated_themes.build_mask(["christmas"])
+        scores -= OUT_OF_SEASON_WEIGHT * viewer.titles.stated_themes.build_mask(["christmas"])
     for clause in candidates.clauses:
         scores += (
             GRADE_WEIGHT_BY_GROUP.get(clause.criteria[0].group, DEFAULT_GRADE_WEIGHT)
@@ -122,5 +121,5 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     usual_first = select_top(scores, candidates.mask, 1)
     if moment:
         scores += MOMENT_WEIGHT * grade_criterion(viewer, Criterion("occasion", "", moment.any_of))
-    title_indices = select_varied(viewer.snapshot, scores, candidates.mask, MAX_CARD_COUNT)
+    title_indices = select_varied(viewer.catalogue, scores, candidates.mask, MAX_CARD_COUNT)
     return Ranking(title_indices, moment if title_indices[:1] != usual_first else None)

@@ -8,8 +8,7 @@ import numpy as np
 
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.grading import grade_criterion
-from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.eligibility import build_availability_mask, build_index_mask
+from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.similarity import build_related_mask
 from nightreel.recommendations.viewer import Viewer
 
@@ -66,7 +65,7 @@ def _build_clauses(viewer: Viewer, request: Request) -> list[Clause]:
             and not criterion.is_negated
             and not _counts_series(request, criterion)
         ):
-            grades *= ~viewer.snapshot.kinds.build_mask(["series"])
+            grades *= ~viewer.titles.kinds.build_mask(["series"])
         if criterion.is_alternative and clauses:
             previous = clauses.pop()
             clauses.append(
@@ -88,14 +87,14 @@ def _intersect_clauses(mask: BoolArray, clauses: list[Clause]) -> BoolArray:
 def _build_scope_mask(viewer: Viewer, request: Request) -> BoolArray:
     """Return the titles that are related to a seed, or all titles when there is none."""
     if not request.subjects:
-        return np.ones(viewer.snapshot.title_count, dtype=np.bool_)
-    masks = [build_related_mask(viewer.snapshot, index) for index in request.subject_indices]
-    is_seed = build_index_mask(viewer.snapshot, request.subject_indices)
+        return np.ones(viewer.titles.count, dtype=np.bool_)
+    masks = [build_related_mask(viewer.catalogue, index) for index in request.subject_indices]
+    is_seed = viewer.titles.build_mask(request.subject_indices)
     return np.asarray(np.logical_or.reduce(masks) & ~is_seed)
 
 
 def _build_unrejected_mask(viewer: Viewer, request: Request) -> BoolArray:
-    return viewer.is_eligible & ~build_index_mask(viewer.snapshot, list(request.rejected_indices))
+    return viewer.is_eligible & ~viewer.titles.build_mask(list(request.rejected_indices))
 
 
 def retrieve_candidates(viewer: Viewer, request: Request) -> Candidates:
@@ -103,7 +102,7 @@ def retrieve_candidates(viewer: Viewer, request: Request) -> Candidates:
     mask = _build_scope_mask(viewer, request) & _build_unrejected_mask(viewer, request)
     mask = _intersect_clauses(mask, _list_requirements(clauses))
     preferences = [clause.mask for clause in clauses if clause.criteria[0].is_preference]
-    for preference in (*preferences, ~(viewer.snapshot.ratings < POOR_RATING)):
+    for preference in (*preferences, ~(viewer.titles.ratings < POOR_RATING)):
         if (mask & preference).any():
             mask &= preference
     return Candidates(mask, clauses)
@@ -135,6 +134,6 @@ def explain_shortfall(viewer: Viewer, request: Request, candidates: Candidates) 
     )
     if (is_match & viewer.is_eligible).any():
         return replace(shortfall, cause="exhausted")
-    if (is_match & build_availability_mask(viewer.snapshot, viewer.context)).any():
+    if (is_match & viewer.catalogue.offers.build_playable_mask(viewer.context)).any():
         return replace(shortfall, cause="watched")
     return replace(shortfall, cause="elsewhere") if is_match.any() else shortfall

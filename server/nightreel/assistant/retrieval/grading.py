@@ -5,12 +5,10 @@ from collections.abc import Sequence
 import numpy as np
 
 from nightreel.api.schemas import ViewerContext
-from nightreel.assistant.catalogue_index import get_text_index
 from nightreel.assistant.request import Condition, Criterion, LabelField, NumberField
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION
-from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.columns import LabelColumn
-from nightreel.recommendations.eligibility import build_availability_mask, build_index_mask
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.columns import LabelColumn
 from nightreel.recommendations.viewer import Viewer
 
 VIEWER_FIELDS = ("days_since_arrival", "days_until_leaving")
@@ -22,18 +20,18 @@ def list_own_platform_ids(context: ViewerContext) -> list[str]:
 
 
 def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
-    column: LabelColumn = getattr(viewer.snapshot, field_name)
+    column: LabelColumn = getattr(viewer.titles, field_name)
     return column
 
 
 def _get_numbers(viewer: Viewer, field_name: NumberField) -> FloatArray:
-    source = viewer if field_name in VIEWER_FIELDS else viewer.snapshot
+    source = viewer if field_name in VIEWER_FIELDS else viewer.titles
     return np.asarray(getattr(source, field_name), dtype=np.float32)
 
 
 def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
-    snapshot = viewer.snapshot
-    mask = np.ones(snapshot.title_count, dtype=np.bool_)
+    snapshot = viewer.catalogue
+    mask = np.ones(snapshot.titles.count, dtype=np.bool_)
     for field_name, labels in condition.has.items():
         mask &= _get_column(viewer, field_name).build_mask(labels)
     for field_name, labels in condition.has_all.items():
@@ -52,13 +50,13 @@ def _build_condition_mask(viewer: Viewer, condition: Condition) -> BoolArray:
     if condition.missing:
         mask &= ~_get_column(viewer, condition.missing).is_present
     if condition.words:
-        mask &= get_text_index(snapshot).build_subject_mask(condition.words)
+        mask &= snapshot.assistant.texts.build_subject_mask(condition.words)
     if condition.title_indices:
-        mask &= build_index_mask(snapshot, list(condition.title_indices))
+        mask &= snapshot.titles.build_mask(list(condition.title_indices))
     if condition.platform_id:
         platform_ids = {condition.platform_id}.intersection(list_own_platform_ids(viewer.context))
         scope = {"platform_ids": list(platform_ids), "bundle_route": False}
-        mask &= build_availability_mask(snapshot, viewer.context.model_copy(update=scope))
+        mask &= snapshot.offers.build_playable_mask(viewer.context.model_copy(update=scope))
     return mask
 
 
@@ -81,7 +79,7 @@ def grade_criterion(
     """
     if criterion.is_negated:
         return _grade_negation(viewer, criterion, requested)
-    grades = np.zeros(viewer.snapshot.title_count, dtype=np.float32)
+    grades = np.zeros(viewer.titles.count, dtype=np.float32)
     # Conditions for titles without moods or a language rank among themselves.
     for missing in {condition.missing for condition in criterion.any_of}:
         conditions = [condition for condition in criterion.any_of if condition.missing == missing]

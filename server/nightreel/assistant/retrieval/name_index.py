@@ -10,7 +10,7 @@ from rapidfuzz.distance import OSA
 
 from nightreel.assistant.terms import is_common_word
 from nightreel.catalogue.names import build_name_key, split_words, strip_article
-from nightreel.recommendations.snapshot import CatalogueSnapshot
+from nightreel.index.titles import TitleTable
 
 # A title keeps its full name unless another, shortened to that name, is far better known.
 ALIAS_VOTE_FACTOR = 0.05
@@ -73,11 +73,11 @@ def _list_aliases(name: str, vote_count: int) -> Iterator[str]:
 
 
 def _index_titles(
-    snapshot: CatalogueSnapshot, original_names: Sequence[str | None]
+    titles: TitleTable, original_names: Sequence[str | None]
 ) -> dict[str, tuple[int, ...]]:
     entries: list[tuple[float, str, int]] = []
-    for title_index, vote_count in enumerate(snapshot.vote_counts.tolist()):
-        name = snapshot.names[title_index]
+    for title_index, vote_count in enumerate(titles.vote_counts.tolist()):
+        name = titles.names[title_index]
         aliases = (alias for alias in _list_aliases(name, vote_count) if alias != name)
         factors = dict.fromkeys(aliases, ALIAS_VOTE_FACTOR)
         factors |= dict.fromkeys((name, original_names[title_index] or name), 1)
@@ -91,30 +91,28 @@ def _index_titles(
     return {key: tuple(title_indices) for key, title_indices in titles_by_key.items()}
 
 
-def _rank_people(snapshot: CatalogueSnapshot) -> list[tuple[str, float]]:
+def _rank_people(titles: TitleTable) -> list[tuple[str, float]]:
     """Return every person with the votes of the titles that they directed or led, most first."""
     vote_counts: defaultdict[str, float] = defaultdict(float)
-    for title_index, vote_count in enumerate(snapshot.vote_counts.tolist()):
-        for name in snapshot.directors.get_labels(title_index):
+    for title_index, vote_count in enumerate(titles.vote_counts.tolist()):
+        for name in titles.directors.get_labels(title_index):
             vote_counts[name] += vote_count * DIRECTOR_VOTE_FACTOR
-        for position, name in enumerate(snapshot.cast.get_labels(title_index)):
+        for position, name in enumerate(titles.cast.get_labels(title_index)):
             vote_counts[name] += vote_count if position < LEAD_CAST_COUNT else 0
     return sorted(vote_counts.items(), key=lambda entry: -entry[1])
 
 
-def build_name_index(
-    snapshot: CatalogueSnapshot, original_names: Sequence[str | None]
-) -> NameIndex:
+def build_name_index(titles: TitleTable, original_names: Sequence[str | None]) -> NameIndex:
     person_by_key: dict[str, str] = {}
     person_by_surname: dict[str, str] = {}
-    for name, vote_count in _rank_people(snapshot):
+    for name, vote_count in _rank_people(titles):
         person_by_key.setdefault(build_name_key(name), name)
         if vote_count >= MIN_SURNAME_VOTE_COUNT:
             parts = name.split()
             # The last two parts cover "De Niro" and "del Toro".
             for surname in (parts[-1:], parts[-2:]):
                 person_by_surname.setdefault(build_name_key(" ".join(surname)), name)
-    titles_by_key = _index_titles(snapshot, original_names)
+    titles_by_key = _index_titles(titles, original_names)
     return NameIndex(
         titles_by_key=titles_by_key,
         title_keys=list(titles_by_key),

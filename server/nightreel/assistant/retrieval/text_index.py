@@ -10,8 +10,8 @@ import numpy as np
 from scipy.sparse import csc_array, csr_array
 
 from nightreel.assistant.terms import extract_terms, get_term_weight
-from nightreel.recommendations.arrays import BoolArray, FloatArray
-from nightreel.recommendations.records import TitleRecord
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.records import TitleRecord
 
 BM25_K1 = 1.2
 BM25_B = 0.85

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from nightreel.recommendations.arrays import FloatArray, IntArray
+from nightreel.index.arrays import FloatArray, IntArray
 
 MAX_VOTE_COUNT = 2_000_000
 MIN_VOTE_COUNT = 100

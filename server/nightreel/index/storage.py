@@ -1,4 +1,4 @@
-"""Keeps the title index in PostgreSQL.
+"""Keeps the index in PostgreSQL.
 
 The importer builds the index once and commits it with the rows that it describes, so every web
 process gets a consistent copy without rebuilding it or sharing a disk.
@@ -11,27 +11,29 @@ from tempfile import TemporaryDirectory
 
 from sqlalchemy import Connection, delete, exists, insert, select
 
-from nightreel.catalogue.index_builder import build_index
 from nightreel.catalogue.models import IndexChunkRow
 from nightreel.catalogue.state import lock_catalogue
+from nightreel.index.files import write_offer_file, write_title_files
+from nightreel.index.records import read_title_records
 
 CHUNK_BYTES = 1024 * 1024
-FORMAT_SOURCE_FILES = (
-    "browse_index.py",
-    "index_builder.py",
-    "index_schema.py",
-    "names.py",
-    "platforms.json",
-    "platforms.py",
-    "schemas.py",
+PACKAGE_DIRECTORY = Path(__file__).parents[1]
+FORMAT_LIBRARIES = ("numpy", "scipy", "tantivy")
+FORMAT_SOURCE_PATTERNS = (
+    "index/*.py",
+    "assistant/**/*index*.py",
+    "catalogue/names.py",
+    "catalogue/platforms.*",
+    "catalogue/*schemas.py",
 )
 
 
 def compute_index_format() -> str:
     """Hash whatever determines the index's content, so that a release never reads a stale one."""
-    digest = hashlib.sha256(version("tantivy").encode())
-    for file_name in FORMAT_SOURCE_FILES:
-        digest.update(Path(__file__).with_name(file_name).read_bytes())
+    digest = hashlib.sha256(" ".join(map(version, FORMAT_LIBRARIES)).encode())
+    for pattern in FORMAT_SOURCE_PATTERNS:
+        for path in sorted(PACKAGE_DIRECTORY.glob(pattern)):
+            digest.update(path.read_bytes())
     return digest.hexdigest()
 
 
@@ -56,7 +58,8 @@ def upload_file(connection: Connection, path: Path) -> None:
 
 def store_index(connection: Connection) -> None:
     with TemporaryDirectory() as directory:
-        build_index(connection, Path(directory))
+        write_title_files(Path(directory), read_title_records(connection))
+        write_offer_file(Path(directory), connection)
         for path in Path(directory).iterdir():
             upload_file(connection, path)
 

@@ -3,14 +3,16 @@
 A title's score is the score of its best matching clause times the logarithm of its popularity.
 """
 
+import re
 from collections.abc import Callable, Iterator, Sequence
 from functools import partial
 
 from tantivy import Occur, Query, Searcher
 
-from nightreel.catalogue.index_schema import SCHEMA, build_term_query
 from nightreel.catalogue.names import ARTICLES, convert_numerals, split_words, strip_article
+from nightreel.index.search_schema import SCHEMA, build_term_query
 
+IMDB_ID_PATTERN = re.compile(r"\btt[0-9]{7,}\b")
 MAX_WORD_COUNT = 20
 MAX_SHORT_TEXT_LENGTH = 2
 MIN_LENGTH_FOR_ONE_TYPO = 4
@@ -128,6 +130,9 @@ def build_query_with_year(build_query: Callable[[Words], Query], words: Words) -
 
 def build_search_queries(searcher: Searcher, text: str) -> Iterator[Query]:
     """Yield ever more tolerant queries. The first one that has a match answers the search."""
+    if imdb_id := IMDB_ID_PATTERN.search(text.lower()):
+        yield build_term_query("imdb_id", imdb_id[0])
+        return
     words = split_words(text)[:MAX_WORD_COUNT]
     if not words:
         return

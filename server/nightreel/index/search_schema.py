@@ -1,4 +1,4 @@
-"""The fields of the tantivy index, which finds titles by name and stores their JSON."""
+"""The fields of the tantivy index."""
 
 from pathlib import Path
 
@@ -13,17 +13,13 @@ WELL_KNOWN_TITLE_COUNT = 10_000
 def build_schema() -> tantivy.Schema:
     builder = tantivy.SchemaBuilder()
     # A name is its words joined by spaces. A key has no spaces, and may lack article or subtitle.
-    for name in ("id", "names", "keys", "words", "people"):
+    for name in ("imdb_id", "names", "keys", "words", "people"):
         builder.add_text_field(name, tokenizer_name="raw", index_option="basic")
     for name in ("name_prefixes", "key_prefixes", "word_prefixes", "year_prefixes"):
         builder.add_text_field(name, tokenizer_name="prefixes", index_option="basic")
-    # The title's position, from 0, in the order of decreasing vote count.
-    builder.add_unsigned_field("rank", fast=True)
+    builder.add_unsigned_field("title_index", fast=True)
     builder.add_unsigned_field("popularity", fast=True)
     builder.add_boolean_field("is_well_known", indexed=True)
-    # The JSON of `TitleMetadata`, and per region its code followed by its `Availability` array.
-    builder.add_bytes_field("metadata", stored=True)
-    builder.add_bytes_field("availability", stored=True)
     return builder.build()
 
 

@@ -1,0 +1,65 @@
+"""The real `CatalogueSource`: keeps this process's index in step with the catalogue version."""
+
+import logging
+import threading
+import time
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import NoReturn
+
+from sqlalchemy import Engine
+
+from nightreel.catalogue.state import get_catalogue_state
+from nightreel.index.catalogue_index import CatalogueIndex
+from nightreel.index.files import open_index
+from nightreel.index.storage import download_index, ensure_stored_index
+
+RETRY_DELAY_SECONDS = 2
+
+logger = logging.getLogger(__name__)
+
+
+def load_index(engine: Engine) -> CatalogueIndex:
+    with engine.begin() as connection:
+        ensure_stored_index(connection)
+    # tantivy's file watcher can create a lock file while the directory is being deleted.
+    with (
+        engine.connect() as connection,
+        TemporaryDirectory(ignore_cleanup_errors=True) as directory,
+    ):
+        # One snapshot for the version and all chunks, in case an import commits meanwhile.
+        connection.execution_options(isolation_level="REPEATABLE READ")
+        download_index(connection, Path(directory))
+        return open_index(Path(directory), get_catalogue_state(connection))
+
+
+class IndexLoader:
+    def __init__(self, engine: Engine, check_interval_seconds: float) -> None:
+        self._engine = engine
+        self._check_interval_seconds = check_interval_seconds
+        self._index: CatalogueIndex | None = None
+        self._lock = threading.Lock()
+
+    def get_index(self) -> CatalogueIndex:
+        if self._index is None or self._check_interval_seconds == 0:
+            return self.refresh_index()
+        return self._index
+
+    def refresh_index(self) -> CatalogueIndex:
+        """Load the stored version if it is new. On an error, the previous one stays in use."""
+        with self._lock:
+            with self._engine.connect() as connection:
+                state = get_catalogue_state(connection)
+            if self._index is None or self._index.state != state:
+                self._index = load_index(self._engine)
+            return self._index
+
+    def poll_versions(self) -> NoReturn:
+        while True:
+            try:
+                self.refresh_index()
+                time.sleep(self._check_interval_seconds or RETRY_DELAY_SECONDS)
+            # Any error that ended this loop would leave the process on an old version.
+            except Exception as error:
+                logger.error("The catalogue index was not refreshed (%s).", type(error).__name__)
+                time.sleep(RETRY_DELAY_SECONDS)

@@ -1,0 +1,55 @@
+"""The title rows from which the index is built."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, fields
+from datetime import date
+from typing import Any
+
+from sqlalchemy import Connection, select
+
+from nightreel.catalogue.models import TitleRow
+
+FETCH_SIZE = 1_000
+# A title's index is its position in this order.
+TITLE_ORDER = (
+    TitleRow.vote_count.desc().nulls_last(),
+    TitleRow.rating.desc().nulls_last(),
+    TitleRow.id,
+)
+
+
+@dataclass(frozen=True, slots=True)
+class TitleRecord:
+    id: str
+    kind: str
+    name: str
+    year: int
+    original_name: str | None = None
+    imdb_id: str | None = None
+    poster_url: str | None = None
+    backdrop_url: str | None = None
+    tint_color: str | None = None
+    rating: float | None = None
+    vote_count: int | None = None
+    runtime_min: int | None = None
+    total_runtime_min: int | None = None
+    seasons: int | None = None
+    language: str | None = None
+    age_rating: str | None = None
+    release_date: date | None = None
+    overview: str | None = None
+    plot: str | None = None
+    review: dict[str, Any] | None = None
+    trivia: str | None = None
+    genres: Sequence[str] = ()
+    moods: Sequence[str] = ()
+    keywords: Sequence[str] = ()
+    countries: Sequence[str] = ()
+    directors: Sequence[str] = ()
+    cast: Sequence[str] = ()
+
+
+def read_title_records(connection: Connection) -> list[TitleRecord]:
+    statement = select(*(getattr(TitleRow, field.name) for field in fields(TitleRecord)))
+    statement = statement.order_by(*TITLE_ORDER).execution_options(yield_per=FETCH_SIZE)
+    return [TitleRecord(*row) for row in connection.execute(statement)]

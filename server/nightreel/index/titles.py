@@ -1,0 +1,123 @@
+"""Every title's fields, as columns. A title is addressed by its index: 0 is the most voted."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from nightreel.api.schemas import ApiModel
+from nightreel.catalogue.feed_schemas import Review
+from nightreel.catalogue.schemas import TitleMetadata
+from nightreel.index.arrays import BoolArray, DateArray, FloatArray, IntArray
+from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column, build_label_column
+from nightreel.index.priors import score_eras, score_popularity, score_quality, score_rating
+from nightreel.index.records import TitleRecord
+from nightreel.recommendations.themes import list_stated_themes, list_themes
+
+MAX_CAST_COUNT = 6
+
+
+class TitleNote(ApiModel):
+    """The spoiler-free writing about a title."""
+
+    review: Review | None
+    trivia: str | None
+
+
+@dataclass(frozen=True, eq=False, repr=False)
+class TitleTable:
+    ids: list[str]
+    index_by_id: dict[str, int]
+    names: list[str]
+    years: IntArray
+    # 0 where unknown.
+    vote_counts: IntArray
+    # NaN or NaT where unknown, which fails every comparison.
+    ratings: FloatArray
+    runtimes: FloatArray
+    total_runtimes: FloatArray
+    season_counts: FloatArray
+    release_dates: DateArray
+    # From 0 to 1; see `priors`.
+    quality: FloatArray
+    popularity: FloatArray
+    rating_scores: FloatArray
+    eras: FloatArray
+    has_trivia: BoolArray
+    has_backdrop: BoolArray
+    kinds: LabelColumn
+    languages: LabelColumn
+    age_ratings: LabelColumn
+    genres: LabelColumn
+    moods: LabelColumn
+    countries: LabelColumn
+    directors: LabelColumn
+    cast: LabelColumn
+    themes: LabelColumn
+    stated_themes: LabelColumn
+    # The JSON of each `TitleMetadata` and `TitleNote`.
+    metadata: BytesColumn
+    notes: BytesColumn
+
+    @property
+    def count(self) -> int:
+        return len(self.ids)
+
+    def find_indices(self, title_ids: Iterable[str]) -> list[int]:
+        """Return the indices of `title_ids` in order, without unknown ids and duplicates."""
+        indices = map(self.index_by_id.get, dict.fromkeys(title_ids))
+        return [index for index in indices if index is not None]
+
+    def build_mask(self, title_indices: list[int]) -> BoolArray:
+        mask = np.zeros(self.count, dtype=np.bool_)
+        mask[title_indices] = True
+        return mask
+
+    def get_note(self, title_index: int) -> TitleNote:
+        return TitleNote.model_validate_json(self.notes.get_value(title_index))
+
+
+def serialize_metadata(record: TitleRecord) -> bytes:
+    metadata = TitleMetadata.model_validate(record, from_attributes=True)
+    del metadata.cast[MAX_CAST_COUNT:]
+    return metadata.model_dump_json().encode()
+
+
+def serialize_note(record: TitleRecord) -> bytes:
+    return TitleNote.model_validate(record, from_attributes=True).model_dump_json().encode()
+
+
+def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
+    years = np.array([record.year for record in records], dtype=np.int32)
+    ratings = np.array([record.rating for record in records], dtype=np.float32)
+    vote_counts = np.array([record.vote_count or 0 for record in records], dtype=np.int32)
+    return TitleTable(
+        ids=[record.id for record in records],
+        index_by_id={record.id: index for index, record in enumerate(records)},
+        names=[record.name for record in records],
+        years=years,
+        vote_counts=vote_counts,
+        ratings=ratings,
+        runtimes=np.array([record.runtime_min for record in records], dtype=np.float32),
+        total_runtimes=np.array([record.total_runtime_min for record in records], dtype=np.float32),
+        season_counts=np.array([record.seasons for record in records], dtype=np.float32),
+        release_dates=np.array([record.release_date for record in records], dtype="datetime64[D]"),
+        quality=score_quality(ratings, vote_counts),
+        popularity=score_popularity(vote_counts),
+        rating_scores=score_rating(ratings, vote_counts),
+        eras=score_eras(years),
+        has_trivia=np.array([bool(record.trivia) for record in records], dtype=np.bool_),
+        has_backdrop=np.array([bool(record.backdrop_url) for record in records], dtype=np.bool_),
+        kinds=build_label_column([record.kind] for record in records),
+        languages=build_label_column([record.language] for record in records),
+        age_ratings=build_label_column([record.age_rating] for record in records),
+        genres=build_label_column(record.genres for record in records),
+        moods=build_label_column(record.moods for record in records),
+        countries=build_label_column(record.countries for record in records),
+        directors=build_label_column(record.directors for record in records),
+        cast=build_label_column(record.cast for record in records),
+        themes=build_label_column(map(list_themes, records)),
+        stated_themes=build_label_column(map(list_stated_themes, records)),
+        metadata=build_bytes_column(list(map(serialize_metadata, records))),
+        notes=build_bytes_column(list(map(serialize_note, records))),
+    )
