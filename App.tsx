@@ -5,20 +5,21 @@ import {
 
 import { App } from './src/App';
 import { parseServerUrl } from './src/config/serverUrl';
-import { defineBackgroundTask } from './src/runtime/notifications/backgroundTask';
 import { reloadOnTimeZoneChange } from './src/services/clock/reloadOnTimeZoneChange';
 import { createPhoneServices } from './src/services/createPhoneServices';
+import { defineBackgroundTask } from './src/store/session/backgroundTask';
+import { createSessionManager } from './src/store/session/sessionManager';
 
-const services = createPhoneServices(
-  parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+const sessionManager = createSessionManager(
+  createPhoneServices(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)),
 );
-defineBackgroundTask(services);
+defineBackgroundTask(sessionManager);
 reloadOnTimeZoneChange();
 
 export function ReleaseApp() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
+      <App sessionManager={sessionManager} />
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const RELEASE_FILES = ['App.tsx', 'index.js', '{src,modules}/**/*.{ts,tsx}'];
@@ -66,18 +67,41 @@ const RELEASE_IMPORTS = [
   },
 ];
 
-const DOMAIN_IMPORTS = [
-  {
-    regex: '^(@?react|@?expo|@tanstack/|zustand|node:)',
-    message: 'src/domain must not import React or I/O libraries.',
-  },
-  {
-    regex:
-      '^(\\.\\./)+(api|components|database|hooks|routes|runtime|screens|services|store)/',
-    allowTypeImports: true,
-    message: 'src/domain may import only types from other layers.',
-  },
+/** The directories of `src/` in import order. Each may import only from later entries and its own. */
+const LAYERS = [
+  ['routes'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['api'],
+  ['store'],
+  ['database'],
+  ['services'],
+  ['domain'],
+  ['config', 'constants', 'types', 'utils', 'assets'],
 ];
+
+const QUERY_IMPORTS = {
+  regex: '^@tanstack/react-query$',
+  importNamePattern:
+    '^(use(Infinite)?Quer(y|ies)|useMutation|(infiniteQ|q)ueryOptions)$',
+  message: 'Define queries and mutations in src/api.',
+};
+
+const DOMAIN_IMPORTS = {
+  regex: '^(@?react|@?expo|@tanstack/|zustand|node:)',
+  message: 'src/domain must not import React or I/O libraries.',
+};
+
+/** Route types and the generated API schema hold only types, so any layer may import them. */
+const LAYER_ZONES = LAYERS.slice(1).map((directories, index) => ({
+  target: directories.map(directory => `src/${directory}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(directory => `src/${directory}`),
+  except: ['types.ts', 'http/schema.ts'],
+  message: 'A directory of src/ may import only those below it in LAYERS.',
+}));
 
 module.exports = [
   { ignores: ['android', 'build', 'ios', 'server', '**/.expo'] },
@@ -126,12 +150,34 @@ module.exports = [
     rules: { 'no-restricted-syntax': ['error', ...RELEASE_SYNTAX] },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { import: importPlugin },
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: LAYER_ZONES },
+      ],
+    },
+  },
+  {
+    files: ['src/{components,hooks,routes,screens,store}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...RELEASE_IMPORTS, QUERY_IMPORTS] },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [...RELEASE_IMPORTS, ...DOMAIN_IMPORTS] },
+        { patterns: [...RELEASE_IMPORTS, DOMAIN_IMPORTS] },
       ],
     },
   },

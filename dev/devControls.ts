@@ -1,6 +1,9 @@
-import { loadAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
-import { getSyncEngine } from '../src/runtime/sync/syncEngine';
 import type { Services } from '../src/services/services';
+import {
+  createSessionManager,
+  type SessionManager,
+} from '../src/store/session/sessionManager';
+import type { ViewerSession } from '../src/store/session/viewerSession';
 import { createBundledCatalogueData } from './fakes/bundledCatalogueData';
 import type { createFakeServices } from './fakes/createFakeServices';
 import { createFakeAssistantService } from './fakes/fakeAssistantService';
@@ -29,8 +32,9 @@ export interface DevControls<EntryServices extends DevServices = DevServices> {
     ]: ServiceSwitch<Services[Name], FakeServices[Name]>;
   };
   network: SimulatedNetwork;
-  loadRuntime(): Promise<AppRuntime>;
-  /** The desktop panel runs in another window, where `getSyncEngine` would create a second engine. */
+  sessionManager: SessionManager;
+  loadSession(): Promise<ViewerSession>;
+
   runSync(): Promise<void>;
   seedViewer(seed: ViewerSeed): Promise<void>;
 }
@@ -71,13 +75,15 @@ export function createDevControls<EntryServices extends DevServices>(
     recommendations: switches.recommendations.service,
     weather: switches.weather.service,
   };
+  const sessionManager = createSessionManager(services);
+  const { loadSession } = sessionManager;
   return {
     services,
     switches,
     network,
-    loadRuntime: () => loadAppRuntime(services),
-    runSync: async () =>
-      getSyncEngine(await loadAppRuntime(services)).runSync(),
-    seedViewer: async seed => seedViewer(await loadAppRuntime(services), seed),
+    sessionManager,
+    loadSession,
+    runSync: async () => (await loadSession()).syncEngine.runSync(),
+    seedViewer: async seed => seedViewer(await loadSession(), seed),
   };
 }

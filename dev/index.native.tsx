@@ -6,21 +6,21 @@ import {
 } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
-import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
 import { reloadOnTimeZoneChange } from '../src/services/clock/reloadOnTimeZoneChange';
+import { defineBackgroundTask } from '../src/store/session/backgroundTask';
 import { createDevPhoneServices } from './createDevPhoneServices';
 import { createDevControls } from './devControls';
 import { DevPanelModal } from './panel/DevPanelModal';
 import { readServerUrl } from './readServerUrl';
 
 const controls = createDevControls(readServerUrl(), createDevPhoneServices);
-defineBackgroundTask(controls.services);
+defineBackgroundTask(controls.sessionManager);
 reloadOnTimeZoneChange();
 
 function DevApp(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={controls.services} />
+      <App sessionManager={controls.sessionManager} />
       <DevPanelModal controls={controls} />
     </SafeAreaProvider>
   );

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
-import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
+import { defineBackgroundTask } from '../src/store/session/backgroundTask';
 import { createDevControls } from './devControls';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { DesktopPreview } from './preview/DesktopPreview';
 import { loadFonts } from './preview/loadFonts';
 import { NotificationBanners } from './preview/NotificationBanners';
-import { simulateFontScale } from './preview/simulateFontScale';
 import { SimulatedPhone } from './preview/SimulatedPhone';
+import { simulateFontScale } from './preview/simulateFontScale';
 import { readServerUrl } from './readServerUrl';
 
 const MIN_DESKTOP_WIDTH = 760;
@@ -25,12 +25,12 @@ async function preparePhonePreview(): Promise<ReactElement> {
   if (fontScale !== 1) {
     simulateFontScale(fontScale);
   }
-  defineBackgroundTask(controls.services);
+  defineBackgroundTask(controls.sessionManager);
   window.nightreelDev = controls;
   await window.nightreelBeforeRender?.();
   return (
     <SimulatedPhone>
-      <App services={controls.services} />
+      <App sessionManager={controls.sessionManager} />
       <NotificationBanners notifier={controls.services.notifier} />
     </SimulatedPhone>
   );

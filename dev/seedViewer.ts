@@ -1,7 +1,7 @@
 import type { WatchedFields } from '../src/domain/library';
-import type { AppRuntime } from '../src/runtime/appRuntime';
-import { updateProfile } from '../src/runtime/viewer';
-import { citySetting } from '../src/store/viewerSettings';
+import { citySetting } from '../src/store/profile/profileSettings';
+import { updateProfile } from '../src/store/profile/viewer';
+import type { ViewerSession } from '../src/store/session/viewerSession';
 import type { City } from '../src/types/city';
 import type { LibraryChange, Profile } from '../src/types/records';
 
@@ -51,19 +51,19 @@ function buildLibraryChanges(
 
 /** Stores what onboarding and later edits would have stored for `seed`. */
 export async function seedViewer(
-  runtime: AppRuntime,
+  session: ViewerSession,
   seed: ViewerSeed,
 ): Promise<void> {
   const profile = { ...SEED_PROFILE, ...seed.profile };
   const changes = buildLibraryChanges(
     seed,
-    runtime.services.clock.getNow().getTime(),
+    session.services.clock.getNow().getTime(),
   );
-  await runtime.titleCache.refreshTitles(
+  await session.titleRepository.refreshTitles(
     changes.map(({ titleId }) => titleId),
     profile.region,
   );
-  await runtime.library.applyChanges(changes);
-  await runtime.settings.setValue(citySetting, seed.city ?? null);
-  await updateProfile(runtime, () => profile);
+  await session.library.applyChanges(changes);
+  await session.settings.setValue(citySetting, seed.city ?? null);
+  await updateProfile(session, () => profile);
 }

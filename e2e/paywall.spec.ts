@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getComposer } from './support/ask';
+import { getComposer } from './support/assistant';
 import { getButton, openTab, pressButton } from './support/controls';
 import { setBillingState } from './support/fakes';
 import { test } from './support/fixtures';

@@ -11,7 +11,7 @@ function getCardName(page) {
 
 function getSavedGame(page) {
   return page.evaluate(async () => {
-    const { settings } = await window.nightreelDev.loadRuntime();
+    const { settings } = await window.nightreelDev.loadSession();
     return JSON.parse(settings.state.getState().get('viewer.movieNight'));
   });
 }
@@ -105,7 +105,7 @@ test('Tonight works offline after a restart', async ({ device, page }) => {
   const shownNames = [await pickName.innerText()];
   const readQueryCache = () =>
     page.evaluate(async () => {
-      const { database } = await window.nightreelDev.loadRuntime();
+      const { database } = await window.nightreelDev.loadSession();
       const rows = await database.selectRows('SELECT * FROM query_cache');
       return JSON.stringify(rows);
     });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { askAssistant } from './support/ask';
+import { askAssistant } from './support/assistant';
 import { openTab, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 

@@ -4,18 +4,17 @@ import {
   fireEvent,
   fireEventAsync,
   screen,
-  waitFor,
 } from '@testing-library/react-native';
 
 import { buildTitle } from '../test/builders';
-import { createTestRuntime } from '../test/createTestRuntime';
+import { createTestSession } from '../test/createTestSession';
 import { buildWatchlistChange } from '../test/libraryChanges';
 import { openLikesStep } from '../test/onboarding';
 import { pressControl } from '../test/pressControl';
 import { launchApp, renderApp } from '../test/renderApp';
-import { eraseLocalData } from './runtime/eraseLocalData';
-import { updateProfile } from './runtime/viewer';
-import { profileSetting } from './store/viewerSettings';
+import { profileSetting } from './store/profile/profileSettings';
+import { updateProfile } from './store/profile/viewer';
+import { eraseAllData } from './store/session/sessionManager';
 
 const titles = ['Alien', 'Heat', 'Jaws'].map(name =>
   buildTitle({ name, posterUrl: `/posters/${name}` }),
@@ -24,7 +23,7 @@ const [alien] = titles;
 
 /** The returned list gains a title's name each time its poster renders. */
 async function renderAppWithPosterLog(options = {}) {
-  const { runtime, services } = await createTestRuntime({ titles, ...options });
+  const { session, services } = await createTestSession({ titles, ...options });
   const posterNames = [];
   services.nativeViews = {
     ...services.nativeViews,
@@ -35,7 +34,7 @@ async function renderAppWithPosterLog(options = {}) {
     },
   };
   await launchApp(services);
-  return { runtime, posterNames };
+  return { session, posterNames };
 }
 
 async function openLikesGrid() {
@@ -67,11 +66,11 @@ describe('renders', () => {
   });
 
   test('saving a typed name re-renders no poster on Home', async () => {
-    const { runtime, posterNames } = await renderAppWithPosterLog();
+    const { session, posterNames } = await renderAppWithPosterLog();
     await screen.findByLabelText(/^Jaws.*on Netflix/);
     posterNames.length = 0;
 
-    await act(() => updateProfile(runtime, () => ({ firstName: 'May' })));
+    await act(() => updateProfile(session, () => ({ firstName: 'May' })));
 
     expect(posterNames).toEqual([]);
   });
@@ -124,12 +123,12 @@ describe('a double tap', () => {
     ['Watchlist', []],
     ['In watchlist', [buildWatchlistChange(alien)]],
   ])('on "%s" is reverted by one Undo', async (name, library) => {
-    const { runtime } = await renderApp({ titles, library });
+    const { session } = await renderApp({ titles, library });
     await pressTwice(await screen.findByRole('button', { name }));
 
     await pressControl('button', 'Undo');
 
-    expect(runtime.library.state.getState().watchlist.size).toBe(
+    expect(session.library.state.getState().watchlist.size).toBe(
       library.length,
     );
   });
@@ -137,37 +136,37 @@ describe('a double tap', () => {
 
 describe('an erase', () => {
   test('removes the Undo that would restore a record', async () => {
-    const { runtime } = await renderApp({
+    const { session } = await renderApp({
       titles,
       library: [buildWatchlistChange(alien)],
     });
     await pressControl('button', 'In watchlist');
     await screen.findByRole('button', { name: 'Undo' });
 
-    await act(() => eraseLocalData(runtime));
+    await act(() => eraseAllData(session));
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('never writes Home’s rows to the database again', async () => {
-    const { runtime, driver } = await renderApp({ titles });
+    const { session, driver } = await renderApp({ titles });
     await screen.findByLabelText(/^Jaws.*on Netflix/);
     const runStatement = jest.spyOn(driver, 'runStatement');
 
-    await act(() => eraseLocalData(runtime));
+    await act(() => eraseAllData(session));
 
-    await waitFor(() =>
-      expect(JSON.stringify(runStatement.mock.calls)).toContain('query_cache'),
-    );
+    await screen.findByRole('button', { name: 'Get started' });
+    expect(await driver.selectRows('SELECT * FROM query_cache')).toEqual([]);
     expect(JSON.stringify(runStatement.mock.calls)).not.toContain('Jaws');
   });
 
   test('on another device leaves no rows for the next profile', async () => {
-    const { runtime, services } = await renderApp({ titles });
+    const { session, services } = await renderApp({ titles });
     await screen.findByLabelText(/^Jaws.*on Netflix/);
     services.recommendations.getHomeRows = () => new Promise(() => {});
 
-    await act(() => runtime.settings.setValue(profileSetting, null));
+    await act(() => session.settings.setValue(profileSetting, null));
+    await act(() => session.eraseStorage('synced'));
     await openLikesGrid();
     await fireEventAsync.press(screen.getByRole('button', { name: 'Skip' }));
 

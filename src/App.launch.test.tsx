@@ -2,12 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildOffer, buildPlatform, buildTitle } from '../test/builders';
-import { createTestRuntime } from '../test/createTestRuntime';
+import { createTestSession } from '../test/createTestSession';
 import { pressControl } from '../test/pressControl';
 import { launchApp } from '../test/renderApp';
 import { DAY_MS, MINUTE_MS } from './constants/time';
-import { refreshEntitlement } from './runtime/subscription/entitlement';
-import { updateProfile } from './runtime/viewer';
+import { refreshEntitlement } from './store/billing/entitlement';
+import { updateProfile } from './store/profile/viewer';
 
 const alien = buildTitle({
   availability: [buildOffer({ deepLinkUrl: 'nflx://title/1' })],
@@ -36,11 +36,11 @@ function recordRequests({ catalogue, recommendations }) {
 }
 
 async function launchHome(titles = [alien, heat]) {
-  const testRuntime = await createTestRuntime({ titles });
-  await launchApp(testRuntime.services);
+  const testSession = await createTestSession({ titles });
+  await launchApp(testSession.services);
   await screen.findAllByLabelText(/^Heat.*on Netflix/);
   await advanceTime(0);
-  return testRuntime;
+  return testSession;
 }
 
 async function restartApp(services) {
@@ -50,7 +50,7 @@ async function restartApp(services) {
 
 describe('requests', () => {
   test('an empty cache needs the rows and the platform list', async () => {
-    const { services } = await createTestRuntime({ titles: [alien] });
+    const { services } = await createTestSession({ titles: [alien] });
     const methodNames = recordRequests(services);
 
     await launchApp(services);
@@ -82,7 +82,7 @@ describe('requests', () => {
 
 describe('the platform list', () => {
   test('recovers from a failed request, with Watch’s deep link', async () => {
-    const { services } = await createTestRuntime({ titles: [alien] });
+    const { services } = await createTestSession({ titles: [alien] });
     jest
       .spyOn(services.catalogue, 'getPlatforms')
       .mockRejectedValueOnce(new Error('Network request failed'));
@@ -116,24 +116,24 @@ describe('after a change of platforms', () => {
     availability: [buildOffer({ platformId: 'prime-video' })],
   });
 
-  function selectPlatforms(runtime, platformIds) {
-    return act(() => updateProfile(runtime, () => ({ platformIds })));
+  function selectPlatforms(session, platformIds) {
+    return act(() => updateProfile(session, () => ({ platformIds })));
   }
 
   test('Home keeps the cached titles that still play while offline', async () => {
-    const { runtime, services } = await launchHome([heat, jaws]);
+    const { session, services } = await launchHome([heat, jaws]);
     services.catalogueData.isReachable = false;
 
-    await selectPlatforms(runtime, ['prime-video']);
+    await selectPlatforms(session, ['prime-video']);
 
     expect(await screen.findByLabelText(/^Jaws/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Heat/)).not.toBeOnTheScreen();
   });
 
   test('only the latest Home response stays persisted', async () => {
-    const { runtime, driver } = await launchHome([heat, jaws]);
+    const { session, driver } = await launchHome([heat, jaws]);
 
-    await selectPlatforms(runtime, ['prime-video']);
+    await selectPlatforms(session, ['prime-video']);
     await screen.findByLabelText(/^Jaws/);
     await advanceTime(0);
 
@@ -160,9 +160,9 @@ describe('with the app open', () => {
     ['at expiry', true, 0],
     ['after the grace period if the store is unreachable', false, 4 * DAY_MS],
   ])('Ask locks %s', async (_case, isStoreReachable, elapsedMs) => {
-    const { runtime, services } = await createTestRuntime();
+    const { session, services } = await createTestSession();
     services.billing.setState('active');
-    await refreshEntitlement(runtime);
+    await refreshEntitlement(session);
     services.billing.setIsReachable(isStoreReachable);
     await launchApp(services, 'ask');
     await screen.findByLabelText('Message');

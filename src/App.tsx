@@ -3,26 +3,28 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { RuntimeProvider } from './components/app/RuntimeProvider';
 import { ScreenErrorBoundary } from './components/app/ScreenErrorBoundary';
-import { connectQueryManagers } from './config/queryManagers';
+import { SessionProvider } from './components/app/SessionProvider';
+import { ToastHost } from './components/common/ToastHost';
 import { colors } from './constants/theme';
-import { ServicesContext } from './hooks/useServices';
 import { AppNavigation } from './routes/AppNavigation';
-import type { Services } from './services/services';
+import { connectQueryManagers } from './store/session/queryManagers';
+import type { SessionManager } from './store/session/sessionManager';
+import { ServicesContext } from './store/session/useServices';
 
-export function App({ services }: { services: Services }) {
+export function App({ sessionManager }: { sessionManager: SessionManager }) {
   useEffect(connectQueryManagers, []);
   return (
-    <ServicesContext value={services}>
+    <ServicesContext value={sessionManager.services}>
       <GestureHandlerRootView style={styles.root}>
         <KeyboardProvider>
           <StatusBar barStyle="light-content" />
           <ScreenErrorBoundary>
-            <RuntimeProvider>
+            <SessionProvider sessionManager={sessionManager}>
               <AppNavigation />
-            </RuntimeProvider>
+            </SessionProvider>
           </ScreenErrorBoundary>
+          <ToastHost />
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -1,13 +1,13 @@
-import { defineBackgroundTask } from '../src/runtime/notifications/backgroundTask';
-import { requestPermissionOnce } from '../src/runtime/notifications/permissions';
-import { refreshEntitlement } from '../src/runtime/subscription/entitlement';
-import { digestSetting } from '../src/store/notificationSettings';
+import { refreshEntitlement } from '../src/store/billing/entitlement';
+import { digestSetting } from '../src/store/digest/digestSettings';
+import { requestPermissionOnce } from '../src/store/notifications/permissions';
+import { defineBackgroundTask } from '../src/store/session/backgroundTask';
 import type { DigestSettings } from '../src/types/digest';
 import type { LibraryChange } from '../src/types/records';
 import { parseCalendarDate } from '../src/utils/calendarDate';
-import type { createTestRuntime } from './createTestRuntime';
+import { getSessionManager, type createTestSession } from './createTestSession';
 
-type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
+type TestSession = Awaited<ReturnType<typeof createTestSession>>;
 
 export function buildBellChange(
   titleId: string,
@@ -17,9 +17,9 @@ export function buildBellChange(
 }
 
 /** Grants permission and registers the background task, as a first launch with a toggle on would. */
-export async function prepareNotifications({ runtime, services }: TestRuntime) {
-  await requestPermissionOnce(runtime);
-  defineBackgroundTask(services);
+export async function prepareNotifications({ session, services }: TestSession) {
+  await requestPermissionOnce(session);
+  defineBackgroundTask(getSessionManager(services));
   await services.backgroundRefresh.registerTask();
 
   return {
@@ -37,12 +37,12 @@ export async function prepareNotifications({ runtime, services }: TestRuntime) {
 
 /** Starts a subscription and saves the digest settings, by default daily at 19:00. */
 export async function enableDigest(
-  { runtime, services }: TestRuntime,
+  { session, services }: TestSession,
   fields: Partial<DigestSettings> = {},
 ) {
   services.billing.setState('active');
-  await refreshEntitlement(runtime);
-  await runtime.settings.setValue(digestSetting, {
+  await refreshEntitlement(session);
+  await session.settings.setValue(digestSetting, {
     hour: 19,
     minute: 0,
     frequency: 'daily',

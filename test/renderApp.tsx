@@ -5,16 +5,17 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { App } from '../src/App';
-import { ToastHost } from '../src/components/common/toast';
+import { ToastHost } from '../src/components/common/ToastHost';
 import { SECOND_MS } from '../src/constants/time';
-import { RuntimeContext } from '../src/hooks/useRuntime';
-import { ServicesContext } from '../src/hooks/useServices';
-import type { AppRuntime } from '../src/runtime/appRuntime';
 import type { Services } from '../src/services/services';
+import { ServicesContext } from '../src/store/session/useServices';
+import { SessionContext } from '../src/store/session/useSession';
+import type { ViewerSession } from '../src/store/session/viewerSession';
 import {
-  createTestRuntime,
-  type TestRuntimeOptions,
-} from './createTestRuntime';
+  createTestSession,
+  getSessionManager,
+  type TestSessionOptions,
+} from './createTestSession';
 
 // The default of one second expires on a busy machine.
 configure({ asyncUtilTimeout: 10 * SECOND_MS });
@@ -26,29 +27,32 @@ export async function launchApp(services: Services, path?: string) {
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path ? `nightreel://${path}` : null);
-  await renderAsync(<App services={services} />);
+  await renderAsync(<App sessionManager={getSessionManager(services)} />);
 }
 
-/** Creates a test runtime and renders the whole app on it. */
+/** Creates a test session and renders the whole app on it. */
 export async function renderApp(
-  options: TestRuntimeOptions & { path?: string } = {},
+  options: TestSessionOptions & { path?: string } = {},
 ) {
-  const testRuntime = await createTestRuntime(options);
-  await launchApp(testRuntime.services, options.path);
-  return testRuntime;
+  const testSession = await createTestSession(options);
+  await launchApp(testSession.services, options.path);
+  return testSession;
 }
 
 /** Renders one component with the app's providers. */
-export function renderWithRuntime(element: ReactElement, runtime: AppRuntime) {
+export function renderWithSession(
+  element: ReactElement,
+  session: ViewerSession,
+) {
   return renderAsync(element, {
     wrapper: ({ children }) => (
-      <ServicesContext value={runtime.services}>
-        <RuntimeContext value={runtime}>
-          <QueryClientProvider client={runtime.queryClient}>
+      <ServicesContext value={session.services}>
+        <SessionContext value={session}>
+          <QueryClientProvider client={session.queryClient}>
             <NavigationContainer>{children}</NavigationContainer>
             <ToastHost />
           </QueryClientProvider>
-        </RuntimeContext>
+        </SessionContext>
       </ServicesContext>
     ),
   });

@@ -1,14 +1,13 @@
-import { buildTitle, TEST_CITY } from './builders';
-import { createTestRuntime } from './createTestRuntime';
+import { getCachedWeatherSummary, getWeatherQuery } from '../src/api/weather';
 import { selectConversation } from '../src/database/conversations';
-import { citySetting } from '../src/store/viewerSettings';
 import {
   createViewerMessage,
-  getSendingMessageIds,
   sendMessage,
   startConversation,
-} from '../src/runtime/ask/messaging';
-import { getWeatherQuery } from '../src/runtime/ask/weather';
+} from '../src/store/assistant/messaging';
+import { citySetting } from '../src/store/profile/profileSettings';
+import { buildTitle, TEST_CITY } from './builders';
+import { createTestSession } from './createTestSession';
 
 export const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky', 'Fargo'].map(name =>
   buildTitle({ name }),
@@ -19,30 +18,39 @@ export function buildCards(...titleIds) {
 }
 
 export async function createChat(options) {
-  const testRuntime = await createTestRuntime({ titles: TITLES, ...options });
-  const { runtime, services } = testRuntime;
+  const testSession = await createTestSession({ titles: TITLES, ...options });
+  const { session, services } = testSession;
   const chat = {
-    ...testRuntime,
+    ...testSession,
     assistant: services.assistant,
     id: null,
     async waitForMessages() {
-      while (getSendingMessageIds(runtime).getState()[chat.id]) {
+      while (session.assistant.sendingMessageIds.getState()[chat.id]) {
         await new Promise(setImmediate);
       }
-      return (await selectConversation(runtime.database, chat.id)).messages;
+      return (await selectConversation(session.database, chat.id)).messages;
     },
     /** Resolves to the conversation's last message once the send has settled. */
     async sendText(text) {
       if (chat.id) {
-        await sendMessage(runtime, chat.id, createViewerMessage(runtime, text));
+        await sendMessage(
+          session,
+          chat.id,
+          createViewerMessage(session, text),
+          getCachedWeatherSummary(session),
+        );
       } else {
-        chat.id = await startConversation(runtime, text);
+        chat.id = await startConversation(
+          session,
+          text,
+          getCachedWeatherSummary(session),
+        );
       }
       return (await chat.waitForMessages()).at(-1);
     },
     async loadWeather() {
-      await runtime.settings.setValue(citySetting, TEST_CITY);
-      await runtime.queryClient.prefetchQuery(
+      await session.settings.setValue(citySetting, TEST_CITY);
+      await session.queryClient.prefetchQuery(
         getWeatherQuery(services.weather, TEST_CITY),
       );
     },

@@ -8,6 +8,7 @@ import { createFakeClock } from './fakeClock';
 import { createFakeDocumentService } from './fakeDocumentService';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeImageCache } from './fakeImageCache';
+import { createFakeLogger } from './fakeLogger';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeRecommendationSource } from './fakeRecommendationSource';
 import { createFakeSecureStorage } from './fakeSecureStorage';
@@ -30,6 +31,7 @@ export function createFakeServices() {
     documents: createFakeDocumentService(),
     haptics: createFakeHaptics(),
     imageCache: createFakeImageCache(),
+    logger: createFakeLogger(),
     notifier: createFakeNotifier(clock),
     recommendations: createFakeRecommendationSource(catalogueData),
     secureStorage: createFakeSecureStorage(),

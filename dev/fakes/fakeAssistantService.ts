@@ -1,6 +1,6 @@
-import { ApiError } from '../../src/api/client';
 import type { AssistantService } from '../../src/services/assistant/assistantService';
 import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
+import { ApiError } from '../../src/services/http/client';
 import type {
   AssistantReply,
   AssistantRequest,

@@ -3,8 +3,8 @@ import {
   createInactiveEntitlement,
   type Entitlement,
   type PlanId,
-} from '../../src/domain/entitlement';
-import type { Plan } from '../../src/domain/plans';
+} from '../../src/domain/billing/entitlement';
+import type { Plan } from '../../src/domain/billing/plans';
 import type { Billing } from '../../src/services/billing/billing';
 import type { Clock } from '../../src/services/clock/clock';
 

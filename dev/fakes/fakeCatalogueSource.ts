@@ -1,6 +1,9 @@
-import { ApiError } from '../../src/api/client';
-import { hasAnyPlatform, hasPlayableOffer } from '../../src/domain/offers';
+import {
+  hasAnyPlatform,
+  hasPlayableOffer,
+} from '../../src/domain/catalogue/offers';
 import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
+import { ApiError } from '../../src/services/http/client';
 import type {
   BrowseFilters,
   RuntimeBand,

@@ -2,10 +2,10 @@ import {
   getCloudId,
   type SyncConnection,
 } from '../../src/domain/sync/syncConnection';
+import type { SyncStoreErrorCode } from '../../src/domain/sync/syncStatus';
 import {
   SyncStoreError,
   type SyncStore,
-  type SyncStoreErrorCode,
   type SyncStoreFactory,
 } from '../../src/services/sync/syncStore';
 import { createMemoryCloud, type FakeCloud } from './fakeCloud';

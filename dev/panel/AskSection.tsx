@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { WEATHER_KEY } from '../../src/runtime/ask/weather';
+import { WEATHER_KEY } from '../../src/api/weather';
 import type { DevControls } from '../devControls';
 import { FAKE_ASSISTANT_MODES } from '../fakes/fakeAssistantService';
 import { FAKE_WEATHER_MODES } from '../fakes/fakeWeatherSource';
@@ -52,7 +52,7 @@ export function AskSection({
   controls: DevControls;
 }): ReactElement {
   async function reloadWeather(): Promise<void> {
-    const { queryClient } = await controls.loadRuntime();
+    const { queryClient } = await controls.loadSession();
     await queryClient.resetQueries({ queryKey: WEATHER_KEY });
   }
 

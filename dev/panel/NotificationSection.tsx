@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DAY_MS } from '../../src/constants/time';
-import { ignoreFailure } from '../../src/utils/ignoreFailure';
+import { consoleLogger } from '../../src/services/logger/consoleLogger';
 import { formatCount } from '../../src/utils/text';
 import { FAKE_PERMISSIONS, FAKE_PROMPT_ANSWERS } from '../fakes/fakeNotifier';
 import type { PreviewControls } from '../preview/previewWindow';
@@ -74,7 +74,11 @@ export function NotificationSection({
       />
       <PanelButton
         label="Run background refresh"
-        onPress={() => ignoreFailure(backgroundRefresh.runTask())}
+        onPress={() =>
+          backgroundRefresh
+            .runTask()
+            .catch(error => consoleLogger.logError('runTask', error))
+        }
       />
     </PanelSection>
   );

@@ -7,14 +7,14 @@ import { PanelChoice } from './PanelChoice';
 import { PanelSection } from './PanelSection';
 
 export function ServerSection({
-  controls: { network, switches, loadRuntime },
+  controls: { network, switches, loadSession },
 }: {
   controls: DevControls;
 }): ReactElement {
   async function selectCatalogue(mode: ServiceMode): Promise<void> {
     switches.catalogue.setMode(mode);
     switches.recommendations.setMode(mode);
-    await (await loadRuntime()).queryClient.resetQueries();
+    await (await loadSession()).queryClient.resetQueries();
   }
 
   return (

@@ -3,6 +3,7 @@ import { getCountry } from 'react-native-localize';
 
 import { createHttpServices } from '../../src/services/createHttpServices';
 import { openExpoSqliteDriver } from '../../src/services/database/expoSqliteDriver';
+import { consoleLogger } from '../../src/services/logger/consoleLogger';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createLocalFileCloud } from '../fakes/fakeCloud';
@@ -26,6 +27,7 @@ export function createPreviewServices(serverUrl: string) {
     billing: createFakeBilling(fakes.clock, localStorage),
     cities: previewCityDirectory,
     documents: previewDocumentService,
+    logger: consoleLogger,
     nativeViews: previewNativeViews,
     notifier: createFakeNotifier(fakes.clock, localStorage),
     openDatabaseDriver: openExpoSqliteDriver,

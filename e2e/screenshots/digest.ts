@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Digest } from '../../src/services/recommendations/recommendationSource';
+import type { Digest } from '../../src/types/digest';
 import { captureScreen, LONG_NAME } from '../support/captureScreen';
 import { getButton, goBack, openTab, pressButton } from '../support/controls';
 import { resumeApp, setNetworkState } from '../support/fakes';

@@ -149,9 +149,10 @@ test('platform value without a watchlist', async ({ device, page }) => {
 test('platform value without titles', async ({ device, page }) => {
   await device.openApp({ viewer: { watchlist: WATCHLIST }, path: '/settings' });
   await page.evaluate(async () => {
-    const { database, titleCache } = await window.nightreelDev.loadRuntime();
+    const { database, titleRepository } =
+      await window.nightreelDev.loadSession();
     await database.runStatement('DELETE FROM titles');
-    titleCache.clearState();
+    titleRepository.clearState();
   });
   await setNetworkState(page, 'offline');
   await pressButton(page, PLATFORM_VALUE_ROW);

@@ -34,7 +34,7 @@ test('tonight', async ({ device, page }) => {
 
   await setNetworkState(page, 'offline');
   await page.evaluate(async () => {
-    const { queryClient } = await window.nightreelDev.loadRuntime();
+    const { queryClient } = await window.nightreelDev.loadSession();
     await queryClient.refetchQueries({ queryKey: ['recommendations'] });
   });
   await pressButton(page, 'Another');

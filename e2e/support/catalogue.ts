@@ -12,7 +12,7 @@ export async function waitForPersistedHome(page: Page): Promise<void> {
   await expect
     .poll(() =>
       page.evaluate(async () => {
-        const { database } = await window.nightreelDev.loadRuntime();
+        const { database } = await window.nightreelDev.loadSession();
         return database.selectRows(
           'SELECT key FROM query_cache WHERE value LIKE ? AND value LIKE ?',
           ['%"featured"%', '%"monogram"%'],

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { pressButton } from './controls';
@@ -40,7 +41,7 @@ export async function exportFile(page: Page, name: RegExp): Promise<string> {
 
 export function readLibrary(page: Page) {
   return page.evaluate(async () => {
-    const { library } = await window.nightreelDev.loadRuntime();
+    const { library } = await window.nightreelDev.loadSession();
     const { watched, watchlist, dismissed } = library.state.getState();
     return {
       watched: Object.fromEntries(watched),

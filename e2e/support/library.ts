@@ -23,15 +23,15 @@ export function seedLargeJournal(
   entryCount: number,
 ): Promise<void> {
   return page.evaluate(async count => {
-    const { services, library, titleCache } =
-      await window.nightreelDev.loadRuntime();
+    const { services, library, titleRepository } =
+      await window.nightreelDev.loadSession();
     const template = await services.catalogue.getTitle('alien-1979', 'GB');
     const titles = Array.from({ length: count }, (_, index) => ({
       ...template,
       id: `film-${index + 1}`,
       name: `Film ${index + 1}`,
     }));
-    await titleCache.saveTitles(titles, 'GB');
+    await titleRepository.saveTitles(titles, 'GB');
     await library.applyChanges(
       titles.map(({ id }, index) => {
         const date = services.clock.getNow();

@@ -6,8 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
-import { useServices } from '../hooks/useServices';
+import { getPersistedOptions } from '../store/session/queryClient';
+import { useServices } from '../store/session/useServices';
 import type {
   BrowseFilters,
   BrowsePage,
@@ -33,7 +33,7 @@ export function useBrowseTitles(
 export function useFilterOptions(): UseQueryResult<FilterOptions> {
   const { catalogue } = useServices();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue'),
     queryKey: ['filter-options'],
     queryFn: () => catalogue.getFilterOptions(),
   });

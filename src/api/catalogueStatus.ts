@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
-import { useServices } from '../hooks/useServices';
+import { getPersistedOptions } from '../store/session/queryClient';
+import { useServices } from '../store/session/useServices';
 
 export function useIsSampleCatalogue(): boolean {
   const { catalogue } = useServices();
   const { data } = useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue'),
     queryKey: ['is-sample-catalogue'],
     queryFn: () => catalogue.isSampleCatalogue(),
   });

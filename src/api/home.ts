@@ -7,18 +7,18 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
-import { hasAnyPlatform } from '../domain/offers';
-import { useRuntime } from '../hooks/useRuntime';
-import { useViewerAccess } from '../hooks/useViewerAccess';
-import { getRecommendationRequest } from '../runtime/viewer';
+import { hasAnyPlatform } from '../domain/catalogue/offers';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { getRecommendationRequest } from '../store/profile/viewer';
+import { getPersistedOptions } from '../store/session/queryClient';
+import { useSession } from '../store/session/useSession';
 import type { HomeRows, TitlePage } from '../types/catalogue';
 import { PAGINATION_OPTIONS } from './pagination';
 import {
   findLatestHomeState,
+  recommendationKeys,
   removeSupersededQueries,
-} from './recommendationCache';
-import { recommendationKeys } from './recommendationKeys';
+} from './recommendations';
 
 interface HomeRowsResult {
   /** After a failed request, these may be the rows of the viewer's earlier platforms. */
@@ -34,16 +34,16 @@ interface HomeRowsResult {
  * unverified: filter them with `useVerifyTitle`.
  */
 export function useHomeRows(): HomeRowsResult {
-  const runtime = useRuntime();
+  const session = useSession();
   const access = useViewerAccess();
   const query = useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue', 'library'),
     queryKey: recommendationKeys.getKey('home', access),
     async queryFn() {
-      const homeRows = await runtime.services.recommendations.getHomeRows(
-        getRecommendationRequest(runtime),
+      const homeRows = await session.services.recommendations.getHomeRows(
+        getRecommendationRequest(session),
       );
-      removeSupersededQueries(runtime, 'home');
+      removeSupersededQueries(session, 'home');
       return homeRows;
     },
     enabled: hasAnyPlatform(access),
@@ -51,15 +51,15 @@ export function useHomeRows(): HomeRowsResult {
   });
   useFocusEffect(
     useCallback(() => {
-      runtime.queryClient.refetchQueries(
+      session.queryClient.refetchQueries(
         { queryKey: recommendationKeys.getKey('home', access), stale: true },
         { cancelRefetch: false },
       );
-    }, [runtime, access]),
+    }, [session, access]),
   );
   const { isError, isFetching, isLoadingError, refetch } = query;
   const { data, dataUpdatedAt } =
-    (isLoadingError && findLatestHomeState(runtime)) || query;
+    (isLoadingError && findLatestHomeState(session)) || query;
   return { data, dataUpdatedAt, isError, isFetching, refetch };
 }
 
@@ -67,14 +67,15 @@ export function useHomeRows(): HomeRowsResult {
 export function useHomeRowTitles(
   rowId: string,
 ): UseInfiniteQueryResult<InfiniteData<TitlePage>> {
-  const runtime = useRuntime();
+  const session = useSession();
   const access = useViewerAccess();
   return useInfiniteQuery({
     ...PAGINATION_OPTIONS,
+    meta: { sources: ['catalogue', 'library'] },
     queryKey: [...recommendationKeys.getKey('row', access), rowId],
     queryFn: ({ pageParam }) =>
-      runtime.services.recommendations.getHomeRowPage(
-        getRecommendationRequest(runtime),
+      session.services.recommendations.getHomeRowPage(
+        getRecommendationRequest(session),
         rowId,
         pageParam,
       ),

@@ -4,12 +4,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
 import { DAY_MS, SECOND_MS } from '../constants/time';
-import { useIsOnboarded } from '../hooks/useIsOnboarded';
-import { useServices } from '../hooks/useServices';
-import { useViewerAccess } from '../hooks/useViewerAccess';
 import type { CatalogueSource } from '../services/catalogue/catalogueSource';
+import { useIsOnboarded } from '../store/profile/useIsOnboarded';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { getPersistedOptions } from '../store/session/queryClient';
+import { useServices } from '../store/session/useServices';
 import type { Platform, PlatformList, Region } from '../types/catalogue';
 
 const REFERENCE_DATA_STALE_TIME_MS = DAY_MS;
@@ -18,7 +18,7 @@ const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 export function useRegions(): UseQueryResult<Region[]> {
   const { catalogue } = useServices();
   return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue'),
     queryKey: ['regions'],
     queryFn: () => catalogue.getRegions(),
     staleTime: REFERENCE_DATA_STALE_TIME_MS,
@@ -27,7 +27,7 @@ export function useRegions(): UseQueryResult<Region[]> {
 
 function getPlatformsQuery(catalogue: CatalogueSource, region: string) {
   return queryOptions({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue'),
     queryKey: ['platforms', region],
     queryFn: () => catalogue.getPlatforms(region),
     staleTime: REFERENCE_DATA_STALE_TIME_MS,

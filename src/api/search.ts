@@ -5,7 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { useServices } from '../hooks/useServices';
+import { useServices } from '../store/session/useServices';
 import type { TitlePage } from '../types/catalogue';
 import { PAGINATION_OPTIONS } from './pagination';
 

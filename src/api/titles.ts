@@ -1,53 +1,74 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
-import { hasAnyPlatform } from '../domain/offers';
-import { useRuntime } from '../hooks/useRuntime';
-import { useViewerAccess } from '../hooks/useViewerAccess';
-import type { AppRuntime } from '../runtime/appRuntime';
+import { hasAnyPlatform } from '../domain/catalogue/offers';
+import type { CachedTitles } from '../store/catalogue/titleRepository';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { useSession } from '../store/session/useSession';
 import type { Title, TitlePage } from '../types/catalogue';
-import { isNotFoundError } from './client';
 
-export function getTitleKey(
-  titleId: string,
-  region: string,
-): readonly string[] {
-  return ['title', titleId, region];
+/** Returns a title that the repository has loaded. It sends no request. */
+export function useCachedTitle(titleId: string | undefined): Title | undefined {
+  return useStore(useSession().titleRepository.state, cachedTitles =>
+    titleId === undefined ? undefined : cachedTitles.get(titleId)?.title,
+  );
 }
 
-/** Falls back to the title already at hand, which has no offers once it has left the catalogue. */
-async function fetchTitle(
-  { queryClient, services, titleCache }: AppRuntime,
-  titleId: string,
-  region: string,
-): Promise<Title> {
-  try {
-    return await services.catalogue.getTitle(titleId, region);
-  } catch (error) {
-    await titleCache.loadTitles([titleId]);
-    const knownTitle =
-      queryClient.getQueryData<Title>(getTitleKey(titleId, region)) ??
-      titleCache.findTitle(titleId);
-    if (!knownTitle) {
-      throw error;
-    }
-    return isNotFoundError(error)
-      ? { ...knownTitle, availability: [] }
-      : knownTitle;
-  }
+interface TitleResult {
+  /** A stored title appears here before the response, and stays if the request fails. */
+  title: Title | undefined;
+  error: Error | null;
+  refetch: () => void;
 }
 
-export function useTitle(titleId: string): UseQueryResult<Title> {
-  const runtime = useRuntime();
+export function useTitle(titleId: string): TitleResult {
+  const { titleRepository } = useSession();
   const { region } = useViewerAccess();
-  return useQuery({
-    queryKey: getTitleKey(titleId, region),
-    queryFn: () => fetchTitle(runtime, titleId, region),
+  const { error, refetch } = useQuery({
+    queryKey: ['title', titleId, region],
+    meta: { sources: ['catalogue'] },
+    queryFn: () => titleRepository.fetchTitle(titleId, region),
   });
+  return { title: useCachedTitle(titleId), error, refetch };
+}
+
+interface TitlesResult {
+  /** Stored titles appear here before any response arrives. */
+  cachedTitles: CachedTitles;
+  /** Its identity changes with `cachedTitles`. */
+  findTitle: (titleId: string) => Title | undefined;
+  isPending: boolean;
+  isError: boolean;
+  refetch: () => void;
+}
+
+/** `maxAgeMs` is that of `TitleRepository.refreshTitles`. */
+export function useCachedTitles(
+  titleIds: readonly string[],
+  maxAgeMs?: number,
+): TitlesResult {
+  const { titleRepository } = useSession();
+  const { region } = useViewerAccess();
+  const { isPending, isError, refetch } = useQuery({
+    queryKey: ['titles', region, maxAgeMs, titleIds],
+    meta: { sources: ['catalogue'] },
+    queryFn: () => titleRepository.refreshTitles(titleIds, region, maxAgeMs),
+    staleTime: 0,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  const cachedTitles = useStore(titleRepository.state);
+  const findTitle = useCallback(
+    (titleId: string) => cachedTitles.get(titleId)?.title,
+    [cachedTitles],
+  );
+  return { cachedTitles, findTitle, isPending, isError, refetch };
 }
 
 /** The items are unverified: filter them with `useVerifyTitle`. */
 export function useSimilarTitles(titleId: string): UseQueryResult<TitlePage> {
-  const { catalogue } = useRuntime().services;
+  const { catalogue } = useSession().services;
   const access = useViewerAccess();
   return useQuery({
     queryKey: ['similar', titleId, access],

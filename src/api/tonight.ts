@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { PERSISTED_QUERY_OPTIONS } from '../config/queryClient';
 import { HOUR_MS } from '../constants/time';
-import { hasAnyPlatform } from '../domain/offers';
-import { suggestFromHomeRows } from '../domain/tonight';
-import { useRuntime } from '../hooks/useRuntime';
-import { useViewerAccess } from '../hooks/useViewerAccess';
-import { fetchSuggestions } from '../runtime/suggestions/fetchSuggestions';
+import { hasAnyPlatform } from '../domain/catalogue/offers';
+import { suggestFromHomeRows } from '../domain/tonight/tonight';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { fetchSuggestions } from '../store/recommendations/fetchSuggestions';
+import { getPersistedOptions } from '../store/session/queryClient';
+import { useSession } from '../store/session/useSession';
 import type { Suggestion } from '../types/catalogue';
 import {
   findLatestHomeState,
+  recommendationKeys,
   removeSupersededQueries,
-} from './recommendationCache';
-import { recommendationKeys } from './recommendationKeys';
+} from './recommendations';
 
 interface TonightCandidates {
   /** Unverified: pass them through `listTonightPicks`. */
@@ -26,22 +26,22 @@ interface TonightCandidates {
 
 /** When the request fails and no candidates are cached, Home's cached titles stand in. */
 export function useTonightCandidates(): TonightCandidates {
-  const runtime = useRuntime();
+  const session = useSession();
   const access = useViewerAccess();
   const { data, isError, isFetching, isFetchedAfterMount, refetch } = useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getPersistedOptions('catalogue', 'library'),
     queryKey: recommendationKeys.getKey('tonight', access),
     async queryFn() {
-      const suggestions = await fetchSuggestions(runtime, request =>
-        runtime.services.recommendations.getTonightCandidates(request),
+      const suggestions = await fetchSuggestions(session, request =>
+        session.services.recommendations.getTonightCandidates(request),
       );
-      removeSupersededQueries(runtime, 'tonight');
+      removeSupersededQueries(session, 'tonight');
       return suggestions;
     },
     enabled: hasAnyPlatform(access),
     staleTime: HOUR_MS,
   });
-  const homeRows = isError ? findLatestHomeState(runtime)?.data : undefined;
+  const homeRows = isError ? findLatestHomeState(session)?.data : undefined;
   const suggestions = useMemo(
     () => data ?? suggestFromHomeRows(homeRows?.rows ?? []),
     [data, homeRows],

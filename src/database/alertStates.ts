@@ -1,4 +1,4 @@
-import type { AlertState } from '../domain/alerts';
+import type { AlertState } from '../domain/alerts/alerts';
 import type { Database, SqlExecutor } from './database';
 
 export async function selectAlertStates(

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 
 import type { DatabaseDriver } from '../services/database/databaseDriver';
-import { ignoreFailure } from '../utils/ignoreFailure';
 import { MIGRATIONS } from './migrations';
 
 /** What a named query needs: the database, or one of its transactions. */
@@ -31,7 +30,7 @@ function createDatabase(driver: DatabaseDriver): Database {
           return result;
         } catch (error) {
           // On a full disk SQLite has already rolled back, and ROLLBACK rejects.
-          await ignoreFailure(driver.executeScript('ROLLBACK'));
+          await Promise.allSettled([driver.executeScript('ROLLBACK')]);
           throw error;
         }
       }),
@@ -66,13 +65,17 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
   return database;
 }
 
-export function deleteAllRows(database: Database): Promise<void> {
+/** Deletes every row of `tableNames`, by default of all tables, in one transaction. */
+export function clearTables(
+  database: Database,
+  tableNames?: readonly string[],
+): Promise<void> {
   return database.runTransaction(async transaction => {
     const tables = await transaction.selectRows<{ name: string }>(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     );
     await transaction.executeScript('PRAGMA defer_foreign_keys = ON');
-    for (const { name } of tables) {
+    for (const name of tableNames ?? tables.map(table => table.name)) {
       await transaction.executeScript(`DELETE FROM "${name}"`);
     }
   });

@@ -10,10 +10,6 @@ export async function selectImportLog(
   return row ? (JSON.parse(row.document) as ImportLog) : EMPTY_IMPORT_LOG;
 }
 
-export function deleteImportLog(executor: SqlExecutor): Promise<void> {
-  return executor.runStatement('DELETE FROM import_log');
-}
-
 export function upsertImportLog(
   executor: SqlExecutor,
   log: ImportLog,

@@ -5,7 +5,7 @@ import {
   parseCalendarDate,
   toCalendarDate,
 } from '../utils/calendarDate';
-import { getTotalRuntime } from './titleLength';
+import { getTotalRuntime } from './catalogue/titleLength';
 
 const MONTH_COUNT = 12;
 

@@ -1,12 +1,11 @@
 import type { Title, ViewerAccess } from '../types/catalogue';
 import type { Library } from '../types/records';
 import { formatMonth, getMonthStart } from '../utils/calendarDate';
-import { memoizeByReference } from '../utils/memoizeByReference';
 import { normalizeText } from '../utils/text';
-import { getImminentLeavingDate } from './availabilityWindow';
+import { getImminentLeavingDate } from './catalogue/availabilityWindow';
+import { hasPlayableOffer } from './catalogue/offers';
+import { getTotalRuntime } from './catalogue/titleLength';
 import { compareWatchedEntries } from './library';
-import { hasPlayableOffer } from './offers';
-import { getTotalRuntime } from './titleLength';
 
 export const WATCHLIST_SORTS = [
   'recent',
@@ -38,18 +37,30 @@ export type LibraryItem =
 /** Ascending. `null` sorts last. */
 type SortKey = string | number | null;
 
-const getNormalizedText = memoizeByReference((title: Title) => ({
-  name: normalizeText(title.name),
-  searchText: normalizeText(
-    [
-      title.name,
-      title.originalName,
-      title.year,
-      ...title.directors,
-      ...title.genres,
-    ].join(' '),
-  ),
-}));
+interface NormalizedText {
+  name: string;
+  searchText: string;
+}
+
+/** Normalising 5,000 titles on each keystroke would be slow. */
+const normalizedTexts = new WeakMap<Title, NormalizedText>();
+
+function getNormalizedText(title: Title): NormalizedText {
+  const text = normalizedTexts.get(title) ?? {
+    name: normalizeText(title.name),
+    searchText: normalizeText(
+      [
+        title.name,
+        title.originalName,
+        title.year,
+        ...title.directors,
+        ...title.genres,
+      ].join(' '),
+    ),
+  };
+  normalizedTexts.set(title, text);
+  return text;
+}
 
 const TITLE_SORT_KEYS = {
   leaving: getImminentLeavingDate,

@@ -1,7 +1,7 @@
 import { usePlatforms } from '../api/platforms';
-import { isOfferViaBundle } from '../domain/offers';
+import { isOfferViaBundle } from '../domain/catalogue/offers';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 import type { Availability } from '../types/catalogue';
-import { useViewerAccess } from './useViewerAccess';
 
 /** Returns the bundle's name when the viewer reaches `offer` only through it. */
 export function useBundleName(

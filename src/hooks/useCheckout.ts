@@ -1,13 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showToast } from '../components/common/toast';
-import type { PlanId } from '../domain/entitlement';
-import { getOfferedTrial, type Plan, type TrialPeriod } from '../domain/plans';
-import { purchasePlan } from '../runtime/subscription/entitlement';
+import { usePlans, usePurchasePlan } from '../api/billing';
+import type { PlanId } from '../domain/billing/entitlement';
+import {
+  getOfferedTrial,
+  type Plan,
+  type TrialPeriod,
+} from '../domain/billing/plans';
 import type { PurchaseResult } from '../services/billing/billing';
-import { useEntitlement } from './useEntitlement';
-import { useRuntime } from './useRuntime';
+import { useEntitlement } from '../store/billing/useEntitlement';
 
 export interface Checkout {
   /** Empty while the plans load, and when they are unavailable. */
@@ -25,29 +26,10 @@ export interface Checkout {
 }
 
 export function useCheckout(): Checkout {
-  const runtime = useRuntime();
   const { entitlement } = useEntitlement();
   const [selectedPlanId, selectPlan] = useState<PlanId>();
-  // Prices and trial eligibility are never shown from an earlier visit.
-  const plansQuery = useQuery({
-    queryKey: ['plans'],
-    queryFn: () => runtime.services.billing.getPlans(),
-    gcTime: 0,
-  });
-  const purchase = useMutation({
-    mutationFn: (planId: PlanId) => purchasePlan(runtime, planId),
-    onSuccess({ status }) {
-      if (status === 'purchased') {
-        showToast({ message: 'Welcome to Premium' });
-      }
-    },
-    onError() {
-      showToast({
-        tone: 'error',
-        message: 'You’re subscribed, but we couldn’t save it. Try Restore.',
-      });
-    },
-  });
+  const plansQuery = usePlans();
+  const purchase = usePurchasePlan();
 
   const plans = plansQuery.data ?? [];
   const selectedPlan =

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { showToast } from '../components/common/toast';
 import type { SyncConnection } from '../domain/sync/syncConnection';
 import type { SyncProblem } from '../domain/sync/syncStatus';
-import { getSyncProblem } from '../runtime/sync/syncEngine';
-import { isOnboardingComplete } from '../runtime/viewer';
-import { profileSetting } from '../store/viewerSettings';
-import { useRuntime } from './useRuntime';
-import { useSyncEngine } from './useSyncEngine';
+import { profileSetting } from '../store/profile/profileSettings';
+import { isOnboardingComplete } from '../store/profile/viewer';
+import { useSession } from '../store/session/useSession';
+import { getSyncProblem } from '../store/sync/syncEngine';
+import { showToast } from '../store/toast';
 
 interface CloudConnector {
   isConnecting: boolean;
@@ -17,14 +16,14 @@ interface CloudConnector {
 
 // Not a TanStack mutation, whose cache would keep the password in its variables.
 export function useConnectCloud(): CloudConnector {
-  const runtime = useRuntime();
-  const engine = useSyncEngine();
+  const session = useSession();
+  const engine = useSession().syncEngine;
   const [isConnecting, setIsConnecting] = useState(false);
 
   async function connectCloud(
     connection: SyncConnection,
   ): Promise<SyncProblem | null> {
-    const isRestoring = !isOnboardingComplete(runtime);
+    const isRestoring = !isOnboardingComplete(session);
     setIsConnecting(true);
     try {
       await engine.connectCloud(connection);
@@ -34,7 +33,7 @@ export function useConnectCloud(): CloudConnector {
       setIsConnecting(false);
     }
 
-    const profile = runtime.settings.getValue(profileSetting);
+    const profile = session.settings.getValue(profileSetting);
     if (isRestoring && profile) {
       const name = profile.firstName && `, ${profile.firstName}`;
       showToast({ message: `Welcome back${name}. Your lists are here.` });

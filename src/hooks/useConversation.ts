@@ -1,11 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getConversationQuery } from '../runtime/ask/conversationQueries';
-import { getSendingMessageIds } from '../runtime/ask/messaging';
+import { useStoredConversation } from '../api/assistant';
+import { useSession } from '../store/session/useSession';
 import type { Conversation } from '../types/conversation';
-import { useRuntime } from './useRuntime';
 
 interface ConversationState {
   /** Undefined while it loads, and null when it no longer exists. */
@@ -17,12 +15,10 @@ interface ConversationState {
 
 /** Returns the stored conversation, in which a message that awaits its reply is `sending`. */
 export function useConversation(conversationId: string): ConversationState {
-  const runtime = useRuntime();
-  const { data, isError, refetch } = useQuery(
-    getConversationQuery(runtime, conversationId),
-  );
+  const session = useSession();
+  const { data, isError, refetch } = useStoredConversation(conversationId);
   const sendingId = useStore(
-    getSendingMessageIds(runtime),
+    session.assistant.sendingMessageIds,
     sendingIds => sendingIds[conversationId],
   );
   const conversation = useMemo(

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
-import { showToast } from '../components/common/toast';
-import type { AppRuntime } from '../runtime/appRuntime';
+import { getCachedWeatherSummary } from '../api/weather';
 import {
   removeConversation,
   skipTitle,
   type UndoEdit,
-} from '../runtime/ask/conversationEdits';
-import { createViewerMessage, sendMessage } from '../runtime/ask/messaging';
+} from '../store/assistant/conversationEdits';
+import { createViewerMessage, sendMessage } from '../store/assistant/messaging';
+import { useSession } from '../store/session/useSession';
+import type { ViewerSession } from '../store/session/viewerSession';
+import { reportSaveFailure, showToast } from '../store/toast';
 import type { Message } from '../types/conversation';
-import { useRuntime } from './useRuntime';
 
 /** Each action resolves to whether it was saved, and shows an error toast when it was not. */
 export interface ConversationActions {
@@ -20,41 +20,66 @@ export interface ConversationActions {
   removeConversation(): Promise<boolean>;
 }
 
-function offerUndo(message: string, edit: Promise<UndoEdit>): Promise<boolean> {
+function offerUndo(
+  session: ViewerSession,
+  message: string,
+  edit: Promise<UndoEdit>,
+): Promise<boolean> {
   return reportSaveFailure(
+    session,
     edit.then(undoEdit =>
       showToast({
         message,
-        action: { label: 'Undo', onPress: () => reportSaveFailure(undoEdit()) },
+        action: {
+          label: 'Undo',
+          onPress: () => reportSaveFailure(session, undoEdit()),
+        },
       }),
     ),
   );
 }
 
 function createConversationActions(
-  runtime: AppRuntime,
+  session: ViewerSession,
   id: string,
 ): ConversationActions {
   return {
     sendText: text =>
       reportSaveFailure(
-        sendMessage(runtime, id, createViewerMessage(runtime, text)),
+        session,
+        sendMessage(
+          session,
+          id,
+          createViewerMessage(session, text),
+          getCachedWeatherSummary(session),
+        ),
       ),
     retryMessage: message =>
-      reportSaveFailure(sendMessage(runtime, id, message)),
+      reportSaveFailure(
+        session,
+        sendMessage(session, id, message, getCachedWeatherSummary(session)),
+      ),
     skipTitle: titleId =>
-      offerUndo('Skipped for this chat', skipTitle(runtime, id, titleId)),
+      offerUndo(
+        session,
+        'Skipped for this chat',
+        skipTitle(session, id, titleId),
+      ),
     removeConversation: () =>
-      offerUndo('Conversation deleted', removeConversation(runtime, id)),
+      offerUndo(
+        session,
+        'Conversation deleted',
+        removeConversation(session, id),
+      ),
   };
 }
 
 export function useConversationActions(
   conversationId: string,
 ): ConversationActions {
-  const runtime = useRuntime();
+  const session = useSession();
   return useMemo(
-    () => createConversationActions(runtime, conversationId),
-    [runtime, conversationId],
+    () => createConversationActions(session, conversationId),
+    [session, conversationId],
   );
 }

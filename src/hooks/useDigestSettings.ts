@@ -1,9 +1,9 @@
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
-import { digestSetting } from '../store/notificationSettings';
+import { digestSetting } from '../store/digest/digestSettings';
+import { useSession } from '../store/session/useSession';
+import { useSetting } from '../store/session/useSetting';
+import { reportSaveFailure } from '../store/toast';
 import type { DigestFrequency, DigestSettings } from '../types/digest';
 import { useNotificationPermission } from './useNotificationPermission';
-import { useRuntime } from './useRuntime';
-import { useSetting } from './useSetting';
 
 interface DigestSettingsControls {
   settings: DigestSettings;
@@ -13,12 +13,13 @@ interface DigestSettingsControls {
 }
 
 export function useDigestSettings(): DigestSettingsControls {
-  const runtime = useRuntime();
+  const session = useSession();
   const { requestPermission } = useNotificationPermission();
 
   function saveFields(fields: Partial<DigestSettings>): Promise<boolean> {
     return reportSaveFailure(
-      runtime.settings.updateValue(digestSetting, settings => ({
+      session,
+      session.settings.updateValue(digestSetting, settings => ({
         ...settings,
         ...fields,
       })),

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
+import { useSession } from '../store/session/useSession';
 import type { Library } from '../types/records';
-import { useRuntime } from './useRuntime';
 
 /** Re-renders only when the result of `selector` changes identity. */
 export function useLibrary<Selection>(
   selector: (library: Library) => Selection,
 ): Selection {
-  return useStore(useRuntime().library.state, selector);
+  return useStore(useSession().library.state, selector);
 }

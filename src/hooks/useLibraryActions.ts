@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
-import { showToast } from '../components/common/toast';
 import { buildWatchedChanges, type WatchedFields } from '../domain/library';
-import type { AppRuntime } from '../runtime/appRuntime';
-import { getProfile } from '../runtime/viewer';
+import { getProfile } from '../store/profile/viewer';
+import { useSession } from '../store/session/useSession';
+import type { ViewerSession } from '../store/session/viewerSession';
+import { reportSaveFailure, showToast } from '../store/toast';
 import type { Title } from '../types/catalogue';
 import type { LibraryChange } from '../types/records';
-import { useRuntime } from './useRuntime';
 
 /** Each action shows a toast with Undo or an error, and resolves to whether it was saved. */
 interface LibraryActions {
@@ -21,8 +20,8 @@ interface LibraryActions {
   restoreTitle(titleId: string): Promise<boolean>;
 }
 
-function createLibraryActions(runtime: AppRuntime): LibraryActions {
-  const { library, titleCache, services } = runtime;
+function createLibraryActions(session: ViewerSession): LibraryActions {
+  const { library, titleRepository, services } = session;
   // A double tap must save once, or its Undo would only undo the second tap.
   const pendingSaves = new Map<string, Promise<boolean>>();
 
@@ -36,20 +35,23 @@ function createLibraryActions(runtime: AppRuntime): LibraryActions {
     titles: Title[] = [],
   ): Promise<boolean> {
     async function writeChanges(): Promise<void> {
-      await titleCache.saveTitles(titles, getProfile(runtime).region);
+      await titleRepository.saveTitles(titles, getProfile(session).region);
       const undoChanges = await library.applyChanges(changes);
       showToast({
         message,
         action: {
           label: 'Undo',
-          onPress: () => reportSaveFailure(library.applyChanges(undoChanges)),
+          onPress: () =>
+            reportSaveFailure(session, library.applyChanges(undoChanges)),
         },
       });
     }
     const key = `${message}/${changes[0]?.titleId}`;
     const save =
       pendingSaves.get(key) ??
-      reportSaveFailure(writeChanges()).finally(() => pendingSaves.delete(key));
+      reportSaveFailure(session, writeChanges()).finally(() =>
+        pendingSaves.delete(key),
+      );
     pendingSaves.set(key, save);
     return save;
   }
@@ -114,6 +116,6 @@ function createLibraryActions(runtime: AppRuntime): LibraryActions {
 }
 
 export function useLibraryActions(): LibraryActions {
-  const runtime = useRuntime();
-  return useMemo(() => createLibraryActions(runtime), [runtime]);
+  const session = useSession();
+  return useMemo(() => createLibraryActions(session), [session]);
 }

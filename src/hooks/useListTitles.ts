@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { useCachedTitles } from '../api/titles';
 import { HOUR_MS } from '../constants/time';
 import type { Title } from '../types/catalogue';
-import { useCachedTitles } from './useCachedTitles';
 
 /** How old a cached title may be where its offers are shown. */
 export const AVAILABILITY_MAX_AGE_MS = 6 * HOUR_MS;

@@ -1,14 +1,13 @@
 import { useStore } from 'zustand';
 
-import { showToast } from '../components/common/toast';
+import type { NotifierPermissions } from '../services/notifier/notifier';
 import {
   enableExactAlarms,
   enableNotifications,
-  getPermissionStore,
   requestPermissionOnce,
-} from '../runtime/notifications/permissions';
-import type { NotifierPermissions } from '../services/notifier/notifier';
-import { useRuntime } from './useRuntime';
+} from '../store/notifications/permissions';
+import { useSession } from '../store/session/useSession';
+import { showToast } from '../store/toast';
 
 interface NotificationPermission extends NotifierPermissions {
   /** Call it when a toggle turns on. Resolves to whether notifications are allowed. */
@@ -22,13 +21,13 @@ function reportSettingsFailure(): void {
 }
 
 export function useNotificationPermission(): NotificationPermission {
-  const runtime = useRuntime();
+  const session = useSession();
   return {
-    ...useStore(getPermissionStore(runtime)),
-    requestPermission: () => requestPermissionOnce(runtime).catch(() => false),
+    ...useStore(session.permissions),
+    requestPermission: () => requestPermissionOnce(session).catch(() => false),
     enableNotifications: () =>
-      enableNotifications(runtime).catch(reportSettingsFailure),
+      enableNotifications(session).catch(reportSettingsFailure),
     enableExactAlarms: () =>
-      enableExactAlarms(runtime).catch(reportSettingsFailure),
+      enableExactAlarms(session).catch(reportSettingsFailure),
   };
 }

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { isOnboardingComplete } from '../runtime/viewer';
+import { isOnboardingComplete } from '../store/profile/viewer';
+import { useSession } from '../store/session/useSession';
 import type { NotificationTarget } from '../types/notification';
-import { useRuntime } from './useRuntime';
 
 function createNavigationAction({
   screen,
@@ -19,14 +19,14 @@ function createNavigationAction({
 /** Opens the screen of a pressed notification above the current one, after a cold start too. */
 export function useNotificationPress(): void {
   const navigation = useNavigation();
-  const runtime = useRuntime();
+  const session = useSession();
   useEffect(
     () =>
-      runtime.services.notifier.setPressListener(target => {
-        if (isOnboardingComplete(runtime)) {
+      session.services.notifier.setPressListener(target => {
+        if (isOnboardingComplete(session)) {
           navigation.dispatch(createNavigationAction(target));
         }
       }),
-    [navigation, runtime],
+    [navigation, session],
   );
 }

@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 import { Linking } from 'react-native';
 
 import { usePlatforms } from '../api/platforms';
-import { showToast } from '../components/common/toast';
-import { getWatchUrls } from '../domain/offers';
+import { getWatchUrls } from '../domain/catalogue/offers';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { showToast } from '../store/toast';
 import type { Availability } from '../types/catalogue';
-import { useViewerAccess } from './useViewerAccess';
 
 /** Returns false when every URL is rejected, as one is when no installed app handles it. */
 async function openFirstSupportedUrl(urls: string[]): Promise<boolean> {

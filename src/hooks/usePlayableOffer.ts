@@ -1,7 +1,7 @@
 import { usePlatform } from '../api/platforms';
-import { getPlayableOffers } from '../domain/offers';
+import { getPlayableOffers } from '../domain/catalogue/offers';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 import type { Availability, Platform, Title } from '../types/catalogue';
-import { useViewerAccess } from './useViewerAccess';
 
 interface PlayableOffer {
   /** Absent when the title is on none of the viewer's platforms. */

@@ -1,7 +1,7 @@
-import { DEFAULT_PROFILE } from '../runtime/viewer';
-import { profileSetting } from '../store/viewerSettings';
+import { profileSetting } from '../store/profile/profileSettings';
+import { DEFAULT_PROFILE } from '../store/profile/viewer';
+import { useSetting } from '../store/session/useSetting';
 import type { Profile } from '../types/records';
-import { useSetting } from './useSetting';
 
 export function useProfile(): Profile {
   return useSetting(profileSetting) ?? DEFAULT_PROFILE;

@@ -1,24 +1,27 @@
 import { useCallback, useRef } from 'react';
 
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
-import { getConversationQuery } from '../runtime/ask/conversationQueries';
-import { startConversation } from '../runtime/ask/messaging';
-import { useRuntime } from './useRuntime';
+import { prefetchConversation } from '../api/assistant';
+import { getCachedWeatherSummary } from '../api/weather';
+import { startConversation } from '../store/assistant/messaging';
+import { useSession } from '../store/session/useSession';
+import { reportSaveFailure } from '../store/toast';
 
 /** Returns a function that starts a conversation with `text`, and resolves to whether it did. */
 export function useStartConversation(
   onStarted: (conversationId: string) => void,
 ): (text: string) => Promise<boolean> {
-  const runtime = useRuntime();
+  const session = useSession();
   const isStartingRef = useRef(false);
 
   return useCallback(
     async text => {
       async function openNewConversation(): Promise<void> {
-        const conversationId = await startConversation(runtime, text);
-        await runtime.queryClient.prefetchQuery(
-          getConversationQuery(runtime, conversationId),
+        const conversationId = await startConversation(
+          session,
+          text,
+          getCachedWeatherSummary(session),
         );
+        await prefetchConversation(session, conversationId);
         onStarted(conversationId);
       }
 
@@ -26,10 +29,13 @@ export function useStartConversation(
         return false;
       }
       isStartingRef.current = true;
-      const hasStarted = await reportSaveFailure(openNewConversation());
+      const hasStarted = await reportSaveFailure(
+        session,
+        openNewConversation(),
+      );
       isStartingRef.current = false;
       return hasStarted;
     },
-    [runtime, onStarted],
+    [session, onStarted],
   );
 }

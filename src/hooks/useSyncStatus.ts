@@ -7,15 +7,15 @@ import {
   describeSyncStatus,
   type SyncStatusText,
 } from '../domain/sync/syncStatusText';
-import { syncStateSetting } from '../store/syncSettings';
-import { useServices } from './useServices';
-import { useSetting } from './useSetting';
-import { useSyncEngine } from './useSyncEngine';
+import { useServices } from '../store/session/useServices';
+import { useSession } from '../store/session/useSession';
+import { useSetting } from '../store/session/useSetting';
+import { syncStateSetting } from '../store/sync/syncSettings';
 
 export function useSyncStatus(): { status: SyncStatus; text: SyncStatusText } {
   const { clock } = useServices();
   const { activeCloud } = useSetting(syncStateSetting);
-  const activity = useStore(useSyncEngine().activity);
+  const activity = useStore(useSession().syncEngine.activity);
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () =>
     onlineManager.isOnline(),
   );

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { verifyTitle } from '../domain/verification';
+import { verifyTitle } from '../domain/recommendations/verification';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 import type { Title } from '../types/catalogue';
 import { useLibrary } from './useLibrary';
-import { useViewerAccess } from './useViewerAccess';
 
 /** Returns `verifyTitle` bound to the viewer's current platforms and lists. */
 export function useVerifyTitle(

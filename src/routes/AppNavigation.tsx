@@ -5,11 +5,10 @@ import {
 } from '@react-navigation/native';
 
 import { AppSchedules } from '../components/app/AppSchedules';
-import { ToastHost } from '../components/common/toast';
 import { RatingSheetProvider } from '../components/rating/RatingSheetProvider';
 import { colors } from '../constants/theme';
-import { useRuntime } from '../hooks/useRuntime';
-import { isOnboardingComplete } from '../runtime/viewer';
+import { isOnboardingComplete } from '../store/profile/viewer';
+import { useSession } from '../store/session/useSession';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -24,9 +23,9 @@ const navigationTheme: Theme = {
 };
 
 export function AppNavigation() {
-  const runtime = useRuntime();
+  const session = useSession();
   // The screens that links lead to exist only after onboarding.
-  const canOpenLinks = () => isOnboardingComplete(runtime);
+  const canOpenLinks = () => isOnboardingComplete(session);
 
   return (
     <NavigationContainer
@@ -38,7 +37,6 @@ export function AppNavigation() {
         <RootNavigator />
       </RatingSheetProvider>
       <AppSchedules />
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,23 +1,23 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { openCityStep, openLikesStep } from '../../test/onboarding';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
-import { getProfile } from '../runtime/viewer';
-import { citySetting, profileSetting } from '../store/viewerSettings';
+import { citySetting, profileSetting } from '../store/profile/profileSettings';
+import { getProfile } from '../store/profile/viewer';
 
 const titles = ['Alien', 'Jaws', 'Heat'].map(name => buildTitle({ name }));
 
 async function launchOnboarding(overrides = {}) {
-  const testRuntime = await createTestRuntime({ titles, profile: null });
-  await launchApp(Object.assign(testRuntime.services, overrides));
-  return testRuntime;
+  const testSession = await createTestSession({ titles, profile: null });
+  await launchApp(Object.assign(testSession.services, overrides));
+  return testSession;
 }
 
 test('saves the name, region and platforms', async () => {
-  const { runtime } = await launchOnboarding();
+  const { session } = await launchOnboarding();
 
   await userEvent.paste(
     await screen.findByLabelText('What should we call you?'),
@@ -27,7 +27,7 @@ test('saves the name, region and platforms', async () => {
   await pressControl('button', 'Skip');
   await screen.findByRole('tab', { name: 'Home' });
 
-  expect(getProfile(runtime)).toMatchObject({
+  expect(getProfile(session)).toMatchObject({
     firstName: 'Maya',
     region: 'GB',
     platformIds: ['netflix'],
@@ -35,7 +35,7 @@ test('saves the name, region and platforms', async () => {
 });
 
 test('saves likes as five-star entries without a date', async () => {
-  const { runtime } = await launchOnboarding();
+  const { session } = await launchOnboarding();
 
   await openLikesStep();
   for (const { name } of titles) {
@@ -44,7 +44,7 @@ test('saves likes as five-star entries without a date', async () => {
   await pressControl('button', 'Show my Home');
   await screen.findByRole('tab', { name: 'Home' });
 
-  expect([...runtime.library.state.getState().watched.values()]).toMatchObject(
+  expect([...session.library.state.getState().watched.values()]).toMatchObject(
     Array(3).fill({ stars: 5, watchedOn: null }),
   );
 });
@@ -59,7 +59,7 @@ test('needs three likes unless the step is skipped', async () => {
 });
 
 test('saves the chosen city', async () => {
-  const { runtime } = await launchOnboarding();
+  const { session } = await launchOnboarding();
 
   await openCityStep();
   await userEvent.paste(await screen.findByLabelText('Type your city'), 'man');
@@ -68,15 +68,15 @@ test('saves the chosen city', async () => {
   await pressControl('button', 'Skip');
   await screen.findByRole('tab', { name: 'Home' });
 
-  expect(runtime.settings.getValue(citySetting)?.name).toBe('Manchester');
+  expect(session.settings.getValue(citySetting)?.name).toBe('Manchester');
 });
 
 test('saves no profile before the last step', async () => {
-  const { runtime } = await launchOnboarding();
+  const { session } = await launchOnboarding();
 
   await openLikesStep();
 
-  expect(runtime.settings.getValue(profileSetting)).toBeNull();
+  expect(session.settings.getValue(profileSetting)).toBeNull();
 });
 
 test('asks for a region when the device’s region has no platforms', async () => {

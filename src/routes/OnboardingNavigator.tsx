@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { useServices } from '../hooks/useServices';
-import type { OnboardingAnswers } from '../runtime/completeOnboarding';
 import { OnboardingCityScreen } from '../screens/OnboardingCityScreen';
 import { OnboardingLikesScreen } from '../screens/OnboardingLikesScreen';
 import { OnboardingNameScreen } from '../screens/OnboardingNameScreen';
 import { OnboardingPlatformsScreen } from '../screens/OnboardingPlatformsScreen';
+import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
+import { useServices } from '../store/session/useServices';
 import type { OnboardingParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 

@@ -9,13 +9,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { TabBar } from '../components/common/TabBar';
-import { useRuntime } from '../hooks/useRuntime';
-import { isPremiumActive } from '../runtime/subscription/entitlement';
 import { AskScreen } from '../screens/AskScreen';
 import { BrowseScreen } from '../screens/BrowseScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { isPremiumActive } from '../store/billing/entitlement';
+import { useSession } from '../store/session/useSession';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParamList } from './types';
 
@@ -34,7 +34,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  const runtime = useRuntime();
+  const session = useSession();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -48,7 +48,7 @@ export function TabNavigator() {
         getComponent={() => AskScreen}
         listeners={({ navigation }) => ({
           tabPress(event) {
-            if (!isPremiumActive(runtime)) {
+            if (!isPremiumActive(session)) {
               event.preventDefault();
               navigation
                 .getParent()

@@ -12,9 +12,9 @@ function openLink(path) {
   return act(async () => listener({ url: `nightreel://${path}` }));
 }
 
-async function waitForTitleDetail(runtime) {
+async function waitForTitleDetail(session) {
   await screen.findByTestId('title-detail');
-  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+  await waitFor(() => expect(session.queryClient.isFetching()).toBe(0));
 }
 
 describe('a link that launches the app', () => {
@@ -64,18 +64,18 @@ describe('a link that launches the app', () => {
 
 describe('a link that arrives while the app runs', () => {
   test('opens its screen', async () => {
-    const { runtime } = await renderApp({ titles });
+    const { session } = await renderApp({ titles });
     await screen.findByTestId('home-feed');
 
     await openLink('titles/alien');
 
-    await waitForTitleDetail(runtime);
+    await waitForTitleDetail(session);
     expect(screen.getByRole('heading', { name: 'Alien' })).toBeVisible();
   });
 
   test('returns to the tabs without stacking a second copy', async () => {
-    const { runtime } = await renderApp({ titles, path: 'titles/alien' });
-    await waitForTitleDetail(runtime);
+    const { session } = await renderApp({ titles, path: 'titles/alien' });
+    await waitForTitleDetail(session);
 
     await openLink('library');
 

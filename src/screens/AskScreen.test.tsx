@@ -6,13 +6,13 @@ import {
 } from '@testing-library/react-native';
 
 import { buildTitle, buildWatchedEntry } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
-import { refreshEntitlement } from '../runtime/subscription/entitlement';
-import { updateProfile } from '../runtime/viewer';
-import { hasSentMessageSetting } from '../store/askSettings';
+import { hasSentMessageSetting } from '../store/assistant/assistantSettings';
+import { refreshEntitlement } from '../store/billing/entitlement';
+import { updateProfile } from '../store/profile/viewer';
 import { MAX_MESSAGE_LENGTH } from '../types/conversation';
 
 const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky'].map(name =>
@@ -20,11 +20,11 @@ const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky'].map(name =>
 );
 
 async function launchAsSubscriber({ path = 'ask', ...options } = {}) {
-  const testRuntime = await createTestRuntime({ titles: TITLES, ...options });
-  testRuntime.services.billing.setState('active');
-  await refreshEntitlement(testRuntime.runtime);
-  await launchApp(testRuntime.services, path);
-  return testRuntime;
+  const testSession = await createTestSession({ titles: TITLES, ...options });
+  testSession.services.billing.setState('active');
+  await refreshEntitlement(testSession.session);
+  await launchApp(testSession.services, path);
+  return testSession;
 }
 
 async function typeMessage(text) {
@@ -35,10 +35,10 @@ async function typeMessage(text) {
 }
 
 async function startChat(options) {
-  const testRuntime = await launchAsSubscriber(options);
+  const testSession = await launchAsSubscriber(options);
   await pressControl('button', '70s horror');
   await screen.findByRole('button', { name: 'Skip: Alien' });
-  return testRuntime;
+  return testSession;
 }
 
 function waitForCardRemoval(titleName) {
@@ -98,12 +98,12 @@ describe('the Ask tab', () => {
 
 describe('a conversation', () => {
   test('adds a card’s title to the watchlist', async () => {
-    const { runtime } = await startChat();
+    const { session } = await startChat();
 
     await pressControl('button', 'Watchlist: Heat');
 
     await screen.findByRole('button', { name: 'Saved: Heat' });
-    expect(runtime.library.state.getState().watchlist.has('heat')).toBe(true);
+    expect(session.library.state.getState().watchlist.has('heat')).toBe(true);
   });
 
   test('brings a skipped card back on Undo', async () => {
@@ -117,9 +117,9 @@ describe('a conversation', () => {
   });
 
   test('hides stored cards once their platform is dropped', async () => {
-    const { runtime } = await startChat();
+    const { session } = await startChat();
 
-    await act(() => updateProfile(runtime, () => ({ platformIds: ['hulu'] })));
+    await act(() => updateProfile(session, () => ({ platformIds: ['hulu'] })));
 
     await waitFor(() =>
       expect(screen.queryAllByTestId('suggestion-card').length).toBe(0),
@@ -214,10 +214,10 @@ describe('a question from Title detail', () => {
   });
 
   test('is sent at once, and only once, after that', async () => {
-    const { runtime, services } = await launchAsSubscriber({
+    const { session, services } = await launchAsSubscriber({
       path: 'titles/heat',
     });
-    await runtime.settings.setValue(hasSentMessageSetting, true);
+    await session.settings.setValue(hasSentMessageSetting, true);
 
     await pressControl('button', /^Is it worth my evening/);
 

@@ -8,7 +8,7 @@ import {
 } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { getCardNames } from '../../test/posterCards';
 import { launchApp, renderApp } from '../../test/renderApp';
 
@@ -29,12 +29,12 @@ const titles = [
 ];
 
 async function renderBrowse(catalogueTitles = titles) {
-  const testRuntime = await renderApp({
+  const testSession = await renderApp({
     titles: catalogueTitles,
     path: 'browse',
   });
   await screen.findAllByLabelText(/on Netflix/);
-  return testRuntime;
+  return testSession;
 }
 
 async function chooseFilter(filterLabel, choiceLabel) {
@@ -109,7 +109,7 @@ describe('browsing', () => {
   });
 
   test('loads the grid on retry after an error', async () => {
-    const { services } = await createTestRuntime({ titles });
+    const { services } = await createTestSession({ titles });
     services.catalogueData.isReachable = false;
     await launchApp(services, 'browse');
     const retryButton = await screen.findByText('Try again');

@@ -1,19 +1,20 @@
 import { Button } from '../components/common/Button';
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
 import { CityPicker } from '../components/profile/CityPicker';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { useProfile } from '../hooks/useProfile';
-import { useRuntime } from '../hooks/useRuntime';
-import { useSetting } from '../hooks/useSetting';
-import { citySetting } from '../store/viewerSettings';
+import { citySetting } from '../store/profile/profileSettings';
+import { useSession } from '../store/session/useSession';
+import { useSetting } from '../store/session/useSetting';
+import { reportSaveFailure } from '../store/toast';
 import type { City } from '../types/city';
 
 export function CityScreen() {
-  const { settings } = useRuntime();
+  const session = useSession();
+  const { settings } = session;
   const { region } = useProfile();
   const city = useSetting(citySetting);
   const saveCity = (nextCity: City | null) =>
-    reportSaveFailure(settings.setValue(citySetting, nextCity));
+    reportSaveFailure(session, settings.setValue(citySetting, nextCity));
 
   return (
     <SettingsPage title="City for weather">

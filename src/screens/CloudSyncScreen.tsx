@@ -5,10 +5,10 @@ import { NothingToRestore } from '../components/sync/NothingToRestore';
 import { PendingEraseNotice } from '../components/sync/PendingEraseNotice';
 import { SyncedDataGroup } from '../components/sync/SyncedDataGroup';
 import { SyncStatusPanel } from '../components/sync/SyncStatusPanel';
-import { useIsOnboarded } from '../hooks/useIsOnboarded';
-import { useSetting } from '../hooks/useSetting';
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import { syncStateSetting } from '../store/syncSettings';
+import { useIsOnboarded } from '../store/profile/useIsOnboarded';
+import { useSetting } from '../store/session/useSetting';
+import { syncStateSetting } from '../store/sync/syncSettings';
 
 /** Before onboarding is complete, this is the restore screen. */
 export function CloudSyncScreen() {

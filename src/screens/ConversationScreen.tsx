@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { ConversationStarter } from '../components/ask/ConversationStarter';
-import { ConversationThread } from '../components/ask/ConversationThread';
+import { ConversationStarter } from '../components/assistant/ConversationStarter';
+import { ConversationThread } from '../components/assistant/ConversationThread';
 import { Screen } from '../components/common/Screen';
-import { useEntitlement } from '../hooks/useEntitlement';
 import type { RootScreenProps } from '../routes/types';
+import { useEntitlement } from '../store/billing/useEntitlement';
 
 export function ConversationScreen({
   navigation,

@@ -1,4 +1,4 @@
-import { ConversationList } from '../components/ask/ConversationList';
+import { ConversationList } from '../components/assistant/ConversationList';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import type { RootScreenProps } from '../routes/types';

@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet } from 'react-native';
 
+import { useDigestHistory } from '../api/digest';
 import { ErrorView } from '../components/common/ErrorView';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -9,9 +10,8 @@ import { StateView } from '../components/common/StateView';
 import { DigestLink } from '../components/digest/DigestLink';
 import { TitleRowsSkeleton } from '../components/title/TitleRowsSkeleton';
 import { spacing } from '../constants/theme';
-import { useDigestHistory } from '../hooks/useDigests';
-import { useToday } from '../hooks/useToday';
 import type { RootScreenProps } from '../routes/types';
+import { useToday } from '../store/session/useToday';
 import type { StoredDigest } from '../types/digest';
 import { findRelativeDayName, formatWeekdayDate } from '../utils/calendarDate';
 import { capitalizeText } from '../utils/text';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle, TEST_TODAY } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { enableDigest, prepareNotifications } from '../../test/notifications';
 import { pressControl } from '../../test/pressControl';
@@ -12,7 +12,7 @@ const titles = ['Alien', 'Jaws', 'Heat'].map(name => buildTitle({ name }));
 let app;
 
 function markWatched(...titleIds) {
-  return app.runtime.library.applyChanges(
+  return app.session.library.applyChanges(
     titleIds.map(id => buildWatchedChange({ id })),
   );
 }
@@ -24,9 +24,9 @@ function findPick(name) {
 }
 
 beforeEach(async () => {
-  const testRuntime = await createTestRuntime({ titles });
-  await enableDigest(testRuntime);
-  app = { ...testRuntime, ...(await prepareNotifications(testRuntime)) };
+  const testSession = await createTestSession({ titles });
+  await enableDigest(testSession);
+  app = { ...testSession, ...(await prepareNotifications(testSession)) };
   await app.runTask();
 });
 

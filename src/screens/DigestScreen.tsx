@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 
+import { useDigest } from '../api/digest';
 import { ErrorView } from '../components/common/ErrorView';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
@@ -8,10 +9,9 @@ import { StateView } from '../components/common/StateView';
 import { DigestContent } from '../components/digest/DigestContent';
 import { DigestLocked } from '../components/digest/DigestLocked';
 import { DigestSkeleton } from '../components/digest/DigestSkeleton';
-import { useDigest } from '../hooks/useDigests';
-import { useEntitlement } from '../hooks/useEntitlement';
-import { useToday } from '../hooks/useToday';
 import type { RootScreenProps } from '../routes/types';
+import { useEntitlement } from '../store/billing/useEntitlement';
+import { useToday } from '../store/session/useToday';
 import { isCalendarDate } from '../utils/calendarDate';
 
 export function DigestScreen({ navigation, route }: RootScreenProps<'Digest'>) {

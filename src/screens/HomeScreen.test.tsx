@@ -8,7 +8,7 @@ import {
 } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { getCardNames } from '../../test/posterCards';
 import { launchApp, renderApp } from '../../test/renderApp';
@@ -37,7 +37,7 @@ function scrollRowsTo(y) {
 }
 
 test('loads all rows with one request', async () => {
-  const { services } = await createTestRuntime({ titles: [alien, heat] });
+  const { services } = await createTestSession({ titles: [alien, heat] });
   const getHomeRows = jest.spyOn(services.recommendations, 'getHomeRows');
   const getTitle = jest.spyOn(services.catalogue, 'getTitle');
 
@@ -62,16 +62,16 @@ test.each([
 });
 
 test('hides a title as soon as it is watched', async () => {
-  const { runtime } = await renderApp({ titles: [alien, heat] });
+  const { session } = await renderApp({ titles: [alien, heat] });
   await waitForCards(['Alien', 'Heat']);
 
-  await act(() => runtime.library.applyChanges([buildWatchedChange(alien)]));
+  await act(() => session.library.applyChanges([buildWatchedChange(alien)]));
 
   expect(getCardNames()).toEqual(['Heat']);
 });
 
 test('shows a skeleton until the first response', async () => {
-  const { services } = await createTestRuntime();
+  const { services } = await createTestSession();
   services.recommendations.getHomeRows = () => new Promise(() => {});
 
   await launchApp(services);
@@ -94,7 +94,7 @@ test('says so when there is nothing to suggest', async () => {
 });
 
 test('loads the rows on retry after an error', async () => {
-  const { services } = await createTestRuntime({ titles: [alien] });
+  const { services } = await createTestSession({ titles: [alien] });
   services.catalogueData.isReachable = false;
   await launchApp(services);
   const retryButton = await screen.findByText('Try again');
@@ -128,13 +128,13 @@ test('shows the cached rows while a request is in flight', async () => {
 });
 
 test('holds a new response until the viewer scrolls back to the top', async () => {
-  const { services, runtime } = await renderApp({ titles: [alien] });
+  const { services, session } = await renderApp({ titles: [alien] });
   await waitForCards(['Alien']);
   await scrollRowsTo(600);
   services.catalogueData.titles = [jaws, alien];
 
   await pullToRefresh();
-  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+  await waitFor(() => expect(session.queryClient.isFetching()).toBe(0));
   expect(getCardNames()).toEqual(['Alien']);
 
   await scrollRowsTo(0);

@@ -1,15 +1,15 @@
 import { useHomeRows } from '../api/home';
 import { usePlatforms } from '../api/platforms';
-import { recommendationKeys } from '../api/recommendationKeys';
+import { recommendationKeys } from '../api/recommendations';
 import { ErrorView } from '../components/common/ErrorView';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { HomeFeed } from '../components/home/HomeFeed';
 import { HomeMessage } from '../components/home/HomeMessage';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
-import { hasAnyPlatform } from '../domain/offers';
+import { hasAnyPlatform } from '../domain/catalogue/offers';
 import { useVerifyTitle } from '../hooks/useVerifyTitle';
-import { useViewerAccess } from '../hooks/useViewerAccess';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { formatSavedTime } from '../utils/formatTime';
 
 export function HomeScreen() {

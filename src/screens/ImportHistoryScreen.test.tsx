@@ -20,7 +20,7 @@ async function openImport() {
     await pressControl('button', 'Choose a file');
   }
 
-  const getLibrary = () => app.runtime.library.state.getState();
+  const getLibrary = () => app.session.library.state.getState();
   return { ...app, chooseFile, getLibrary };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import {
   buildWatchedChange,
   buildWatchlistChange,
@@ -143,7 +143,7 @@ describe('watchlist', () => {
   });
 
   test('fills in an uncached title when a retry succeeds', async () => {
-    const { services } = await createTestRuntime({
+    const { services } = await createTestSession({
       titles: TITLES,
       library: [buildWatchlistChange(alien)],
     });
@@ -189,12 +189,12 @@ describe('a journal of 5,000 entries', () => {
 
   /** A row's poster is not memoised, so its image renders whenever the row does. */
   async function renderLargeJournal() {
-    const { runtime, services } = await createTestRuntime({
+    const { session, services } = await createTestSession({
       library: titles.map((title, index) =>
         buildWatchedChange(title, { stars: 3, addedAt: 5000 - index }),
       ),
     });
-    await runtime.titleCache.saveTitles(titles, 'GB');
+    await session.titleRepository.saveTitles(titles, 'GB');
     const renderedRowIndices = [];
     services.nativeViews = {
       ...services.nativeViews,

@@ -12,7 +12,7 @@ import {
 } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
-import { movieNightSetting } from '../store/suggestionSettings';
+import { movieNightSetting } from '../store/movieNight/movieNightSettings';
 
 const TITLES = ['Alien', 'Heat'].map(name => buildTitle({ name }));
 
@@ -26,10 +26,10 @@ async function submitSecondName(name) {
 }
 
 async function startGame() {
-  const testRuntime = await renderMovieNight();
+  const testSession = await renderMovieNight();
   await submitSecondName('Sam');
   await expectTurn('Maya', 'Alien');
-  return testRuntime;
+  return testSession;
 }
 
 async function expectTurn(playerName, titleName) {
@@ -83,12 +83,12 @@ test.each([
   [400, true],
   [-400, false],
 ])('takes a swipe of %i as accepted = %s', async (translationX, accepted) => {
-  const { runtime } = await startGame();
+  const { session } = await startGame();
   fireGestureHandler(getByGestureTestId('movie-night-swipe'), [
     { state: State.END, translationX },
   ]);
   await expectTurn('Sam', 'Alien');
-  expect(runtime.settings.getValue(movieNightSetting).choices).toEqual([
+  expect(session.settings.getValue(movieNightSetting).choices).toEqual([
     { player: 0, titleId: 'alien', accepted },
   ]);
 });
@@ -109,8 +109,8 @@ test.each([
   ['watched', buildWatchedChange],
   ['dismissed', buildDismissedChange],
 ])('drops a card that is %s during the game', async (_, buildChange) => {
-  const { runtime } = await startGame();
-  await act(() => runtime.library.applyChanges([buildChange(TITLES[0])]));
+  const { session } = await startGame();
+  await act(() => session.library.applyChanges([buildChange(TITLES[0])]));
   await expectTurn('Maya', 'Heat');
 });
 

@@ -1,25 +1,25 @@
 import { useEffect, useState } from 'react';
 
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
 import { MovieNightGame } from '../components/movieNight/MovieNightGame';
 import { MovieNightPage } from '../components/movieNight/MovieNightPage';
 import { PlayersForm } from '../components/movieNight/PlayersForm';
 import { ResumeCard } from '../components/movieNight/ResumeCard';
 import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
-import { hasAnyPlatform } from '../domain/offers';
+import { hasAnyPlatform } from '../domain/catalogue/offers';
 import { useProfile } from '../hooks/useProfile';
-import { useRuntime } from '../hooks/useRuntime';
-import { useSetting } from '../hooks/useSetting';
-import { useViewerAccess } from '../hooks/useViewerAccess';
 import type { RootScreenProps } from '../routes/types';
-import { startMovieNight } from '../runtime/suggestions/movieNightGame';
-import { movieNightSetting } from '../store/suggestionSettings';
+import { startMovieNight } from '../store/movieNight/movieNightGame';
+import { movieNightSetting } from '../store/movieNight/movieNightSettings';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { useSession } from '../store/session/useSession';
+import { useSetting } from '../store/session/useSetting';
+import { reportSaveFailure } from '../store/toast';
 import type { MovieNight } from '../types/movieNight';
 
 export function MovieNightScreen({
   navigation,
 }: RootScreenProps<'MovieNight'>) {
-  const runtime = useRuntime();
+  const session = useSession();
   const { firstName } = useProfile();
   const access = useViewerAccess();
   const game = useSetting(movieNightSetting);
@@ -32,7 +32,7 @@ export function MovieNightScreen({
 
   async function startGame(playerNames: MovieNight['playerNames']) {
     setIsPlaying(
-      await reportSaveFailure(startMovieNight(runtime, playerNames)),
+      await reportSaveFailure(session, startMovieNight(session, playerNames)),
     );
   }
 

@@ -5,7 +5,7 @@ import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
 import { CityPicker } from '../components/profile/CityPicker';
 import type { OnboardingScreenProps } from '../routes/types';
-import type { OnboardingAnswers } from '../runtime/completeOnboarding';
+import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
 
 export function OnboardingCityScreen({
   navigation,

@@ -3,18 +3,18 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { DebouncedSearchField } from '../components/common/DebouncedSearchField';
-import { reportSaveFailure } from '../components/common/reportSaveFailure';
 import { ImportOffer } from '../components/history/ImportOffer';
 import { LikeGrid } from '../components/onboarding/LikeGrid';
 import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
 import { spacing } from '../constants/theme';
 import { useLibrary } from '../hooks/useLibrary';
-import { useRuntime } from '../hooks/useRuntime';
 import {
   completeOnboarding,
   type OnboardingAnswers,
-} from '../runtime/completeOnboarding';
+} from '../store/onboarding/completeOnboarding';
+import { useSession } from '../store/session/useSession';
+import { reportSaveFailure } from '../store/toast';
 import { formatCount } from '../utils/text';
 
 const MIN_LIKE_COUNT = 3;
@@ -32,7 +32,7 @@ function formatStatus(likeCount: number, importedCount: number): string {
 }
 
 export function OnboardingLikesScreen() {
-  const runtime = useRuntime();
+  const session = useSession();
   const { getValues } = useFormContext<OnboardingAnswers>();
   const likeCount = useWatch<OnboardingAnswers, 'likedTitles'>({
     name: 'likedTitles',
@@ -42,7 +42,7 @@ export function OnboardingLikesScreen() {
   );
   const [searchText, setSearchText] = useState('');
   const saveAnswers = () =>
-    reportSaveFailure(completeOnboarding(runtime, getValues()));
+    reportSaveFailure(session, completeOnboarding(session, getValues()));
 
   return (
     <OnboardingStep

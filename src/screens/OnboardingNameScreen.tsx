@@ -14,7 +14,7 @@ import { RestoreOffer } from '../components/sync/RestoreOffer';
 import { PosterCollage } from '../components/title/PosterCollage';
 import { sizes, spacing } from '../constants/theme';
 import type { OnboardingScreenProps } from '../routes/types';
-import type { OnboardingAnswers } from '../runtime/completeOnboarding';
+import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
 
 /** In a narrower window, "More watching." would wrap in the display size. */
 const MIN_WINDOW_WIDTH_FOR_DISPLAY = 360;

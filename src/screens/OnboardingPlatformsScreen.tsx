@@ -5,9 +5,9 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
 import { PlatformPicker } from '../components/profile/PlatformPicker';
-import type { PlatformSelection } from '../domain/platformSelection';
+import type { PlatformSelection } from '../domain/profile/platformSelection';
 import type { OnboardingScreenProps } from '../routes/types';
-import type { OnboardingAnswers } from '../runtime/completeOnboarding';
+import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
 import { formatCount } from '../utils/text';
 
 function formatStatus({ platformIds, bundleRoute }: PlatformSelection): string {

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { launchApp } from '../../test/renderApp';
 
 async function pressControl(name, role = 'button') {
@@ -8,7 +8,7 @@ async function pressControl(name, role = 'button') {
 }
 
 async function launchWithStore(path, configureStore = () => {}) {
-  const { services } = await createTestRuntime();
+  const { services } = await createTestSession();
   configureStore(services.billing);
   await launchApp(services, path);
   return services.billing;

@@ -4,18 +4,18 @@ import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRestorePurchases } from '../api/billing';
+import { CheckoutForm } from '../components/billing/CheckoutForm';
+import { PremiumPitch } from '../components/billing/PremiumPitch';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
-import { CheckoutForm } from '../components/subscription/CheckoutForm';
-import { PremiumPitch } from '../components/subscription/PremiumPitch';
 import { PosterCollage } from '../components/title/PosterCollage';
 import { colors, sizes, spacing } from '../constants/theme';
 import { useCheckout } from '../hooks/useCheckout';
-import { useEntitlement } from '../hooks/useEntitlement';
 import { useOpenAsk } from '../hooks/useOpenAsk';
-import { useRestorePurchases } from '../hooks/useRestorePurchases';
 import type { RootScreenProps } from '../routes/types';
+import { useEntitlement } from '../store/billing/useEntitlement';
 
 export function PaywallScreen({
   navigation,

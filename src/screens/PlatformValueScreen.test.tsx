@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
 
@@ -11,7 +11,7 @@ const alien = buildTitle({
 
 async function openPlatformValue({ isReachable }: { isReachable: boolean }) {
   const value = { addedAt: 1, alertOn: false };
-  const { services } = await createTestRuntime({
+  const { services } = await createTestSession({
     titles: [alien],
     library: [{ list: 'watchlist', titleId: alien.id, value }],
   });

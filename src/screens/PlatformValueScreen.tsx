@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePlatforms } from '../api/platforms';
+import { useCachedTitles } from '../api/titles';
 import { ErrorView } from '../components/common/ErrorView';
 import { LoadingView } from '../components/common/LoadingView';
 import { OfflineBanner } from '../components/common/OfflineBanner';
@@ -13,12 +14,11 @@ import { Skeleton } from '../components/common/Skeleton';
 import { StateView } from '../components/common/StateView';
 import { PlatformValueReport } from '../components/platformValue/PlatformValueReport';
 import { radii, spacing } from '../constants/theme';
-import { computePlatformValue } from '../domain/platformValue';
-import { useCachedTitles } from '../hooks/useCachedTitles';
+import { computePlatformValue } from '../domain/platformValue/platformValue';
 import { useLibrary } from '../hooks/useLibrary';
 import { AVAILABILITY_MAX_AGE_MS } from '../hooks/useListTitles';
-import { useViewerAccess } from '../hooks/useViewerAccess';
 import type { RootScreenProps } from '../routes/types';
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 
 const SKELETON_HEIGHTS = [116, 76, 76, 76, 76];
 

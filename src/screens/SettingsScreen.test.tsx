@@ -2,9 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildTitle } from '../../test/builders';
 import { buildWatchedChange } from '../../test/libraryChanges';
-import { renderApp } from '../../test/renderApp';
 import { pressControl } from '../../test/pressControl';
-import { getProfile } from '../runtime/viewer';
+import { renderApp } from '../../test/renderApp';
+import { getProfile } from '../store/profile/viewer';
 
 const rating = buildWatchedChange({ id: 'alien' });
 
@@ -13,7 +13,7 @@ function renderSettings(options = {}) {
 }
 
 test('saves a new name', async () => {
-  const { runtime } = await renderSettings();
+  const { session } = await renderSettings();
 
   await pressControl('button', /Maya/);
   await userEvent.paste(
@@ -21,24 +21,24 @@ test('saves a new name', async () => {
     'Sam',
   );
 
-  expect(getProfile(runtime).firstName).toBe('Sam');
+  expect(getProfile(session).firstName).toBe('Sam');
 });
 
 test('adds a platform', async () => {
-  const { runtime } = await renderSettings();
+  const { session } = await renderSettings();
 
   await pressControl('button', 'Platforms, Netflix');
   await pressControl('checkbox', 'Prime Video');
 
-  expect(getProfile(runtime).platformIds).toEqual(['netflix', 'prime-video']);
+  expect(getProfile(session).platformIds).toEqual(['netflix', 'prime-video']);
 });
 
 test('turns the bundle on', async () => {
-  const { runtime } = await renderSettings();
+  const { session } = await renderSettings();
 
   await pressControl('switch', 'Use my Sky bundle');
 
-  expect(getProfile(runtime).bundleRoute).toBe(true);
+  expect(getProfile(session).bundleRoute).toBe(true);
 });
 
 test('offers no bundle in a region without one', async () => {
@@ -50,14 +50,14 @@ test('offers no bundle in a region without one', async () => {
 });
 
 test('drops the platforms and bundle that the new region lacks', async () => {
-  const { runtime } = await renderSettings({
+  const { session } = await renderSettings({
     profile: { platformIds: ['netflix', 'bbc-iplayer'], bundleRoute: true },
   });
 
   await pressControl('button', /United Kingdom/);
   await pressControl('button', 'United States');
 
-  expect(getProfile(runtime)).toMatchObject({
+  expect(getProfile(session)).toMatchObject({
     region: 'US',
     platformIds: ['netflix'],
     bundleRoute: false,
@@ -82,12 +82,12 @@ test('returns to onboarding after an erase', async () => {
 });
 
 test('keeps the data when the erase is declined', async () => {
-  const { runtime } = await renderSettings({ library: [rating] });
+  const { session } = await renderSettings({ library: [rating] });
 
   await pressControl('button', 'Erase my data');
   await pressControl('button', 'Keep it');
 
-  expect(runtime.library.state.getState().watched.size).toBe(1);
+  expect(session.library.state.getState().watched.size).toBe(1);
 });
 
 test('reports an erase that fails', async () => {

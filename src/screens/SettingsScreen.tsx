@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsSampleCatalogue } from '../api/catalogueStatus';
+import { SubscriptionSettingsRows } from '../components/billing/SubscriptionSettingsRows';
 import { AppText } from '../components/common/AppText';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -17,7 +18,6 @@ import { HistorySettingsRows } from '../components/history/HistorySettingsRows';
 import { EraseDataRow } from '../components/settings/EraseDataRow';
 import { ProfileCard } from '../components/settings/ProfileCard';
 import { WatchingSettingsGroup } from '../components/settings/WatchingSettingsGroup';
-import { SubscriptionSettingsRows } from '../components/subscription/SubscriptionSettingsRows';
 import { SyncSettingsRow } from '../components/sync/SyncSettingsRow';
 import { spacing } from '../constants/theme';
 

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
@@ -11,13 +11,13 @@ const alien = buildTitle();
 const PATH = `titles/${alien.id}`;
 
 async function renderDetail(titleFields = {}, options = {}) {
-  const testRuntime = await renderApp({
+  const testSession = await renderApp({
     titles: [{ ...alien, ...titleFields }],
     path: PATH,
     ...options,
   });
   await screen.findByRole('heading', { name: 'Alien' });
-  return testRuntime;
+  return testSession;
 }
 
 test('opens the deep link of the viewer’s platform', async () => {
@@ -83,9 +83,9 @@ test('shows the rating that the viewer saves', async () => {
 });
 
 test('hides the title from suggestions, and restores it', async () => {
-  const { runtime } = await renderDetail();
+  const { session } = await renderDetail();
   const getDismissedIds = () => [
-    ...runtime.library.state.getState().dismissed.keys(),
+    ...session.library.state.getState().dismissed.keys(),
   ];
 
   await pressControl('button', 'Not interested');
@@ -109,7 +109,7 @@ test('leaves watched titles out of the similar ones', async () => {
 });
 
 test('asks the assistant for its opinion by name and year', async () => {
-  const { services } = await createTestRuntime({ titles: [alien] });
+  const { services } = await createTestSession({ titles: [alien] });
   services.billing.setState('active');
   await launchApp(services, PATH);
 
@@ -127,7 +127,7 @@ test('says so when the catalogue lacks the title', async () => {
 });
 
 test('loads the title on retry after an error', async () => {
-  const { services } = await createTestRuntime({ titles: [alien] });
+  const { services } = await createTestSession({ titles: [alien] });
   services.catalogueData.isReachable = false;
   await launchApp(services, PATH);
   const retryButton = await screen.findByText('Try again');

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { isNotFoundError } from '../api/client';
 import { useTitle } from '../api/titles';
 import { ErrorView } from '../components/common/ErrorView';
 import { Screen } from '../components/common/Screen';
@@ -9,12 +8,13 @@ import { StateView } from '../components/common/StateView';
 import { TitleDetails } from '../components/titleDetail/TitleDetails';
 import { TitleDetailsSkeleton } from '../components/titleDetail/TitleDetailsSkeleton';
 import type { RootScreenProps } from '../routes/types';
+import { isNotFoundError } from '../services/http/client';
 
 export function TitleDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'TitleDetail'>) {
-  const { data: title, error, refetch } = useTitle(route.params.titleId);
+  const { title, error, refetch } = useTitle(route.params.titleId);
 
   if (title) {
     return <TitleDetails title={title} onBack={navigation.goBack} />;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
-import { createTestRuntime } from '../../test/createTestRuntime';
+import { createTestSession } from '../../test/createTestSession';
 import {
   buildWatchedChange,
   buildWatchlistChange,
@@ -98,7 +98,7 @@ test('replaces a pick once it is marked as seen', async () => {
 });
 
 test('recovers from a failed first request on a retry', async () => {
-  const { services } = await createTestRuntime({ titles: TITLES });
+  const { services } = await createTestSession({ titles: TITLES });
   services.catalogueData.isReachable = false;
   await launchApp(services, 'tonight');
   await screen.findByRole('button', { name: 'Try again' });

@@ -1,8 +1,8 @@
-import { createApiClient } from '../api/client';
 import { createHttpAssistantService } from './assistant/httpAssistantService';
 import { createHttpCatalogueSource } from './catalogue/httpCatalogueSource';
 import { createSocketCatalogueUpdates } from './catalogueUpdates/socketCatalogueUpdates';
 import type { Clock } from './clock/clock';
+import { createApiClient } from './http/client';
 import { createHttpRecommendationSource } from './recommendations/httpRecommendationSource';
 import type { Services } from './services';
 import { createHttpWeatherSource } from './weather/httpWeatherSource';

@@ -10,6 +10,7 @@ import { openExpoSqliteDriver } from './database/expoSqliteDriver';
 import { createPhoneDocumentService } from './documents/phoneDocumentService';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phoneImageCache } from './imageCache/phoneImageCache';
+import { consoleLogger } from './logger/consoleLogger';
 import { phoneNativeViews } from './nativeViews/phoneNativeViews';
 import { createPhoneNotifier } from './notifier/phoneNotifier';
 import { keychainSecureStorage } from './secureStorage/keychainSecureStorage';
@@ -27,6 +28,7 @@ export function createPhoneServices(serverUrl: string): Services {
     documents: createPhoneDocumentService(),
     haptics: phoneHaptics,
     imageCache: phoneImageCache,
+    logger: consoleLogger,
     nativeViews: phoneNativeViews,
     notifier: createPhoneNotifier(),
     openDatabaseDriver: openExpoSqliteDriver,

@@ -9,6 +9,7 @@ import type { DatabaseDriver } from './database/databaseDriver';
 import type { DocumentService } from './documents/documentService';
 import type { Haptics } from './haptics/haptics';
 import type { ImageCache } from './imageCache/imageCache';
+import type { Logger } from './logger/logger';
 import type { NativeViews } from './nativeViews/nativeViews';
 import type { Notifier } from './notifier/notifier';
 import type { RecommendationSource } from './recommendations/recommendationSource';
@@ -33,6 +34,7 @@ export interface Services {
   documents: DocumentService;
   haptics: Haptics;
   imageCache: ImageCache;
+  logger: Logger;
   nativeViews: NativeViews;
   notifier: Notifier;
   openDatabaseDriver: () => Promise<DatabaseDriver>;

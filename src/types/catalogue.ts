@@ -1,4 +1,4 @@
-import type { components, paths } from '../api/schema';
+import type { components, paths } from '../services/http/schema';
 
 type Schemas = components['schemas'];
 type BrowseQuery = paths['/api/v1/titles']['get']['parameters']['query'];

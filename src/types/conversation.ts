@@ -1,4 +1,4 @@
-import type { components } from '../api/schema';
+import type { components } from '../services/http/schema';
 
 export type AssistantReply = components['schemas']['AssistantReply'];
 export type AssistantRequest = components['schemas']['AssistantRequest'];

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { components } from '../services/http/schema';
+
 export const digestSettingsSchema = v.object({
   hour: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(23)),
   minute: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(59)),
@@ -8,6 +10,8 @@ export const digestSettingsSchema = v.object({
 
 export type DigestSettings = v.InferOutput<typeof digestSettingsSchema>;
 export type DigestFrequency = DigestSettings['frequency'];
+
+export type Digest = components['schemas']['Digest'];
 
 export interface DigestPick {
   titleId: string;

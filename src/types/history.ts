@@ -1,4 +1,4 @@
-import type { components } from '../api/schema';
+import type { components } from '../services/http/schema';
 
 export type TitleQuery = components['schemas']['TitleQuery'];
 export type TitleMatch = components['schemas']['TitleMatch'];

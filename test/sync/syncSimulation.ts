@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
-import { updateProfile } from '../../src/runtime/viewer';
 import { SyncStoreError } from '../../src/services/sync/syncStore';
-import { syncStateSetting } from '../../src/store/syncSettings';
+import { updateProfile } from '../../src/store/profile/viewer';
+import { syncStateSetting } from '../../src/store/sync/syncSettings';
 import type { LibraryRecord } from '../../src/types/records';
 import {
   createConnectedDevice,
@@ -55,11 +55,11 @@ interface LoggedWrite {
 }
 
 function getActiveCloud(device: TestDevice) {
-  return device.runtime.settings.getValue(syncStateSetting).activeCloud;
+  return device.session.settings.getValue(syncStateSetting).activeCloud;
 }
 
 function findRecord(device: TestDevice, titleId: string) {
-  return device.runtime.library
+  return device.session.library
     .getRecords()
     .find(record => record.titleId === titleId);
 }
@@ -97,7 +97,7 @@ export async function runScenario({ clockSkewsMs, steps }: Scenario) {
     if (action === 'sync') {
       await syncDevice(device);
     } else if (action === 'rename') {
-      await updateProfile(device.runtime, () => ({
+      await updateProfile(device.session, () => ({
         firstName: `${stepIndex}`,
       }));
     } else if (action === 'erase' && getActiveCloud(device)) {
@@ -125,7 +125,7 @@ export async function runScenario({ clockSkewsMs, steps }: Scenario) {
   const finalStates = devices.map(device => ({
     profile: device.getProfile(),
     records: new Map(
-      device.runtime.library
+      device.session.library
         .getRecords()
         .map(record => [record.titleId, record]),
     ),

@@ -1,7 +1,5 @@
-import type {
-  SyncStore,
-  SyncStoreErrorCode,
-} from '../../src/services/sync/syncStore';
+import type { SyncStoreErrorCode } from '../../src/domain/sync/syncStatus';
+import type { SyncStore } from '../../src/services/sync/syncStore';
 
 type CloudFault = 'credentials' | 'full-disk' | 'write-outage';
 

@@ -6,16 +6,15 @@ import {
   getCloudId,
   type SyncConnection,
 } from '../../src/domain/sync/syncConnection';
-import { eraseLocalData } from '../../src/runtime/eraseLocalData';
-import { eraseCloudData } from '../../src/runtime/sync/eraseCloudData';
-import { getSyncEngine } from '../../src/runtime/sync/syncEngine';
-import { profileSetting } from '../../src/store/viewerSettings';
+import { profileSetting } from '../../src/store/profile/profileSettings';
+import { eraseAllData } from '../../src/store/session/sessionManager';
 import type { WatchedEntry } from '../../src/types/records';
 import { buildWatchedEntry, TEST_NOW } from '../builders';
 import {
-  createTestRuntime,
-  type TestRuntimeOptions,
-} from '../createTestRuntime';
+  createTestSession,
+  getSessionManager,
+  type TestSessionOptions,
+} from '../createTestSession';
 
 export const TEST_CONNECTION: SyncConnection = {
   provider: 'webdav',
@@ -30,35 +29,41 @@ export function openTestDirectory(cloud: FakeCloud) {
 /** An installation of the app that can reach `cloud`, with sync still off. */
 export async function createDevice(
   cloud: FakeCloud,
-  options?: TestRuntimeOptions,
+  options?: TestSessionOptions,
 ) {
-  const { runtime, services, driver } = await createTestRuntime(options);
+  const { session, services, driver } = await createTestSession(options);
   services.syncStores = createFakeSyncStoreFactory(cloud);
-  const engine = getSyncEngine(runtime);
+  const engine = session.syncEngine;
+
+  // An erase replaces the session.
+  const getSession = () => getSessionManager(services).state.getState()!;
 
   return {
-    runtime,
+    get session() {
+      return getSession();
+    },
     services,
     driver,
     engine,
-    fileName: getDeviceFileName(runtime.deviceId),
-    getProfile: () => runtime.settings.getValue(profileSetting),
-    getJournal: () => runtime.library.state.getState().watched,
+    fileName: getDeviceFileName(getSession().deviceId),
+    getProfile: () => getSession().settings.getValue(profileSetting),
+    getJournal: () => getSession().library.state.getState().watched,
     getTitleIds: () =>
-      [...runtime.library.state.getState().watched.keys()].sort(),
+      [...getSession().library.state.getState().watched.keys()].sort(),
     getProblem: () => engine.activity.getState().problem,
     setClockOffset: (offsetMs: number) =>
       services.clock.setNow(new Date(TEST_NOW.getTime() + offsetMs)),
     saveEntry: (titleId: string, fields?: Partial<WatchedEntry>) =>
-      runtime.library.applyChanges([
+      getSession().library.applyChanges([
         { list: 'watched', titleId, value: buildWatchedEntry(fields) },
       ]),
     deleteEntry: (titleId: string) =>
-      runtime.library.applyChanges([{ list: 'watched', titleId, value: null }]),
+      getSession().library.applyChanges([
+        { list: 'watched', titleId, value: null },
+      ]),
     /** As "Erase my data", then waits for the attempt to erase the cloud. */
     async eraseAllData() {
-      await eraseCloudData(runtime);
-      await eraseLocalData(runtime);
+      await eraseAllData(getSession());
       await engine.runSync();
     },
   };
@@ -68,7 +73,7 @@ export type TestDevice = Awaited<ReturnType<typeof createDevice>>;
 
 export async function createConnectedDevice(
   cloud: FakeCloud,
-  options?: TestRuntimeOptions,
+  options?: TestSessionOptions,
 ): Promise<TestDevice> {
   const device = await createDevice(cloud, options);
   await device.engine.connectCloud(TEST_CONNECTION);

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTitle } from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createTestSession } from '../../../test/createTestSession';
 import { buildBellChange } from '../../../test/notifications';
 import { pressControl } from '../../../test/pressControl';
 import { launchApp } from '../../../test/renderApp';
 
 async function launchAt(path, { alertOn = false, promptAnswer = 'granted' }) {
-  const app = await createTestRuntime({
+  const app = await createTestSession({
     titles: [buildTitle({ availability: [] })],
     library: [buildBellChange('alien', alertOn)],
   });

@@ -3,8 +3,8 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useSetting } from '../../hooks/useSetting';
-import { hasRequestedPermissionSetting } from '../../store/notificationSettings';
+import { hasRequestedPermissionSetting } from '../../store/notifications/notificationSettings';
+import { useSetting } from '../../store/session/useSetting';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createTestSession } from '../../../test/createTestSession';
 import { pressControl } from '../../../test/pressControl';
-import { launchApp, renderWithRuntime } from '../../../test/renderApp';
+import { launchApp, renderWithSession } from '../../../test/renderApp';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 afterEach(() => jest.restoreAllMocks());
@@ -18,12 +18,12 @@ test('renders a screen that threw again on retry', async () => {
     }
     return <Text>Recovered</Text>;
   }
-  const { runtime } = await createTestRuntime();
-  await renderWithRuntime(
+  const { session } = await createTestSession();
+  await renderWithSession(
     <ScreenErrorBoundary>
       <FaultyScreen />
     </ScreenErrorBoundary>,
-    runtime,
+    session,
   );
 
   shouldThrow = false;
@@ -33,7 +33,7 @@ test('renders a screen that threw again on retry', async () => {
 });
 
 test('opens the app on retry after the database failed to open', async () => {
-  const { services, driver } = await createTestRuntime();
+  const { services, driver } = await createTestSession();
   const openDatabaseDriver = jest
     .fn()
     .mockRejectedValueOnce(new Error('database is locked'))

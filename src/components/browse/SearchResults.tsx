@@ -14,7 +14,7 @@ import {
 } from '../../api/pagination';
 import { useSearchTitles } from '../../api/search';
 import { spacing } from '../../constants/theme';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { Title } from '../../types/catalogue';
 import { RetryRow } from '../common/RetryRow';
 import { StateView } from '../common/StateView';

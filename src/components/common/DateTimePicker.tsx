@@ -1,5 +1,5 @@
-import { useServices } from '../../hooks/useServices';
 import type { NativeDateTimePickerProps } from '../../services/nativeViews/nativeViews';
+import { useServices } from '../../store/session/useServices';
 
 /** Open while mounted: inline on iOS, a system dialog on Android. */
 export function DateTimePicker(props: NativeDateTimePickerProps) {

@@ -1,5 +1,5 @@
-import { useServices } from '../../hooks/useServices';
 import type { NativeGradientProps } from '../../services/nativeViews/nativeViews';
+import { useServices } from '../../store/session/useServices';
 
 const END_POINTS = {
   vertical: { x: 0, y: 1 },

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { motion } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../store/session/useServices';
 
 interface ImageProps {
   /** An absolute URL, a path on the server, or a bundled image. */

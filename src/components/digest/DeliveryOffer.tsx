@@ -1,13 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import { useDigestSettings } from '../../hooks/useDigestSettings';
-import { useEntitlement } from '../../hooks/useEntitlement';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useEntitlement } from '../../store/billing/useEntitlement';
+import { showToast } from '../../store/toast';
 import { formatTimeOfDay } from '../../utils/formatTime';
 import { NotificationsOffNotice } from '../alerts/NotificationsOffNotice';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { showToast } from '../common/toast';
 
 /** Offers the daily notification to a subscriber who does not get one. */
 export function DeliveryOffer() {

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { StoredDigest } from '../../types/digest';
 import { formatWeekdayDate } from '../../utils/calendarDate';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useDigest } from '../../hooks/useDigests';
-import { useToday } from '../../hooks/useToday';
+import { useDigest } from '../../api/digest';
+import { useToday } from '../../store/session/useToday';
 import { DigestLink } from './DigestLink';
 
 export function DigestHomeCard({ style }: { style?: StyleProp<ViewStyle> }) {

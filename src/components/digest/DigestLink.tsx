@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useCachedTitle } from '../../api/titles';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { formatHeadline } from '../../domain/digestContent';
-import { useCachedTitle } from '../../hooks/useCachedTitle';
+import { formatHeadline } from '../../domain/digest/digestContent';
 import type { DigestSection } from '../../types/digest';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useDigestHistory } from '../../hooks/useDigests';
+import { useDigestHistory } from '../../api/digest';
 import { StateView } from '../common/StateView';
 
 /** Stands in for today's digest without Premium. Earlier digests stay readable. */

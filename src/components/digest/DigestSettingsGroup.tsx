@@ -3,13 +3,13 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 
-import { useDigestHistory, useNextDeliveryDate } from '../../hooks/useDigests';
-import { useEntitlement } from '../../hooks/useEntitlement';
+import { useDigestHistory, useNextDeliveryDate } from '../../api/digest';
 import { useHasAlerts } from '../../hooks/useHasAlerts';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useSetting } from '../../hooks/useSetting';
-import { useToday } from '../../hooks/useToday';
-import { digestSetting } from '../../store/notificationSettings';
+import { useEntitlement } from '../../store/billing/useEntitlement';
+import { digestSetting } from '../../store/digest/digestSettings';
+import { useSetting } from '../../store/session/useSetting';
+import { useToday } from '../../store/session/useToday';
 import {
   findRelativeDayName,
   formatWeekdayDate,

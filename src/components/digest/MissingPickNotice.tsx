@@ -1,5 +1,5 @@
-import { hasAnyPlatform } from '../../domain/offers';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { hasAnyPlatform } from '../../domain/catalogue/offers';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { ChoosePlatformsNotice } from '../title/ChoosePlatformsNotice';
 
 export function MissingPickNotice() {

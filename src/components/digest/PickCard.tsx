@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { VerifiedPick } from '../../domain/digestContent';
+import type { VerifiedPick } from '../../domain/digest/digestContent';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useCachedTitle } from '../../api/titles';
 import { radii, spacing } from '../../constants/theme';
-import { formatHeadline } from '../../domain/digestContent';
-import { useCachedTitle } from '../../hooks/useCachedTitle';
+import { formatHeadline } from '../../domain/digest/digestContent';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import type { DigestSection } from '../../types/digest';
 import { AppText } from '../common/AppText';

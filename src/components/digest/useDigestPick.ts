@@ -1,18 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useReplacePicks } from '../../api/digest';
+import { useCachedTitles } from '../../api/titles';
 import { HOUR_MS } from '../../constants/time';
+import { hasAnyPlatform } from '../../domain/catalogue/offers';
 import {
   findVerifiedPick,
   type VerifiedPick,
-} from '../../domain/digestContent';
-import { hasAnyPlatform } from '../../domain/offers';
-import { useCachedTitles } from '../../hooks/useCachedTitles';
-import { useEntitlement } from '../../hooks/useEntitlement';
+} from '../../domain/digest/digestContent';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { replaceDigestPicks } from '../../runtime/notifications/digestContent';
+import { useEntitlement } from '../../store/billing/useEntitlement';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { StoredDigest } from '../../types/digest';
 
 const MAX_AVAILABILITY_AGE_MS = HOUR_MS;
@@ -26,7 +25,6 @@ interface DigestPickState {
 
 /** Verifies the stored picks against fresh offers, and fetches new ones if none passes. */
 export function useDigestPick(digest: StoredDigest): DigestPickState {
-  const runtime = useRuntime();
   const access = useViewerAccess();
   const verifyTitle = useVerifyTitle();
   const { isPremium } = useEntitlement();
@@ -41,21 +39,23 @@ export function useDigestPick(digest: StoredDigest): DigestPickState {
 
   const needsPicks =
     !pick && !titles.isPending && isPremium && hasAnyPlatform(access);
-  const replacement = useQuery({
-    queryKey: ['digest-picks', digest.date, access, hiddenCount],
-    queryFn: () => replaceDigestPicks(runtime, digest).then(() => null),
-    enabled: needsPicks,
-    gcTime: 0,
-  });
+  const { mutate: replacePicks, ...replacement } = useReplacePicks(digest);
+  const attemptKey = JSON.stringify([digest.date, access, hiddenCount]);
+  const isAttemptDue = needsPicks && replacement.variables !== attemptKey;
+  useEffect(() => {
+    if (isAttemptDue) {
+      replacePicks(attemptKey);
+    }
+  }, [isAttemptDue, attemptKey, replacePicks]);
 
   return {
     pick,
-    isLoading: titles.isPending || replacement.isFetching,
+    isLoading: titles.isPending || isAttemptDue || replacement.isPending,
     isOffline: titles.isError || (needsPicks && replacement.isError),
     retryLoading() {
       titles.refetch();
       if (needsPicks) {
-        void replacement.refetch();
+        replacePicks(attemptKey);
       }
     },
   };

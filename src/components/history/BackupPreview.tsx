@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Eye from 'lucide-react-native/icons/eye';
@@ -8,20 +7,18 @@ import Moon from 'lucide-react-native/icons/moon';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 
+import { useRestoreBackup } from '../../api/history';
 import { listRestoredChanges, type Backup } from '../../domain/history/backup';
 import { countImportedTitles } from '../../domain/history/importLog';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useToday } from '../../hooks/useToday';
-import { restoreBackup } from '../../runtime/history/restoreBackup';
+import { useSession } from '../../store/session/useSession';
+import { useToday } from '../../store/session/useToday';
 import { formatShortDate } from '../../utils/calendarDate';
 import { formatCount, formatNumber } from '../../utils/text';
-import { reportSaveFailure } from '../common/reportSaveFailure';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { ScrollContent } from '../common/ScrollContent';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { StatusHero } from '../common/StatusHero';
-import { showToast } from '../common/toast';
-import { PinnedFooter } from '../common/PinnedFooter';
 
 const CONTENTS = [
   { field: 'watched', icon: Eye, label: 'Watched' },
@@ -37,24 +34,15 @@ interface BackupPreviewProps {
 }
 
 export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
-  const runtime = useRuntime();
+  const session = useSession();
   const today = useToday();
   const [includesPreferences, setIncludesPreferences] = useState(true);
   const [newTitleCount] = useState(() =>
     countImportedTitles(
-      listRestoredChanges(backup, runtime.library.state.getState()),
+      listRestoredChanges(backup, session.library.state.getState()),
     ),
   );
-  const { mutate: confirmRestore, isPending } = useMutation({
-    async mutationFn() {
-      const write = restoreBackup(runtime, backup, { includesPreferences });
-      if (await reportSaveFailure(write)) {
-        // In onboarding this screen closes, because the restored profile opens Home.
-        showToast({ message: 'Backup restored' });
-        onImported(newTitleCount);
-      }
-    },
-  });
+  const { mutate: confirmRestore, isPending } = useRestoreBackup(backup);
 
   return (
     <>
@@ -95,7 +83,11 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
         action={{
           label: 'Restore',
           isLoading: isPending,
-          onPress: () => confirmRestore(),
+          onPress: () =>
+            confirmRestore(
+              { includesPreferences },
+              { onSuccess: () => onImported(newTitleCount) },
+            ),
         }}
       />
     </>

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import Import from 'lucide-react-native/icons/import';
 import Table from 'lucide-react-native/icons/table';
 import { Fragment } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { exportBackup, exportCsv } from '../../runtime/history/exportLibrary';
+import { useExportFile } from '../../api/history';
+import { exportBackup, exportCsv } from '../../store/history/exportLibrary';
 import { SettingsDivider } from '../common/SettingsDivider';
 import { SettingsRow } from '../common/SettingsRow';
-import { showToast } from '../common/toast';
 
 const EXPORTS = [
   {
@@ -30,13 +28,8 @@ const EXPORTS = [
 
 export function HistorySettingsRows() {
   const navigation = useNavigation();
-  const runtime = useRuntime();
-  const { mutate, isPending } = useMutation({
-    mutationFn: ({ exportFile }: (typeof EXPORTS)[number]) =>
-      exportFile(runtime),
-    onError: (_error, { errorMessage }) =>
-      showToast({ tone: 'error', message: errorMessage }),
-  });
+
+  const { mutate, isPending } = useExportFile();
 
   return (
     <>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 
-import { useIsOnboarded } from '../../hooks/useIsOnboarded';
+import { useIsOnboarded } from '../../store/profile/useIsOnboarded';
 import { formatCount } from '../../utils/text';
 import { Button } from '../common/Button';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { ScrollContent } from '../common/ScrollContent';
 import { StatusHero } from '../common/StatusHero';
 import { LastImportGroup } from './LastImportGroup';
-import { PinnedFooter } from '../common/PinnedFooter';
 
 interface ImportDoneProps {
   titleCount: number;

@@ -2,20 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import { useFormContext } from 'react-hook-form';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import type { OnboardingAnswers } from '../../runtime/completeOnboarding';
-import { citySetting } from '../../store/viewerSettings';
+import type { OnboardingAnswers } from '../../store/onboarding/completeOnboarding';
+import { citySetting } from '../../store/profile/profileSettings';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
 import { Button } from '../common/Button';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 
 export function ImportOffer() {
   const navigation = useNavigation();
-  const { settings } = useRuntime();
+  const session = useSession();
+  const { settings } = session;
   const { getValues } = useFormContext<OnboardingAnswers>();
 
   function openImport(): void {
     // Restoring a backup ends onboarding without its answers, and a backup has no city.
-    void reportSaveFailure(settings.setValue(citySetting, getValues('city')));
+    void reportSaveFailure(
+      session,
+      settings.setValue(citySetting, getValues('city')),
+    );
     navigation.navigate('ImportHistory');
   }
 

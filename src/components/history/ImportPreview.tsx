@@ -1,23 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useApplyImport } from '../../api/history';
 import { spacing } from '../../constants/theme';
 import type { ImportBaseline } from '../../domain/history/importLog';
 import { buildImportPlan } from '../../domain/history/importPlan';
 import type { RowGroup } from '../../domain/history/rowGroups';
-import { useRuntime } from '../../hooks/useRuntime';
-import { applyImportPlan } from '../../runtime/history/importWrites';
+import { useSession } from '../../store/session/useSession';
 import type { History } from '../../types/history';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { LeaveDialog } from '../common/LeaveDialog';
-import { reportSaveFailure } from '../common/reportSaveFailure';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { ChoiceSheet } from './ChoiceSheet';
 import { SOURCE_NAMES } from './importText';
-import { PinnedFooter } from '../common/PinnedFooter';
 import { PreviewRow } from './PreviewRow';
 import { buildPreviewSections, type SectionName } from './previewSections';
 import { SectionTabs } from './SectionTabs';
@@ -35,7 +33,7 @@ export function ImportPreview({
   baseline,
   onImported,
 }: ImportPreviewProps) {
-  const runtime = useRuntime();
+  const session = useSession();
   const [choices, setChoices] = useState<ImportBaseline['choices']>({});
   const [sectionName, setSectionName] = useState<SectionName>('matched');
   const [sheet, setSheet] = useState<{ groups: RowGroup[]; isOpen: boolean }>();
@@ -49,22 +47,21 @@ export function ImportPreview({
     () => buildPreviewSections(history, plan),
     [history, plan],
   );
-  const { mutate: confirmImport, isPending } = useMutation({
-    async mutationFn() {
-      const finalPlan = buildImportPlan({ ...getCurrentInput(), choices });
-      const write = applyImportPlan(runtime, history.source, finalPlan);
-      if (await reportSaveFailure(write)) {
-        onImported(finalPlan.matched.length);
-      }
-    },
-  });
+  const { mutate: applyImport, isPending } = useApplyImport(history.source);
+
+  function confirmImport(): void {
+    const finalPlan = buildImportPlan({ ...getCurrentInput(), choices });
+    applyImport(finalPlan, {
+      onSuccess: () => onImported(finalPlan.matched.length),
+    });
+  }
 
   function getCurrentInput() {
     return {
       groups,
       baseline,
-      library: runtime.library.state.getState(),
-      timestamp: runtime.services.clock.getNow().getTime(),
+      library: session.library.state.getState(),
+      timestamp: session.services.clock.getNow().getTime(),
     };
   }
 

@@ -1,47 +1,29 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 
+import { useImportLog, useUndoImport } from '../../api/history';
 import { countImportedTitles } from '../../domain/history/importLog';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useToday } from '../../hooks/useToday';
-import {
-  getImportLogQuery,
-  undoLastImport,
-} from '../../runtime/history/importWrites';
+import { useToday } from '../../store/session/useToday';
 import { formatShortDate } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';
 import { formatCount } from '../../utils/text';
 import { AlertDialog } from '../common/AlertDialog';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
-import { showToast } from '../common/toast';
 import { SOURCE_NAMES } from './importText';
 import { UnmatchedSheet } from './UnmatchedSheet';
 
 /** Offers the last import's undo and the rows that no import has matched. */
 export function LastImportGroup({ onUndone }: { onUndone?: () => void }) {
-  const runtime = useRuntime();
   const today = useToday();
-  const { baseline, lastImport } =
-    useQuery(getImportLogQuery(runtime)).data ?? {};
+  const { baseline, lastImport } = useImportLog().data ?? {};
   const unmatchedQueries = useMemo(
     () => Object.values(baseline?.unmatchedQueries ?? {}),
     [baseline],
   );
   const [overlay, setOverlay] = useState<'undo' | 'unmatched' | null>(null);
-  const { mutate: undoImport, isPending } = useMutation({
-    mutationFn: () => reportSaveFailure(undoLastImport(runtime)),
-    onSuccess(isUndone) {
-      setOverlay(null);
-      if (isUndone) {
-        showToast({ message: 'Import undone' });
-        onUndone?.();
-      }
-    },
-  });
+  const { mutate: undoImport, isPending } = useUndoImport();
 
   return (
     <>
@@ -82,7 +64,12 @@ export function LastImportGroup({ onUndone }: { onUndone?: () => void }) {
         confirmLabel="Undo"
         cancelLabel="Keep it"
         isConfirming={isPending}
-        onConfirm={() => undoImport()}
+        onConfirm={() =>
+          undoImport(undefined, {
+            onSuccess: () => onUndone?.(),
+            onSettled: () => setOverlay(null),
+          })
+        }
         onCancel={() => setOverlay(null)}
       />
     </>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import type { PlannedEntry } from '../../domain/history/importPlan';
 import type { RowGroup } from '../../domain/history/rowGroups';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import { formatShortDate } from '../../utils/calendarDate';
 import { joinMeta, KIND_LABELS } from '../../utils/formatTitle';
 import { formatCount } from '../../utils/text';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { useRuntime } from '../../hooks/useRuntime';
-import { clearUnmatchedRows } from '../../runtime/history/importWrites';
+import { clearUnmatchedRows } from '../../store/history/importWrites';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
 import type { TitleQuery } from '../../types/history';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 import { Sheet } from '../common/Sheet';
 import { formatQuery } from './importText';
 
@@ -26,12 +26,12 @@ export function UnmatchedSheet({
   queries,
   onClose,
 }: UnmatchedSheetProps) {
-  const runtime = useRuntime();
+  const session = useSession();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
 
   async function clearList(): Promise<void> {
     onClose();
-    await reportSaveFailure(clearUnmatchedRows(runtime));
+    await reportSaveFailure(session, clearUnmatchedRows(session));
   }
 
   return (

@@ -11,10 +11,10 @@ import { HistoryFileError } from '../../domain/history/historyFileError';
 import type { HistoryTable } from '../../domain/history/historyTable';
 import type { ImportBaseline } from '../../domain/history/importLog';
 import type { RowGroup } from '../../domain/history/rowGroups';
-import { useRuntime } from '../../hooks/useRuntime';
-import { matchRows } from '../../runtime/history/matchRows';
-import { pickHistoryFile } from '../../runtime/history/pickHistoryFile';
-import { getToday } from '../../runtime/viewer';
+import { matchRows } from '../../store/history/matchRows';
+import { pickHistoryFile } from '../../store/history/pickHistoryFile';
+import { getToday } from '../../store/profile/viewer';
+import { useSession } from '../../store/session/useSession';
 import type { History, TitleMatch } from '../../types/history';
 import type { PickProblem } from './importText';
 
@@ -39,7 +39,7 @@ type ImportStep =
 
 /** Takes a file from the picker to its preview. It writes nothing. */
 export function useImportFlow() {
-  const runtime = useRuntime();
+  const session = useSession();
   const [step, setStep] = useState<ImportStep>({ kind: 'start' });
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -60,13 +60,13 @@ export function useImportFlow() {
 
     showStep({ kind: 'matching', history, fraction: 0 });
     try {
-      const groups = await matchRows(runtime, history.rows, {
+      const groups = await matchRows(session, history.rows, {
         matches,
         signal,
         onProgress: fraction =>
           showStep({ kind: 'matching', history, fraction }),
       });
-      const { baseline } = await selectImportLog(runtime.database);
+      const { baseline } = await selectImportLog(session.database);
       showStep({ kind: 'preview', history, groups, baseline });
     } catch {
       showStep({
@@ -78,7 +78,7 @@ export function useImportFlow() {
   }
 
   function continueWith(tables: HistoryTable[], answers: FileAnswers): void {
-    const result = interpretTables(tables, answers, getToday(runtime));
+    const result = interpretTables(tables, answers, getToday(session));
     if (result.kind === 'history') {
       void matchHistory(result.history);
     } else {
@@ -93,7 +93,7 @@ export function useImportFlow() {
   async function pickFile(): Promise<void> {
     setStep({ kind: 'start', isPicking: true });
     try {
-      const file = await pickHistoryFile(runtime);
+      const file = await pickHistoryFile(session);
       if (file?.kind === 'tables') {
         continueWith(file.tables, {});
       } else {

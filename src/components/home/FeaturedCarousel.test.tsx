@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildTitle } from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
-import { renderWithRuntime } from '../../../test/renderApp';
+import { createTestSession } from '../../../test/createTestSession';
+import { renderWithSession } from '../../../test/renderApp';
 import { motion } from '../../constants/theme';
 import { FeaturedCarousel } from './FeaturedCarousel';
 
@@ -11,11 +11,11 @@ const titles = ['Alien', 'Heat', 'Jaws'].map(name => buildTitle({ name }));
 const TRANSITION_MS = 1000;
 
 async function renderCarousel() {
-  const { runtime } = await createTestRuntime({ titles });
+  const { session } = await createTestSession({ titles });
   jest.useFakeTimers();
-  await renderWithRuntime(
+  await renderWithSession(
     <FeaturedCarousel titles={titles} isPaused={false} />,
-    runtime,
+    session,
   );
   await act(() => jest.advanceTimersByTimeAsync(TRANSITION_MS));
 }

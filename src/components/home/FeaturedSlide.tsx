@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
-import { isOfferNew } from '../../domain/titleOffers';
+import { isOfferNew } from '../../domain/catalogue/titleOffers';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestRuntime } from '../../../test/createTestRuntime';
-import { renderWithRuntime } from '../../../test/renderApp';
+import { createTestSession } from '../../../test/createTestSession';
+import { renderWithSession } from '../../../test/renderApp';
 import { HomeHeader } from './HomeHeader';
 
 test('offers pull-to-refresh as an accessibility action', async () => {
-  const { runtime } = await createTestRuntime();
+  const { session } = await createTestSession();
   const onRefresh = jest.fn();
-  await renderWithRuntime(<HomeHeader onRefresh={onRefresh} />, runtime);
+  await renderWithSession(<HomeHeader onRefresh={onRefresh} />, session);
 
   fireEvent(screen.getByRole('heading'), 'accessibilityAction', {
     nativeEvent: { actionName: 'refresh' },

@@ -10,9 +10,9 @@ import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
 } from '../../hooks/useListTitles';
-import { useSetting } from '../../hooks/useSetting';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { journalSortSetting } from '../../store/librarySettings';
+import { journalSortSetting } from '../../store/library/librarySettings';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
+import { useSetting } from '../../store/session/useSetting';
 import { StateView } from '../common/StateView';
 import { AbsentTitleRow } from './AbsentTitleRow';
 import { JournalEntryLines } from './JournalEntryLines';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { WatchedEntry } from '../../types/records';
 import { formatShortDate } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import type { WatchedEntry } from '../../types/records';
 import { formatShortDate } from '../../utils/calendarDate';

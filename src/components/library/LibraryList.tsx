@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { LibraryItem } from '../../domain/libraryItems';
 import type { ListTitles } from '../../hooks/useListTitles';
-import { useRuntime } from '../../hooks/useRuntime';
-import { ignoreFailure } from '../../utils/ignoreFailure';
+import { useSession } from '../../store/session/useSession';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { OpenRowContext, type SwipeableRef } from './SwipeableRow';
@@ -36,15 +35,17 @@ export function LibraryList({
   renderRow,
 }: LibraryListProps) {
   const openRowRef = useRef<SwipeableRef>(null);
-  const { titleCache } = useRuntime();
+  const { titleRepository, services } = useSession();
 
   // A child's effect runs first, so the top rows do not wait for thousands of titles to load.
   useEffect(() => {
     const titleIds = items
       .slice(0, FIRST_PAGE_ITEM_COUNT)
       .flatMap(item => (item.type === 'title' ? item.titleId : []));
-    void ignoreFailure(titleCache.loadTitles(titleIds));
-  }, [items, titleCache]);
+    titleRepository
+      .loadTitles(titleIds)
+      .catch(error => services.logger.logError('loadTitles', error));
+  }, [items, titleRepository, services]);
 
   function renderItem({ item }: ListRenderItemInfo<LibraryItem>) {
     if (item.type === 'title') {

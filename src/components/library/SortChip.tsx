@@ -2,12 +2,12 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 
 import type { JournalSort, WatchlistSort } from '../../domain/libraryItems';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSetting } from '../../hooks/useSetting';
-import type { Setting } from '../../store/settingsStore';
+import type { Setting } from '../../store/session/settingsStore';
+import { useSession } from '../../store/session/useSession';
+import { useSetting } from '../../store/session/useSetting';
+import { reportSaveFailure } from '../../store/toast';
 import { FilterChip } from '../common/FilterChip';
 import { OptionRow } from '../common/OptionRow';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { Sheet } from '../common/Sheet';
 
@@ -30,13 +30,14 @@ export function SortChip<Sort extends WatchlistSort | JournalSort>({
   setting,
   sorts,
 }: SortChipProps<Sort>) {
-  const { settings } = useRuntime();
+  const session = useSession();
+  const { settings } = session;
   const currentSort = useSetting(setting);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectSort(sort: Sort) {
     setIsSheetVisible(false);
-    void reportSaveFailure(settings.setValue(setting, sort));
+    void reportSaveFailure(session, settings.setValue(setting, sort));
   }
 
   return (

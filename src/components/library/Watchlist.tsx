@@ -14,9 +14,9 @@ import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
 } from '../../hooks/useListTitles';
-import { useSetting } from '../../hooks/useSetting';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { watchlistSortSetting } from '../../store/librarySettings';
+import { watchlistSortSetting } from '../../store/library/librarySettings';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
+import { useSetting } from '../../store/session/useSetting';
 import { BlockedAlertsNotice } from '../alerts/BlockedAlertsNotice';
 import { StateView } from '../common/StateView';
 import { AbsentTitleRow } from './AbsentTitleRow';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
-import { getAvailabilityBadge } from '../../domain/availabilityWindow';
+import { getAvailabilityBadge } from '../../domain/catalogue/availabilityWindow';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { Title } from '../../types/catalogue';
 import { describeTitle } from '../../utils/formatTitle';
 import { AlertBell } from '../alerts/AlertBell';

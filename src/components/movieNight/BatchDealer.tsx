@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { dealNextBatch } from '../../runtime/suggestions/movieNightGame';
+import { useDealBatch } from '../../api/movieNight';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { MovieNight } from '../../types/movieNight';
 import { ErrorView } from '../common/ErrorView';
 import { StateView } from '../common/StateView';
@@ -16,27 +15,16 @@ interface BatchDealerProps {
 
 /** Deals the game's next batch when mounted, and shows why if it cannot. */
 export function BatchDealer({ game, onNewGame }: BatchDealerProps) {
-  const runtime = useRuntime();
   const access = useViewerAccess();
   const isFirstBatch = game.batches.length === 0;
-  const {
-    data: dealtCount,
-    isError,
-    isFetching,
-    refetch,
-  } = useQuery({
-    queryKey: ['movie-night-batch', game.seed, game.batches.length, access],
-    queryFn: () => dealNextBatch(runtime, game),
-    staleTime: 0,
-    gcTime: 0,
-  });
+  const { mutate: dealBatch, data: dealtCount, isError } = useDealBatch();
+  useEffect(() => dealBatch(game), [dealBatch, game, access]);
 
   if (isError) {
     return (
       <ErrorView
         message="We couldn’t deal the cards. Your game is saved, so try again when you’re online."
-        isRetrying={isFetching}
-        onRetry={refetch}
+        onRetry={() => dealBatch(game)}
       />
     );
   }

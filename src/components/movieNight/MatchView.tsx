@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { MovieNightMatch } from '../../domain/movieNight';
+import type { MovieNightMatch } from '../../domain/movieNight/movieNight';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../store/session/useServices';
 import type { MovieNight } from '../../types/movieNight';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { MovieNightTurn } from '../../domain/movieNight';
+import type { MovieNightTurn } from '../../domain/movieNight/movieNight';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

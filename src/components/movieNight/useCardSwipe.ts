@@ -10,7 +10,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../store/session/useServices';
 
 /** The drag that commits a choice, as a fraction of the window's width. */
 export const COMMIT_FRACTION = 0.3;

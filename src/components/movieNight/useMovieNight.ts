@@ -5,17 +5,17 @@ import {
   getMovieNightStage,
   type MovieNightAction,
   type MovieNightStage,
-} from '../../domain/movieNight';
+} from '../../domain/movieNight/movieNight';
 import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
   type ListTitles,
 } from '../../hooks/useListTitles';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
-import { dispatchMovieNightAction } from '../../runtime/suggestions/movieNightGame';
+import { dispatchMovieNightAction } from '../../store/movieNight/movieNightGame';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
 import type { MovieNight, MovieNightChoice } from '../../types/movieNight';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 
 export interface MovieNightControl {
   /** `null` while the dealt titles load from the cache. */
@@ -30,7 +30,7 @@ export interface MovieNightControl {
 }
 
 export function useMovieNight(game: MovieNight): MovieNightControl {
-  const runtime = useRuntime();
+  const session = useSession();
   const verifyTitle = useVerifyTitle();
   const [undoneChoice, setUndoneChoice] = useState<MovieNightChoice | null>(
     null,
@@ -50,7 +50,10 @@ export function useMovieNight(game: MovieNight): MovieNightControl {
     setUndoneChoice(
       action.type === 'undo' ? game.choices[action.choiceIndex]! : null,
     );
-    return reportSaveFailure(dispatchMovieNightAction(runtime, action));
+    return reportSaveFailure(
+      session,
+      dispatchMovieNightAction(session, action),
+    );
   }
 
   const choiceIndex = findUndoIndex(game, isEligible);

@@ -5,7 +5,7 @@ import { useBrowseTitles } from '../../api/browse';
 import { getPagedTitles, loadNextPage } from '../../api/pagination';
 import { useSearchTitles } from '../../api/search';
 import { spacing } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import { AppText } from '../common/AppText';
 import { RetryRow } from '../common/RetryRow';

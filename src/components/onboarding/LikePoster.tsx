@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import type { OnboardingAnswers } from '../../runtime/completeOnboarding';
+import type { OnboardingAnswers } from '../../store/onboarding/completeOnboarding';
 import type { Title } from '../../types/catalogue';
 import { Icon } from '../common/Icon';
 import { ScalePressable } from '../common/ScalePressable';

@@ -2,7 +2,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import type { PlatformShare } from '../../domain/platformValue';
+import type { PlatformShare } from '../../domain/platformValue/platformValue';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { describeTitle } from '../../utils/formatTitle';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { PlatformShare } from '../../domain/platformValue';
+import type { PlatformShare } from '../../domain/platformValue/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';

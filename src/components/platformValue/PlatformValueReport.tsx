@@ -2,7 +2,10 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { PlatformShare, PlatformValue } from '../../domain/platformValue';
+import type {
+  PlatformShare,
+  PlatformValue,
+} from '../../domain/platformValue/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
 import { formatCount, formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';

@@ -1,4 +1,4 @@
-import type { TitleTotals } from '../../domain/platformValue';
+import type { TitleTotals } from '../../domain/platformValue/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
 import { formatCount, formatNumber } from '../../utils/text';
 

@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useCitySearch } from '../../api/cities';
 import { sizes, spacing } from '../../constants/theme';
-import { useCitySearch } from '../../hooks/useCitySearch';
 import type { City } from '../../types/city';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

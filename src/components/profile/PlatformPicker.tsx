@@ -9,7 +9,7 @@ import {
   changeRegion,
   togglePlatform,
   type PlatformSelection,
-} from '../../domain/platformSelection';
+} from '../../domain/profile/platformSelection';
 import { useGridLayout } from '../../hooks/useGridLayout';
 import { FilterChip } from '../common/FilterChip';
 import { LoadingView } from '../common/LoadingView';

@@ -10,28 +10,28 @@ import {
   buildWatchedEntry,
   TEST_TODAY,
 } from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createTestSession } from '../../../test/createTestSession';
 import { buildWatchedChange } from '../../../test/libraryChanges';
 import { pressControl } from '../../../test/pressControl';
-import { renderWithRuntime } from '../../../test/renderApp';
+import { renderWithSession } from '../../../test/renderApp';
 import { RatingSheet } from './RatingSheet';
 
 const alien = buildTitle();
 const storedEntry = buildWatchedEntry({ stars: 5, note: 'The cat lives.' });
 
 async function renderSheet(entry?) {
-  const { runtime, driver } = await createTestRuntime({
+  const { session, driver } = await createTestSession({
     library: entry ? [buildWatchedChange(alien, entry)] : [],
   });
   const onClose = jest.fn();
-  await renderWithRuntime(
+  await renderWithSession(
     <RatingSheet title={alien} visible onClose={onClose} />,
-    runtime,
+    session,
   );
   return {
     driver,
     onClose,
-    getEntry: () => runtime.library.state.getState().watched.get(alien.id),
+    getEntry: () => session.library.state.getState().watched.get(alien.id),
   };
 }
 

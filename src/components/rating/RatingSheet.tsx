@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import { MAX_NOTE_LENGTH } from '../../types/records';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import {
   addDays,
   formatShortDate,

@@ -1,15 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSetting } from '../../hooks/useSetting';
-import { eraseLocalData } from '../../runtime/eraseLocalData';
-import { eraseCloudData } from '../../runtime/sync/eraseCloudData';
-import { syncStateSetting } from '../../store/syncSettings';
+import { useEraseData } from '../../api/profile';
+import { useSetting } from '../../store/session/useSetting';
+import { syncStateSetting } from '../../store/sync/syncSettings';
 import { AlertDialog } from '../common/AlertDialog';
 import { SettingsRow } from '../common/SettingsRow';
-import { showToast } from '../common/toast';
 
 const SYNCED_SCOPE =
   'Your profile, lists and ratings will be removed from this phone, your cloud and your synced devices, along with this phone’s chats.';
@@ -18,21 +14,9 @@ const LOCAL_SCOPE =
 
 export function EraseDataRow() {
   const { activeCloud } = useSetting(syncStateSetting);
-  const runtime = useRuntime();
+
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const { mutate: eraseData, isPending } = useMutation({
-    async mutationFn() {
-      await eraseCloudData(runtime);
-      await eraseLocalData(runtime);
-    },
-    onError() {
-      setIsDialogVisible(false);
-      showToast({
-        tone: 'error',
-        message: 'Couldn’t erase everything. Try again.',
-      });
-    },
-  });
+  const { mutate: eraseData, isPending } = useEraseData();
 
   return (
     <>
@@ -51,7 +35,9 @@ export function EraseDataRow() {
         cancelLabel="Keep it"
         isDestructive
         isConfirming={isPending}
-        onConfirm={() => eraseData()}
+        onConfirm={() =>
+          eraseData(undefined, { onError: () => setIsDialogVisible(false) })
+        }
         onCancel={() => setIsDialogVisible(false)}
       />
     </>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
+import { SubscriptionStatus } from '../billing/SubscriptionStatus';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { SubscriptionStatus } from '../subscription/SubscriptionStatus';
 
 export function ProfileCard() {
   const navigation = useNavigation();

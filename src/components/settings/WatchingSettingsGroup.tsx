@@ -9,12 +9,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatforms, useRegions } from '../../api/platforms';
 import { spacing } from '../../constants/theme';
-import { changeRegion } from '../../domain/platformSelection';
+import { changeRegion } from '../../domain/profile/platformSelection';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useProfile } from '../../hooks/useProfile';
-import { useSetting } from '../../hooks/useSetting';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile';
-import { citySetting } from '../../store/viewerSettings';
+import { citySetting } from '../../store/profile/profileSettings';
+import { useSetting } from '../../store/session/useSetting';
 import type { Platform } from '../../types/catalogue';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';

@@ -5,9 +5,9 @@ import { useState } from 'react';
 
 import type { SyncAccount } from '../../domain/sync/syncConnection';
 import { PROVIDER_NAMES } from '../../domain/sync/syncStatusText';
-import { useSyncEngine } from '../../hooks/useSyncEngine';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
 import { AlertDialog } from '../common/AlertDialog';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 
@@ -18,12 +18,12 @@ function describeAccount(account: SyncAccount): string {
 }
 
 export function CloudAccountGroup({ account }: { account: SyncAccount }) {
-  const engine = useSyncEngine();
+  const session = useSession();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function disconnectCloud(): void {
     setIsDialogVisible(false);
-    void reportSaveFailure(engine.disconnectCloud());
+    void reportSaveFailure(session, session.syncEngine.disconnectCloud());
   }
 
   return (

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PROVIDER_NAMES } from '../../domain/sync/syncStatusText';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../store/session/useServices';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { ICloudSetup } from './ICloudSetup';
 import { StatusHero } from '../common/StatusHero';
+import { ICloudSetup } from './ICloudSetup';
 import { WebDavForm } from './WebDavForm';
 
 const SYNC_CONTENT = {

@@ -3,21 +3,24 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { PROBLEM_TEXTS } from '../../domain/sync/syncStatusText';
-import { useSyncEngine } from '../../hooks/useSyncEngine';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
 import { AlertDialog } from '../common/AlertDialog';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 
 export function PendingEraseNotice() {
-  const engine = useSyncEngine();
-  const problem = useStore(engine.activity, state => state.eraseProblem);
+  const session = useSession();
+  const problem = useStore(
+    session.syncEngine.activity,
+    state => state.eraseProblem,
+  );
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const cause = problem ? `${PROBLEM_TEXTS[problem].title}. ` : '';
 
   function cancelErase(): void {
     setIsDialogVisible(false);
-    void reportSaveFailure(engine.cancelPendingErases());
+    void reportSaveFailure(session, session.syncEngine.cancelPendingErases());
   }
 
   return (

@@ -1,13 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
-import { useSyncEngine } from '../../hooks/useSyncEngine';
+import { useSession } from '../../store/session/useSession';
+import { showToast } from '../../store/toast';
 import { AlertDialog } from '../common/AlertDialog';
 import { Button } from '../common/Button';
-import { showToast } from '../common/toast';
 
 export function RemoveDamagedFileButton() {
-  const engine = useSyncEngine();
+  const engine = useSession().syncEngine;
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function removeFile(): void {

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { spacing } from '../../constants/theme';
-import { useSetting } from '../../hooks/useSetting';
-import { useSyncEngine } from '../../hooks/useSyncEngine';
-import { syncStateSetting } from '../../store/syncSettings';
+import { useSession } from '../../store/session/useSession';
+import { useSetting } from '../../store/session/useSetting';
+import { syncStateSetting } from '../../store/sync/syncSettings';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
@@ -16,7 +16,7 @@ import { Notice } from '../common/Notice';
 export function RestoreOffer() {
   const navigation = useNavigation();
   const { activeCloud } = useSetting(syncStateSetting);
-  const { eraseProblem } = useStore(useSyncEngine().activity);
+  const { eraseProblem } = useStore(useSession().syncEngine.activity);
 
   if (eraseProblem) {
     return (

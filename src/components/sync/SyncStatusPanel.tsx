@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { SyncAccount } from '../../domain/sync/syncConnection';
 import type { SyncStatus } from '../../domain/sync/syncStatus';
-import { useSyncEngine } from '../../hooks/useSyncEngine';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSession } from '../../store/session/useSession';
 import { Button } from '../common/Button';
-import { RemoveDamagedFileButton } from './RemoveDamagedFileButton';
 import { StatusHero, type StatusHeroProps } from '../common/StatusHero';
+import { RemoveDamagedFileButton } from './RemoveDamagedFileButton';
 import { SYNC_STATUS_ICONS } from './syncStatusIcons';
 import { WebDavForm } from './WebDavForm';
 
@@ -28,7 +28,7 @@ export function SyncStatusPanel({
   account,
   isRestoring,
 }: SyncStatusPanelProps) {
-  const engine = useSyncEngine();
+  const engine = useSession().syncEngine;
   const { status, text } = useSyncStatus();
   const [isSyncRequested, setIsSyncRequested] = useState(false);
   const problem = status.kind === 'problem' ? status.problem : null;

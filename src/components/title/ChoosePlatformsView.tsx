@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { hasAnyPlatform } from '../../domain/offers';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { hasAnyPlatform } from '../../domain/catalogue/offers';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { StateView } from '../common/StateView';
 
 /** Stands in for suggestions when the viewer has no platforms, or nothing unseen on them. */

@@ -1,17 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTitle } from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
-import { renderWithRuntime } from '../../../test/renderApp';
+import { createTestSession } from '../../../test/createTestSession';
+import { renderWithSession } from '../../../test/renderApp';
 import { Poster } from './Poster';
 
 const HIDDEN = { includeHiddenElements: true };
 
 async function renderPoster(posterUrl) {
-  const { runtime } = await createTestRuntime();
-  await renderWithRuntime(
+  const { session } = await createTestSession();
+  await renderWithSession(
     <Poster title={buildTitle({ posterUrl })} width={130} />,
-    runtime,
+    session,
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import { formatShortDate } from '../../utils/calendarDate';
 import { AppText } from '../common/AppText';

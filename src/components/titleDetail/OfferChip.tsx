@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../api/platforms';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { formatLeavingDate } from '../../domain/availabilityWindow';
-import type { PlatformOffer } from '../../domain/titleOffers';
+import { formatLeavingDate } from '../../domain/catalogue/availabilityWindow';
+import type { PlatformOffer } from '../../domain/catalogue/titleOffers';
 import { useBundleName } from '../../hooks/useBundleName';
 import { useOpenOffer } from '../../hooks/useOpenOffer';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import { joinMeta } from '../../utils/formatTitle';
 import { capitalizeText } from '../../utils/text';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { PlatformOffer } from '../../domain/titleOffers';
+import type { PlatformOffer } from '../../domain/catalogue/titleOffers';
 import { OfferChip } from './OfferChip';
 
 export function OfferChips({ offers }: { offers: PlatformOffer[] }) {

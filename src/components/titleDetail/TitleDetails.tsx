@@ -6,8 +6,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
-import { getPlatformOffers } from '../../domain/titleOffers';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { getPlatformOffers } from '../../domain/catalogue/titleOffers';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { Title } from '../../types/catalogue';
 import { ArrivalAlertButton } from '../alerts/ArrivalAlertButton';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 
-import type { PlatformOffer } from '../../domain/titleOffers';
+import type { PlatformOffer } from '../../domain/catalogue/titleOffers';
 import { Notice } from '../common/Notice';
 import { OfferChips } from './OfferChips';
 

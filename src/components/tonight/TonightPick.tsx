@@ -10,7 +10,7 @@ import { spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../store/session/useToday';
 import type { Suggestion } from '../../types/catalogue';
 import { getWeekday } from '../../utils/calendarDate';
 import { describeTitle } from '../../utils/formatTitle';

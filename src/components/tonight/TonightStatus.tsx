@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
-import { hasAnyPlatform } from '../../domain/offers';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
+import { hasAnyPlatform } from '../../domain/catalogue/offers';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { formatCount } from '../../utils/text';
 import { ErrorView } from '../common/ErrorView';
 import { StateView } from '../common/StateView';

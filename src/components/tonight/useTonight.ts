@@ -1,23 +1,23 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useTonightCandidates } from '../../api/tonight';
+import { verifyTitle } from '../../domain/recommendations/verification';
 import {
   appendRecentPick,
   createTonightSession,
   listTonightPicks,
   rankTonightCandidates,
-} from '../../domain/tonight';
-import { verifyTitle } from '../../domain/verification';
+} from '../../domain/tonight/tonight';
 import { useLibrary } from '../../hooks/useLibrary';
 import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
 } from '../../hooks/useListTitles';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useViewerAccess } from '../../hooks/useViewerAccess';
-import { recentPicksSetting } from '../../store/suggestionSettings';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
+import { useSession } from '../../store/session/useSession';
+import { reportSaveFailure } from '../../store/toast';
+import { recentPicksSetting } from '../../store/tonight/tonightSettings';
 import type { Suggestion } from '../../types/catalogue';
-import { reportSaveFailure } from '../common/reportSaveFailure';
 
 export interface Tonight {
   pick?: Suggestion;
@@ -33,10 +33,11 @@ export interface Tonight {
 }
 
 export function useTonight(): Tonight {
-  const { settings } = useRuntime();
+  const session = useSession();
+  const { settings } = session;
   const access = useViewerAccess();
   const { watchlist, watched, dismissed } = useLibrary(library => library);
-  const [session, setSession] = useState(() =>
+  const [pickState, setPickState] = useState(() =>
     createTonightSession(settings.getValue(recentPicksSetting)),
   );
   const { suggestions, ...request } = useTonightCandidates();
@@ -54,22 +55,23 @@ export function useTonight(): Tonight {
       : rankTonightCandidates(suggestions, watchlistTitles, access);
   }, [isLoading, suggestions, watchlist, findTitle, access]);
   const criteria = { access, watched, dismissed };
-  const [pick, nextPick] = listTonightPicks(candidates, session, criteria);
+  const [pick, nextPick] = listTonightPicks(candidates, pickState, criteria);
 
-  const isNewPick = pick !== undefined && !session.picks.includes(pick);
+  const isNewPick = pick !== undefined && !pickState.picks.includes(pick);
   if (isNewPick) {
-    setSession({ ...session, picks: [...session.picks, pick] });
+    setPickState({ ...pickState, picks: [...pickState.picks, pick] });
   }
   const pickId = pick?.title.id;
   useEffect(() => {
     if (pickId !== undefined) {
       void reportSaveFailure(
+        session,
         settings.updateValue(recentPicksSetting, titleIds =>
           appendRecentPick(titleIds, pickId),
         ),
       );
     }
-  }, [pickId, settings]);
+  }, [pickId, session, settings]);
 
   return {
     ...request,
@@ -81,13 +83,18 @@ export function useTonight(): Tonight {
     isLoading,
     skipPick() {
       if (pickId !== undefined) {
-        const skippedTitleIds = [...session.skippedTitleIds, pickId];
-        setSession({ ...session, skippedTitleIds });
+        const skippedTitleIds = [...pickState.skippedTitleIds, pickId];
+        setPickState({ ...pickState, skippedTitleIds });
       }
     },
     async startOver() {
-      if (await reportSaveFailure(settings.setValue(recentPicksSetting, []))) {
-        setSession(createTonightSession([]));
+      if (
+        await reportSaveFailure(
+          session,
+          settings.setValue(recentPicksSetting, []),
+        )
+      ) {
+        setPickState(createTonightSession([]));
       }
     },
   };

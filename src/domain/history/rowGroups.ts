@@ -5,7 +5,7 @@ import type {
   TitleMatch,
   TitleQuery,
 } from '../../types/history';
-import { isEpisodic } from '../titleLength';
+import { isEpisodic } from '../catalogue/titleLength';
 
 /** The rows that name one title, such as a film's rating and diary rows or a series' episodes. */
 export interface RowGroup {

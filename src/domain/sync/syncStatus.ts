@@ -1,4 +1,13 @@
-import type { SyncStoreErrorCode } from '../../services/sync/syncStore';
+export type SyncStoreErrorCode =
+  | 'unreachable'
+  | 'unauthorized'
+  | 'digest-only'
+  | 'forbidden'
+  | 'signed-out'
+  | 'invalid-address'
+  | 'storage-full'
+  | 'download-pending'
+  | 'server-error';
 
 export type SyncProblem =
   SyncStoreErrorCode | 'damaged-file' | 'newer-format' | 'device-error';

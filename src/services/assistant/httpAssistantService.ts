@@ -1,4 +1,4 @@
-import { sendRequest, type ApiClient } from '../../api/client';
+import { sendRequest, type ApiClient } from '../http/client';
 import type { AssistantService } from './assistantService';
 
 export function createHttpAssistantService(

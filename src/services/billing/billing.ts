@@ -1,5 +1,5 @@
-import type { Entitlement, PlanId } from '../../domain/entitlement';
-import type { Plan } from '../../domain/plans';
+import type { Entitlement, PlanId } from '../../domain/billing/entitlement';
+import type { Plan } from '../../domain/billing/plans';
 
 /** `pending` means that the store awaits a parent's approval or a slow payment. */
 export type PurchaseResult =

@@ -8,8 +8,8 @@ import {
   createInactiveEntitlement,
   type Entitlement,
   type PlanId,
-} from '../../domain/entitlement';
-import { parseTrialPeriod, type Plan } from '../../domain/plans';
+} from '../../domain/billing/entitlement';
+import { parseTrialPeriod, type Plan } from '../../domain/billing/plans';
 import type { Clock } from '../clock/clock';
 import type { Billing, BillingFailure } from './billing';
 

@@ -1,6 +1,6 @@
-import { sendRequest, type ApiClient } from '../../api/client';
 import type { Title } from '../../types/catalogue';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { sendRequest, type ApiClient } from '../http/client';
 import type { CatalogueSource } from './catalogueSource';
 
 /** Keeps the request line under the 4 KB that web servers commonly accept. */

@@ -1,12 +1,12 @@
-import type { components } from '../../api/schema';
 import type {
   HomeRows,
   RecommendationRequest,
   Suggestion,
   TitlePage,
 } from '../../types/catalogue';
+import type { Digest } from '../../types/digest';
+import type { components } from '../http/schema';
 
-export type Digest = components['schemas']['Digest'];
 export type DigestRequest = components['schemas']['DigestRequest'];
 
 export interface RecommendationSource {

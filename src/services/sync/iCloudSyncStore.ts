@@ -7,11 +7,11 @@ import {
 } from 'react-native-cloud-storage';
 
 import { NativeICloudDiscovery } from '../../../modules/icloud-discovery/src/NativeICloudDiscovery';
+import type { SyncStoreErrorCode } from '../../domain/sync/syncStatus';
 import {
   SyncStoreError,
   type SyncFileEntry,
   type SyncStore,
-  type SyncStoreErrorCode,
 } from './syncStore';
 
 const DIRECTORY_NAME = 'Nightreel';

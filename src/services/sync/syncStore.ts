@@ -2,6 +2,7 @@ import type {
   SyncConnection,
   SyncProvider,
 } from '../../domain/sync/syncConnection';
+import type { SyncStoreErrorCode } from '../../domain/sync/syncStatus';
 
 export interface SyncFileEntry {
   name: string;
@@ -29,17 +30,6 @@ export interface SyncStoreFactory {
   readonly providers: readonly SyncProvider[];
   createStore(connection: SyncConnection): SyncStore;
 }
-
-export type SyncStoreErrorCode =
-  | 'unreachable'
-  | 'unauthorized'
-  | 'digest-only'
-  | 'forbidden'
-  | 'signed-out'
-  | 'invalid-address'
-  | 'storage-full'
-  | 'download-pending'
-  | 'server-error';
 
 export class SyncStoreError extends Error {
   readonly code: SyncStoreErrorCode;

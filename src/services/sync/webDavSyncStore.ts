@@ -12,11 +12,11 @@ import {
   isSecureUrl,
   type WebDavLogin,
 } from '../../domain/sync/syncConnection';
+import type { SyncStoreErrorCode } from '../../domain/sync/syncStatus';
 import {
   SyncStoreError,
   type SyncFileEntry,
   type SyncStore,
-  type SyncStoreErrorCode,
 } from './syncStore';
 
 // Without the final slash, Apache behind a TLS proxy redirects to http://.

@@ -1,6 +1,6 @@
-import { sendRequest, type ApiClient } from '../../api/client';
-import { summarizeWeather } from '../../domain/weather';
+import { summarizeWeather } from '../../domain/weather/weather';
 import type { Clock } from '../clock/clock';
+import { sendRequest, type ApiClient } from '../http/client';
 import type { WeatherSource } from './weatherSource';
 
 /** Downloads the worldwide table, the same for every viewer, and picks the station locally. */

@@ -1,0 +1,180 @@
+import { expect } from '@playwright/test';
+
+import {
+  askAssistant,
+  getCardNames,
+  getComposer,
+  openAskAsSubscriber,
+  sendMessage,
+} from './support/assistant';
+import { getButton, openTab, pressButton } from './support/controls';
+import { selectFakeAssistant, setNetworkState } from './support/fakes';
+import { test } from './support/fixtures';
+import { saveRating } from './support/library';
+
+async function resumeConversationAfterRestart(device) {
+  await device.restartApp();
+  await openTab(device.page, 'Ask');
+  await pressButton(device.page, 'Conversations');
+  await device.page.getByTestId('conversation-row').first().click();
+}
+
+test('check 3: a watched title never appears on a card', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  const firstReply = await askAssistant(page, 'something like Alien');
+  const [closestName] = await getCardNames(firstReply);
+  await pressButton(page, `Watched: ${closestName}`);
+  await saveRating(page, 4);
+  await expect(getButton(page, `Skip: ${closestName}`)).toBeHidden();
+
+  await pressButton(page, 'New conversation');
+  await askAssistant(page, 'something like Alien');
+  await askAssistant(page, 'more');
+
+  const cardNames = await getCardNames(page);
+  expect(cardNames.length).toBeGreaterThan(3);
+  expect(cardNames).not.toContain(closestName);
+});
+
+test('check 4: a skipped title stays out of the chat and the journal', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  const [skippedName] = await getCardNames(
+    await askAssistant(page, 'a comedy'),
+  );
+
+  await pressButton(page, `Skip: ${skippedName}`);
+  await expect(getButton(page, `Skip: ${skippedName}`)).toBeHidden();
+  const secondReply = await askAssistant(page, 'more');
+
+  expect(await getCardNames(secondReply)).toHaveLength(3);
+  expect(await getCardNames(page)).not.toContain(skippedName);
+  const watchedCount = await page.evaluate(async () => {
+    const { library } = await window.nightreelDev.loadSession();
+    return library.state.getState().watched.size;
+  });
+  expect(watchedCount).toBe(0);
+});
+
+test('check 11: every card fits in 90 minutes', async ({ device, page }) => {
+  await openAskAsSubscriber(device);
+
+  const reply = await askAssistant(page, "I've got 90 minutes");
+
+  const cardTexts = await reply.getByTestId('suggestion-card').allInnerTexts();
+  expect(cardTexts).toHaveLength(3);
+  for (const cardText of cardTexts) {
+    const [, hours = 0, minutes = 0] =
+      /· (?=\d+[hm])(?:(\d+)h)?\s?(?:(\d+)m)?$/m.exec(cardText);
+    expect(hours * 60 + Number(minutes), cardText).toBeLessThanOrEqual(90);
+  }
+});
+
+test('unverifiable titles are dropped silently, after exactly one re-ask', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  await selectFakeAssistant(page, 'unverifiable');
+
+  const reply = await askAssistant(page, 'a comedy');
+
+  await expect(reply).toContainText('nothing fitting');
+  expect(await getCardNames(page)).toEqual([]);
+  expect(
+    await page.evaluate(
+      () => window.nightreelDev.switches.assistant.fake.requests.length,
+    ),
+  ).toBe(2);
+});
+
+test('a question about a watched title gets an answer and a link, but no card', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device, { watched: [{ titleId: 'tenet-2020' }] });
+
+  const reply = await askAssistant(page, 'is Tenet worth it?');
+
+  await expect(reply.getByTestId('title-row')).toContainText('You’ve seen it');
+  expect(await getCardNames(reply)).not.toContain('Tenet');
+});
+
+test('a message that times out fails, and Retry answers it', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  await setNetworkState(page, 'slow');
+  await sendMessage(page, 'a comedy');
+  await expect(page.getByText('No reply came through')).toBeVisible();
+
+  await setNetworkState(page, 'online');
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByTestId('suggestion-card')).toHaveCount(3);
+});
+
+test('closing the app mid-send leaves the message failed', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  await selectFakeAssistant(page, 'no-response');
+  await sendMessage(page, 'a comedy');
+  await expect(page.getByText('Checking your platforms')).toBeVisible();
+
+  await resumeConversationAfterRestart(device);
+
+  await expect(getButton(page, 'Retry')).toBeEnabled();
+});
+
+test('a conversation resumed after a restart keeps its request and skips', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  const [skippedName, ...keptNames] = await getCardNames(
+    await askAssistant(page, 'a horror film'),
+  );
+  await pressButton(page, `Skip: ${skippedName}`);
+  await expect(page.getByText('Skipped for this chat')).toBeVisible();
+
+  await resumeConversationAfterRestart(device);
+  await expect.poll(() => getCardNames(page)).toEqual(keptNames);
+  const responsePromise = page.waitForResponse('**/assistant/replies');
+  await askAssistant(page, 'more');
+
+  const { titles } = await (await responsePromise).json();
+  expect(titles.length).toBeGreaterThan(0);
+  expect(titles.filter(title => !title.genres.includes('horror'))).toEqual([]);
+  expect(titles.map(title => title.name)).not.toContain(skippedName);
+});
+
+test('the reply is scrolled to its start', async ({ device, page }) => {
+  await openAskAsSubscriber(device);
+  await askAssistant(page, 'a comedy');
+
+  const reply = await askAssistant(page, 'something a little older');
+
+  await expect(page.getByText('something a little older')).toBeInViewport();
+  await expect(reply.getByTestId('suggestion-card').first()).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(getComposer(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('the scene prompt leads to naming a film', async ({ device, page }) => {
+  await openAskAsSubscriber(device);
+  await pressButton(page, 'Name a film from one scene');
+  await expect(page.getByTestId('assistant-message')).toBeVisible();
+
+  const reply = await askAssistant(page, 'a weatherman relives the same day');
+
+  await expect(reply).toContainText('Groundhog Day');
+});

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { indexCities, searchCities } from '../domain/profile/citySearch';
+import { useServices } from '../store/session/useServices';
+import type { City } from '../types/city';
+
+interface CitySearchResult {
+  /** `undefined` until the bundled list has loaded. */
+  cities: City[] | undefined;
+  isError: boolean;
+  refetch: () => void;
+}
+
+/** Searches the bundled list, so `text` never leaves the phone. */
+export function useCitySearch(text: string, region: string): CitySearchResult {
+  const services = useServices();
+  const {
+    data: index,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['cities'],
+    queryFn: async () => indexCities(await services.cities.loadCities()),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+  const cities = useMemo(
+    () => index && searchCities(index, text, region),
+    [index, text, region],
+  );
+  return { cities, isError, refetch };
+}

@@ -1,0 +1,56 @@
+import {
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useEntitlement } from '../store/billing/useEntitlement';
+import {
+  loadDigest,
+  loadDigestHistory,
+  replaceDigestPicks,
+} from '../store/digest/digestContent';
+import { loadNextDeliveryDate } from '../store/digest/digestSchedule';
+import { useSession } from '../store/session/useSession';
+import { useToday } from '../store/session/useToday';
+import type { StoredDigest } from '../types/digest';
+
+/** The data is `null` when `date` has no digest. */
+export function useDigest(date: string): UseQueryResult<StoredDigest | null> {
+  const session = useSession();
+  const { isPremium } = useEntitlement();
+
+  return useQuery({
+    queryKey: ['digests', date, isPremium],
+    meta: { sources: ['digests'] },
+    queryFn: () => loadDigest(session, date),
+  });
+}
+
+export function useDigestHistory(): UseQueryResult<StoredDigest[]> {
+  const session = useSession();
+  const today = useToday();
+
+  return useQuery({
+    queryKey: ['digests', 'history', today],
+    meta: { sources: ['digests'] },
+    queryFn: () => loadDigestHistory(session, today),
+  });
+}
+
+export function useNextDeliveryDate(): UseQueryResult<string | null> {
+  const session = useSession();
+  return useQuery({
+    queryKey: ['digests', 'next-delivery'],
+    meta: { sources: ['digests'] },
+    queryFn: () => loadNextDeliveryDate(session),
+  });
+}
+
+/** The mutation's variable is a key that identifies the attempt. */
+export function useReplacePicks(digest: StoredDigest) {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (_attemptKey: string) => replaceDigestPicks(session, digest),
+  });
+}

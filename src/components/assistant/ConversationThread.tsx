@@ -1,0 +1,104 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useConversation } from '../../hooks/useConversation';
+import { useConversationActions } from '../../hooks/useConversationActions';
+import { useSession } from '../../store/session/useSession';
+import type { Message } from '../../types/conversation';
+import { FilterChip } from '../common/FilterChip';
+import { StateView } from '../common/StateView';
+import { ToastClearance } from '../common/ToastClearance';
+import { ChatLayout } from './ChatLayout';
+import { ConversationHeader } from './ConversationHeader';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+
+/** Reads a new reply, or its failure, to screen-reader users. */
+function useReplyAnnouncement(lastMessage: Message | undefined): void {
+  const wasSendingRef = useRef(false);
+  useEffect(() => {
+    const isSending = lastMessage?.status === 'sending';
+    if (lastMessage && wasSendingRef.current && !isSending) {
+      AccessibilityInfo.announceForAccessibility(
+        lastMessage.status === 'done'
+          ? lastMessage.text
+          : 'No reply came through',
+      );
+    }
+    wasSendingRef.current = isSending;
+  }, [lastMessage]);
+}
+
+export function ConversationThread({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const drafts = useSession().assistant.drafts;
+  const actions = useConversationActions(conversationId);
+  const { conversation, isSending, isError, refetch } =
+    useConversation(conversationId);
+  const lastMessage = conversation?.messages.at(-1);
+  useReplyAnnouncement(lastMessage);
+
+  if (!conversation) {
+    return (
+      <>
+        <ConversationHeader />
+        {(isError || conversation === null) && (
+          <StateView
+            illustration={MessagesSquare}
+            title="Couldn’t open this chat"
+            message="Your other conversations are still here."
+            action={{ label: 'Try again', onPress: () => refetch() }}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <ConversationHeader title={conversation.originalRequest} />
+      <ChatLayout>
+        <MessageList
+          conversation={conversation}
+          isSending={isSending}
+          actions={actions}
+        />
+        {lastMessage && lastMessage.followUpPrompts.length > 0 && (
+          <ToastClearance>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.followUps}
+              contentContainerStyle={styles.followUpsContent}
+            >
+              {lastMessage.followUpPrompts.map(prompt => (
+                <FilterChip
+                  key={prompt}
+                  label={prompt}
+                  onPress={() => actions.sendText(prompt)}
+                />
+              ))}
+            </ScrollView>
+          </ToastClearance>
+        )}
+        <MessageComposer
+          placeholder="Reply…"
+          initialText={drafts.get(conversationId)}
+          isSendDisabled={isSending}
+          onChangeText={text => drafts.set(conversationId, text)}
+          onSend={actions.sendText}
+        />
+      </ChatLayout>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  followUps: { flexGrow: 0, flexShrink: 0, marginTop: spacing.xs },
+  followUpsContent: { gap: spacing.sm, paddingHorizontal: spacing.chatGutter },
+});

@@ -1,0 +1,120 @@
+import { useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useCachedTitles } from '../../api/titles';
+import { spacing } from '../../constants/theme';
+import { DAY_MS } from '../../constants/time';
+import { getReferencedTitleIds } from '../../domain/assistant/conversationList';
+import type { ConversationActions } from '../../hooks/useConversationActions';
+import type { Conversation, Message } from '../../types/conversation';
+import { Button } from '../common/Button';
+import { AssistantMessage } from './AssistantMessage';
+import { ReplyingIndicator } from './ReplyingIndicator';
+import { ViewerMessage } from './ViewerMessage';
+
+/** A long conversation opens with its last turns only, so that it renders at once. */
+const TURNS_PER_PAGE = 6;
+const MAX_AVAILABILITY_AGE_MS = DAY_MS;
+
+interface Turn {
+  request: Message;
+  reply?: Message;
+}
+
+function groupIntoTurns(messages: Message[]): Turn[] {
+  return messages.flatMap((request, index) => {
+    const reply = request.status === 'done' ? messages[index + 1] : undefined;
+    return request.role === 'user' ? [{ request, reply }] : [];
+  });
+}
+
+interface MessageListProps {
+  conversation: Conversation;
+  isSending: boolean;
+  actions: ConversationActions;
+}
+
+export function MessageList({
+  conversation,
+  isSending,
+  actions,
+}: MessageListProps) {
+  const turns = groupIntoTurns(conversation.messages);
+  const [hiddenTurnCount, setHiddenTurnCount] = useState(
+    Math.max(0, turns.length - TURNS_PER_PAGE),
+  );
+  const { findTitle } = useCachedTitles(
+    getReferencedTitleIds(conversation),
+    MAX_AVAILABILITY_AGE_MS,
+  );
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrolledStateRef = useRef<string>(undefined);
+
+  /** Scrolls to the start of the last turn, not to its end, so that a reply is read from the top. */
+  function handleTurnLayout(turn: Turn, event: LayoutChangeEvent): void {
+    const turnState = `${turn.request.id}:${turn.request.status}`;
+    if (turn === turns.at(-1) && turnState !== scrolledStateRef.current) {
+      scrollViewRef.current?.scrollTo({
+        y: event.nativeEvent.layout.y,
+        animated: scrolledStateRef.current !== undefined && !isMotionReduced,
+      });
+      scrollViewRef.current?.flashScrollIndicators();
+      scrolledStateRef.current = turnState;
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    >
+      {hiddenTurnCount > 0 && (
+        <Button
+          label="Show earlier messages"
+          variant="link"
+          size="compact"
+          onPress={() =>
+            setHiddenTurnCount(Math.max(0, hiddenTurnCount - TURNS_PER_PAGE))
+          }
+        />
+      )}
+      {turns.slice(hiddenTurnCount).map(turn => (
+        <View
+          key={turn.request.id}
+          onLayout={event => handleTurnLayout(turn, event)}
+          style={styles.turn}
+        >
+          <ViewerMessage
+            message={turn.request}
+            isRetryDisabled={isSending}
+            onRetry={() => actions.retryMessage(turn.request)}
+          />
+          {turn.request.status === 'sending' && <ReplyingIndicator />}
+          {turn.reply && (
+            <AssistantMessage
+              message={turn.reply}
+              findTitle={findTitle}
+              skippedTitleIds={conversation.skippedTitleIds}
+              onSkip={actions.skipTitle}
+            />
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.chatGutter, paddingBottom: spacing.md },
+  turn: { gap: spacing.md, paddingTop: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import Crown from 'lucide-react-native/icons/crown';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { Entitlement } from '../../domain/billing/entitlement';
+import { useEntitlement } from '../../store/billing/useEntitlement';
+import { useToday } from '../../store/session/useToday';
+import { formatShortDate, toCalendarDate } from '../../utils/calendarDate';
+import { joinMeta } from '../../utils/formatTitle';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+function describeRenewal(
+  { expiresAt, plan, willRenew }: Entitlement,
+  today: string,
+): string {
+  if (expiresAt === null) {
+    return willRenew ? `renews ${plan}` : 'won’t renew';
+  }
+  const expiryDate = toCalendarDate(new Date(expiresAt));
+  if (expiryDate < today) {
+    return 'waiting for the store';
+  }
+  return `${willRenew ? 'renews' : 'ends'} ${formatShortDate(expiryDate, today)}`;
+}
+
+export function SubscriptionStatus() {
+  const { entitlement, isPremium } = useEntitlement();
+  const today = useToday();
+
+  return (
+    <View style={styles.status}>
+      {isPremium && <Icon icon={Crown} size={14} color="rating" isFilled />}
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {isPremium && entitlement
+          ? joinMeta(['Premium', describeRenewal(entitlement, today)])
+          : 'Free plan'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,104 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import {
+  colors,
+  motion,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../constants/theme';
+import { hideToast, TOAST_TYPE, type ToastContent } from '../../store/toast';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { useToastClearanceHeight } from './ToastClearance';
+
+const TONES = {
+  success: { icon: CircleCheck, color: 'success' },
+  info: { icon: Info, color: 'accentText' },
+  error: { icon: CircleAlert, color: 'dangerText' },
+} as const;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+function renderToast({
+  isVisible,
+  props: { message, tone = 'success', action },
+}: ToastConfigParams<ToastContent>) {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon {...TONES[tone]} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="link"
+          size="compact"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { [TOAST_TYPE]: renderToast };
+
+/** Draws toasts above the screen's pinned controls. Render it once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const clearanceHeight = useToastClearanceHeight();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Toast
+      config={toastConfig}
+      type={TOAST_TYPE}
+      position="bottom"
+      bottomOffset={
+        Math.max(insets.bottom + clearanceHeight, keyboardHeight) + spacing.sm
+      }
+      avoidKeyboard={false}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      visibilityTime={motion.toastMs}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.gridGap,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBackgroundRaised,
+    backgroundColor: colors.controlBackground,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,6 +1,0 @@
-import type { PlanId } from '../../domain/entitlement';
-
-export const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
-  yearly: { name: 'Yearly', period: 'a year' },
-  monthly: { name: 'Monthly', period: 'a month' },
-};

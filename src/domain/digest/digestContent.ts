@@ -1,0 +1,75 @@
+import type { RecommendationRequest, Title } from '../../types/catalogue';
+import type { Digest, DigestEntry, DigestSection } from '../../types/digest';
+
+export interface VerifiedPick {
+  title: Title;
+  reason: string;
+}
+
+function convertSection(section: Digest['story']): DigestSection | null {
+  if (!section) {
+    return null;
+  }
+  const { title, ...texts } = section;
+  return { ...texts, titleId: title.id };
+}
+
+export function convertDigest(digest: Digest): DigestEntry {
+  return {
+    date: digest.date,
+    picks: digest.picks.map(({ title, reason }) => ({
+      titleId: title.id,
+      reason,
+    })),
+    anniversary: convertSection(digest.anniversary),
+    story: convertSection(digest.story),
+  };
+}
+
+export function getDigestTitles(digest: Digest): Title[] {
+  return [...digest.picks, digest.anniversary, digest.story].flatMap(
+    part => part?.title ?? [],
+  );
+}
+
+export function getEntryTitleIds(entry: DigestEntry): string[] {
+  return [...entry.picks, entry.anniversary, entry.story].flatMap(
+    part => part?.titleId ?? [],
+  );
+}
+
+/** Returns the pick, or else its first alternate that is cached and passes `isVerified`. */
+export function findVerifiedPick(
+  entry: DigestEntry,
+  findTitle: (titleId: string) => Title | undefined,
+  isVerified: (title: Title) => boolean,
+): VerifiedPick | undefined {
+  for (const { titleId, reason } of entry.picks) {
+    const title = findTitle(titleId);
+    if (title && isVerified(title)) {
+      return { title, reason };
+    }
+  }
+  return undefined;
+}
+
+/** Changes when digests fetched ahead no longer suit the viewer's platforms or lists. */
+export function getDigestRequestKey({
+  context,
+  excludedTitleIds = [],
+}: RecommendationRequest): string {
+  return JSON.stringify([
+    context.region,
+    context.platformIds,
+    context.bundleRoute,
+    context.likedTitleIds,
+    context.watchedTitleIds.length,
+    context.watchedTitleIds[0],
+    excludedTitleIds.length,
+  ]);
+}
+
+/** Keeps the age in "Alien turns 47" from wrapping onto a line of its own. */
+export function formatHeadline(headline: string): string {
+  return headline.replace(/ (\d+)$/, '\u00a0$1');
+}

@@ -1,0 +1,35 @@
+import {
+  buildAccess,
+  buildTitle,
+  buildWatchedEntry,
+} from '../../../test/builders';
+import { verifyTitle } from './verification';
+
+const title = buildTitle();
+const criteria = {
+  access: buildAccess(),
+  watched: new Map(),
+  dismissed: new Map(),
+};
+
+test('accepts an unwatched title on the viewer’s platform', () => {
+  expect(verifyTitle(title, criteria)).toBe(true);
+});
+
+test.each([
+  [
+    'in the journal with no date',
+    { watched: new Map([[title.id, buildWatchedEntry()]]) },
+  ],
+  [
+    'marked not interested',
+    { dismissed: new Map([[title.id, { addedAt: 1 }]]) },
+  ],
+  ['skipped in the conversation', { skippedTitleIds: [title.id] }],
+  [
+    'on none of the viewer’s platforms',
+    { access: buildAccess({ platformIds: ['hulu'] }) },
+  ],
+])('rejects a title that is %s', (_description, fields) => {
+  expect(verifyTitle(title, { ...criteria, ...fields })).toBe(false);
+});

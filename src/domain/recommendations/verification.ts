@@ -1,0 +1,24 @@
+import type { Title, ViewerAccess } from '../../types/catalogue';
+import type { Library } from '../../types/records';
+import { hasPlayableOffer } from '../catalogue/offers';
+
+export interface VerificationCriteria {
+  access: ViewerAccess;
+  watched: Library['watched'];
+  dismissed: Library['dismissed'];
+  /** The titles skipped in the current conversation. */
+  skippedTitleIds?: readonly string[];
+}
+
+/** The check that every suggestion passes before it is displayed. */
+export function verifyTitle(
+  title: Title,
+  criteria: VerificationCriteria,
+): boolean {
+  return (
+    !criteria.watched.has(title.id) &&
+    !criteria.dismissed.has(title.id) &&
+    !criteria.skippedTitleIds?.includes(title.id) &&
+    hasPlayableOffer(title, criteria.access)
+  );
+}

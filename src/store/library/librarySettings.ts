@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+import {
+  JOURNAL_SORTS,
+  WATCHLIST_SORTS,
+  type JournalSort,
+  type WatchlistSort,
+} from '../../domain/libraryItems';
+import type { Setting } from '../session/settingsStore';
+
+export const watchlistSortSetting: Setting<WatchlistSort> = {
+  key: 'viewer.watchlistSort',
+  schema: v.picklist(WATCHLIST_SORTS),
+  defaultValue: 'recent',
+};
+
+export const journalSortSetting: Setting<JournalSort> = {
+  key: 'viewer.journalSort',
+  schema: v.picklist(JOURNAL_SORTS),
+  defaultValue: 'recent',
+};

@@ -1,0 +1,129 @@
+import { getRandomValues } from 'expo-crypto';
+
+import {
+  createMovieNight,
+  reduceMovieNight,
+  type MovieNightAction,
+} from '../../domain/movieNight/movieNight';
+import {
+  BATCH_SIZE,
+  orderByAcceptances,
+} from '../../domain/movieNight/movieNightBatch';
+import { verifyTitle } from '../../domain/recommendations/verification';
+import type { Title } from '../../types/catalogue';
+import type { MovieNight, Player } from '../../types/movieNight';
+import { getProfile, getVerificationCriteria } from '../profile/viewer';
+import { fetchSuggestions } from '../recommendations/fetchSuggestions';
+import type { ViewerSession } from '../session/viewerSession';
+import { movieNightSetting } from './movieNightSettings';
+
+/** Replaces the saved game. The random seed gives each game its own order. */
+export function startMovieNight(
+  session: ViewerSession,
+  playerNames: MovieNight['playerNames'],
+): Promise<void> {
+  const seed = getRandomValues(new Uint32Array(1))[0]!;
+  return session.settings.setValue(
+    movieNightSetting,
+    createMovieNight(playerNames, seed),
+  );
+}
+
+/** Saves the result of `action` before the screen shows it. */
+export function dispatchMovieNightAction(
+  session: ViewerSession,
+  action: MovieNightAction,
+): Promise<void> {
+  return session.settings.updateValue(
+    movieNightSetting,
+    game => game && reduceMovieNight(game, action),
+  );
+}
+
+async function loadTitles(
+  { titleRepository }: ViewerSession,
+  titleIds: string[],
+): Promise<Title[]> {
+  await titleRepository.loadTitles(titleIds);
+  return titleIds.flatMap(titleId => titleRepository.findTitle(titleId) ?? []);
+}
+
+function loadAcceptedTitles(
+  session: ViewerSession,
+  game: MovieNight,
+  player: Player,
+): Promise<Title[]> {
+  const acceptances = game.choices.filter(
+    choice => choice.player === player && choice.accepted,
+  );
+  return loadTitles(
+    session,
+    acceptances.map(({ titleId }) => titleId),
+  );
+}
+
+/** Falls back to the game's reserve when the request fails, and rejects if that is empty too. */
+async function getCandidates(
+  session: ViewerSession,
+  game: MovieNight,
+): Promise<Title[]> {
+  const criteria = {
+    ...getVerificationCriteria(session),
+    skippedTitleIds: game.batches.flat(),
+  };
+  const isEligible = (title: Title) => verifyTitle(title, criteria);
+  try {
+    const suggestions = await fetchSuggestions(
+      session,
+      request =>
+        session.services.recommendations.getMovieNightBatch(
+          request,
+          game.seed + game.batches.length,
+        ),
+      criteria.skippedTitleIds,
+    );
+    return suggestions.map(({ title }) => title).filter(isEligible);
+  } catch (error) {
+    const reserve = await loadTitles(session, game.reserveTitleIds);
+    if (!reserve.some(isEligible)) {
+      throw error;
+    }
+    return reserve.filter(isEligible);
+  }
+}
+
+/** Resolves to the number of cards dealt, which is 0 when no title is left. */
+export async function dealNextBatch(
+  session: ViewerSession,
+  game: MovieNight,
+): Promise<number> {
+  const titles = orderByAcceptances(await getCandidates(session, game), [
+    await loadAcceptedTitles(session, game, 0),
+    await loadAcceptedTitles(session, game, 1),
+  ]);
+  if (titles.length === 0) {
+    return 0;
+  }
+  const titleIds = titles.map(({ id }) => id);
+  const action = {
+    type: 'deal' as const,
+    titleIds: titleIds.slice(0, BATCH_SIZE),
+    reserveTitleIds: titleIds.slice(BATCH_SIZE),
+  };
+  // During the request, the game may have been replaced, or this batch dealt.
+  const isAwaitingBatch = (current: MovieNight | null): boolean =>
+    current?.seed === game.seed &&
+    current.batches.length === game.batches.length;
+  if (isAwaitingBatch(session.settings.getValue(movieNightSetting))) {
+    await session.titleRepository.saveTitles(
+      titles,
+      getProfile(session).region,
+    );
+    await session.settings.updateValue(movieNightSetting, current =>
+      current && isAwaitingBatch(current)
+        ? reduceMovieNight(current, action)
+        : current,
+    );
+  }
+  return action.titleIds.length;
+}
