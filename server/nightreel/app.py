@@ -43,6 +43,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
+        GUIDE_DIRECTORY=settings.guide_directory,
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         FEED_UPLOAD_LIMITS=FeedLimits(
             max_file_bytes=settings.feed_max_upload_bytes,

@@ -7,6 +7,7 @@ from nightreel.database import ENGINE_OPTIONS
 from nightreel.feeds.import_queue import CeleryImportQueue
 from nightreel.feeds.mailer import SmtpMailer
 from nightreel.index.loader import IndexLoader
+from nightreel.index.storage import IndexStorage
 from nightreel.services import Services
 from nightreel.settings import Settings
 from nightreel.weather.source import DatabaseWeatherSource
@@ -15,7 +16,8 @@ from nightreel.weather.source import DatabaseWeatherSource
 def build_services(settings: Settings) -> Services:
     # The loader's thread has a connection of its own, so it never waits for the requests' pool.
     engine = create_engine(settings.database_url, pool_size=1, **ENGINE_OPTIONS)
-    catalogue = IndexLoader(engine, settings.catalogue_check_interval_seconds)
+    storage = IndexStorage(settings.guide_directory)
+    catalogue = IndexLoader(engine, storage, settings.catalogue_check_interval_seconds)
     return Services(
         catalogue=catalogue,
         assistant=AssistantEngine(catalogue),

@@ -2,10 +2,11 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import DirectoryPath, Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nightreel.api.errors import format_field_path
+from nightreel.guide.reader import NOTES_DIRECTORY
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
@@ -20,6 +21,7 @@ class Settings(BaseSettings):
     database_url: str = "postgresql+psycopg:///nightreel"
     # How often a process looks for a new import. At 0, every request looks and waits for it.
     catalogue_check_interval_seconds: float = Field(default=0.25, ge=0)
+    guide_directory: DirectoryPath = NOTES_DIRECTORY
     # The path or URL of a METAR bulk CSV. Without one the weather table stays empty.
     metar_source: str | None = None
 

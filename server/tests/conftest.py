@@ -1,6 +1,6 @@
 """Fixtures over a real PostgreSQL database that exists for one test run."""
 
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
 import pytest
 from hypothesis import settings as hypothesis_settings
@@ -10,6 +10,7 @@ from nightreel.bootstrap import build_services
 from nightreel.catalogue.models import CatalogueStateRow, TitleRow
 from nightreel.catalogue.state import increment_version
 from nightreel.database import Base, create_unpooled_engine
+from tests.builders import encode_feed
 from tests.support import create_migrated_database, import_titles, open_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -65,6 +66,21 @@ def load_titles(engine):
         return import_titles(engine, titles)
 
     return load_titles
+
+
+@pytest.fixture
+def load_guided_titles(engine, settings, tmp_path):
+    """Import feed lines with a guide of the given notes, and return a client that serves them."""
+    with ExitStack() as stack:
+
+        def load_guided_titles(titles, notes):
+            (tmp_path / "notes.jsonl").write_bytes(encode_feed(*notes))
+            import_titles(engine, titles, guide_directory=tmp_path)
+            app_settings = settings.model_copy(update={"guide_directory": tmp_path})
+            app = stack.enter_context(open_app(app_settings, build_services(app_settings)))
+            return app.test_client()
+
+        yield load_guided_titles
 
 
 @pytest.fixture

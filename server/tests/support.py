@@ -2,6 +2,7 @@
 
 import json
 from contextlib import contextmanager
+from pathlib import Path
 
 from dev.databases import create_temporary_database, migrate_database
 from nightreel.app import create_app
@@ -10,6 +11,9 @@ from nightreel.catalogue.importer import ImportOptions, import_feed
 from nightreel.database import db
 from nightreel.settings import Settings
 from tests.builders import TODAY
+
+# It holds no note files. The shipped guide would add seconds to each import.
+EMPTY_GUIDE_DIRECTORY = Path(__file__).parent
 
 
 @contextmanager
@@ -24,10 +28,14 @@ def open_app(settings, services):
 
 
 @contextmanager
-def create_migrated_database():
+def create_migrated_database(guide_directory=EMPTY_GUIDE_DIRECTORY):
     """Yield the settings of a new database on the server that DATABASE_URL names."""
     with create_temporary_database(Settings().database_url, "nightreel_test") as database_url:
-        settings = Settings(database_url=database_url, catalogue_check_interval_seconds=0)
+        settings = Settings(
+            database_url=database_url,
+            catalogue_check_interval_seconds=0,
+            guide_directory=guide_directory,
+        )
         with open_app(settings, build_services(settings)) as app:
             migrate_database(app)
         yield settings
@@ -36,4 +44,8 @@ def create_migrated_database():
 def import_titles(engine, titles, **options):
     with engine.begin() as connection:
         lines = map(json.dumps, titles)
-        return import_feed(connection, lines, ImportOptions(**{"today": TODAY, **options}))
+        return import_feed(
+            connection,
+            lines,
+            ImportOptions(**{"today": TODAY, "guide_directory": EMPTY_GUIDE_DIRECTORY, **options}),
+        )

@@ -69,7 +69,7 @@ class AssistantEngine:
         return [
             TitleDetails(index, viewer.get_title(index), note.review, note.trivia)
             for index in dict.fromkeys(title_indices)
-            for note in [viewer.titles.get_note(index)]
+            for note in [viewer.catalogue.subjects.get_note(index)]
         ]
 
     def _answer_request(self, context: ReplyContext) -> Answer:

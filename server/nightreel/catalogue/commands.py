@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import IO
 
 import click
+from flask import current_app
 from flask.cli import AppGroup
 from tqdm import tqdm
 
@@ -28,10 +29,11 @@ def track_progress(lines: Iterable[str], file: IO[bytes], byte_count: int) -> It
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def import_file(file: Path) -> None:
     """Import a JSON Lines feed, which may be gzipped."""
+    options = ImportOptions(guide_directory=current_app.config["GUIDE_DIRECTORY"])
     try:
         with explain_database_errors(), db.engine.begin() as connection, file.open("rb") as feed:
             lines = track_progress(read_lines(feed, FeedLimits()), feed, file.stat().st_size)
-            report = import_feed(connection, lines, ImportOptions())
+            report = import_feed(connection, lines, options)
     except FeedError as error:
         raise click.ClickException(f"The catalogue is unchanged.\n{error}") from None
     click.echo(

@@ -105,15 +105,18 @@ class FeedTitle(FeedModel):
     name: Name
     year: int = Field(ge=1800, le=2999)
     original_name: Name | None = None
+    alternative_names: Names = Field(default_factory=list)
     imdb_id: Annotated[str, StringConstraints(pattern=r"^tt[0-9]{1,12}$")] | None = None
     poster_url: ImageUrl | None = None
     backdrop_url: ImageUrl | None = None
+    trailer_url: WebUrl | None = None
     tint_color: Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")] | None = None
     rating: Annotated[float, Field(ge=0, le=10)] | None = None
     vote_count: Count | None = None
     runtime_min: PositiveCount | None = None
     total_runtime_min: PositiveCount | None = None
     seasons: PositiveCount | None = None
+    episode_counts: list[PositiveCount] = Field(default_factory=list, max_length=200)
     language: LanguageCode | None = None
     overview: Paragraph | None = None
     age_rating: Name | None = None

@@ -3,6 +3,7 @@
 import datetime
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
+from pathlib import Path
 
 from sqlalchemy import ColumnElement, Connection, TableClause, delete, func, select
 
@@ -13,7 +14,8 @@ from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.catalogue.staging import feed_offers, feed_titles, stage_feed
 from nightreel.catalogue.state import get_catalogue_state, increment_version, lock_catalogue
 from nightreel.database import Base
-from nightreel.index.storage import replace_stored_index
+from nightreel.guide.reader import NOTES_DIRECTORY
+from nightreel.index.storage import IndexStorage
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,7 @@ class ImportOptions:
     allow_mass_removal: bool = False
     is_sample: bool = False
     today: datetime.date = field(default_factory=datetime.date.today)
+    guide_directory: Path = NOTES_DIRECTORY
 
     @property
     def is_operator(self) -> bool:
@@ -84,7 +87,7 @@ def import_feed(
     ended_offer_count = end_missing_offers(connection, options)
     merging.merge_offers(connection)
     kept_offer_count = previous_offer_count - ended_offer_count
-    replace_stored_index(connection)
+    IndexStorage(options.guide_directory).replace_index(connection)
 
     is_sample = options.is_sample if options.is_operator else was_sample
     return ImportReport(

@@ -3,7 +3,7 @@
 import datetime
 from typing import Annotated, Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, LargeBinary, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Integer, LargeBinary, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -22,15 +22,18 @@ class TitleRow(Base):
     name: Mapped[str]
     year: Mapped[int]
     original_name: Mapped[str | None]
+    alternative_names: Mapped[TextArray]
     imdb_id: Mapped[str | None] = mapped_column(index=True)
     poster_url: Mapped[str | None]
     backdrop_url: Mapped[str | None]
+    trailer_url: Mapped[str | None]
     tint_color: Mapped[str | None]
     rating: Mapped[float | None]
     vote_count: Mapped[int | None]
     runtime_min: Mapped[int | None]
     total_runtime_min: Mapped[int | None]
     seasons: Mapped[int | None]
+    episode_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     language: Mapped[str | None]
     overview: Mapped[str | None]
     age_rating: Mapped[str | None]

@@ -16,7 +16,7 @@ from nightreel.catalogue.schemas import (
     RegionList,
     RegionQuery,
     SearchQuery,
-    Title,
+    TitleDetails,
     TitleList,
     TitlePage,
 )
@@ -87,8 +87,8 @@ def get_titles(query: BatchQuery) -> TitleList:
 
 
 @blueprint.get("/titles/<title_id>")
-@api_operation(Title)
-def get_title(title_id: str, query: RegionQuery) -> Title:
-    """Get one title."""
+@api_operation(TitleDetails)
+def get_title(title_id: str, query: RegionQuery) -> TitleDetails:
+    """Get one title, with what the guide says about it."""
     catalogue = get_index()
-    return catalogue.get_title(require_title_index(catalogue, title_id), query.region)
+    return catalogue.get_details(require_title_index(catalogue, title_id), query.region)

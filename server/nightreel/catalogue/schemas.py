@@ -16,6 +16,7 @@ from nightreel.api.schemas import (
     Slug,
     TitleId,
 )
+from nightreel.guide.schemas import Advisories
 
 MAX_BATCH_SIZE = 200
 MAX_SEARCH_LENGTH = 200
@@ -38,6 +39,10 @@ class Availability(ApiModel):
 
 class TitleMetadata(ApiModel):
     """The public fields of a title that are the same in every region."""
+
+    # Fields with a default are optional in the schema, since an app may have stored the title
+    # without them.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
 
     id: str
     kind: TitleKind
@@ -62,12 +67,27 @@ class TitleMetadata(ApiModel):
     countries: list[str]
     directors: list[str]
     cast: list[str]
+    alternative_names: list[str] = Field(default_factory=list)
+    episode_counts: list[int] = Field(default_factory=list, description="One number per season.")
+    trailer_url: str | None = None
+    pitch: str | None = None
+    min_age: int | None = Field(default=None, description="From the guide and `ageRating`.")
 
 
 class Title(TitleMetadata):
     """A title with its offers in the requested region."""
 
     availability: list[Availability]
+
+
+class TitleDetails(Title):
+    """A title with its guide note and its franchise. Unknown fields are null or empty."""
+
+    descriptors: list[str] = Field(description="Each is a value for the `descriptor` filter.")
+    advisories: Advisories | None
+    awards: list[str]
+    franchise: str | None
+    franchise_titles: list[Title] = Field(description="The franchise's other titles, by year.")
 
 
 class TitleList(ApiModel):

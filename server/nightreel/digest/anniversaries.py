@@ -11,7 +11,7 @@ from babel.dates import format_date
 from nightreel.digest.sections import SectionDraft
 from nightreel.index.arrays import DateArray, FloatArray, IntArray
 from nightreel.index.catalogue_index import CatalogueIndex
-from nightreel.recommendations.reasons import describe_merits
+from nightreel.recommendations.reasons import describe_title
 from nightreel.recommendations.selection import add_noise, select_top
 from nightreel.recommendations.viewer import Viewer
 
@@ -107,7 +107,7 @@ def _draft_dated_section(catalogue: CatalogueIndex, anniversary: _Anniversary) -
         title_index,
         label=f"{anniversary.label_prefix} {release_date.year}",
         headline=f"{catalogue.titles.names[title_index]} turns {anniversary.age}",
-        text=f"It came out on {release_day}. {describe_merits(catalogue, title_index)}",
+        text=f"It came out on {release_day}. {describe_title(catalogue, title_index)}",
     )
 
 
@@ -121,7 +121,7 @@ def _draft_year_section(
             title_index,
             label=f"Back in {year}",
             headline=f"{catalogue.titles.names[title_index]} turns {day.year - year} this year",
-            text=describe_merits(catalogue, title_index),
+            text=describe_title(catalogue, title_index),
         )
     return None
 

@@ -45,7 +45,7 @@ def _choose_subjects(
 
 def _draft_story(viewer: Viewer, title_index: int, day: date) -> SectionDraft:
     catalogue = viewer.catalogue
-    trivia = catalogue.titles.get_note(title_index).trivia
+    trivia = catalogue.subjects.get_note(title_index).trivia
     if title_index in viewer.liked_indices:
         noun = NOUN_BY_KIND.get(catalogue.titles.kinds.get_first_label(title_index) or "", "show")
         label = f"{'Behind' if trivia else 'About'} a {noun} you liked"

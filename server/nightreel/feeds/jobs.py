@@ -3,6 +3,7 @@
 import logging
 import uuid
 
+from flask import current_app
 from sqlalchemy import Connection, func, select
 
 from nightreel.catalogue.feed_reader import FeedError, FeedLimits, FeedProblem, read_lines
@@ -38,7 +39,12 @@ def run_import(connection: Connection, provider: Provider, import_id: uuid.UUID)
     if attempt_count > MAX_ATTEMPT_COUNT:
         finish_import(connection, import_id, "failed", problems=[INTERRUPTED_PROBLEM])
         return
-    options = ImportOptions(provider.id, provider.platform_ids, allow_mass_removal)
+    options = ImportOptions(
+        provider.id,
+        provider.platform_ids,
+        allow_mass_removal,
+        guide_directory=current_app.config["GUIDE_DIRECTORY"],
+    )
     try:
         with connection.begin_nested(), open_stored_upload(connection, import_id) as file:
             report = import_feed(connection, read_lines(file, FeedLimits()), options)

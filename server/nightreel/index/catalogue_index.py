@@ -17,6 +17,7 @@ from nightreel.catalogue.schemas import (
     Language,
     SearchQuery,
     Title,
+    TitleDetails,
     TitlePage,
 )
 from nightreel.catalogue.state import CatalogueState
@@ -24,10 +25,13 @@ from nightreel.index.filters import build_filter_mask
 from nightreel.index.likeness import LikenessIndex
 from nightreel.index.offers import OfferIndex
 from nightreel.index.search import SearchIndex
+from nightreel.index.subjects import SubjectTable
 from nightreel.index.titles import TitleTable
 
 # A parsed title takes about 6 KB.
 CACHED_TITLE_COUNT = 8_192
+MIN_BROWSABLE_TITLE_COUNT = 3
+MAX_FRANCHISE_TITLE_COUNT = 40
 LANGUAGE_NAMES = Locale("en", "GB").languages
 
 
@@ -43,6 +47,7 @@ class CatalogueIndex:
 
     state: CatalogueState
     titles: TitleTable
+    subjects: SubjectTable
     offers: OfferIndex
     search: SearchIndex
     likeness: LikenessIndex
@@ -59,6 +64,25 @@ class CatalogueIndex:
 
     def get_titles(self, title_indices: Iterable[int], region: str) -> list[Title]:
         return [self._parse_title(title_index, region) for title_index in title_indices]
+
+    def get_details(self, title_index: int, region: str) -> TitleDetails:
+        titles, note = self.titles, self.subjects.get_note(title_index)
+        # The app shows the first few as links, so those that lead to other titles come first.
+        descriptors = sorted(
+            note.descriptors,
+            key=lambda label: titles.descriptors.count_titles(label) < MIN_BROWSABLE_TITLE_COUNT,
+        )
+        members = titles.franchises.get_title_indices(note.franchise or "")
+        members = members[members != title_index][:MAX_FRANCHISE_TITLE_COUNT]
+        members = members[np.lexsort((titles.release_dates[members], titles.years[members]))]
+        return TitleDetails(
+            **vars(self.get_title(title_index, region)),
+            descriptors=list(map(self.subjects.format_descriptor, descriptors)),
+            advisories=note.advisories,
+            awards=list(note.awards),
+            franchise=note.franchise,
+            franchise_titles=self.get_titles(members.tolist(), region),
+        )
 
     def build_page(self, title_indices: list[int], page: int, region: str) -> TitlePage:
         """`title_indices` start at page 1, and include the first title after `page` if any."""

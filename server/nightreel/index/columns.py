@@ -62,6 +62,9 @@ class LabelColumn:
         span = slice(0) if code is None else slice(*self.matrix.indptr[code : code + 2])
         return self.matrix.indices[span].astype(np.intp)
 
+    def count_titles(self, label: str) -> int:
+        return len(self.get_title_indices(label))
+
     def count_matches(self, labels: Iterable[str]) -> FloatArray:
         """Return how many of `labels` each title has."""
         match_counts = np.zeros(len(self.offsets) - 1, dtype=np.float32)

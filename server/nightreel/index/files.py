@@ -7,26 +7,37 @@ from sqlalchemy import Connection
 
 from nightreel.assistant.catalogue_index import AssistantIndex, build_assistant_index
 from nightreel.catalogue.state import CatalogueState
+from nightreel.guide.schemas import GuideNote
 from nightreel.index.catalogue_index import CatalogueIndex
+from nightreel.index.guide_join import join_notes
 from nightreel.index.likeness import LikenessIndex, build_likeness_index
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
 from nightreel.index.offers import OfferIndex, build_offer_index
 from nightreel.index.records import TitleRecord
 from nightreel.index.search import SearchIndex, write_search_index
+from nightreel.index.subjects import SubjectTable, build_subject_table
 from nightreel.index.titles import TitleTable, build_title_table
 
 TITLES_FILE_NAME = "titles.bin"
+SUBJECTS_FILE_NAME = "subjects.bin"
 LIKENESS_FILE_NAME = "likeness.bin"
 ASSISTANT_FILE_NAME = "assistant.bin"
 OFFERS_FILE_NAME = "offers.bin"
 
 
-def write_title_files(directory: Path, records: Sequence[TitleRecord]) -> None:
-    """Write the parts that depend on the titles. None of them depends on an offer."""
-    write_search_index(directory, records)
-    titles = build_title_table(records)
+def write_title_files(
+    directory: Path, feed_records: Sequence[TitleRecord], notes: Sequence[GuideNote]
+) -> None:
+    """Write the parts that depend on the titles and the guide. None depends on an offer."""
+    records = join_notes(feed_records, notes)
+    write_search_index(directory, records.titles)
+    titles, subjects = build_title_table(records.titles), build_subject_table(records.subjects)
     write_mapped_file(directory / TITLES_FILE_NAME, titles)
-    write_mapped_file(directory / LIKENESS_FILE_NAME, build_likeness_index(records))
+    write_mapped_file(directory / SUBJECTS_FILE_NAME, subjects)
+    write_mapped_file(
+        directory / LIKENESS_FILE_NAME,
+        build_likeness_index(records.subjects, subjects, titles.count),
+    )
     write_mapped_file(directory / ASSISTANT_FILE_NAME, build_assistant_index(titles, records))
 
 
@@ -39,6 +50,7 @@ def open_index(directory: Path, state: CatalogueState) -> CatalogueIndex:
     return CatalogueIndex(
         state=state,
         titles=read_mapped_file(directory / TITLES_FILE_NAME, TitleTable),
+        subjects=read_mapped_file(directory / SUBJECTS_FILE_NAME, SubjectTable),
         offers=read_mapped_file(directory / OFFERS_FILE_NAME, OfferIndex),
         search=SearchIndex(directory),
         likeness=read_mapped_file(directory / LIKENESS_FILE_NAME, LikenessIndex),

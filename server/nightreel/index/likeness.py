@@ -1,127 +1,122 @@
-"""How alike two titles are: a weighted sum of cosines, one per group of features."""
+"""How alike two subjects are in feel and subject matter. Popularity plays no part."""
 
-import re
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy.sparse import csc_array, csr_array, diags_array, hstack
-from scipy.sparse.linalg import svds
-from Stemmer import Stemmer
+from scipy.sparse import csc_array, csr_array
 
+from nightreel.index import features
 from nightreel.index.arrays import FloatArray
-from nightreel.index.columns import build_label_column
 from nightreel.index.records import TitleRecord
-from nightreel.recommendations.themes import list_themes
+from nightreel.index.subjects import SubjectTable
 
-EMBEDDING_SIZE = 64
-LEAD_CAST_COUNT = 5
-WORD_PATTERN = re.compile(r"\w{3,}")
-# A word is ignored when it occurs in more than this share of the titles, plus this margin.
-MAX_WORD_SHARE = 0.03
-WORD_COUNT_MARGIN = 10
+CATEGORY_DIMENSION_COUNT = 40
+TOPIC_DIMENSION_COUNT = 96
 
-AUDIENCE_BY_AGE_RATING = {
-    **dict.fromkeys(("G", "PG", "TV-Y", "TV-Y7", "TV-Y7-FV", "TV-G", "TV-PG"), "everyone"),
-    **dict.fromkeys(("PG-13", "TV-14"), "teenagers"),
-    **dict.fromkeys(("R", "NC-17", "TV-MA"), "adults"),
-}
+DESCRIPTOR_WEIGHT = 0.8
+TOPIC_WEIGHT = 0.4
+LINK_WEIGHT = 0.45
+TWO_STEP_WEIGHT = 0.5
 
-_STEMMER = Stemmer("english", maxCacheSize=0)
+SubjectIndices = list[int] | NDArray[np.intp]
 
-TitleIndices = list[int] | NDArray[np.intp]
+
+def get_row(matrix: csr_array, row_index: int) -> tuple[NDArray[np.integer], FloatArray]:
+    """Return the columns and values of a row. Indexing `matrix` takes 50 times as long."""
+    span = slice(matrix.indptr[row_index], matrix.indptr[row_index + 1])
+    return matrix.indices[span], matrix.data[span]
 
 
 @dataclass(frozen=True)
-class FeatureGroup:
-    weight: float
-    """What the group adds to the likeness of two titles whose labels are identical."""
-    list_labels: Callable[[TitleRecord], Iterable[str | None]]
-    uses_idf: bool = True
-    """Whether rare labels count for more than common ones."""
-    is_text: bool = False
-    """Whether the labels are words, of which the most common are ignored."""
+class SparseFeatures:
+    """One matrix of subjects by features, in both layouts."""
 
+    by_subject: csr_array
+    by_feature: csc_array
 
-def _stem_words(*texts: str | None) -> list[str]:
-    words = WORD_PATTERN.findall(" ".join(filter(None, texts)).lower())
-    return list(_STEMMER.stemWords(dict.fromkeys(words)))
-
-
-# Labels that many titles share. They are reduced to one dense vector per title.
-BROAD_GROUPS = (
-    FeatureGroup(0.22, lambda title: title.genres),
-    FeatureGroup(0.18, lambda title: title.moods),
-    FeatureGroup(0.06, list_themes),
-    FeatureGroup(0.04, lambda title: title.countries),
-    FeatureGroup(0.04, lambda title: [AUDIENCE_BY_AGE_RATING.get(title.age_rating or "")]),
-    FeatureGroup(0.20, lambda title: [title.kind]),
-    FeatureGroup(0.10, lambda title: [str("animation" in title.genres)]),
-)
-# Labels that few titles share, for which a sparse product is cheap.
-SPECIFIC_GROUPS = (
-    FeatureGroup(0.28, lambda title: map(str.lower, title.keywords)),
-    FeatureGroup(0.80, lambda title: _stem_words(title.overview, title.plot), is_text=True),
-    FeatureGroup(0.08, lambda title: _stem_words(title.name), is_text=True),
-    FeatureGroup(0.12, lambda title: title.directors, uses_idf=False),
-    FeatureGroup(0.13, lambda title: title.cast[:LEAD_CAST_COUNT], uses_idf=False),
-)
+    def score_subject(self, subject_index: int) -> FloatArray:
+        columns, values = get_row(self.by_subject, subject_index)
+        return np.asarray(self.by_feature[:, columns] @ values, dtype=np.float32)
 
 
 @dataclass(frozen=True)
 class LikenessIndex:
-    embeddings: FloatArray
-    """Titles by at most `EMBEDDING_SIZE` dimensions, from `BROAD_GROUPS`."""
-    features_by_title: csr_array
-    """Titles by the labels of `SPECIFIC_GROUPS`."""
-    titles_by_feature: csc_array
+    """A `score_` method takes any subject, and returns one value per title."""
 
-    def score_title(self, title_index: int) -> FloatArray:
-        """Return the likeness of every title to `title_index`."""
-        features = self.features_by_title
-        span = slice(features.indptr[title_index], features.indptr[title_index + 1])
-        scores = self.titles_by_feature[:, features.indices[span]] @ features.data[span]
-        return np.asarray(scores + self.embeddings @ self.embeddings[title_index], dtype=np.float32)
+    title_count: int
+    categories: FloatArray
+    feed_features: SparseFeatures
+    descriptors: SparseFeatures
+    topics: FloatArray
+    """The latent semantic analysis of the descriptors: a row of zeros, then a unit row per note."""
+    topic_rows: NDArray[np.intp]
+    links: csr_array
+    two_step_links: csr_array
 
-    def score_pairs(self, row_indices: TitleIndices, column_indices: TitleIndices) -> FloatArray:
-        """Return the likeness of each of `row_indices` to each of `column_indices`."""
-        scores = self.features_by_title[row_indices] @ self.features_by_title[column_indices].T
-        return np.asarray(self.estimate_pairs(row_indices, column_indices) + scores.toarray())
+    def score_categories(self, subject_index: int) -> FloatArray:
+        """Genres, moods, countries, age band and kind, from 0 to about 0.55."""
+        return np.asarray(self.categories[: self.title_count] @ self.categories[subject_index])
 
-    def estimate_pairs(self, row_indices: TitleIndices, column_indices: TitleIndices) -> FloatArray:
-        """Like `score_pairs`, from the embeddings alone, at a fraction of its cost."""
-        return self.embeddings[row_indices] @ self.embeddings[column_indices].T
+    def score_feed_text(self, subject_index: int) -> FloatArray:
+        """Overview, plot, keywords, name and people, rarely above 0.2."""
+        return self.feed_features.score_subject(subject_index)[: self.title_count]
+
+    def score_descriptors(self, subject_index: int) -> FloatArray:
+        return self.descriptors.score_subject(subject_index)[: self.title_count]
+
+    def score_topics(self, subject_index: int) -> FloatArray:
+        cosines: FloatArray = self.topics @ self.topics[self.topic_rows[subject_index]]
+        return cosines.take(self.topic_rows[: self.title_count])
+
+    def score_links(self, subject_index: int) -> FloatArray:
+        return self._expand_row(self.links, subject_index)
+
+    def score_two_step_links(self, subject_index: int) -> FloatArray:
+        return self._expand_row(self.two_step_links, subject_index)
+
+    def score_subject(self, subject_index: int) -> FloatArray:
+        """The weighted sum of the other scores: about 0.3 if unrelated, and over 1 if close."""
+        scores = self.score_categories(subject_index) + self.score_feed_text(subject_index)
+        scores += DESCRIPTOR_WEIGHT * self.score_descriptors(subject_index)
+        scores += TOPIC_WEIGHT * self.score_topics(subject_index)
+        scores += LINK_WEIGHT * self.score_links(subject_index)
+        scores += TWO_STEP_WEIGHT * self.score_two_step_links(subject_index)
+        return scores
+
+    def estimate_pairs(self, rows: SubjectIndices, columns: SubjectIndices) -> FloatArray:
+        """Return a cheap estimate of each pair's likeness, from categories, topics and links."""
+        row_topics = TOPIC_WEIGHT * self.topics.take(self.topic_rows[rows], axis=0)
+        scores: FloatArray = row_topics @ self.topics.take(self.topic_rows[columns], axis=0).T
+        scores += self.categories.take(rows, axis=0) @ self.categories.take(columns, axis=0).T
+        scores += LINK_WEIGHT * self.links[rows][:, columns].toarray()
+        return scores
+
+    def _expand_row(self, matrix: csr_array, subject_index: int) -> FloatArray:
+        scores = np.zeros(matrix.shape[1], dtype=np.float32)
+        columns, values = get_row(matrix, subject_index)
+        scores[columns] = values
+        return scores[: self.title_count]
 
 
-def _build_group_matrix(records: Sequence[TitleRecord], group: FeatureGroup) -> csr_array:
-    """Scale each title's labels so that a dot product is `group.weight` times the cosine."""
-    column = build_label_column(map(group.list_labels, records))
-    counts = column.title_counts
-    label_weights = np.log1p(len(records) / counts) if group.uses_idf else np.ones(len(counts))
-    if group.is_text:
-        label_weights[counts > MAX_WORD_SHARE * len(records) + WORD_COUNT_MARGIN] = 0
-    norms = np.sqrt(column.matrix @ label_weights**2)
-    title_weights = np.sqrt(group.weight) / np.where(norms > 0, norms, 1)
-    weighted = csr_array(diags_array(title_weights) @ column.matrix @ diags_array(label_weights))
-    # A label of a single title adds nothing to any pair.
-    return weighted[:, np.flatnonzero((counts > 1) & (label_weights > 0))].astype(np.float32)
-
-
-def _build_matrix(records: Sequence[TitleRecord], groups: Sequence[FeatureGroup]) -> csr_array:
-    return csr_array(hstack([_build_group_matrix(records, group) for group in groups]))
-
-
-def _reduce_dimensions(matrix: csr_array) -> FloatArray:
-    """Return the rows of a truncated SVD, whose dot products approximate those of `matrix`."""
-    if min(matrix.shape) <= EMBEDDING_SIZE:
-        vectors, values, _ = np.linalg.svd(matrix.toarray(), full_matrices=False)
-    else:
-        vectors, values, _ = svds(matrix, EMBEDDING_SIZE, rng=np.random.default_rng(0))
-    return np.ascontiguousarray(vectors * values, dtype=np.float32)
-
-
-def build_likeness_index(records: Sequence[TitleRecord]) -> LikenessIndex:
-    features = _build_matrix(records, SPECIFIC_GROUPS)
-    embeddings = _reduce_dimensions(_build_matrix(records, BROAD_GROUPS))
-    return LikenessIndex(embeddings, features, features.tocsc())
+def build_likeness_index(
+    records: Sequence[TitleRecord], subjects: SubjectTable, title_count: int
+) -> LikenessIndex:
+    categories = features.build_group_matrix(records, features.CATEGORY_GROUPS)
+    feed_features = features.build_group_matrix(records, features.FEED_GROUPS)
+    descriptors = features.build_descriptor_matrix(subjects)
+    has_topics = np.diff(descriptors.indptr) > 0
+    topics = features.reduce_dimensions(descriptors[has_topics], TOPIC_DIMENSION_COUNT)
+    topics /= np.linalg.norm(topics, axis=1, keepdims=True).clip(min=1e-6)
+    links = features.build_link_matrix(records)
+    return LikenessIndex(
+        title_count=title_count,
+        categories=features.reduce_dimensions(categories, CATEGORY_DIMENSION_COUNT),
+        feed_features=SparseFeatures(feed_features, feed_features.tocsc()),
+        descriptors=SparseFeatures(descriptors, descriptors.tocsc()),
+        topics=np.pad(topics, ((1, 0), (0, 0))),
+        topic_rows=np.cumsum(has_topics, dtype=np.intp) * has_topics,
+        links=links,
+        two_step_links=features.build_two_step_matrix(links),
+    )

@@ -12,16 +12,16 @@ from sqlalchemy import Engine
 from nightreel.catalogue.state import get_catalogue_state
 from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.index.files import open_index
-from nightreel.index.storage import download_index, ensure_stored_index
+from nightreel.index.storage import IndexStorage
 
 RETRY_DELAY_SECONDS = 2
 
 logger = logging.getLogger(__name__)
 
 
-def load_index(engine: Engine) -> CatalogueIndex:
+def load_index(engine: Engine, storage: IndexStorage) -> CatalogueIndex:
     with engine.begin() as connection:
-        ensure_stored_index(connection)
+        storage.ensure_index(connection)
     # tantivy's file watcher can create a lock file while the directory is being deleted.
     with (
         engine.connect() as connection,
@@ -29,13 +29,16 @@ def load_index(engine: Engine) -> CatalogueIndex:
     ):
         # One snapshot for the version and all chunks, in case an import commits meanwhile.
         connection.execution_options(isolation_level="REPEATABLE READ")
-        download_index(connection, Path(directory))
+        storage.download_index(connection, Path(directory))
         return open_index(Path(directory), get_catalogue_state(connection))
 
 
 class IndexLoader:
-    def __init__(self, engine: Engine, check_interval_seconds: float) -> None:
+    def __init__(
+        self, engine: Engine, storage: IndexStorage, check_interval_seconds: float
+    ) -> None:
         self._engine = engine
+        self._storage = storage
         self._check_interval_seconds = check_interval_seconds
         self._index: CatalogueIndex | None = None
         self._lock = threading.Lock()
@@ -51,7 +54,7 @@ class IndexLoader:
             with self._engine.connect() as connection:
                 state = get_catalogue_state(connection)
             if self._index is None or self._index.state != state:
-                self._index = load_index(self._engine)
+                self._index = load_index(self._engine, self._storage)
             return self._index
 
     def poll_versions(self) -> NoReturn:

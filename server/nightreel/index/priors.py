@@ -1,5 +1,7 @@
 """Scores that do not depend on the viewer."""
 
+from collections.abc import Sequence
+
 import numpy as np
 
 from nightreel.index.arrays import FloatArray, IntArray
@@ -11,7 +13,7 @@ PRIOR_VOTE_COUNT = 2_000
 MIN_RATING = 5.0
 MAX_RATING = 9.0
 POPULARITY_SHARE = 0.35
-MIN_AGE_YEARS = 10
+BONUS_BY_VERDICT: dict[str | None, float] = {"must-see": 0.04, "mixed": -0.06, "skip": -0.15}
 
 
 def score_popularity(vote_counts: IntArray) -> FloatArray:
@@ -35,19 +37,11 @@ def score_rating(ratings: FloatArray, vote_counts: IntArray) -> FloatArray:
     return np.asarray(scores, dtype=np.float32)
 
 
-def score_quality(ratings: FloatArray, vote_counts: IntArray) -> FloatArray:
-    """Blend rating and popularity: the order in which to suggest titles to a stranger."""
-    rating_scores = score_rating(ratings, vote_counts)
-    scores = (1 - POPULARITY_SHARE) * rating_scores + POPULARITY_SHARE * score_popularity(
-        vote_counts
-    )
-    return scores.astype(np.float32)
-
-
-def score_eras(years: IntArray) -> FloatArray:
-    """Return the logarithm of each title's age: a year apart matters less between old titles.
-
-    Only the difference between two titles has a meaning.
-    """
-    present_year = np.percentile(years, 99) if len(years) else 0
-    return np.asarray(np.log(np.maximum(present_year - years, 0) + MIN_AGE_YEARS), dtype=np.float32)
+def score_quality(
+    ratings: FloatArray, vote_counts: IntArray, verdicts: Sequence[str | None]
+) -> FloatArray:
+    """Blend rating, popularity and review verdict, from 0 to 1: the order without likes."""
+    scores = (1 - POPULARITY_SHARE) * score_rating(ratings, vote_counts)
+    scores += POPULARITY_SHARE * score_popularity(vote_counts)
+    scores += [BONUS_BY_VERDICT.get(verdict, 0) for verdict in verdicts]
+    return scores.clip(0, 1)

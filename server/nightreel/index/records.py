@@ -8,6 +8,7 @@ from typing import Any
 from sqlalchemy import Connection, select
 
 from nightreel.catalogue.models import TitleRow
+from nightreel.guide.schemas import GuideNote
 
 FETCH_SIZE = 1_000
 # A title's index is its position in this order.
@@ -47,9 +48,18 @@ class TitleRecord:
     countries: Sequence[str] = ()
     directors: Sequence[str] = ()
     cast: Sequence[str] = ()
+    alternative_names: Sequence[str] = ()
+    episode_counts: Sequence[int] = ()
+    trailer_url: str | None = None
+    note: GuideNote | None = None
+
+    @property
+    def descriptors(self) -> Sequence[str]:
+        return self.note.descriptors if self.note else ()
 
 
 def read_title_records(connection: Connection) -> list[TitleRecord]:
-    statement = select(*(getattr(TitleRow, field.name) for field in fields(TitleRecord)))
+    names = [field.name for field in fields(TitleRecord) if field.name != "note"]
+    statement = select(*(getattr(TitleRow, name) for name in names))
     statement = statement.order_by(*TITLE_ORDER).execution_options(yield_per=FETCH_SIZE)
     return [TitleRecord(*row) for row in connection.execute(statement)]

@@ -42,7 +42,7 @@ class SearchIndex:
         return []
 
     def find_by_key(self, name_key: str, typo_limit: int) -> list[int]:
-        """Find the titles whose name, or its part before a colon, has `name_key`."""
+        """Find the titles with `name_key` in any name, or in its part before a colon."""
         if typo_limit:
             return self._find(tantivy.Query.fuzzy_term_query(SCHEMA, "keys", name_key, typo_limit))
         return self._find(build_term_query("keys", name_key))
@@ -57,14 +57,22 @@ class SearchIndex:
         return [title_index for title_index, _ in result.hits]
 
 
+def list_spellings(names: Sequence[str]) -> list[list[str]]:
+    spellings = list(map(split_words, names))
+    return spellings + list(map(convert_numerals, spellings))
+
+
 def list_search_terms(title: TitleRecord) -> dict[str, set[str]]:
     """Return the terms of each text field of the index."""
-    spellings = [split_words(name) for name in (title.name, title.original_name) if name]
-    spellings += [convert_numerals(words) for words in spellings]
+    spellings = list_spellings([title.name, title.original_name or title.name])
+    other_spellings = list_spellings(title.alternative_names)
     short_spellings = [strip_article(words) for words in spellings]
     has_short_name = (title.vote_count or 0) >= MIN_VOTE_COUNT_FOR_SHORT_NAME
     names = {" ".join(words) for words in spellings + (short_spellings if has_short_name else [])}
     keys = {"".join(words) for words in spellings + short_spellings}
+    other_keys = {
+        "".join(form) for words in other_spellings for form in (words, strip_article(words))
+    }
     all_words = {word for words in spellings for word in words}
     director_surnames = [director.rpartition(" ")[2] for director in title.directors]
     people = [*title.directors, *director_surnames, *title.cast[:MAX_CAST_COUNT]]
@@ -72,8 +80,9 @@ def list_search_terms(title: TitleRecord) -> dict[str, set[str]]:
         "imdb_id": {title.imdb_id or ""},
         "names": names,
         "name_prefixes": names,
-        "keys": keys | {build_name_key(title.name.partition(":")[0])},
+        "keys": keys | other_keys | {build_name_key(title.name.partition(":")[0])},
         "key_prefixes": keys,
+        "alternative_key_prefixes": other_keys,
         "words": all_words,
         "word_prefixes": all_words,
         "year_prefixes": {str(title.year)},

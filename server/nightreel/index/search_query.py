@@ -23,6 +23,7 @@ WHOLE_KEY_SCORE = 1.2
 NAME_PREFIX_SCORE = 1.0
 KEY_PREFIX_SCORE = 0.5
 PERSON_SCORE = 0.5
+ALTERNATIVE_PREFIX_SCORE = 0.3
 ALL_WORDS_SCORE = 0.4
 MISSPELT_NAME_SCORE = 0.35
 MISSPELT_PART_SCORE = 0.15
@@ -66,6 +67,10 @@ def list_exact_clauses(words: Sequence[str], trailing_space: str) -> list[tuple[
         (
             ALL_WORDS_SCORE,
             match_all([*complete_words, build_term_query("word_prefixes", words[-1]), *scope]),
+        ),
+        (
+            ALTERNATIVE_PREFIX_SCORE,
+            match_all([build_term_query("alternative_key_prefixes", key), *scope]),
         ),
         (PERSON_SCORE, build_term_query("people", key)),
     ]

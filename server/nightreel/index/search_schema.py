@@ -15,7 +15,13 @@ def build_schema() -> tantivy.Schema:
     # A name is its words joined by spaces. A key has no spaces, and may lack article or subtitle.
     for name in ("imdb_id", "names", "keys", "words", "people"):
         builder.add_text_field(name, tokenizer_name="raw", index_option="basic")
-    for name in ("name_prefixes", "key_prefixes", "word_prefixes", "year_prefixes"):
+    for name in (
+        "name_prefixes",
+        "key_prefixes",
+        "alternative_key_prefixes",
+        "word_prefixes",
+        "year_prefixes",
+    ):
         builder.add_text_field(name, tokenizer_name="prefixes", index_option="basic")
     builder.add_unsigned_field("title_index", fast=True)
     builder.add_unsigned_field("popularity", fast=True)

@@ -5,23 +5,15 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from nightreel.api.schemas import ApiModel
-from nightreel.catalogue.feed_schemas import Review
 from nightreel.catalogue.schemas import TitleMetadata
+from nightreel.index.ages import find_min_age
 from nightreel.index.arrays import BoolArray, DateArray, FloatArray, IntArray
 from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column, build_label_column
-from nightreel.index.priors import score_eras, score_popularity, score_quality, score_rating
+from nightreel.index.priors import score_popularity, score_quality, score_rating
 from nightreel.index.records import TitleRecord
-from nightreel.recommendations.themes import list_stated_themes, list_themes
 
 MAX_CAST_COUNT = 6
-
-
-class TitleNote(ApiModel):
-    """The spoiler-free writing about a title."""
-
-    review: Review | None
-    trivia: str | None
+ADVISORY_NAMES = ("violence", "gore", "scares", "sex", "language")
 
 
 @dataclass(frozen=True, eq=False, repr=False)
@@ -38,11 +30,13 @@ class TitleTable:
     total_runtimes: FloatArray
     season_counts: FloatArray
     release_dates: DateArray
+    min_ages: FloatArray
+    # From 0 to 3, under each of `ADVISORY_NAMES`.
+    advisory_levels: dict[str, FloatArray]
     # From 0 to 1; see `priors`.
     quality: FloatArray
     popularity: FloatArray
     rating_scores: FloatArray
-    eras: FloatArray
     has_trivia: BoolArray
     has_backdrop: BoolArray
     kinds: LabelColumn
@@ -53,11 +47,15 @@ class TitleTable:
     countries: LabelColumn
     directors: LabelColumn
     cast: LabelColumn
-    themes: LabelColumn
-    stated_themes: LabelColumn
-    # The JSON of each `TitleMetadata` and `TitleNote`.
+    descriptors: LabelColumn
+    # For matching only: no response may name one.
+    spoiler_descriptors: LabelColumn
+    notices: LabelColumn
+    franchises: LabelColumn
+    studios: LabelColumn
+    verdicts: LabelColumn
+    # The JSON of each `TitleMetadata`.
     metadata: BytesColumn
-    notes: BytesColumn
 
     @property
     def count(self) -> int:
@@ -73,24 +71,26 @@ class TitleTable:
         mask[title_indices] = True
         return mask
 
-    def get_note(self, title_index: int) -> TitleNote:
-        return TitleNote.model_validate_json(self.notes.get_value(title_index))
-
 
 def serialize_metadata(record: TitleRecord) -> bytes:
     metadata = TitleMetadata.model_validate(record, from_attributes=True)
     del metadata.cast[MAX_CAST_COUNT:]
+    metadata.pitch = record.note.pitch if record.note else None
+    metadata.min_age = find_min_age(record)
     return metadata.model_dump_json().encode()
 
 
-def serialize_note(record: TitleRecord) -> bytes:
-    return TitleNote.model_validate(record, from_attributes=True).model_dump_json().encode()
+def build_advisory_column(records: Sequence[TitleRecord], name: str) -> FloatArray:
+    levels = [record.note and getattr(record.note.advisories, name) for record in records]
+    return np.array(levels, dtype=np.float32)
 
 
 def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
     years = np.array([record.year for record in records], dtype=np.int32)
     ratings = np.array([record.rating for record in records], dtype=np.float32)
     vote_counts = np.array([record.vote_count or 0 for record in records], dtype=np.int32)
+    notes = [record.note for record in records]
+    verdicts = [record.review["verdict"] if record.review else None for record in records]
     return TitleTable(
         ids=[record.id for record in records],
         index_by_id={record.id: index for index, record in enumerate(records)},
@@ -102,10 +102,9 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         total_runtimes=np.array([record.total_runtime_min for record in records], dtype=np.float32),
         season_counts=np.array([record.seasons for record in records], dtype=np.float32),
         release_dates=np.array([record.release_date for record in records], dtype="datetime64[D]"),
-        quality=score_quality(ratings, vote_counts),
+        quality=score_quality(ratings, vote_counts, verdicts),
         popularity=score_popularity(vote_counts),
         rating_scores=score_rating(ratings, vote_counts),
-        eras=score_eras(years),
         has_trivia=np.array([bool(record.trivia) for record in records], dtype=np.bool_),
         has_backdrop=np.array([bool(record.backdrop_url) for record in records], dtype=np.bool_),
         kinds=build_label_column([record.kind] for record in records),
@@ -116,8 +115,13 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         countries=build_label_column(record.countries for record in records),
         directors=build_label_column(record.directors for record in records),
         cast=build_label_column(record.cast for record in records),
-        themes=build_label_column(map(list_themes, records)),
-        stated_themes=build_label_column(map(list_stated_themes, records)),
+        descriptors=build_label_column(record.descriptors for record in records),
+        spoiler_descriptors=build_label_column(n.spoiler_descriptors if n else () for n in notes),
+        notices=build_label_column(note.advisories.notices if note else () for note in notes),
+        franchises=build_label_column([note.franchise] if note else () for note in notes),
+        studios=build_label_column([note.studio] if note else () for note in notes),
+        verdicts=build_label_column([verdict] for verdict in verdicts),
+        min_ages=np.array(list(map(find_min_age, records)), dtype=np.float32),
+        advisory_levels={name: build_advisory_column(records, name) for name in ADVISORY_NAMES},
         metadata=build_bytes_column(list(map(serialize_metadata, records))),
-        notes=build_bytes_column(list(map(serialize_note, records))),
     )

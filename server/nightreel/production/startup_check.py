@@ -7,7 +7,7 @@ from alembic.script import ScriptDirectory
 from sqlalchemy.exc import OperationalError
 
 from nightreel.database import create_unpooled_engine
-from nightreel.index.storage import ensure_stored_index
+from nightreel.index.storage import IndexStorage
 from nightreel.settings import MIGRATIONS_DIRECTORY, load_settings, require_settings
 
 
@@ -31,7 +31,7 @@ def check_web_process() -> None:
     # After an upgrade, building here keeps the build's memory out of the workers.
     engine = create_unpooled_engine(settings.database_url)
     with suppress(OperationalError), engine.begin() as connection:
-        ensure_stored_index(connection)
+        IndexStorage(settings.guide_directory).ensure_index(connection)
 
 
 if __name__ == "__main__":

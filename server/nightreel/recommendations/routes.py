@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import numpy as np
 from flask import Blueprint
 
 from nightreel.api.errors import ApiError
@@ -19,7 +20,7 @@ from nightreel.recommendations.schemas import (
     SuggestionList,
 )
 from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.similarity import build_related_mask, score_similarity
+from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.suggestions import (
     rank_movie_night,
     rank_tonight,
@@ -79,12 +80,11 @@ def get_movie_night_batch(body: MovieNightRequest) -> SuggestionList:
 @blueprint.get("/titles/<title_id>/similar")
 @api_operation(TitlePage)
 def get_similar_titles(title_id: str, query: OfferQuery) -> TitlePage:
-    """List the titles that share a genre, theme or person with a title, most similar first."""
+    """List the titles that are alike in feel and subject, most similar first."""
     catalogue = get_index()
-    seed_index = require_title_index(catalogue, title_id)
-    mask = build_related_mask(catalogue, seed_index)
+    scores = score_similarity(catalogue, require_title_index(catalogue, title_id))
+    mask = scores > -np.inf
     if query.has_platform_filter:
         mask &= catalogue.offers.build_playable_mask(query)
-    scores = score_similarity(catalogue, seed_index, mask)
     title_indices = select_top(scores, mask, query.page * PAGE_SIZE + 1)
     return catalogue.build_page(title_indices, query.page, query.region)

@@ -8,7 +8,7 @@ from nightreel.catalogue.schemas import Title
 from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.schemas import HomeRowKind
 from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.similarity import build_related_mask, score_similarity
+from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.viewer import Viewer
 
 NEW_DAY_COUNT = 30
@@ -69,13 +69,13 @@ def rank_live_on_stage(viewer: Viewer) -> RankedRow:
 
 def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
     catalogue = viewer.catalogue
-    mask = viewer.is_eligible & build_related_mask(catalogue, seed_index)
+    scores = score_similarity(catalogue, seed_index)
     return RankedRow(
         id=f"because-you-liked:{catalogue.titles.ids[seed_index]}",
         kind="because-you-liked",
         heading=f"Because you liked {catalogue.titles.names[seed_index]}",
-        scores=score_similarity(catalogue, seed_index, mask),
-        mask=mask,
+        scores=scores,
+        mask=viewer.is_eligible & (scores > -np.inf),
         seed_title=viewer.get_title(seed_index),
     )
 

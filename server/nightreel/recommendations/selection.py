@@ -7,7 +7,7 @@ from nightreel.index.catalogue_index import CatalogueIndex
 
 MIN_POOL_SIZE = 60
 POOL_SIZE_FACTOR = 3
-REDUNDANCY_WEIGHT = 0.25
+REDUNDANCY_WEIGHT = 0.35
 REDUNDANCY_DECAY = 0.9
 
 

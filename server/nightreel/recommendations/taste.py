@@ -10,8 +10,8 @@ MAX_CANDIDATE_COUNT = 3_000
 # The maximum over the likes preserves a minority interest; the mean favours the common ones.
 CLOSEST_LIKE_SHARE = 0.6
 # The likeness of two unrelated titles of one kind, and that of two very similar titles.
-BASE_LIKENESS = 0.3
-FULL_LIKENESS = 0.8
+BASE_LIKENESS = 0.2
+FULL_LIKENESS = 0.9
 TASTE_SHARE = 0.55
 
 

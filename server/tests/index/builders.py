@@ -14,8 +14,8 @@ def build_record(name, **fields):
     return TitleRecord(**{"id": name, "name": name, "kind": "movie", "year": 2000, **fields})
 
 
-def build_test_index(*records):
+def build_test_index(*records, notes=()):
     with TemporaryDirectory(ignore_cleanup_errors=True) as directory:
-        write_title_files(Path(directory), records)
+        write_title_files(Path(directory), records, notes)
         write_mapped_file(Path(directory) / OFFERS_FILE_NAME, OfferIndex(len(records), {}, {}))
         return open_index(Path(directory), CatalogueState(version=1, is_sample=False))

@@ -7,14 +7,15 @@ from nightreel.catalogue.models import IndexChunkRow
 from nightreel.index.files import TITLES_FILE_NAME
 from nightreel.index.loader import IndexLoader
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
+from nightreel.index.storage import IndexStorage
 from tests.builders import build_title
 
 
 @pytest.fixture
-def loader(engine, load_titles):
+def loader(engine, settings, load_titles):
     """A loader that serves a catalogue of Alien, while the database holds one of Heat."""
     load_titles(build_title("alien"))
-    loader = IndexLoader(engine, check_interval_seconds=1)
+    loader = IndexLoader(engine, IndexStorage(settings.guide_directory), check_interval_seconds=1)
     loader.get_index()
     load_titles(build_title("heat"))
     return loader

@@ -13,7 +13,7 @@ from sqlalchemy import make_url
 from dev.processes import HOST, find_free_port
 from nightreel.database import create_unpooled_engine
 from tests.production.processes import ManagedProcess, TcpProxy
-from tests.support import import_titles
+from tests.support import EMPTY_GUIDE_DIRECTORY, import_titles
 from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 RATE_LIMIT_PER_MINUTE = 1_000_000
@@ -67,6 +67,7 @@ class Deployment:
         proxy_url = proxy_url.set(host=HOST, port=self.database_proxy.port)
         self.environment = {
             "DATABASE_URL": proxy_url.render_as_string(hide_password=False),
+            "GUIDE_DIRECTORY": str(EMPTY_GUIDE_DIRECTORY),
             "REDIS_URL": self.redis_url,
             "TRUSTED_PROXY_COUNT": "1",
             "RATELIMIT_ENABLED": "true",

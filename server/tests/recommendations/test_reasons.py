@@ -1,79 +1,72 @@
 import pytest
 
-from nightreel.recommendations.reasons import (
-    describe_merits,
-    describe_similarity,
-    describe_suggestions,
-)
+from nightreel.guide.schemas import GuideNote
+from nightreel.recommendations.reasons import describe_merits, describe_suggestions
+from tests.builders import build_note
 from tests.index.builders import build_record, build_test_index
 
+REVIEW = {"summary": "A gem.", "strengths": ["Wit."], "reservations": ["Long."], "audience": "all"}
 
-def describe_pair(seed_fields, title_fields):
+
+def describe_thief(heat_note, thief_note):
+    """Return the reason for Thief, for a viewer who liked Heat."""
+    notes = [build_note("heat", **heat_note), build_note("thief", **thief_note)]
     catalogue = build_test_index(
-        build_record("Heat", **seed_fields), build_record("Other", **title_fields)
+        build_record("Heat", genres=["crime"]),
+        build_record("Thief", genres=["crime"]),
+        notes=list(map(GuideNote.model_validate, notes)),
     )
-    return describe_similarity(catalogue, 1, 0)
+    return describe_suggestions(catalogue, [1], liked_indices=[0])[0]
 
 
-def test_names_only_the_traits_that_both_titles_have():
-    reason = describe_pair(
-        {"genres": ["crime", "thriller"], "moods": ["tense", "epic"]},
-        {"genres": ["thriller", "sci-fi"], "moods": ["dark", "tense"]},
-    )
-
-    assert reason == "Like Heat, it’s a tense thriller."
-
-
-def test_names_a_shared_director_and_theme():
-    fields = {"genres": ["thriller"], "directors": ["Michael Mann"], "overview": "One last heist."}
-
-    assert describe_pair(fields, fields) == (
-        "Like Heat, it’s a thriller from Michael Mann, about a heist."
+def test_names_the_shared_descriptors_most_defining_first():
+    reason = describe_thief(
+        {"descriptors": ["heist", "epic", "neo-noir"]}, {"descriptors": ["heist", "neo-noir"]}
     )
 
-
-def test_names_a_shared_lead_without_doubling_a_full_stop():
-    fields = {"genres": ["adventure"], "cast": ["Robert Downey Jr."]}
-
-    assert describe_pair(fields, fields) == "Like Heat, it’s an adventure with Robert Downey Jr."
+    assert reason == "You liked Heat, and this is in the same vein: heist, neo-noir."
 
 
-def test_adds_the_director_when_only_a_genre_is_shared():
-    reason = describe_pair({"genres": ["drama"]}, {"genres": ["drama"], "directors": ["Mira Nair"]})
+def test_capitalises_a_descriptor_as_the_guides_prose_does():
+    note = {"descriptors": ["heist", "1980s new york"], "pitch": "A new job in New York."}
 
-    assert reason == "Like Heat, it’s a drama, this time from Mira Nair."
-
-
-def test_does_not_call_a_series_a_film():
-    reason = describe_pair({"genres": ["sci-fi"]}, {"genres": ["sci-fi"], "kind": "series"})
-
-    assert reason == "Like Heat, it’s a sci-fi story."
+    assert describe_thief(note, note).endswith(": heist, 1980s New York.")
 
 
-def test_gives_no_reason_when_nothing_is_shared():
-    assert describe_pair({"genres": ["crime"]}, {"genres": ["romance"]}) is None
+def test_names_a_shared_franchise():
+    note = {"franchise": "Heat"}
+
+    assert describe_thief(note, note) == "You liked Heat, and this comes from the same world."
+
+
+@pytest.mark.parametrize(
+    "note",
+    [
+        {},
+        {"descriptors": ["underrated", "book adaptation"]},
+        {"spoilerDescriptors": ["twist ending", "betrayal"]},
+    ],
+    ids=["a genre", "reception", "spoilers"],
+)
+def test_gives_the_pitch_when_nothing_shared_can_be_named(note):
+    assert describe_thief(note, note) == "The pitch of Thief."
+
+
+@pytest.mark.parametrize(
+    ("verdict", "expected_reason"), [("worth-it", "A gem."), ("skip", "The pitch of Thief.")]
+)
+def test_quotes_only_a_favourable_review(verdict, expected_reason):
+    assert describe_thief({}, {"review": {**REVIEW, "verdict": verdict}}) == expected_reason
 
 
 @pytest.mark.parametrize(
     ("fields", "expected_reason"),
     [
-        ({}, "A film from 2000."),
-        ({"genres": ["comedy"], "moods": ["funny", "cosy"]}, "A cosy comedy from 2000."),
-        ({"genres": ["horror", "sci-fi"], "rating": 8.5}, "A sci-fi horror from 2000. Rated 8.5."),
-        ({"genres": ["drama"], "rating": 4.1}, "A drama from 2000."),
-        ({"kind": "comedy", "directors": ["A"], "cast": ["Bo"]}, "A comedy special with Bo."),
+        ({"rating": 4.1}, "A 2000 film."),
+        ({"directors": ["Al"], "cast": ["Bo"]}, "A 2000 film from Al with Bo."),
+        ({"kind": "comedy", "cast": ["Bo Jr."]}, "A 2000 comedy special with Bo Jr."),
+        ({"rating": 8.5}, "A 2000 film. Rated 8.5."),
     ],
 )
-def test_describes_a_title_on_its_own(fields, expected_reason):
-    catalogue = build_test_index(build_record("Title", **fields))
-
-    assert describe_merits(catalogue, 0) == expected_reason
-
-
-def test_does_not_credit_a_like_that_the_title_barely_resembles():
-    catalogue = build_test_index(
-        build_record("Heat", genres=["crime", "thriller", "drama"]),
-        build_record("Atonement", genres=["romance", "war", "drama"]),
-    )
-
-    assert describe_suggestions(catalogue, [1], liked_indices=[0]) == ["A war drama from 2000."]
+def test_gives_the_credits_of_a_title_without_a_note(fields, expected_reason):
+    assert describe_merits(build_test_index(build_record("Title", **fields)), 0) == expected_reason

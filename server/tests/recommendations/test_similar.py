@@ -1,4 +1,4 @@
-from tests.builders import build_offer, build_title, format_day
+from tests.builders import build_note, build_offer, build_title, format_day
 from tests.recommendations.api import list_ids
 
 
@@ -31,14 +31,47 @@ def test_a_shared_story_breaks_a_tie(client, load_titles):
     assert fetch_similar_ids(client, "jaws") == ["the-shallows", "duel"]
 
 
-def test_a_well_known_title_is_followed_by_a_well_known_one(client, load_titles):
-    load_titles(
-        build_title("alien", genres=["horror"], voteCount=900_000),
-        build_title("obscure", genres=["horror"], voteCount=150),
-        build_title("the-thing", genres=["horror"], voteCount=400_000),
+def test_shared_descriptors_outweigh_votes(load_guided_titles):
+    famous = {"voteCount": 2_000_000, "rating": 9}
+    client = load_guided_titles(
+        [
+            build_title("parasite", genres=["drama"], **famous),
+            build_title("gran-torino", genres=["drama"], **famous),
+            build_title("the-servant", genres=["drama"], voteCount=150),
+        ],
+        [
+            build_note("parasite", ["class satire", "servants"]),
+            build_note("gran-torino", ["redemption"]),
+            build_note("the-servant", ["class satire", "servants"]),
+        ],
     )
 
-    assert fetch_similar_ids(client, "alien") == ["the-thing", "obscure"]
+    assert fetch_similar_ids(client, "parasite") == ["the-servant", "gran-torino"]
+
+
+def test_follows_links_in_both_directions_and_through_a_title_in_no_feed(load_guided_titles):
+    title_ids = ["seed", "linked", "linking", "two-steps", "isolated"]
+    client = load_guided_titles(
+        [build_title(title_id, genres=["drama"]) for title_id in title_ids],
+        [
+            build_note("seed", similar=["linked", "absent"]),
+            build_note("linking", similar=["seed"]),
+            build_note("absent", similar=["two-steps"]),
+            *map(build_note, ["linked", "two-steps", "isolated"]),
+        ],
+    )
+
+    assert fetch_similar_ids(client, "seed")[-1] == "isolated"
+
+
+def test_quality_orders_equally_similar_titles(client, load_titles):
+    load_titles(
+        build_title("alien", genres=["horror"]),
+        build_title("poor", genres=["horror"], voteCount=500_000, rating=4),
+        build_title("the-thing", genres=["horror"], voteCount=400_000, rating=8),
+    )
+
+    assert fetch_similar_ids(client, "alien") == ["the-thing", "poor"]
 
 
 def test_includes_unavailable_titles_without_a_platform_filter(client, load_titles):

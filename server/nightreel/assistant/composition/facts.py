@@ -21,9 +21,9 @@ from nightreel.assistant.composition.wording import (
     list_current_offers,
 )
 from nightreel.assistant.parsing.durations import format_duration
+from nightreel.assistant.trait_reasons import describe_merits
 from nightreel.catalogue.platforms import INCLUDED_OFFER_TYPES
 from nightreel.prose import join_names
-from nightreel.recommendations.reasons import describe_merits
 
 LANGUAGE_NAMES = Locale("en").languages
 NAMED_CAST_COUNT = 4

@@ -9,14 +9,14 @@ from nightreel.assistant.composition.subjects import (
     is_watched,
     list_namesake_prompts,
 )
-from nightreel.catalogue.feed_schemas import Review
-from nightreel.prose import add_article, join_names
-from nightreel.recommendations.reasons import find_closest_liked
-from nightreel.recommendations.traits import (
+from nightreel.assistant.trait_reasons import find_closest_liked
+from nightreel.assistant.traits import (
     IMPLIED_MOOD_BY_GENRE,
     describe_traits,
     find_shared_traits,
 )
+from nightreel.catalogue.feed_schemas import Review
+from nightreel.prose import add_article, join_names
 
 VERDICTS_BEST_FIRST = ("must-see", "worth-it", "mixed", "skip")
 MIN_SHARED_TRAIT_COUNT = 3
@@ -29,7 +29,7 @@ def _describe_fit(context: ReplyContext, details: TitleDetails, review: Review) 
         return context.phrases.render_phrase("opinion.liked")
     if not liked_indices or is_watched(context, details) or review.verdict == "skip":
         return ""
-    likeness = snapshot.likeness.score_pairs([details.index], liked_indices)
+    likeness = snapshot.likeness.estimate_pairs([details.index], liked_indices)
     index = liked_indices[int(likeness.argmax())]
     traits = find_shared_traits(snapshot, details.index, index)
     moods = set(traits.moods).difference(IMPLIED_MOOD_BY_GENRE.values())

@@ -2,15 +2,15 @@
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
 from nightreel.assistant.composition.wording import describe_seasons, describe_total
-from nightreel.prose import capitalise_first, join_names
-from nightreel.recommendations.reasons import (
+from nightreel.assistant.themes import THEMES
+from nightreel.assistant.trait_reasons import (
     describe_merits,
     describe_similarity,
     describe_suggestion,
     find_closest_likes,
 )
-from nightreel.recommendations.themes import THEMES
-from nightreel.recommendations.traits import SharedTraits, find_shared_traits
+from nightreel.assistant.traits import SharedTraits, find_shared_traits
+from nightreel.prose import capitalise_first, join_names
 
 MAX_REASON_LENGTH = 170
 MIN_SHARED_MOOD_COUNT = 2
@@ -50,7 +50,7 @@ def _describe_credit(context: ReplyContext, details: TitleDetails, reason: str) 
 def _build_similar_reason(context: ReplyContext, details: TitleDetails) -> str:
     """Return "" for a title that shares nothing that can be named."""
     snapshot, seed_indices = context.viewer.catalogue, context.request.subject_indices
-    likeness = snapshot.likeness.score_pairs([details.index], seed_indices)[0]
+    likeness = snapshot.likeness.estimate_pairs([details.index], seed_indices)[0]
     closest_first = (seed_indices[position] for position in (-likeness).argsort())
     reasons = (describe_similarity(snapshot, details.index, index) for index in closest_first)
     shared = next(filter(None, reasons), "")

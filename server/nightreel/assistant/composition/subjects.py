@@ -2,7 +2,7 @@
 
 from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
 from nightreel.assistant.retrieval.name_index import MIN_NAMESAKE_VOTE_SHARE
-from nightreel.recommendations.reasons import describe_merits
+from nightreel.assistant.trait_reasons import describe_merits
 
 
 def _find_notable_namesake(context: ReplyContext) -> int | None:

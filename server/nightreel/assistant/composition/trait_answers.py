@@ -6,8 +6,8 @@ from nightreel.assistant.composition.draft import ReplyContext, TitleDetails
 from nightreel.assistant.parsing.vocabulary import get_criterion
 from nightreel.assistant.request import Criterion
 from nightreel.assistant.retrieval.grading import grade_criterion
+from nightreel.assistant.trait_reasons import describe_merits
 from nightreel.prose import join_names
-from nightreel.recommendations.reasons import describe_merits
 
 # These describe how a title was made, which spoils nothing.
 FORMAL_TOPICS = [get_criterion("black and white"), get_criterion("based on a book")]
@@ -62,7 +62,7 @@ def _judge_topic(context: ReplyContext, details: TitleDetails, criterion: Criter
     """A subject that only the keywords hold may be a twist, so it is never confirmed."""
     snapshot = context.viewer.catalogue
     if theme_ids := criterion.list_labels("stated_themes"):
-        is_confirmed = theme_ids[0] in snapshot.titles.stated_themes.get_labels(details.index)
+        is_confirmed = theme_ids[0] in snapshot.assistant.stated_themes.get_labels(details.index)
     else:
         is_confirmed = criterion in FORMAL_TOPICS and _meets_criterion(context, details, criterion)
     if is_confirmed:

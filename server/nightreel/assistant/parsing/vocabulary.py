@@ -12,8 +12,8 @@ from nightreel.assistant.parsing.utterance import Span, Utterance
 from nightreel.assistant.request import Condition, Criterion
 from nightreel.assistant.resources import read_toml, split_list
 from nightreel.assistant.terms import is_dictionary_word
+from nightreel.assistant.themes import THEMES
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
-from nightreel.recommendations.themes import THEMES
 
 WORD_LISTS = read_toml("words.toml")
 FILLER_WORDS = frozenset(WORD_LISTS["filler"].split())

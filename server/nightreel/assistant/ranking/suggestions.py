@@ -10,10 +10,9 @@ from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.candidates import Candidates
 from nightreel.assistant.retrieval.grading import grade_criterion
 from nightreel.assistant.schemas import MAX_CARD_COUNT
+from nightreel.assistant.themes import THEMES
 from nightreel.index.arrays import FloatArray
 from nightreel.recommendations.selection import add_noise, select_top, select_varied
-from nightreel.recommendations.similarity import score_similarity
-from nightreel.recommendations.themes import THEMES
 from nightreel.recommendations.viewer import Viewer
 
 # Viewer scores span about 1. A series known to fit the time always precedes one that only may.
@@ -56,7 +55,7 @@ def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> Flo
     if request.subjects:
         scores = np.mean(
             [
-                score_similarity(snapshot, index, candidates.mask)
+                snapshot.likeness.score_subject(index) + 0.2 * snapshot.titles.quality
                 for index in request.subject_indices
             ],
             axis=0,
@@ -104,7 +103,9 @@ def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -
     scores += GENRE_FOCUS_WEIGHT * _score_genre_focus(viewer, request)
     scores += RELEVANCE_WEIGHT * _score_relevance(viewer, request, candidates)
     if viewer.context.date.month not in FESTIVE_MONTHS:
-        scores -= OUT_OF_SEASON_WEIGHT * viewer.titles.stated_themes.build_mask(["christmas"])
+        scores -= OUT_OF_SEASON_WEIGHT * viewer.catalogue.assistant.stated_themes.build_mask(
+            ["christmas"]
+        )
     for clause in candidates.clauses:
         scores += (
             GRADE_WEIGHT_BY_GROUP.get(clause.criteria[0].group, DEFAULT_GRADE_WEIGHT)

@@ -20,7 +20,8 @@ def list_own_platform_ids(context: ViewerContext) -> list[str]:
 
 
 def _get_column(viewer: Viewer, field_name: LabelField) -> LabelColumn:
-    column: LabelColumn = getattr(viewer.titles, field_name)
+    source = viewer.catalogue.assistant if field_name.endswith("themes") else viewer.titles
+    column: LabelColumn = getattr(source, field_name)
     return column
 
 

@@ -2,8 +2,8 @@ from collections import Counter
 
 import pytest
 
+from nightreel.assistant.themes import THEMES
 from nightreel.catalogue.names import split_words
-from nightreel.recommendations.themes import THEMES
 from tests.index.builders import build_record, build_test_index
 
 TERMS = [term for theme in THEMES.values() for term in theme.terms]
@@ -11,7 +11,7 @@ TERMS = [term for theme in THEMES.values() for term in theme.terms]
 
 def find_themes(**fields):
     catalogue = build_test_index(build_record("Title", **fields))
-    return catalogue.titles.themes.get_labels(0), catalogue.titles.stated_themes.get_labels(0)
+    return catalogue.assistant.themes.get_labels(0), catalogue.assistant.stated_themes.get_labels(0)
 
 
 def test_every_term_is_written_in_normalised_form():

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass
 
+from nightreel.assistant.themes import THEMES
 from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.index.columns import LabelColumn
-from nightreel.index.likeness import LEAD_CAST_COUNT
-from nightreel.recommendations.themes import THEMES
+from nightreel.index.features import LEAD_CAST_COUNT
 
 MAX_MOOD_COUNT = 2
 
@@ -81,7 +81,7 @@ def find_shared_traits(
         kind=next(iter(intersect_labels(catalogue.titles.kinds)), None),
         directors=intersect_labels(catalogue.titles.directors),
         cast=intersect_labels(catalogue.titles.cast, LEAD_CAST_COUNT),
-        themes=intersect_labels(catalogue.titles.stated_themes),
+        themes=intersect_labels(catalogue.assistant.stated_themes),
         moods=intersect_labels(catalogue.titles.moods),
         genres=intersect_labels(catalogue.titles.genres),
     )
