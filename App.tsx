@@ -9,12 +9,13 @@ import { reloadOnTimeZoneChange } from './src/services/clock/reloadOnTimeZoneCha
 import { createPhoneServices } from './src/services/createPhoneServices';
 import { defineBackgroundTask } from './src/store/session/backgroundTask';
 import { createSessionManager } from './src/store/session/sessionManager';
+import { hasUnsavedInput } from './src/store/unsavedInput';
 
 const sessionManager = createSessionManager(
   createPhoneServices(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)),
 );
 defineBackgroundTask(sessionManager);
-reloadOnTimeZoneChange();
+reloadOnTimeZoneChange(hasUnsavedInput);
 
 export function ReleaseApp() {
   return (

@@ -8,6 +8,7 @@ import {
 import { App } from '../src/App';
 import { reloadOnTimeZoneChange } from '../src/services/clock/reloadOnTimeZoneChange';
 import { defineBackgroundTask } from '../src/store/session/backgroundTask';
+import { hasUnsavedInput } from '../src/store/unsavedInput';
 import { createDevPhoneServices } from './createDevPhoneServices';
 import { createDevControls } from './devControls';
 import { DevPanelModal } from './panel/DevPanelModal';
@@ -15,7 +16,7 @@ import { readServerUrl } from './readServerUrl';
 
 const controls = createDevControls(readServerUrl(), createDevPhoneServices);
 defineBackgroundTask(controls.sessionManager);
-reloadOnTimeZoneChange();
+reloadOnTimeZoneChange(hasUnsavedInput);
 
 function DevApp(): ReactElement {
   return (

@@ -25,7 +25,7 @@ export async function createChat(options) {
     assistant: services.assistant,
     id: null,
     async waitForMessages() {
-      while (session.assistant.sendingMessageIds.getState()[chat.id]) {
+      while (session.sendingMessageIds.getState()[chat.id]) {
         await new Promise(setImmediate);
       }
       return (await selectConversation(session.database, chat.id)).messages;

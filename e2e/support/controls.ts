@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { REPEAT_PRESS_WINDOW_MS } from '../../src/utils/repeatPress';
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -41,4 +43,9 @@ export async function swipeHorizontally(
 ): Promise<void> {
   await dragHorizontally(target, distance);
   await target.page().mouse.up();
+}
+
+/** Waits until a press at the last position no longer counts as a double tap. */
+export function waitForRepeatWindow(page: Page): Promise<void> {
+  return page.waitForTimeout(REPEAT_PRESS_WINDOW_MS);
 }

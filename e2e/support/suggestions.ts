@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './controls';
+import { pressButton, waitForRepeatWindow } from './controls';
 
 export async function startMovieNight(
   page: Page,
@@ -23,5 +23,6 @@ export async function playTurn(
   buttonName: 'Yes' | 'No' | 'Undo',
 ): Promise<void> {
   await expectTurn(page, playerName);
+  await waitForRepeatWindow(page);
   await pressButton(page, buttonName);
 }

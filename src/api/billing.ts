@@ -4,9 +4,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { PlanId } from '../domain/billing/entitlement';
-import type { Plan } from '../domain/billing/plans';
+import { getOfferedTrial, type Plan } from '../domain/billing/plans';
 import type { RestoreResult } from '../services/billing/billing';
+import { entitlementSetting } from '../store/billing/billingSettings';
 import { purchasePlan, restorePurchases } from '../store/billing/entitlement';
 import { useServices } from '../store/session/useServices';
 import { useSession } from '../store/session/useSession';
@@ -58,7 +58,12 @@ export function usePlans(): UseQueryResult<Plan[]> {
 export function usePurchasePlan() {
   const session = useSession();
   return useMutation({
-    mutationFn: (planId: PlanId) => purchasePlan(session, planId),
+    mutationFn: (plan: Plan) =>
+      purchasePlan(
+        session,
+        plan.id,
+        getOfferedTrial(plan, session.settings.getValue(entitlementSetting)),
+      ),
     onSuccess({ status }) {
       if (status === 'purchased') {
         showToast({ message: 'Welcome to Premium' });

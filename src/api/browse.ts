@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { getPersistedOptions } from '../store/session/queryClient';
 import { useServices } from '../store/session/useServices';
 import type {
@@ -15,6 +16,7 @@ import type {
   ViewerAccess,
 } from '../types/catalogue';
 import { PAGINATION_OPTIONS } from './pagination';
+import { usePlatforms } from './platforms';
 
 /** An `access` without platforms or bundle lists all titles. */
 export function useBrowseTitles(
@@ -25,6 +27,7 @@ export function useBrowseTitles(
   return useInfiniteQuery({
     ...PAGINATION_OPTIONS,
     queryKey: ['browse', filters, access],
+    meta: { sources: ['catalogue'] },
     queryFn: ({ pageParam }) =>
       catalogue.browseTitles(filters, access, pageParam),
   });
@@ -37,4 +40,19 @@ export function useFilterOptions(): UseQueryResult<FilterOptions> {
     queryKey: ['filter-options'],
     queryFn: () => catalogue.getFilterOptions(),
   });
+}
+
+/** False once the server reports no title on any platform of the viewer's region. */
+export function useRegionHasOffers(): boolean {
+  const { catalogue } = useServices();
+  const access = useViewerAccess();
+  const platformIds =
+    usePlatforms(access.region).data?.items.map(({ id }) => id) ?? [];
+  const { data } = useQuery({
+    queryKey: ['region-offers', access.region, platformIds],
+    meta: { sources: ['catalogue'] },
+    queryFn: () => catalogue.browseTitles({}, { ...access, platformIds }, 1),
+    enabled: platformIds.length > 0,
+  });
+  return data?.totalCount !== 0;
 }

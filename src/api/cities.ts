@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { indexCities, searchCities } from '../domain/profile/citySearch';
 import { useServices } from '../store/session/useServices';
 import type { City } from '../types/city';
 
-interface CitySearchResult {
+export interface CitySearch {
+  text: string;
+  setText: (text: string) => void;
+  isSearching: boolean;
   /** `undefined` until the bundled list has loaded. */
   cities: City[] | undefined;
   isError: boolean;
@@ -13,7 +16,8 @@ interface CitySearchResult {
 }
 
 /** Searches the bundled list, so `text` never leaves the phone. */
-export function useCitySearch(text: string, region: string): CitySearchResult {
+export function useCitySearch(region: string): CitySearch {
+  const [text, setText] = useState('');
   const services = useServices();
   const {
     data: index,
@@ -29,5 +33,12 @@ export function useCitySearch(text: string, region: string): CitySearchResult {
     () => index && searchCities(index, text, region),
     [index, text, region],
   );
-  return { cities, isError, refetch };
+  return {
+    text,
+    setText,
+    isSearching: text.trim() !== '',
+    cities,
+    isError,
+    refetch,
+  };
 }

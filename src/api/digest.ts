@@ -9,11 +9,13 @@ import {
   loadDigest,
   loadDigestHistory,
   replaceDigestPicks,
+  updateDigest,
 } from '../store/digest/digestContent';
 import { loadNextDeliveryDate } from '../store/digest/digestSchedule';
 import { useSession } from '../store/session/useSession';
 import { useToday } from '../store/session/useToday';
-import type { StoredDigest } from '../types/digest';
+import type { DigestEntry, StoredDigest } from '../types/digest';
+import { RECOVERABLE_MUTATION_OPTIONS } from './recovery';
 
 /** The data is `null` when `date` has no digest. */
 export function useDigest(date: string): UseQueryResult<StoredDigest | null> {
@@ -51,6 +53,15 @@ export function useNextDeliveryDate(): UseQueryResult<string | null> {
 export function useReplacePicks(digest: StoredDigest) {
   const session = useSession();
   return useMutation({
+    ...RECOVERABLE_MUTATION_OPTIONS,
     mutationFn: (_attemptKey: string) => replaceDigestPicks(session, digest),
+  });
+}
+
+export function useUpdateDigest(date: string) {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (fields: Partial<DigestEntry>) =>
+      updateDigest(session, date, fields),
   });
 }

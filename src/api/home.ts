@@ -1,19 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
 
 import { hasAnyPlatform } from '../domain/catalogue/offers';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { getRecommendationRequest } from '../store/profile/viewer';
 import { getPersistedOptions } from '../store/session/queryClient';
 import { useSession } from '../store/session/useSession';
-import type { HomeRows, TitlePage } from '../types/catalogue';
-import { PAGINATION_OPTIONS } from './pagination';
+import type { HomeRows, Title } from '../types/catalogue';
+import {
+  getPagedTitles,
+  PAGINATION_OPTIONS,
+  type PagedTitlesQuery,
+} from './pagination';
 import {
   findLatestHomeState,
   recommendationKeys,
@@ -63,21 +62,36 @@ export function useHomeRows(): HomeRowsResult {
   return { data, dataUpdatedAt, isError, isFetching, refetch };
 }
 
-/** The titles are unverified: filter them with `useVerifyTitle`. */
-export function useHomeRowTitles(
-  rowId: string,
-): UseInfiniteQueryResult<InfiniteData<TitlePage>> {
+interface HomeRowResult {
+  query: PagedTitlesQuery;
+  /** Unverified. When the first page fails, these are the titles saved with Home. */
+  titles: Title[];
+}
+
+export function useHomeRowTitles(rowId: string): HomeRowResult {
   const session = useSession();
   const access = useViewerAccess();
-  return useInfiniteQuery({
+  // Every page uses one request: a later exclusion would shift the server's page boundaries.
+  const [request] = useState(() => getRecommendationRequest(session));
+  const query = useInfiniteQuery({
     ...PAGINATION_OPTIONS,
-    meta: { sources: ['catalogue', 'library'] },
     queryKey: [...recommendationKeys.getKey('row', access), rowId],
+    meta: { sources: ['catalogue'] },
     queryFn: ({ pageParam }) =>
       session.services.recommendations.getHomeRowPage(
-        getRecommendationRequest(session),
+        { ...request, context: { ...request.context, ...access } },
         rowId,
         pageParam,
       ),
+    gcTime: 0,
   });
+  const savedTitles = query.isLoadingError
+    ? findLatestHomeState(session)?.data?.rows.find(({ id }) => id === rowId)
+        ?.items
+    : undefined;
+  const titles = useMemo(
+    () => savedTitles ?? getPagedTitles(query.data),
+    [savedTitles, query.data],
+  );
+  return { query, titles };
 }

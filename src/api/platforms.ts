@@ -4,7 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { DAY_MS, SECOND_MS } from '../constants/time';
+import { DAY_MS } from '../constants/time';
 import type { CatalogueSource } from '../services/catalogue/catalogueSource';
 import { useIsOnboarded } from '../store/profile/useIsOnboarded';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
@@ -13,7 +13,6 @@ import { useServices } from '../store/session/useServices';
 import type { Platform, PlatformList, Region } from '../types/catalogue';
 
 const REFERENCE_DATA_STALE_TIME_MS = DAY_MS;
-const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 export function useRegions(): UseQueryResult<Region[]> {
   const { catalogue } = useServices();
@@ -43,13 +42,12 @@ export function usePlatforms(region: string): UseQueryResult<PlatformList> {
   });
 }
 
-/** Refetches the viewer's platform list when it is stale, and retries while it is absent. Mount it once. */
+/** Refetches the viewer's platform list when it is stale. Mount it once. */
 export function usePlatformRefresh(): void {
   useQuery({
     ...getPlatformsQuery(useServices().catalogue, useViewerAccess().region),
     enabled: useIsOnboarded(),
-    refetchInterval: ({ state }) =>
-      state.data ? REFERENCE_DATA_STALE_TIME_MS : RETRY_INTERVAL_MS,
+    refetchInterval: REFERENCE_DATA_STALE_TIME_MS,
   });
 }
 

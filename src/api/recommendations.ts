@@ -9,7 +9,6 @@ import type { HomeRows, ViewerAccess } from '../types/catalogue';
  * offline on a later day or after a rating. Verification runs on display.
  */
 export const recommendationKeys = {
-  all: ['recommendations'] as const,
   getPrefix: (name: string) => ['recommendations', name] as const,
   getKey: (name: string, { region, platformIds, bundleRoute }: ViewerAccess) =>
     [

@@ -1,22 +1,15 @@
+import { matchQuery } from '@tanstack/react-query';
+
 import { hasAnyPlatform } from '../domain/catalogue/offers';
 import {
   getRecommendationRequest,
   getViewerAccess,
   isOnboardingComplete,
 } from '../store/profile/viewer';
+import { hasSource } from '../store/session/queryClient';
 import type { ViewerSession } from '../store/session/viewerSession';
 import type { HomeRows, Title } from '../types/catalogue';
 import { recommendationKeys } from './recommendations';
-
-/** Their content changes in place, so they are refetched at once. */
-const IN_PLACE_QUERY_KEYS = [['title'], ['filter-options']];
-/** A refetch would reorder what the viewer is reading, so they wait for their next use. */
-const LIST_QUERY_KEYS = [
-  ['browse'],
-  ['search'],
-  ['similar'],
-  recommendationKeys.all,
-];
 
 /** Returns `titles`, with those that are also in `previousTitles` first and in their old order. */
 function keepPreviousOrder(
@@ -60,14 +53,13 @@ async function refreshWatchlistOffers(session: ViewerSession): Promise<void> {
 export async function refreshCatalogueQueries(
   session: ViewerSession,
 ): Promise<void> {
-  const { queryClient } = session;
+  session.titleRepository.expireTitles();
+  const homeFilter = { queryKey: recommendationKeys.getPrefix('home') };
   const refreshes = [
-    ...LIST_QUERY_KEYS.map(queryKey =>
-      queryClient.invalidateQueries({ queryKey, refetchType: 'none' }),
-    ),
-    ...IN_PLACE_QUERY_KEYS.map(queryKey =>
-      queryClient.invalidateQueries({ queryKey }),
-    ),
+    session.queryClient.invalidateQueries({
+      predicate: query =>
+        hasSource(query, 'catalogue') && !matchQuery(homeFilter, query),
+    }),
   ];
   if (isOnboardingComplete(session)) {
     refreshes.push(refreshHomeRows(session), refreshWatchlistOffers(session));

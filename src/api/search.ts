@@ -21,6 +21,7 @@ export function useSearchTitles(
   return useInfiniteQuery({
     ...PAGINATION_OPTIONS,
     queryKey: ['search', searchText, region],
+    meta: { sources: ['catalogue'] },
     queryFn: ({ pageParam, signal }) =>
       catalogue.searchTitles(searchText, region, pageParam, signal),
     enabled: searchText !== '',

@@ -72,6 +72,7 @@ export function useSimilarTitles(titleId: string): UseQueryResult<TitlePage> {
   const access = useViewerAccess();
   return useQuery({
     queryKey: ['similar', titleId, access],
+    meta: { sources: ['catalogue'] },
     queryFn: () => catalogue.getSimilarTitles(titleId, access),
     enabled: hasAnyPlatform(access),
   });

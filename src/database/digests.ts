@@ -52,6 +52,18 @@ export function updateDigestDeliveries(
   );
 }
 
+/** Merges `fields` into the stored document of `date`. */
+export function patchDigest(
+  executor: SqlExecutor,
+  date: string,
+  fields: Partial<DigestEntry>,
+): Promise<void> {
+  return executor.runStatement(
+    'UPDATE digests SET document = json_patch(document, ?) WHERE date = ?',
+    [JSON.stringify(fields), date],
+  );
+}
+
 export function deleteDigests(
   executor: SqlExecutor,
   dates: readonly string[],

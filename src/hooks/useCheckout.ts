@@ -8,7 +8,9 @@ import {
   type TrialPeriod,
 } from '../domain/billing/plans';
 import type { PurchaseResult } from '../services/billing/billing';
+import { hasPendingPurchase } from '../store/billing/entitlement';
 import { useEntitlement } from '../store/billing/useEntitlement';
+import { useSession } from '../store/session/useSession';
 
 export interface Checkout {
   /** Empty while the plans load, and when they are unavailable. */
@@ -19,13 +21,16 @@ export interface Checkout {
   selectPlan: (planId: PlanId) => void;
   /** The trial that buying `selectedPlan` would start. */
   trialPeriod: TrialPeriod | null;
-  startPurchase: (planId: PlanId) => void;
+  startPurchase: (plan: Plan) => void;
   isPurchasing: boolean;
+  /** True once this visit's attempt awaits approval. An earlier one may have been declined since. */
+  isAwaitingApproval: boolean;
   /** How the last attempt ended. */
   purchaseStatus: PurchaseResult['status'] | undefined;
 }
 
 export function useCheckout(): Checkout {
+  const session = useSession();
   const { entitlement } = useEntitlement();
   const [selectedPlanId, selectPlan] = useState<PlanId>();
   const plansQuery = usePlans();
@@ -45,6 +50,9 @@ export function useCheckout(): Checkout {
       : null,
     startPurchase: purchase.mutate,
     isPurchasing: purchase.isPending,
-    purchaseStatus: purchase.data?.status,
+    isAwaitingApproval: purchase.data?.status === 'pending',
+    purchaseStatus:
+      purchase.data?.status ??
+      (hasPendingPurchase(session) ? 'pending' : undefined),
   };
 }

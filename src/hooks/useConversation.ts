@@ -18,7 +18,7 @@ export function useConversation(conversationId: string): ConversationState {
   const session = useSession();
   const { data, isError, refetch } = useStoredConversation(conversationId);
   const sendingId = useStore(
-    session.assistant.sendingMessageIds,
+    session.sendingMessageIds,
     sendingIds => sendingIds[conversationId],
   );
   const conversation = useMemo(

@@ -4,12 +4,11 @@ import { getCachedWeatherSummary } from '../api/weather';
 import {
   removeConversation,
   skipTitle,
-  type UndoEdit,
 } from '../store/assistant/conversationEdits';
 import { createViewerMessage, sendMessage } from '../store/assistant/messaging';
 import { useSession } from '../store/session/useSession';
 import type { ViewerSession } from '../store/session/viewerSession';
-import { reportSaveFailure, showToast } from '../store/toast';
+import { offerUndo, reportSaveFailure } from '../store/toast';
 import type { Message } from '../types/conversation';
 
 /** Each action resolves to whether it was saved, and shows an error toast when it was not. */
@@ -18,25 +17,6 @@ export interface ConversationActions {
   retryMessage(message: Message): Promise<boolean>;
   skipTitle(titleId: string): Promise<boolean>;
   removeConversation(): Promise<boolean>;
-}
-
-function offerUndo(
-  session: ViewerSession,
-  message: string,
-  edit: Promise<UndoEdit>,
-): Promise<boolean> {
-  return reportSaveFailure(
-    session,
-    edit.then(undoEdit =>
-      showToast({
-        message,
-        action: {
-          label: 'Undo',
-          onPress: () => reportSaveFailure(session, undoEdit()),
-        },
-      }),
-    ),
-  );
 }
 
 function createConversationActions(

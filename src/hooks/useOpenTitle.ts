@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { getProfile } from '../store/profile/viewer';
 import { useSession } from '../store/session/useSession';
 import type { Title } from '../types/catalogue';
+import { blockRepeatPress } from '../utils/repeatPress';
 
 /** Returns a function that opens Title detail, which renders `title` at once and then refetches it. */
 export function useOpenTitle(): (title: Title) => void {
@@ -15,6 +16,7 @@ export function useOpenTitle(): (title: Title) => void {
       if (!navigation.isFocused()) {
         return;
       }
+      blockRepeatPress();
       session.titleRepository.addTitle(title, getProfile(session).region);
       navigation.dispatch(
         StackActions.push('TitleDetail', { titleId: title.id }),

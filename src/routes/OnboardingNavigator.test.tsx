@@ -103,3 +103,16 @@ test('loads the platforms on retry', async () => {
     await screen.findByRole('checkbox', { name: 'Netflix' }),
   ).toBeVisible();
 });
+
+test('saves a typed city that was not tapped', async () => {
+  const { session } = await launchOnboarding();
+  await openCityStep();
+  await userEvent.paste(await screen.findByLabelText('Type your city'), 'man');
+  await screen.findByRole('button', { name: 'Manchester, England' });
+
+  await pressControl('button', 'Continue');
+  await pressControl('button', 'Skip');
+
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(session.settings.getValue(citySetting)?.name).toBe('Manchester');
+});

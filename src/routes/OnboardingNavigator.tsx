@@ -7,6 +7,7 @@ import { OnboardingNameScreen } from '../screens/OnboardingNameScreen';
 import { OnboardingPlatformsScreen } from '../screens/OnboardingPlatformsScreen';
 import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
 import { useServices } from '../store/session/useServices';
+import { useUnsavedInput } from '../store/unsavedInput';
 import type { OnboardingParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator<OnboardingParamList>();
 export function OnboardingNavigator() {
   const { deviceRegion } = useServices();
   const screenOptions = useStackOptions('default');
+  useUnsavedInput(true);
   const form = useForm<OnboardingAnswers>({
     defaultValues: {
       firstName: '',

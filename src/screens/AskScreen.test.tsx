@@ -13,6 +13,7 @@ import { launchApp } from '../../test/renderApp';
 import { hasSentMessageSetting } from '../store/assistant/assistantSettings';
 import { refreshEntitlement } from '../store/billing/entitlement';
 import { updateProfile } from '../store/profile/viewer';
+import { hasUnsavedInput } from '../store/unsavedInput';
 import { MAX_MESSAGE_LENGTH } from '../types/conversation';
 
 const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky'].map(name =>
@@ -238,4 +239,25 @@ test('a deleted conversation leaves the list, and Undo brings it back', async ()
   await pressControl('button', 'Undo');
 
   expect(await screen.findByText('Today · 3 titles')).toBeOnTheScreen();
+});
+
+test('counts typed text as unsaved input', async () => {
+  await launchAsSubscriber();
+
+  await typeMessage('Something like');
+
+  expect(hasUnsavedInput()).toBe(true);
+});
+
+test('keeps an unsent reply across a restart', async () => {
+  const { services } = await startChat();
+  await typeMessage('Something older');
+  await pressControl('button', 'Back');
+  await screen.unmountAsync();
+
+  await launchApp({ ...services }, 'ask');
+  await pressControl('button', 'Conversations');
+  await pressControl('button', /^70s horror/);
+
+  expect(await screen.findByDisplayValue('Something older')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { buildWatchedChange } from '../../test/libraryChanges';
 import { enableDigest, prepareNotifications } from '../../test/notifications';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
+import { loadDigestHistory } from '../store/digest/digestContent';
 
 const titles = ['Alien', 'Jaws', 'Heat'].map(name => buildTitle({ name }));
 
@@ -121,4 +122,37 @@ test('cancels the schedule when Premium expires with the app open', async () => 
   await act(async () => app.services.billing.setState('expired'));
 
   await waitFor(() => expect(app.getPending()).toEqual([]));
+});
+
+test('keeps a past pick after it is watched', async () => {
+  await markWatched('alien');
+  app.setClock('2026-11-27', 12);
+
+  await launchApp(app.services, `digest/${TEST_TODAY}`);
+
+  expect(await findPick('Alien')).toBeVisible();
+});
+
+test('keeps the alternate that was shown on the day', async () => {
+  await markWatched('alien');
+  await launchApp(app.services, 'digest');
+  await findPick('Jaws');
+  await screen.unmountAsync();
+  await markWatched('jaws');
+  app.setClock('2026-11-27', 12);
+
+  await launchApp({ ...app.services }, `digest/${TEST_TODAY}`);
+
+  expect(await findPick('Jaws')).toBeVisible();
+});
+
+test('leaves a day with the digest off out of the history', async () => {
+  await enableDigest(app, { frequency: 'off' });
+  await app.runTask();
+  app.setClock('2026-11-27', 12);
+  await app.runTask();
+
+  const digests = await loadDigestHistory(app.session, '2026-11-28');
+
+  expect(digests.map(({ date }) => date)).not.toContain('2026-11-27');
 });

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useHomeRowTitles } from '../api/home';
-import { getPagedTitles, loadNextPage } from '../api/pagination';
+import { loadNextPage } from '../api/pagination';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
@@ -16,11 +16,11 @@ export function HomeRowScreen({
   route,
   navigation,
 }: RootScreenProps<'HomeRow'>) {
-  const query = useHomeRowTitles(route.params.rowId);
+  const { query, titles: rowTitles } = useHomeRowTitles(route.params.rowId);
   const verifyTitle = useVerifyTitle();
   const titles = useMemo(
-    () => getPagedTitles(query.data).filter(verifyTitle),
-    [query.data, verifyTitle],
+    () => rowTitles.filter(verifyTitle),
+    [rowTitles, verifyTitle],
   );
 
   // A page without a verified title adds no cell, so the grid would not ask for the next.

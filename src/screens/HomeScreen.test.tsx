@@ -6,11 +6,16 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { buildOffer, buildTitle } from '../../test/builders';
+import { buildOffer, buildTitle, TEST_TODAY } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
-import { buildWatchedChange } from '../../test/libraryChanges';
+import {
+  buildDismissedChange,
+  buildWatchedChange,
+} from '../../test/libraryChanges';
 import { getCardNames } from '../../test/posterCards';
+import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const alien = buildTitle({ name: 'Alien' });
@@ -179,4 +184,99 @@ test('skips a page of a row in which no title passes verification', async () => 
   await userEvent.press(seeAllButton);
 
   expect(await screen.findByLabelText(/^Heat/)).toBeOnTheScreen();
+});
+
+test('hides the row about a title that is no longer liked', async () => {
+  const { session, services } = await createTestSession({
+    titles: [heat],
+    library: [buildWatchedChange(alien, { stars: 5 })],
+  });
+  const row = {
+    id: 'liked',
+    heading: 'Because you liked Alien',
+    seedTitle: alien,
+    items: [heat],
+  };
+  services.recommendations.getHomeRows = async () => ({
+    featured: [heat],
+    rows: [row],
+  });
+  await launchApp(services);
+  await screen.findByText(row.heading);
+
+  await act(() =>
+    session.library.applyChanges([buildWatchedChange(alien, { stars: 1 })]),
+  );
+
+  expect(screen.queryByText(row.heading)).toBeNull();
+});
+
+test('shows a title again as soon as it is restored', async () => {
+  const { session } = await renderApp({
+    titles: [alien, heat],
+    library: [buildDismissedChange(alien)],
+  });
+  await waitForCards(['Heat']);
+
+  await act(() =>
+    session.library.applyChanges([
+      { ...buildDismissedChange(alien), value: null },
+    ]),
+  );
+
+  await waitForCards(['Alien', 'Heat']);
+});
+
+test('skips no title of page 2 after a dismissal under See all', async () => {
+  const titles = Array.from({ length: 24 }, (_, index) =>
+    buildTitle({ name: `Film ${index}` }),
+  );
+  const { session, services } = await renderApp({ titles });
+  const getRowPage = jest.spyOn(services.recommendations, 'getHomeRowPage');
+  await pressControl('button', 'See all: Top rated');
+  await screen.findByTestId('poster-grid');
+  await act(() =>
+    session.library.applyChanges([buildDismissedChange(titles[0])]),
+  );
+
+  await fireEventAsync(screen.getByTestId('poster-grid'), 'endReached');
+
+  await waitFor(() => expect(getRowPage).toHaveBeenCalledTimes(2));
+  expect((await getRowPage.mock.results[1].value).items[0].name).toBe(
+    'Film 20',
+  );
+});
+
+test('does not advise another platform in a region without offers', async () => {
+  await renderApp({ titles: [alien], profile: { region: 'US' } });
+
+  expect(await screen.findByText('Nothing listed here yet')).toBeVisible();
+});
+
+test('does not call a title new when it arrives on a second platform', async () => {
+  const availability = [
+    buildOffer({ addedOn: TEST_TODAY }),
+    buildOffer({ platformId: 'prime-video' }),
+  ];
+
+  await renderApp({
+    titles: [{ ...alien, availability }],
+    profile: { platformIds: ['netflix', 'prime-video'] },
+  });
+
+  expect(await screen.findByText('On Netflix')).toBeVisible();
+});
+
+test('announces a failed refresh to screen readers', async () => {
+  const { services } = await renderApp({ titles: [alien] });
+  await waitForCards(['Alien']);
+  services.catalogueData.isReachable = false;
+
+  await pullToRefresh();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^You’re offline/),
+    ),
+  );
 });

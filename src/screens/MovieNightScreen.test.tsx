@@ -141,3 +141,29 @@ test('deals on a retry after a failed request', async () => {
   await pressControl('button', 'Try again');
   await expectTurn('Maya', 'Alien');
 });
+
+test('keeps the saved game when a new one cannot be dealt', async () => {
+  const { session, services } = await startGame();
+  const savedGame = session.settings.getValue(movieNightSetting);
+  await pressControl('button', 'Close');
+  services.catalogueData.isReachable = false;
+  await pressControl('button', 'Movie night');
+
+  await pressControl('button', 'Deal a new game');
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(session.settings.getValue(movieNightSetting)).toEqual(savedGame);
+});
+
+test.each(['Yes', 'No'])('hides the side of an undone %s', async choice => {
+  await startGame();
+  await pressControl('button', choice);
+  await expectTurn('Sam', 'Alien');
+
+  await pressControl('button', 'Undo');
+
+  await expectTurn('Maya', 'Alien');
+  const { transform } =
+    screen.getByTestId('movie-night-card').props.jestAnimatedStyle.value;
+  expect(transform[0]).toEqual({ translateX: 0 });
+});

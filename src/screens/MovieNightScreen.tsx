@@ -8,33 +8,27 @@ import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
 import { hasAnyPlatform } from '../domain/catalogue/offers';
 import { useProfile } from '../hooks/useProfile';
 import type { RootScreenProps } from '../routes/types';
-import { startMovieNight } from '../store/movieNight/movieNightGame';
+import { createRandomGame } from '../store/movieNight/movieNightGame';
 import { movieNightSetting } from '../store/movieNight/movieNightSettings';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
-import { useSession } from '../store/session/useSession';
 import { useSetting } from '../store/session/useSetting';
-import { reportSaveFailure } from '../store/toast';
 import type { MovieNight } from '../types/movieNight';
 
 export function MovieNightScreen({
   navigation,
 }: RootScreenProps<'MovieNight'>) {
-  const session = useSession();
   const { firstName } = useProfile();
   const access = useViewerAccess();
-  const game = useSetting(movieNightSetting);
-  const [isPlaying, setIsPlaying] = useState(false);
+  const savedGame = useSetting(movieNightSetting);
+  const [selectedGame, setSelectedGame] = useState<MovieNight | null>(null);
+  const game =
+    savedGame?.seed === selectedGame?.seed ? savedGame : selectedGame;
+  const isPlaying = game !== null;
 
   // On iOS, the back gesture would compete with a swipe to the right.
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: !isPlaying });
   }, [navigation, isPlaying]);
-
-  async function startGame(playerNames: MovieNight['playerNames']) {
-    setIsPlaying(
-      await reportSaveFailure(session, startMovieNight(session, playerNames)),
-    );
-  }
 
   if (!hasAnyPlatform(access)) {
     return (
@@ -43,19 +37,24 @@ export function MovieNightScreen({
       </MovieNightPage>
     );
   }
-  if (game && isPlaying) {
-    return <MovieNightGame game={game} onNewGame={() => setIsPlaying(false)} />;
+  if (game) {
+    return (
+      <MovieNightGame game={game} onNewGame={() => setSelectedGame(null)} />
+    );
   }
   return (
     <MovieNightPage>
       <PlayersForm
-        defaultNames={game?.playerNames ?? [firstName, '']}
+        defaultNames={savedGame?.playerNames ?? [firstName, '']}
         resumeCard={
-          game?.batches.length ? (
-            <ResumeCard game={game} onPress={() => setIsPlaying(true)} />
+          savedGame?.batches.length ? (
+            <ResumeCard
+              game={savedGame}
+              onPress={() => setSelectedGame(savedGame)}
+            />
           ) : undefined
         }
-        onSubmit={startGame}
+        onSubmit={playerNames => setSelectedGame(createRandomGame(playerNames))}
       />
     </MovieNightPage>
   );

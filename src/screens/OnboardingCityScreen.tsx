@@ -1,11 +1,13 @@
 import { useController, useWatch } from 'react-hook-form';
 
+import { useCitySearch } from '../api/cities';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { OnboardingHeading } from '../components/onboarding/OnboardingHeading';
 import { OnboardingStep } from '../components/onboarding/OnboardingStep';
 import { CityPicker } from '../components/profile/CityPicker';
 import type { OnboardingScreenProps } from '../routes/types';
 import type { OnboardingAnswers } from '../store/onboarding/completeOnboarding';
+import type { City } from '../types/city';
 
 export function OnboardingCityScreen({
   navigation,
@@ -14,18 +16,25 @@ export function OnboardingCityScreen({
   const { region } = useWatch<OnboardingAnswers, 'selection'>({
     name: 'selection',
   });
-  const openNextStep = () => navigation.navigate('OnboardingLikes');
+  const search = useCitySearch(region);
+  const typedCity = search.cities?.[0];
 
-  function skipStep() {
-    field.onChange(null);
-    openNextStep();
+  function openNextStep(city: City | null) {
+    field.onChange(city);
+    search.setText('');
+    navigation.navigate('OnboardingLikes');
   }
 
   return (
     <OnboardingStep
       stepNumber={3}
-      action={{ label: 'Continue', onPress: openNextStep }}
-      onSkip={skipStep}
+      status={typedCity && `We’ll use ${typedCity.name}, ${typedCity.area}`}
+      action={{
+        label: 'Continue',
+        disabled: search.isSearching && !typedCity,
+        onPress: () => openNextStep(typedCity ?? field.value),
+      }}
+      onSkip={() => openNextStep(null)}
     >
       <ScrollContent>
         <OnboardingHeading
@@ -34,7 +43,7 @@ export function OnboardingCityScreen({
         />
         <CityPicker
           city={field.value}
-          region={region}
+          search={search}
           onChange={field.onChange}
         />
       </ScrollContent>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRestorePurchases } from '../api/billing';
 import { CheckoutForm } from '../components/billing/CheckoutForm';
-import { PremiumPitch } from '../components/billing/PremiumPitch';
+import { PremiumBenefits } from '../components/billing/PremiumBenefits';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
@@ -62,7 +62,7 @@ export function PaywallScreen({
           style={styles.collage}
         />
         <View style={styles.offer}>
-          <PremiumPitch trialPeriod={checkout.trialPeriod} />
+          <PremiumBenefits trialPeriod={checkout.trialPeriod} />
           <CheckoutForm checkout={checkout} />
         </View>
         <View style={styles.links}>

@@ -101,3 +101,37 @@ test('reports an erase that fails', async () => {
     await screen.findByText('Couldn’t erase everything. Try again.'),
   ).toBeOnTheScreen();
 });
+
+test('restores a region’s platforms on returning to it', async () => {
+  const profile = { region: 'US', platformIds: ['netflix', 'hulu'] };
+  const { session } = await renderSettings({ profile });
+  await screen.findByRole('button', { name: 'Platforms, Netflix, Hulu' });
+  await pressControl('button', /^Region/);
+  await pressControl('button', 'United Kingdom');
+
+  await pressControl('button', /^Region/);
+  await pressControl('button', 'United States');
+
+  expect(getProfile(session)).toMatchObject(profile);
+});
+
+test('deselects a platform that the region does not list', async () => {
+  const { session } = await renderSettings({
+    profile: { platformIds: ['netflix', 'hulu'] },
+  });
+  await pressControl('button', 'Platforms, Netflix');
+
+  await pressControl('checkbox', 'Netflix');
+
+  expect(getProfile(session).platformIds).toEqual([]);
+});
+
+test('asks before leaving a typed city', async () => {
+  await renderSettings();
+  await pressControl('button', /^City for weather/);
+  await userEvent.paste(await screen.findByLabelText('Type your city'), 'man');
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('Leave without choosing?')).toBeVisible();
+});

@@ -1,11 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildOffer, buildTitle } from '../../test/builders';
+import { buildOffer, buildTitle, TEST_TODAY } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
+import { ApiError } from '../services/http/client';
+import { addDays } from '../utils/calendarDate';
 
 const alien = buildTitle();
 const PATH = `titles/${alien.id}`;
@@ -136,4 +138,36 @@ test('loads the title on retry after an error', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByRole('heading', { name: 'Alien' })).toBeVisible();
+});
+
+test('does not blame the connection for a title that has left the catalogue', async () => {
+  const title = buildTitle();
+  const { session, services } = await createTestSession();
+  await session.titleRepository.saveTitles([title], 'GB');
+  services.catalogue.getSimilarTitles = () => Promise.reject(new ApiError(404));
+
+  await launchApp(services, `titles/${title.id}`);
+
+  await screen.findByText('Not on your platforms');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Loading similar titles')).toBeNull(),
+  );
+  expect(screen.queryByText('Check your connection.')).toBeNull();
+});
+
+test('offers Watch on the platform that keeps the title', async () => {
+  const availability = [
+    buildOffer({ leavingOn: addDays(TEST_TODAY, 7) }),
+    buildOffer({ platformId: 'prime-video' }),
+  ];
+
+  await renderApp({
+    titles: [buildTitle({ availability })],
+    profile: { platformIds: ['netflix', 'prime-video'] },
+    path: 'titles/alien',
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Watch on Prime Video' }),
+  ).toBeVisible();
 });

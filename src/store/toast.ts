@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { blockRepeatPress } from '../utils/repeatPress';
 import type { ViewerSession } from './session/viewerSession';
 
 export const TOAST_TYPE = 'message';
@@ -11,13 +12,38 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+/** The toasts whose action is still on offer, the visible one last. */
+let actionToasts: ToastContent[] = [];
+
+/** A toast with an action follows an edit that may have moved the content, so it blocks a repeat press. */
 export function showToast(content: ToastContent): void {
-  Toast.show({ type: TOAST_TYPE, props: content });
+  if (content.action) {
+    actionToasts.push(content);
+    blockRepeatPress();
+  }
+  Toast.show({ type: TOAST_TYPE, props: content, onHide: clearToastActions });
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function clearToastActions(): void {
+  actionToasts = [];
 }
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Runs the visible toast's action, then shows the toast that it replaced, so each edit keeps its Undo. */
+export function runToastAction(): void {
+  const current = actionToasts.pop();
+  const previous = actionToasts.pop();
+  if (previous) {
+    showToast(previous);
+  } else {
+    hideToast();
+    blockRepeatPress();
+  }
+  current?.action?.onPress();
 }
 
 export function showSaveFailure(): void {
@@ -37,4 +63,30 @@ export async function reportSaveFailure(
     showSaveFailure();
     return false;
   }
+}
+
+export type UndoEdit = () => Promise<unknown>;
+
+/**
+ * Shows `message` with Undo once `edit` is saved, or an error. Resolves to whether it
+ * was saved. Call it in the press handler, so that a double tap edits once.
+ */
+export function offerUndo(
+  session: ViewerSession,
+  message: string,
+  edit: Promise<UndoEdit>,
+): Promise<boolean> {
+  blockRepeatPress();
+  return reportSaveFailure(
+    session,
+    edit.then(undoEdit =>
+      showToast({
+        message,
+        action: {
+          label: 'Undo',
+          onPress: () => reportSaveFailure(session, undoEdit()),
+        },
+      }),
+    ),
+  );
 }

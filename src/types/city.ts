@@ -10,3 +10,8 @@ export const citySchema = v.object({
 });
 
 export type City = v.InferOutput<typeof citySchema>;
+
+export interface ListedCity extends City {
+  /** Normalised local and former names. */
+  aliases?: string[];
+}

@@ -30,6 +30,10 @@ export interface DigestEntry {
   date: string;
   /** The pick, then its alternates. */
   picks: DigestPick[];
+  /** True while a digest that Home fetched on a day without a notification is unread. */
+  isUnlisted?: boolean;
+  /** The first pick that the viewer was shown, which the history keeps. */
+  shownPick?: DigestPick;
   anniversary: DigestSection | null;
   story: DigestSection | null;
 }

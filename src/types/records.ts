@@ -54,6 +54,13 @@ export const profileSchema = v.object({
   region: v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)),
   platformIds: v.array(v.string()),
   bundleRoute: v.boolean(),
+  /** The choices made in other regions, by region code. */
+  regionSelections: v.optional(
+    v.record(
+      v.string(),
+      v.object({ platformIds: v.array(v.string()), bundleRoute: v.boolean() }),
+    ),
+  ),
   createdAt: timestampSchema,
 });
 

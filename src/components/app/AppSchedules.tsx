@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { startUpdateListener } from '../../api/catalogueUpdates';
 import { usePlatformRefresh } from '../../api/platforms';
+import { startRecovery } from '../../api/recovery';
 import { useNotificationPress } from '../../hooks/useNotificationPress';
 import { useWeatherSummary } from '../../hooks/useWeatherSummary';
 import { startEntitlementScheduler } from '../../store/billing/entitlementScheduler';
@@ -19,6 +20,7 @@ export function AppSchedules() {
       combineCleanups([
         startClockTicks(session),
         startUpdateListener(session),
+        startRecovery(session),
         startEntitlementScheduler(session),
         startNotificationScheduler(session),
         startSyncScheduler(session),

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCachedTitles } from '../../api/titles';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useConversationActions } from '../../hooks/useConversationActions';
 import type { ConversationSummary } from '../../types/conversation';
 import { joinMeta } from '../../utils/formatTitle';
@@ -52,6 +52,7 @@ export function ConversationRow({ summary, dateLabel }: ConversationRowProps) {
   const { id, originalRequest, titleIds } = summary;
   const navigation = useNavigation();
   const { removeConversation } = useConversationActions(id);
+  const hasPosters = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE;
   const titleCount =
     titleIds.length > 0 ? formatCount(titleIds.length, 'title') : null;
 
@@ -63,9 +64,13 @@ export function ConversationRow({ summary, dateLabel }: ConversationRowProps) {
         }
         style={styles.target}
       >
-        <ConversationPosters titleIds={titleIds} />
+        {hasPosters && <ConversationPosters titleIds={titleIds} />}
         <View style={styles.text}>
-          <AppText variant="subheading" numberOfLines={2}>
+          <AppText
+            variant="subheading"
+            numberOfLines={hasPosters ? 2 : 3}
+            maxFontSizeMultiplier={1.6}
+          >
             {originalRequest}
           </AppText>
           <AppText variant="caption" color="textSecondary">

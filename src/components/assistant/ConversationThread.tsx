@@ -1,10 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useConversation } from '../../hooks/useConversation';
 import { useConversationActions } from '../../hooks/useConversationActions';
+import { draftsSetting } from '../../store/assistant/assistantSettings';
+import { saveDraft } from '../../store/assistant/conversationEdits';
 import { useSession } from '../../store/session/useSession';
 import type { Message } from '../../types/conversation';
 import { FilterChip } from '../common/FilterChip';
@@ -31,12 +34,31 @@ function useReplyAnnouncement(lastMessage: Message | undefined): void {
   }, [lastMessage]);
 }
 
+/** Holds the composer's text, and saves it when the screen loses focus. */
+function useDraft(conversationId: string): RefObject<string> {
+  const session = useSession();
+  const draftRef = useRef(
+    session.settings.getValue(draftsSetting)[conversationId] ?? '',
+  );
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        saveDraft(session, conversationId, draftRef.current).catch(error =>
+          session.services.logger.logError('saveDraft', error),
+        );
+      },
+      [session, conversationId],
+    ),
+  );
+  return draftRef;
+}
+
 export function ConversationThread({
   conversationId,
 }: {
   conversationId: string;
 }) {
-  const drafts = useSession().assistant.drafts;
+  const draftRef = useDraft(conversationId);
   const actions = useConversationActions(conversationId);
   const { conversation, isSending, isError, refetch } =
     useConversation(conversationId);
@@ -88,9 +110,9 @@ export function ConversationThread({
         )}
         <MessageComposer
           placeholder="Reply…"
-          initialText={drafts.get(conversationId)}
+          initialText={draftRef.current}
           isSendDisabled={isSending}
-          onChangeText={text => drafts.set(conversationId, text)}
+          onChangeText={text => (draftRef.current = text)}
           onSend={actions.sendText}
         />
       </ChatLayout>

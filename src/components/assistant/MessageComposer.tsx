@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '../../constants/theme';
+import { useUnsavedInput } from '../../store/unsavedInput';
 import { MAX_MESSAGE_LENGTH } from '../../types/conversation';
 import { formatCount } from '../../utils/text';
-import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { StatusText } from '../common/StatusText';
 import { ToastClearance } from '../common/ToastClearance';
 
 interface MessageComposerProps {
@@ -29,6 +30,7 @@ export function MessageComposer({
   const [text, setText] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
   const message = text.trim();
+  useUnsavedInput(message !== '');
   const excessLength = message.length - MAX_MESSAGE_LENGTH;
   const canSend = message !== '' && excessLength <= 0 && !isSendDisabled;
 
@@ -51,10 +53,11 @@ export function MessageComposer({
   return (
     <ToastClearance style={styles.composer}>
       {excessLength > 0 && (
-        <AppText role="alert" variant="caption" color="dangerText">
-          That’s {formatCount(excessLength, 'character')} too long. Trim it a
-          little.
-        </AppText>
+        <StatusText
+          role="alert"
+          variant="caption"
+          color="dangerText"
+        >{`That’s ${formatCount(excessLength, 'character')} too long. Trim it a little.`}</StatusText>
       )}
       <View style={[styles.pill, isFocused && styles.focusedPill]}>
         <TextInput

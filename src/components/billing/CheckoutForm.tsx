@@ -98,8 +98,8 @@ export function CheckoutForm({ checkout }: { checkout: Checkout }) {
             : 'Subscribe'
         }
         isLoading={checkout.isPurchasing}
-        disabled={purchaseStatus === 'pending'}
-        onPress={() => checkout.startPurchase(selectedPlan.id)}
+        disabled={checkout.isAwaitingApproval}
+        onPress={() => checkout.startPurchase(selectedPlan)}
       />
       <AppText variant="caption" color="textSecondary" align="center">
         {trialPeriod ? `Then ${price}` : price}. Renews until you cancel.

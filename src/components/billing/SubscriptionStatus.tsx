@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Entitlement } from '../../domain/billing/entitlement';
+import { lastPurchaseSetting } from '../../store/billing/billingSettings';
 import { useEntitlement } from '../../store/billing/useEntitlement';
+import { useSetting } from '../../store/session/useSetting';
 import { useToday } from '../../store/session/useToday';
 import { formatShortDate, toCalendarDate } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';
@@ -12,8 +14,12 @@ import { Icon } from '../common/Icon';
 
 function describeRenewal(
   { expiresAt, plan, willRenew }: Entitlement,
+  trialEndsOn: string | null | undefined,
   today: string,
 ): string {
+  if (trialEndsOn && today < trialEndsOn) {
+    return `free trial ends ${formatShortDate(trialEndsOn, today)}`;
+  }
   if (expiresAt === null) {
     return willRenew ? `renews ${plan}` : 'won’t renew';
   }
@@ -27,13 +33,17 @@ function describeRenewal(
 export function SubscriptionStatus() {
   const { entitlement, isPremium } = useEntitlement();
   const today = useToday();
+  const trialEndsOn = useSetting(lastPurchaseSetting)?.trialEndsOn;
 
   return (
     <View style={styles.status}>
       {isPremium && <Icon icon={Crown} size={14} color="rating" isFilled />}
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {isPremium && entitlement
-          ? joinMeta(['Premium', describeRenewal(entitlement, today)])
+          ? joinMeta([
+              'Premium',
+              describeRenewal(entitlement, trialEndsOn, today),
+            ])
           : 'Free plan'}
       </AppText>
     </View>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,13 @@ import { useBrowseTitles, useFilterOptions } from '../../api/browse';
 import { getPagedTitles } from '../../api/pagination';
 import { fonts, sizes, spacing } from '../../constants/theme';
 import { hasAnyPlatform } from '../../domain/catalogue/offers';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { BrowseFilters } from '../../types/catalogue';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { StateView } from '../common/StateView';
+import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
 import { PagedPosterGrid } from '../title/PagedPosterGrid';
 import { FilterBar } from './FilterBar';
 import {
@@ -31,13 +32,17 @@ export function BrowseResults({
   filters,
   onChangeFilters,
 }: BrowseResultsProps) {
-  const navigation = useNavigation();
   const access = useViewerAccess();
   const query = useBrowseTitles(filters, access);
   const definitions = buildFilterDefinitions(useFilterOptions().data);
   const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
   const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
   const resultCount = query.data?.pages[0]?.totalCount;
+  const countText =
+    resultCount === undefined
+      ? undefined
+      : formatResultCount(resultCount, filters.kind);
+  useAnnouncement(countText);
   const isFiltered = hasActiveFilter(filters);
   const filtersKey = JSON.stringify(filters);
 
@@ -49,15 +54,7 @@ export function BrowseResults({
       action={{ label: 'Clear filters', onPress: () => onChangeFilters({}) }}
     />
   ) : (
-    <StateView
-      illustration={SearchX}
-      title="Nothing here yet"
-      message="We have no titles for your platforms in this region."
-      action={{
-        label: 'Choose platforms',
-        onPress: () => navigation.navigate('Platforms'),
-      }}
-    />
+    <ChoosePlatformsView />
   );
 
   return (
@@ -73,13 +70,13 @@ export function BrowseResults({
         <AppText
           variant="caption"
           color="textSecondary"
-          aria-live="polite"
+
           style={styles.summaryText}
         >
-          {resultCount !== undefined && (
+          {countText !== undefined && (
             <>
               <AppText variant="caption" style={styles.count}>
-                {formatResultCount(resultCount, filters.kind)}
+                {countText}
               </AppText>
               {hasAnyPlatform(access)
                 ? ' on your platforms'

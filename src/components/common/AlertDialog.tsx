@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useEffect } from 'react';
 import {
   Modal,
   ScrollView,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { blockRepeatPress } from '../../utils/repeatPress';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -41,6 +43,11 @@ export function AlertDialog({
   onCancel,
 }: AlertDialogProps) {
   const maxWidth = DIALOG_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  useEffect(() => {
+    if (visible) {
+      blockRepeatPress();
+    }
+  }, [visible]);
 
   return (
     <Modal

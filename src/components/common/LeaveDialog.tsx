@@ -6,6 +6,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 
+import { useUnsavedInput } from '../../store/unsavedInput';
 import { AlertDialog } from './AlertDialog';
 
 interface LeaveDialogProps {
@@ -19,6 +20,7 @@ interface LeaveDialogProps {
 export function LeaveDialog({ hasUnsavedInput, ...content }: LeaveDialogProps) {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  useUnsavedInput(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data }) => setLeaveAction(data.action));
 
   function leaveScreen(): void {

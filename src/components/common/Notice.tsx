@@ -54,7 +54,7 @@ export function Notice({
     <Container style={[styles.notice, style]}>
       <View style={[styles.row, trailing !== undefined && styles.centeredRow]}>
         <Icon icon={icon} color={ICON_COLORS[tone]} />
-        <View aria-live="polite" style={[styles.text, { flexBasis }]}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant={trailing === undefined ? 'subheading' : 'label'}>
             {title}
           </AppText>

@@ -2,6 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
@@ -18,6 +19,7 @@ export function OfflineBanner({
   onRetry,
   style,
 }: OfflineBannerProps) {
+  useAnnouncement(`You’re offline. ${message}`);
   return (
     <Notice
       icon={WifiOff}

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { gradients, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Gradient } from './Gradient';
+import { StatusText } from './StatusText';
 import { ToastClearance } from './ToastClearance';
 
 interface PinnedFooterProps {
@@ -18,15 +18,13 @@ export function PinnedFooter({ status, action }: PinnedFooterProps) {
     <ToastClearance style={styles.footer}>
       <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
       {status !== undefined && (
-        <AppText
+        <StatusText
           variant="caption"
-          color="textSecondary"
           align="center"
-          aria-live="polite"
           maxFontSizeMultiplier={1.4}
         >
           {status}
-        </AppText>
+        </StatusText>
       )}
       <Button {...action} />
     </ToastClearance>

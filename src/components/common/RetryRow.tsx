@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
@@ -15,6 +16,7 @@ interface RetryRowProps {
 
 /** An inline failure, for a part of a screen that could not load. */
 export function RetryRow({ title, isRetrying, onRetry, style }: RetryRowProps) {
+  useAnnouncement(title);
   return (
     <Notice
       icon={CircleAlert}

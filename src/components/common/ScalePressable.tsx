@@ -14,6 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { DISABLED_OPACITY, motion } from '../../constants/theme';
+import { guardPress } from '../../utils/repeatPress';
 
 export interface ScalePressableProps extends Omit<
   PressableProps,
@@ -30,10 +31,11 @@ const PRESS_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
-/** A button that shrinks while pressed, or only fades under Reduce Motion. */
+/** A button that shrinks while pressed, or only fades under Reduce Motion. It obeys `blockRepeatPress`. */
 export function ScalePressable({
   style,
   disabled,
+  onPress,
   onPressIn,
   onPressOut,
   ...props
@@ -52,6 +54,7 @@ export function ScalePressable({
       {...props}
       disabled={disabled}
       style={[style, pressStyle]}
+      onPress={guardPress(onPress)}
       onPressIn={event => {
         pressProgress.set(withTiming(1, PRESS_TIMING));
         onPressIn?.(event);

@@ -9,6 +9,7 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
+import { guardPress } from '../../utils/repeatPress';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Toggle } from './Toggle';
@@ -88,7 +89,9 @@ export function SettingsRow({
       aria-checked={toggle?.isOn}
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => (toggle ? toggle.onChange(!toggle.isOn) : onPress?.())}
+      onPress={guardPress(() =>
+        toggle ? toggle.onChange(!toggle.isOn) : onPress?.(),
+      )}
       style={({ pressed }) => [
         styles.row,
         pressed && styles.pressedRow,

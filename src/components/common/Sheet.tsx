@@ -22,6 +22,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, spacing } from '../../constants/theme';
+import { blockRepeatPress, guardPress } from '../../utils/repeatPress';
 import { SheetHeader } from './SheetHeader';
 import { useRevealOffset } from './useRevealOffset';
 
@@ -92,6 +93,7 @@ export function Sheet({
   useEffect(() => {
     if (visible) {
       Keyboard.dismiss();
+      blockRepeatPress();
       setIsMounted(true);
       sheetRef.current?.snapToIndex(0);
       return;
@@ -142,7 +144,7 @@ export function Sheet({
               aria-hidden
               testID="sheet-scrim"
               tabIndex={-1}
-              onPress={() => onClose()}
+              onPress={guardPress(() => onClose())}
               style={StyleSheet.absoluteFill}
             />
             <FooterContext value={footerView}>

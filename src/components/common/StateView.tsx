@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { PosterStack } from '../title/PosterStack';
 import { AppText } from './AppText';
@@ -32,6 +33,7 @@ export function StateView({
   action,
   secondaryAction,
 }: StateViewProps) {
+  useAnnouncement(title);
   const isShortWindow = useIsShortWindow();
   const { fontScale } = useWindowDimensions();
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -20,8 +21,9 @@ export interface StatusHeroProps {
 
 export function StatusHero({ icon, tone, title, message }: StatusHeroProps) {
   const backgroundColor = colors[TONES[tone].surface];
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.hero}>
+    <View style={styles.hero}>
       <View style={[styles.icon, { backgroundColor }]}>
         <Icon icon={icon} size={32} color={TONES[tone].icon} />
       </View>

@@ -16,6 +16,7 @@ import {
   typography,
 } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useUnsavedInput } from '../../store/unsavedInput';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -52,6 +53,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
   useAnnouncement(error);
+  useUnsavedInput(Boolean(props.value));
 
   return (
     <View style={[styles.container, style]}>

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,7 +19,12 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
-import { hideToast, TOAST_TYPE, type ToastContent } from '../../store/toast';
+import {
+  clearToastActions,
+  runToastAction,
+  TOAST_TYPE,
+  type ToastContent,
+} from '../../store/toast';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -50,10 +56,7 @@ function renderToast({
           label={action.label}
           variant="link"
           size="compact"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
+          onPress={runToastAction}
         />
       )}
     </View>
@@ -69,6 +72,7 @@ export function ToastHost() {
   // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardState(state => state.height);
   const isMotionReduced = useReducedMotion();
+  useEffect(() => clearToastActions, []);
 
   return (
     <Toast

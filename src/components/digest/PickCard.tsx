@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { VerifiedPick } from '../../domain/digest/digestContent';
+import { useLibrary } from '../../hooks/useLibrary';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
@@ -18,6 +19,7 @@ const TEXT_OVERLAP = 44;
 
 export function PickCard({ title, reason }: VerifiedPick) {
   const openTitle = useOpenTitle();
+  const isWatched = useLibrary(library => library.watched.has(title.id));
   const artworkHeight = usePickArtworkHeight();
 
   return (
@@ -29,7 +31,7 @@ export function PickCard({ title, reason }: VerifiedPick) {
         <PickArtwork title={title} height={artworkHeight + TEXT_OVERLAP} />
         <View style={styles.text}>
           <AppText variant="overline" color="accentText">
-            Your pick
+            {isWatched ? 'Your pick · You’ve seen it' : 'Your pick'}
           </AppText>
           <View style={styles.nameLine}>
             <AppText variant="heading" style={styles.name}>

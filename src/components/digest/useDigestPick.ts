@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useReplacePicks } from '../../api/digest';
+import { useReplacePicks, useUpdateDigest } from '../../api/digest';
 import { useCachedTitles } from '../../api/titles';
 import { HOUR_MS } from '../../constants/time';
 import { hasAnyPlatform } from '../../domain/catalogue/offers';
@@ -23,7 +23,26 @@ interface DigestPickState {
   retryLoading(): void;
 }
 
-/** Verifies the stored picks against fresh offers, and fetches new ones if none passes. */
+function useRecordOpening(
+  { date, isUnlisted, shownPick }: StoredDigest,
+  pick: VerifiedPick | undefined,
+): void {
+  const { mutate: updateDigest } = useUpdateDigest(date);
+  const titleId = shownPick ? undefined : pick?.title.id;
+  const reason = pick?.reason;
+  useEffect(() => {
+    if (titleId && reason) {
+      updateDigest({ isUnlisted: false, shownPick: { titleId, reason } });
+    } else if (isUnlisted) {
+      updateDigest({ isUnlisted: false });
+    }
+  }, [titleId, reason, isUnlisted, updateDigest]);
+}
+
+/**
+ * Verifies today's picks against fresh offers, and fetches new ones if none passes.
+ * A past digest keeps the pick that it had.
+ */
 export function useDigestPick(digest: StoredDigest): DigestPickState {
   const access = useViewerAccess();
   const verifyTitle = useVerifyTitle();
@@ -31,14 +50,24 @@ export function useDigestPick(digest: StoredDigest): DigestPickState {
   const hiddenCount = useLibrary(
     ({ watched, dismissed }) => watched.size + dismissed.size,
   );
+  const isPast = digest.date < access.date;
+  const picks = isPast && digest.shownPick ? [digest.shownPick] : digest.picks;
   const titles = useCachedTitles(
-    digest.picks.map(({ titleId }) => titleId),
+    picks.map(({ titleId }) => titleId),
     MAX_AVAILABILITY_AGE_MS,
   );
-  const pick = findVerifiedPick(digest, titles.findTitle, verifyTitle);
-
+  const pick = findVerifiedPick(
+    { ...digest, picks },
+    titles.findTitle,
+    title => isPast || verifyTitle(title),
+  );
+  useRecordOpening(digest, pick);
   const needsPicks =
-    !pick && !titles.isPending && isPremium && hasAnyPlatform(access);
+    !pick &&
+    !isPast &&
+    !titles.isPending &&
+    isPremium &&
+    hasAnyPlatform(access);
   const { mutate: replacePicks, ...replacement } = useReplacePicks(digest);
   const attemptKey = JSON.stringify([digest.date, access, hiddenCount]);
   const isAttemptDue = needsPicks && replacement.variables !== attemptKey;

@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
-import { isOfferNew } from '../../domain/catalogue/titleOffers';
+import { isNewArrival } from '../../domain/catalogue/availabilityWindow';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
-import { useToday } from '../../store/session/useToday';
+import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { Title } from '../../types/catalogue';
 import { describeTitle } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
@@ -31,8 +31,8 @@ export function FeaturedSlide({
   isActive,
   onPress,
 }: FeaturedSlideProps) {
-  const { offer, platform } = usePlayableOffer(title);
-  const today = useToday();
+  const { platform } = usePlayableOffer(title);
+  const access = useViewerAccess();
   const { fontScale } = useWindowDimensions();
   const isNameLong = title.name.length > MAX_DISPLAY_NAME_LENGTH;
 
@@ -50,11 +50,11 @@ export function FeaturedSlide({
         bottomScrimHeight={bottomInset + SCRIM_RISE * Math.max(1, fontScale)}
         style={styles.backdrop}
       />
-      {offer && platform && (
+      {platform && (
         <View style={styles.platform}>
           <PlatformBadge platform={platform} />
           <AppText variant="captionSmall" style={styles.platformName}>
-            {isOfferNew(offer, today) ? 'New on' : 'On'} {platform.name}
+            {isNewArrival(title, access) ? 'New on' : 'On'} {platform.name}
           </AppText>
         </View>
       )}

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
   RefreshControl,
@@ -18,6 +18,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useFrozenValue } from '../../hooks/useFrozenValue';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { HomeRow, HomeRows } from '../../types/catalogue';
 import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
@@ -45,8 +46,10 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
   const scrollOffset = useSharedValue(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
   const { featured, rows } = useVerifiedHomeRows(
-    useFrozenValue(homeRows, isScrolled),
+    useFrozenValue(homeRows, isScrolled && isFocused),
   );
   const hasFeatured = featured.length > 0;
   const digestRowIndex = Math.min(DIGEST_CARD_ROW_INDEX, rows.length - 1);
@@ -79,7 +82,9 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
     );
   }
 
-  // Over the carousel the banner floats, so that a failed refresh moves nothing.
+  // The banner floats over the carousel, so that a failed refresh moves nothing,
+  // unless a small window or large text would make it cover the title's name.
+  const isBannerFloating = hasFeatured && !isShortWindow;
   const listHeader = (
     <>
       {hasFeatured && (
@@ -92,8 +97,8 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
       <View
         style={[
           styles.bannerArea,
-          hasFeatured && styles.floatingBannerArea,
-          { marginTop: headerHeight },
+          isBannerFloating && styles.floatingBannerArea,
+          (isBannerFloating || !hasFeatured) && { marginTop: headerHeight },
         ]}
       >
         {banner}

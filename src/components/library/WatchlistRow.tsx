@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { getAvailabilityBadge } from '../../domain/catalogue/availabilityWindow';
+import { useNoOfferLabel } from '../../hooks/useIsAvailabilityKnown';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import { useRatingSheet } from '../../hooks/useRatingSheet';
@@ -26,7 +27,8 @@ export const WatchlistRow = memo(function MemoizedWatchlistRow({
   const openRatingSheet = useRatingSheet();
   const { offer, platform } = usePlayableOffer(title);
   const badge = getAvailabilityBadge(title, useViewerAccess());
-  const status = offer ? badge?.label : 'Not on your platforms';
+  const noOfferLabel = useNoOfferLabel(title);
+  const status = offer ? badge?.label : noOfferLabel;
   const description = describeTitle(title, platform?.name);
 
   return (

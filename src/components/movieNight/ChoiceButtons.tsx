@@ -7,6 +7,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { ToastClearance } from '../common/ToastClearance';
 
 interface ChoiceButtonsProps {
   onChoose: (accepted: boolean) => void;
@@ -42,7 +43,7 @@ export function ChoiceButtons({ onChoose, onUndo }: ChoiceButtonsProps) {
   ];
 
   return (
-    <View style={styles.row}>
+    <ToastClearance style={styles.row}>
       {buttons.map(button => (
         <View key={button.accessibilityLabel} style={styles.column}>
           <View style={[styles.buttonFrame, { height: size }]}>
@@ -53,7 +54,7 @@ export function ChoiceButtons({ onChoose, onUndo }: ChoiceButtonsProps) {
           </AppText>
         </View>
       ))}
-    </View>
+    </ToastClearance>
   );
 }
 

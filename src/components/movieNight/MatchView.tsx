@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,6 +11,7 @@ import Animated, {
 
 import { colors, radii, spacing } from '../../constants/theme';
 import type { MovieNightMatch } from '../../domain/movieNight/movieNight';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useServices } from '../../store/session/useServices';
 import type { MovieNight } from '../../types/movieNight';
@@ -59,8 +60,8 @@ export function MatchView({
   useEffect(() => {
     scale.set(withSpring(1, SPRING));
     haptics.playFeedback('success');
-    AccessibilityInfo.announceForAccessibility(`It’s a match: ${title.name}`);
-  }, [scale, haptics, title.name]);
+  }, [scale, haptics, title.id]);
+  useAnnouncement(`It’s a match: ${title.name}`);
 
   return (
     <TintedScreen title={title}>

@@ -1,11 +1,13 @@
 import Undo from 'lucide-react-native/icons/undo-2';
+import { useLayoutEffect } from 'react';
 
 import type { MovieNight } from '../../types/movieNight';
+import { blockRepeatPress } from '../../utils/repeatPress';
 import { IconButton } from '../common/IconButton';
-import { BatchDealer } from './BatchDealer';
 import { CardSkeleton } from './CardSkeleton';
 import { MatchView } from './MatchView';
 import { MovieNightPage } from './MovieNightPage';
+import { NextBatchView } from './NextBatchView';
 import { TurnView } from './TurnView';
 import { useMovieNight } from './useMovieNight';
 
@@ -17,6 +19,9 @@ interface MovieNightGameProps {
 export function MovieNightGame({ game, onNewGame }: MovieNightGameProps) {
   const control = useMovieNight(game);
   const { stage, undoChoice } = control;
+  // Each stage puts the next player's buttons, or Watch, where the last press was.
+  const stageKey = JSON.stringify(stage);
+  useLayoutEffect(blockRepeatPress, [stageKey]);
 
   if (stage?.phase === 'turn') {
     return (
@@ -51,7 +56,7 @@ export function MovieNightGame({ game, onNewGame }: MovieNightGameProps) {
       }
     >
       {stage ? (
-        <BatchDealer game={game} onNewGame={onNewGame} />
+        <NextBatchView game={game} onNewGame={onNewGame} />
       ) : (
         <CardSkeleton label="Finding your game" />
       )}

@@ -19,7 +19,7 @@ interface PlayersFormProps {
   defaultNames: MovieNight['playerNames'];
   /** Offers the saved game above the form. */
   resumeCard?: ReactNode;
-  onSubmit: (playerNames: MovieNight['playerNames']) => Promise<void>;
+  onSubmit: (playerNames: MovieNight['playerNames']) => void;
 }
 
 const FIELDS = [
@@ -33,7 +33,7 @@ export function PlayersForm({
   onSubmit,
 }: PlayersFormProps) {
   const isShortWindow = useIsShortWindow();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(playersFormSchema),
     defaultValues: { firstPlayer, secondPlayer },
   });
@@ -98,7 +98,7 @@ export function PlayersForm({
       ))}
       <Button
         label={resumeCard ? 'Deal a new game' : 'Deal the cards'}
-        isLoading={formState.isSubmitting}
+
         onPress={() => submitForm()}
         style={styles.submitButton}
       />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import type { MovieNightTurn } from '../../domain/movieNight/movieNight';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -29,23 +29,19 @@ interface TurnViewProps {
 export function TurnView({
   turn: { player, titleId, nextTitleId, cardNumber, batchSize },
   playerName,
-  control: { findTitle, undoneChoice, dispatchAction, undoChoice },
+  control: { findTitle, dispatchAction, undoChoice },
 }: TurnViewProps) {
   const navigation = useNavigation();
   const title = findTitle(titleId)!;
   const isShortWindow = useIsShortWindow();
   const cardWidth = useCardWidth();
-  const swipe = useCardSwipe({
-    undoneAcceptance: undoneChoice?.accepted,
-    onChoose: accepted =>
-      dispatchAction({ type: 'choose', choice: { player, titleId, accepted } }),
-  });
+  const swipe = useCardSwipe(accepted =>
+    dispatchAction({ type: 'choose', choice: { player, titleId, accepted } }),
+  );
   const heading = `${playerName}’s turn`;
   const playerColor = PLAYER_COLORS[player];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${heading}: ${title.name}`);
-  }, [heading, title.name]);
+  useAnnouncement(`${heading}: ${title.name}`);
 
   return (
     <TintedScreen title={title}>

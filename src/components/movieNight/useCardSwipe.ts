@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -18,13 +18,6 @@ const EXIT_FRACTION = 1.2;
 const ACTIVATION_DISTANCE = 10;
 const SPRING = { damping: 26, stiffness: 260, mass: 1 };
 
-interface CardSwipeOptions {
-  /** The side from which the card enters: the choice that Undo removed. */
-  undoneAcceptance: boolean | undefined;
-  /** Resolves to whether the choice was saved. If it was not, the card returns. */
-  onChoose: (accepted: boolean) => Promise<boolean>;
-}
-
 export interface CardSwipe {
   /** The horizontal offset, as a fraction of the window's width. Positive is Yes. */
   offset: SharedValue<number>;
@@ -34,22 +27,17 @@ export interface CardSwipe {
   isCommitting: () => boolean;
 }
 
-function getExitOffset(accepted: boolean): number {
-  return accepted ? EXIT_FRACTION : -EXIT_FRACTION;
-}
-
-/** Drives the card of one turn. Remount its owner for the next turn. */
-export function useCardSwipe({
-  undoneAcceptance,
-  onChoose,
-}: CardSwipeOptions): CardSwipe {
+/**
+ * Drives the card of one turn. Remount its owner for the next turn. `onChoose`
+ * resolves to whether the choice was saved; if it was not, the card returns.
+ */
+export function useCardSwipe(
+  onChoose: (accepted: boolean) => Promise<boolean>,
+): CardSwipe {
   const { haptics } = useServices();
   const windowWidth = useWindowDimensions().width;
   const isCommittingRef = useRef(false);
-  const offset = useSharedValue(
-    undoneAcceptance === undefined ? 0 : getExitOffset(undoneAcceptance),
-  );
-  useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
+  const offset = useSharedValue(0);
 
   function commitChoice(accepted: boolean) {
     if (isCommittingRef.current) {
@@ -58,9 +46,11 @@ export function useCardSwipe({
     isCommittingRef.current = true;
     haptics.playFeedback('light');
     offset.set(
-      withTiming(getExitOffset(accepted), { duration: motion.collapseMs }),
+      withTiming(accepted ? EXIT_FRACTION : -EXIT_FRACTION, {
+        duration: motion.collapseMs,
+      }),
     );
-    // The delay also keeps a double tap from answering for the next player.
+
     setTimeout(async () => {
       if (!(await onChoose(accepted))) {
         isCommittingRef.current = false;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import {
   findUndoIndex,
@@ -15,14 +15,13 @@ import { useVerifyTitle } from '../../hooks/useVerifyTitle';
 import { dispatchMovieNightAction } from '../../store/movieNight/movieNightGame';
 import { useSession } from '../../store/session/useSession';
 import { reportSaveFailure } from '../../store/toast';
-import type { MovieNight, MovieNightChoice } from '../../types/movieNight';
+import type { MovieNight } from '../../types/movieNight';
 
 export interface MovieNightControl {
   /** `null` while the dealt titles load from the cache. */
   stage: MovieNightStage | null;
   findTitle: ListTitles['findTitle'];
-  /** The choice that the last action removed, so that its card can slide back. */
-  undoneChoice: MovieNightChoice | null;
+
   /** Resolves to whether the action was saved. */
   dispatchAction: (action: MovieNightAction) => Promise<boolean>;
   /** Absent when there is no choice to undo. */
@@ -32,9 +31,7 @@ export interface MovieNightControl {
 export function useMovieNight(game: MovieNight): MovieNightControl {
   const session = useSession();
   const verifyTitle = useVerifyTitle();
-  const [undoneChoice, setUndoneChoice] = useState<MovieNightChoice | null>(
-    null,
-  );
+
   const dealtIds = useMemo(() => new Set(game.batches.flat()), [game.batches]);
   const { findTitle, absence } = useListTitles(
     dealtIds,
@@ -47,9 +44,6 @@ export function useMovieNight(game: MovieNight): MovieNightControl {
   }
 
   function dispatchAction(action: MovieNightAction): Promise<boolean> {
-    setUndoneChoice(
-      action.type === 'undo' ? game.choices[action.choiceIndex]! : null,
-    );
     return reportSaveFailure(
       session,
       dispatchMovieNightAction(session, action),
@@ -60,7 +54,7 @@ export function useMovieNight(game: MovieNight): MovieNightControl {
   return {
     stage: absence === 'loading' ? null : getMovieNightStage(game, isEligible),
     findTitle,
-    undoneChoice,
+
     dispatchAction,
     undoChoice:
       choiceIndex === null

@@ -7,8 +7,8 @@ import { useSearchTitles } from '../../api/search';
 import { spacing } from '../../constants/theme';
 import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
-import { AppText } from '../common/AppText';
 import { RetryRow } from '../common/RetryRow';
+import { StatusText } from '../common/StatusText';
 import { PosterGrid } from '../title/PosterGrid';
 import { PosterGridSkeleton } from '../title/PosterGridSkeleton';
 import { LikePoster } from './LikePoster';
@@ -50,14 +50,9 @@ export function LikeGrid({ searchText, region, header }: LikeGridProps) {
       return <PosterGridSkeleton rowCount={3} style={styles.skeleton} />;
     }
     return titles.length > 0 ? undefined : (
-      <AppText
-        role="status"
-        color="textSecondary"
-        align="center"
-        style={styles.empty}
-      >
+      <StatusText align="center" style={styles.empty}>
         Nothing by that name. Check the spelling, or try another favourite.
-      </AppText>
+      </StatusText>
     );
   }
 

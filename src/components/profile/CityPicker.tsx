@@ -1,9 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useCitySearch } from '../../api/cities';
+import type { CitySearch } from '../../api/cities';
 import { sizes, spacing } from '../../constants/theme';
 import type { City } from '../../types/city';
 import { AppText } from '../common/AppText';
@@ -12,11 +11,12 @@ import { OptionRow } from '../common/OptionRow';
 import { RetryRow } from '../common/RetryRow';
 import { SearchField } from '../common/SearchField';
 import { SettingsGroup } from '../common/SettingsGroup';
+import { StatusText } from '../common/StatusText';
 import { WeatherPreview } from './WeatherPreview';
 
 interface CityPickerProps {
   city: City | null;
-  region: string;
+  search: CitySearch;
   onChange: (city: City) => void;
 }
 
@@ -24,10 +24,8 @@ function getCityKey({ name, latitude, longitude }: City): string {
   return `${name}/${latitude}/${longitude}`;
 }
 
-export function CityPicker({ city, region, onChange }: CityPickerProps) {
-  const [text, setText] = useState('');
-  const { cities, isError, refetch } = useCitySearch(text, region);
-  const isSearching = text.trim() !== '';
+export function CityPicker({ city, search, onChange }: CityPickerProps) {
+  const { text, setText, cities, isSearching, isError, refetch } = search;
   const selectedCities = city ? [city] : [];
   const listedCities = isSearching ? (cities ?? []) : selectedCities;
 
@@ -44,15 +42,18 @@ export function CityPicker({ city, region, onChange }: CityPickerProps) {
         placeholder="Type your city"
         value={text}
         onChangeText={setText}
+        onSubmitEditing={() =>
+          isSearching && cities?.[0] && selectCity(cities[0])
+        }
         maxLength={80}
       />
       {isError && (
         <RetryRow title="Couldn’t open the city list" onRetry={refetch} />
       )}
       {isSearching && cities?.length === 0 && (
-        <AppText role="status" color="textSecondary">
+        <StatusText>
           No match. Try the nearest town of 15,000 people or more.
-        </AppText>
+        </StatusText>
       )}
       {listedCities.length > 0 && (
         <SettingsGroup>

@@ -95,7 +95,9 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
             width={itemWidth}
             isSelected={selection.platformIds.includes(platform.id)}
             onPress={() =>
-              onChange(current => togglePlatform(current, platform.id))
+              onChange(current =>
+                togglePlatform(current, platform.id, platforms),
+              )
             }
           />
         ))}

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
 
+import { useRegionHasOffers } from '../../api/browse';
 import { hasAnyPlatform } from '../../domain/catalogue/offers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { StateView } from '../common/StateView';
@@ -12,7 +14,18 @@ export function ChoosePlatformsView() {
     onPress: () => navigation.navigate('Platforms'),
   };
 
-  return hasAnyPlatform(useViewerAccess()) ? (
+  const hasPlatform = hasAnyPlatform(useViewerAccess());
+  if (!useRegionHasOffers()) {
+    return (
+      <StateView
+        illustration={Globe}
+        title="Nothing listed here yet"
+        message="Our catalogue has no streaming offers for your region so far. You can still search, and keep your lists."
+        action={{ ...action, label: 'Change region' }}
+      />
+    );
+  }
+  return hasPlatform ? (
     <StateView
       illustration={['casablanca', 'whiplash', 'alien']}
       title="Nothing new to suggest"

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { loadNextPage, type PagedTitlesQuery } from '../../api/pagination';
 import { spacing } from '../../constants/theme';
+import { isNotFoundError } from '../../services/http/client';
 import type { Title } from '../../types/catalogue';
 import { ErrorView } from '../common/ErrorView';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -39,7 +40,11 @@ export function PagedPosterGrid({
   if (query.isPending) {
     return <PosterGridSkeleton style={styles.skeleton} />;
   }
-  if (query.isLoadingError) {
+  const hasFailed =
+    query.isError &&
+    !query.isFetchNextPageError &&
+    !isNotFoundError(query.error);
+  if (hasFailed && titles.length === 0) {
     return <ErrorView onRetry={query.refetch} />;
   }
   if (titles.length === 0 && !query.hasNextPage) {
@@ -47,7 +52,7 @@ export function PagedPosterGrid({
   }
   return (
     <>
-      {query.isRefetchError && (
+      {hasFailed && (
         <OfflineBanner
           isRetrying={query.isFetching}
           onRetry={query.refetch}

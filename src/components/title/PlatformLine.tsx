@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useBundleName } from '../../hooks/useBundleName';
+import { useNoOfferLabel } from '../../hooks/useIsAvailabilityKnown';
 import { usePlayableOffer } from '../../hooks/usePlayableOffer';
 import type { Title } from '../../types/catalogue';
 import { AppText } from '../common/AppText';
@@ -15,16 +16,17 @@ interface PlatformLineProps {
   children?: ReactNode;
 }
 
-/** The platform on which the viewer can play `title`, or "Not on your platforms". */
+/** The platform on which the viewer can play `title`, or why there is none. */
 export function PlatformLine({ title, style, children }: PlatformLineProps) {
   const { offer, platform } = usePlayableOffer(title);
   const bundleName = useBundleName(offer);
+  const noOfferLabel = useNoOfferLabel(title);
 
   return (
     <View style={[styles.line, style]}>
       {!offer && (
         <AppText variant="caption" color="textTertiary" style={styles.text}>
-          Not on your platforms
+          {noOfferLabel}
         </AppText>
       )}
       {platform && (

@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useSimilarTitles } from '../../api/titles';
 import { spacing } from '../../constants/theme';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
+import { isNotFoundError } from '../../services/http/client';
 import { LoadingView } from '../common/LoadingView';
 import { RetryRow } from '../common/RetryRow';
 import { PosterRail } from '../title/PosterRail';
 import { PosterRailSkeleton } from '../title/PosterRailSkeleton';
 
 export function SimilarTitles({ titleId }: { titleId: string }) {
-  const { data, isLoading, isLoadingError, refetch } =
+  const { data, error, isLoading, isLoadingError, refetch } =
     useSimilarTitles(titleId);
   const verifyTitle = useVerifyTitle();
   const titles = useMemo(
@@ -25,7 +26,7 @@ export function SimilarTitles({ titleId }: { titleId: string }) {
       </LoadingView>
     );
   }
-  if (isLoadingError) {
+  if (isLoadingError && !isNotFoundError(error)) {
     return (
       <RetryRow
         title="Similar titles didn’t load"

@@ -9,7 +9,6 @@ import { spacing } from '../../constants/theme';
 import { getPlatformOffers } from '../../domain/catalogue/titleOffers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { Title } from '../../types/catalogue';
-import { ArrivalAlertButton } from '../alerts/ArrivalAlertButton';
 import { AppText } from '../common/AppText';
 import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
@@ -69,10 +68,7 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
             {isPlayable ? (
               <WatchButton title={title} />
             ) : (
-              <>
-                <UnavailableNotice offers={offers} />
-                <ArrivalAlertButton title={title} />
-              </>
+              <UnavailableNotice title={title} offers={offers} />
             )}
             <LibraryButtons title={title} />
             <JournalCard title={title} />

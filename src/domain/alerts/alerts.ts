@@ -23,12 +23,18 @@ export interface Alert {
   leavingOn: string | null;
 }
 
+type AccessTuple = [
+  region: string,
+  platformIds: string[],
+  bundleRoute: boolean,
+];
+
 function getAccessKey(access: ViewerAccess): string {
   return JSON.stringify([
     access.region,
     [...access.platformIds].sort(),
     access.bundleRoute,
-  ]);
+  ] satisfies AccessTuple);
 }
 
 function getWarningDate(title: Title, access: ViewerAccess): string | null {
@@ -48,8 +54,8 @@ function getCurrentState(title: Title, access: ViewerAccess): AlertState {
 }
 
 /**
- * Returns the state that later offers are compared with. It starts again from
- * `title` when the viewer's platforms or region change, so that raises no alert.
+ * Returns the state that later offers are compared with.  A change of
+ * platforms or region raises no alert, and hides none that it did not cause.
  */
 export function getBaselineState(
   stored: AlertState | undefined,
@@ -60,7 +66,22 @@ export function getBaselineState(
   if (!stored) {
     return { ...current, isWarned: false };
   }
-  return stored.accessKey === current.accessKey ? stored : current;
+  if (stored.accessKey === current.accessKey) {
+    return stored;
+  }
+  const [region, platformIds, bundleRoute] = JSON.parse(
+    stored.accessKey,
+  ) as AccessTuple;
+  const previous = getCurrentState(title, {
+    ...access,
+    platformIds,
+    bundleRoute,
+  });
+  const isUnaffected =
+    region === access.region &&
+    previous.isAvailable === current.isAvailable &&
+    previous.isWarned === current.isWarned;
+  return isUnaffected ? { ...stored, accessKey: current.accessKey } : current;
 }
 
 function getAlertKind(
@@ -82,9 +103,6 @@ export function evaluateAlert(
   const state = getCurrentState(title, access);
   const kind = getAlertKind(getBaselineState(stored, title, access), state);
   const leavingOn = getWarningDate(title, access);
-  const offer = getPlayableOffers(title, access).find(
-    candidate => leavingOn === null || candidate.leavingOn === leavingOn,
-  );
-  const platformId = offer?.platformId ?? null;
+  const platformId = getPlayableOffers(title, access)[0]?.platformId ?? null;
   return { state, alert: kind && { kind, title, platformId, leavingOn } };
 }

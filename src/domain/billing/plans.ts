@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../../constants/time';
+import { toCalendarDate } from '../../utils/calendarDate';
 import type { Entitlement, PlanId } from './entitlement';
 
 export type TrialPeriod = { count: number; unit: 'day' | 'month' | 'year' };
@@ -52,4 +53,14 @@ export function formatYearlyPricePerMonth(yearlyPlan: Plan): string {
     style: 'currency',
     currency: yearlyPlan.currencyCode,
   }).format(yearlyPlan.price / MONTHS_PER_YEAR);
+}
+
+export function getTrialEndDate(
+  { count, unit }: TrialPeriod,
+  start: Date,
+): string {
+  const year = start.getFullYear() + (unit === 'year' ? count : 0);
+  const month = start.getMonth() + (unit === 'month' ? count : 0);
+  const day = start.getDate() + (unit === 'day' ? count : 0);
+  return toCalendarDate(new Date(year, month, day));
 }

@@ -19,8 +19,7 @@ export function getImminentLeavingDate(
   title: Title,
   access: ViewerAccess,
 ): string | null {
-  const dates = getPlayableOffers(title, access).map(offer => offer.leavingOn);
-  const lastDate = dates.includes(null) ? null : dates.sort().at(-1);
+  const lastDate = getPlayableOffers(title, access)[0]?.leavingOn;
   return lastDate &&
     countDaysBetween(access.date, lastDate) <= LEAVING_SOON_DAYS
     ? lastDate
@@ -34,24 +33,26 @@ export function formatLeavingDate(leavingOn: string, today: string): string {
   );
 }
 
-/**
- * A title arrives with its first playable offer and leaves with its last. The
- * date shown is that of the offer whose platform is named beside the badge.
- */
+/** True when every playable offer is new, so the viewer could not play `title` before. */
+export function isNewArrival(title: Title, access: ViewerAccess): boolean {
+  const offers = getPlayableOffers(title, access);
+  return (
+    offers.length > 0 && offers.every(offer => isOfferNew(offer, access.date))
+  );
+}
+
 export function getAvailabilityBadge(
   title: Title,
   access: ViewerAccess,
 ): AvailabilityBadge | null {
-  const offers = getPlayableOffers(title, access);
-  const [namedOffer] = offers;
-  if (!namedOffer) {
-    return null;
+  const leavingOn = getImminentLeavingDate(title, access);
+  if (leavingOn) {
+    return {
+      label: `Leaves ${formatLeavingDate(leavingOn, access.date)}`,
+      tone: 'warning',
+    };
   }
-  if (namedOffer.leavingOn && getImminentLeavingDate(title, access)) {
-    const date = formatLeavingDate(namedOffer.leavingOn, access.date);
-    return { label: `Leaves ${date}`, tone: 'warning' };
-  }
-  return offers.every(offer => isOfferNew(offer, access.date))
+  return isNewArrival(title, access)
     ? { label: 'Just arrived', tone: 'success' }
     : null;
 }

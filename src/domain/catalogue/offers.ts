@@ -29,7 +29,11 @@ export function isOfferViaBundle(
   );
 }
 
-/** Returns the offers that the viewer can play, direct ones before bundled ones. */
+function getEndDate({ leavingOn }: Availability): string {
+  return leavingOn ?? '9999-12-31';
+}
+
+/** Returns the offers that the viewer can play: the last to end first, then direct before bundled. */
 export function getPlayableOffers(
   title: Title,
   access: ViewerAccess,
@@ -40,7 +44,9 @@ export function getPlayableOffers(
   return [
     ...offers.filter(offer => access.platformIds.includes(offer.platformId)),
     ...offers.filter(offer => isOfferViaBundle(offer, access)),
-  ];
+  ].sort((first, second) =>
+    getEndDate(second).localeCompare(getEndDate(first)),
+  );
 }
 
 export function hasPlayableOffer(title: Title, access: ViewerAccess): boolean {

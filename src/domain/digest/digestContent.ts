@@ -17,6 +17,7 @@ function convertSection(section: Digest['story']): DigestSection | null {
 export function convertDigest(digest: Digest): DigestEntry {
   return {
     date: digest.date,
+
     picks: digest.picks.map(({ title, reason }) => ({
       titleId: title.id,
       reason,
@@ -33,9 +34,12 @@ export function getDigestTitles(digest: Digest): Title[] {
 }
 
 export function getEntryTitleIds(entry: DigestEntry): string[] {
-  return [...entry.picks, entry.anniversary, entry.story].flatMap(
-    part => part?.titleId ?? [],
-  );
+  return [
+    ...entry.picks,
+    entry.shownPick,
+    entry.anniversary,
+    entry.story,
+  ].flatMap(part => part?.titleId ?? []);
 }
 
 /** Returns the pick, or else its first alternate that is cached and passes `isVerified`. */

@@ -3,14 +3,18 @@ import type { Profile } from '../../types/records';
 
 export type PlatformSelection = Pick<
   Profile,
-  'region' | 'platformIds' | 'bundleRoute'
+  'region' | 'platformIds' | 'bundleRoute' | 'regionSelections'
 >;
 
+/** Also deselects ids that are not among `platforms`, since the viewer cannot see those. */
 export function togglePlatform(
   selection: PlatformSelection,
   platformId: string,
+  platforms: readonly Platform[],
 ): PlatformSelection {
-  const { platformIds } = selection;
+  const platformIds = selection.platformIds.filter(id =>
+    platforms.some(platform => platform.id === id),
+  );
   return {
     ...selection,
     platformIds: platformIds.includes(platformId)
@@ -19,18 +23,32 @@ export function togglePlatform(
   };
 }
 
-/** Deselects the `platforms` that do not operate in `region`. A bundle belongs to one region. */
+/**
+ * Restores the choice last made in `region`. Without one, it keeps the selected
+ * `platforms` that operate there. A bundle belongs to one region.
+ */
 export function changeRegion(
-  selection: PlatformSelection,
+  {
+    region: previousRegion,
+    platformIds,
+    bundleRoute,
+    regionSelections,
+  }: PlatformSelection,
   region: string,
   platforms: readonly Platform[],
 ): PlatformSelection {
-  const absentIds = platforms
-    .filter(platform => !platform.regions.includes(region))
-    .map(platform => platform.id);
+  const { [region]: saved, ...otherSelections } = {
+    ...regionSelections,
+    [previousRegion]: { platformIds, bundleRoute },
+  };
+  const sharedIds = platformIds.filter(id =>
+    platforms.some(
+      platform => platform.id === id && platform.regions.includes(region),
+    ),
+  );
   return {
     region,
-    platformIds: selection.platformIds.filter(id => !absentIds.includes(id)),
-    bundleRoute: selection.bundleRoute && region === selection.region,
+    ...(saved ?? { platformIds: sharedIds, bundleRoute: false }),
+    regionSelections: otherSelections,
   };
 }

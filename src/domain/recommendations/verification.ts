@@ -22,3 +22,12 @@ export function verifyTitle(
     hasPlayableOffer(title, criteria.access)
   );
 }
+
+const MIN_LIKED_STARS = 4;
+
+export function isTitleLiked(
+  titleId: string,
+  watched: Library['watched'],
+): boolean {
+  return (watched.get(titleId)?.stars ?? 0) >= MIN_LIKED_STARS;
+}

@@ -1,3 +1,4 @@
+import { indexCities, searchCities } from '../../domain/profile/citySearch';
 import { bundledCityDirectory } from './bundledCityDirectory';
 
 jest.mock('expo-asset', () => ({
@@ -24,5 +25,24 @@ test('reads a city from the bundled table', async () => {
     countryCode: 'GB',
     latitude: 53.48,
     longitude: -2.24,
+    aliases: expect.arrayContaining(['mancunium']),
+  });
+});
+
+test.each([
+  ['München', 'Munich', 'DE'],
+  ['Roma', 'Rome', 'IT'],
+  ['Bangalore', 'Bengaluru', 'IN'],
+  ['London, UK', 'London', 'GB'],
+  ['new york, ny', 'New York City', 'US'],
+  ['Wien', 'Vienna', 'AT'],
+  ['bombay india', 'Mumbai', 'IN'],
+  ['Paris, TX', 'Paris', 'US'],
+])('lists the right city first for "%s"', async (text, name, countryCode) => {
+  const index = indexCities(await bundledCityDirectory.loadCities());
+
+  expect(searchCities(index, text, 'CA')[0]).toMatchObject({
+    name,
+    countryCode,
   });
 });

@@ -1,6 +1,6 @@
-import type { City } from '../../types/city';
+import type { ListedCity } from '../../types/city';
 
 export interface CityDirectory {
   /** Returns every city, the most populous first. */
-  loadCities(): Promise<City[]>;
+  loadCities(): Promise<ListedCity[]>;
 }

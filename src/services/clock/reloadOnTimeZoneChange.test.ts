@@ -7,12 +7,14 @@ import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
 
+const isDeferred = jest.fn();
 let unsubscribe;
 
 beforeEach(() => {
   reloadAppAsync.mockClear();
   getTimeZone.mockReturnValue('Europe/London');
-  unsubscribe = reloadOnTimeZoneChange();
+  isDeferred.mockReturnValue(false);
+  unsubscribe = reloadOnTimeZoneChange(isDeferred);
   focusManager.setFocused(false);
 });
 
@@ -27,6 +29,15 @@ test('reloads on entering the foreground in another time zone', () => {
 });
 
 test('keeps running on entering the foreground in the same time zone', () => {
+  focusManager.setFocused(true);
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});
+
+test('does not reload over unsaved input', () => {
+  getTimeZone.mockReturnValue('Asia/Tokyo');
+  isDeferred.mockReturnValue(true);
+
   focusManager.setFocused(true);
 
   expect(reloadAppAsync).not.toHaveBeenCalled();

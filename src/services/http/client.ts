@@ -5,6 +5,7 @@ import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 const HTTP_NOT_FOUND = 404;
+const HTTP_TOO_MANY_REQUESTS = 429;
 
 export type ApiClient = Client<paths>;
 
@@ -18,6 +19,11 @@ export class ApiError extends Error {
 
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === HTTP_NOT_FOUND;
+}
+
+/** True for a status that a repeat of the same request would get again. */
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status < HTTP_TOO_MANY_REQUESTS;
 }
 
 export function createApiClient(serverUrl: string): ApiClient {

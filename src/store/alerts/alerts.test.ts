@@ -226,3 +226,16 @@ test('sums up the changes beyond the first four', async () => {
     },
   ]);
 });
+
+test('notifies of an arrival although an unrelated platform was added since', async () => {
+  const app = await createViewer([]);
+  app.setOffers([buildOffer()]);
+  await app.session.titleRepository.refreshTitles(['alien'], 'GB', 0);
+  await updateProfile(app.session, () => ({
+    platformIds: ['netflix', 'prime-video'],
+  }));
+
+  await app.runTask();
+
+  expect(app.getHeadlines()).toEqual(['Alien has arrived']);
+});

@@ -8,3 +8,10 @@ export const hasSentMessageSetting: Setting<boolean> = {
   schema: v.boolean(),
   defaultValue: false,
 };
+
+/** Unsent text by conversation id. */
+export const draftsSetting: Setting<Record<string, string>> = {
+  key: 'viewer.drafts',
+  schema: v.record(v.string(), v.string()),
+  defaultValue: {},
+};

@@ -232,7 +232,7 @@ describe('failures', () => {
 
     const restarted = await loadViewerSession({ ...services });
 
-    expect(restarted.assistant.sendingMessageIds.getState()).toEqual({});
+    expect(restarted.sendingMessageIds.getState()).toEqual({});
     expect(await selectConversation(restarted.database, id)).toMatchObject({
       messages: [{ text: 'Anything', status: 'failed' }],
     });

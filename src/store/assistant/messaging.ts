@@ -105,7 +105,7 @@ async function deliverMessage(
   weather: string | null,
   storeMessage: () => Promise<void>,
 ): Promise<void> {
-  const sendingIds = session.assistant.sendingMessageIds;
+  const sendingIds = session.sendingMessageIds;
   if (sendingIds.getState()[conversationId]) {
     return;
   }

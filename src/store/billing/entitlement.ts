@@ -1,14 +1,16 @@
+import { DAY_MS } from '../../constants/time';
 import {
   isEntitled,
   type Entitlement,
   type PlanId,
 } from '../../domain/billing/entitlement';
+import { getTrialEndDate, type TrialPeriod } from '../../domain/billing/plans';
 import type {
   PurchaseResult,
   RestoreResult,
 } from '../../services/billing/billing';
 import type { ViewerSession } from '../session/viewerSession';
-import { entitlementSetting } from './billingSettings';
+import { entitlementSetting, lastPurchaseSetting } from './billingSettings';
 
 /** Numbers the store's answers, so that a slow one never replaces a later one. */
 export interface BillingState {
@@ -46,6 +48,21 @@ export function isPremiumActive({
   );
 }
 
+/** Google Play cancels an unpaid purchase after three days, and neither store reports a declined one. */
+const MAX_PENDING_PURCHASE_MS = 3 * DAY_MS;
+
+export function hasPendingPurchase({
+  settings,
+  services,
+}: ViewerSession): boolean {
+  const purchase = settings.getValue(lastPurchaseSetting);
+  return (
+    purchase?.isPending === true &&
+    services.clock.getNow().getTime() - purchase.startedAt <
+      MAX_PENDING_PURCHASE_MS
+  );
+}
+
 /** Caches the store's answer. Never rejects: without an answer, the cache stands. */
 export async function refreshEntitlement(
   session: ViewerSession,
@@ -61,10 +78,19 @@ export async function refreshEntitlement(
 export async function purchasePlan(
   session: ViewerSession,
   planId: PlanId,
+  trialPeriod: TrialPeriod | null = null,
 ): Promise<PurchaseResult> {
   const result = await session.services.billing.purchasePlan(planId);
+  const now = session.services.clock.getNow();
   if (result.status === 'purchased') {
     await saveEntitlement(session, result.entitlement);
+  }
+  if (result.status === 'purchased' || result.status === 'pending') {
+    await session.settings.setValue(lastPurchaseSetting, {
+      startedAt: now.getTime(),
+      isPending: result.status === 'pending',
+      trialEndsOn: trialPeriod && getTrialEndDate(trialPeriod, now),
+    });
   }
   return result;
 }

@@ -32,6 +32,8 @@ export interface TitleRepository {
     region: string,
     maxAgeMs?: number,
   ): Promise<Title[]>;
+  /** Makes every title fetched so far older than any `maxAgeMs`. */
+  expireTitles(): void;
   /** Fetches and saves one title's details. Rejects with a 404 `ApiError` only if the title is not stored either. */
   fetchTitle(titleId: string, region: string): Promise<Title>;
 }
@@ -41,6 +43,8 @@ export function createTitleRepository(
   { catalogue, clock }: Services,
 ): TitleRepository {
   const state = createStore<CachedTitles>(() => new Map());
+
+  let expiredAt = 0;
 
   function findTitle(titleId: string): Title | undefined {
     return state.getState().get(titleId)?.title;
@@ -92,7 +96,11 @@ export function createTitleRepository(
       if (!cached || maxAgeMs === undefined) {
         return !cached;
       }
-      return cached.region !== region || now - cached.fetchedAt >= maxAgeMs;
+      return (
+        cached.region !== region ||
+        cached.fetchedAt <= expiredAt ||
+        now - cached.fetchedAt >= maxAgeMs
+      );
     });
     if (staleIds.length > 0) {
       const titles = await catalogue.getTitlesByIds(staleIds, region);
@@ -137,5 +145,8 @@ export function createTitleRepository(
     loadTitles,
     refreshTitles,
     fetchTitle,
+    expireTitles() {
+      expiredAt = clock.getNow().getTime();
+    },
   };
 }

@@ -1,4 +1,8 @@
-import { selectDigests, upsertDigests } from '../../database/digests';
+import {
+  patchDigest,
+  selectDigests,
+  upsertDigests,
+} from '../../database/digests';
 import {
   convertDigest,
   findVerifiedPick,
@@ -70,13 +74,13 @@ async function fetchDigests(
   return digests.map(convertDigest);
 }
 
-async function saveDigests(
+export async function updateDigest(
   session: ViewerSession,
-  entries: readonly DigestEntry[],
-  requestKey: string,
+  date: string,
+  fields: Partial<DigestEntry>,
 ): Promise<void> {
-  await upsertDigests(session.database, entries, requestKey);
-  void invalidateSource(session.queryClient, 'digests');
+  await patchDigest(session.database, date, fields);
+  await invalidateSource(session.queryClient, 'digests');
 }
 
 /** Fetches today's digest and the scheduled ones, where they are absent or were chosen for another taste. */
@@ -90,16 +94,19 @@ export function fetchUpcomingDigests(session: ViewerSession): Promise<void> {
     const keptDigests = (await selectDigests(session.database)).filter(
       digest => digest.date <= today || digest.requestKey === requestKey,
     );
-    const dates = [...new Set([today, ...getScheduledDates(session)])].filter(
+    const scheduledDates = getScheduledDates(session);
+    const dates = [...new Set([today, ...scheduledDates])].filter(
       date => !keptDigests.some(digest => digest.date === date),
     );
     if (dates.length > 0) {
       const request = await buildDigestRequest(session, dates, keptDigests);
-      await saveDigests(
-        session,
-        await fetchDigests(session, request),
-        requestKey,
+      const entries = (await fetchDigests(session, request)).map(entry =>
+        scheduledDates.includes(entry.date)
+          ? entry
+          : { ...entry, isUnlisted: true },
       );
+      await upsertDigests(session.database, entries, requestKey);
+      void invalidateSource(session.queryClient, 'digests');
     }
   });
 }
@@ -107,7 +114,7 @@ export function fetchUpcomingDigests(session: ViewerSession): Promise<void> {
 /** Gives `digest` new picks that are playable today, and keeps its other sections. */
 export function replaceDigestPicks(
   session: ViewerSession,
-  { date, anniversary, story, requestKey }: StoredDigest,
+  { date }: StoredDigest,
 ): Promise<void> {
   return session.digest.contentMutex.runExclusive(async () => {
     const request = await buildDigestRequest(
@@ -117,8 +124,7 @@ export function replaceDigestPicks(
     );
     const [{ picks } = { picks: [] }] = await fetchDigests(session, request);
     if (picks.length > 0) {
-      const entry = { date, picks, anniversary, story };
-      await saveDigests(session, [entry], requestKey);
+      await updateDigest(session, date, { picks });
     }
   });
 }
@@ -154,5 +160,10 @@ export async function loadDigestHistory(
   await session.titleRepository.loadTitles(
     digests.flatMap(({ anniversary }) => anniversary?.titleId ?? []),
   );
-  return digests.reverse();
+  return digests
+    .filter(
+      ({ date, delivery, isUnlisted }) =>
+        date === today || delivery || !isUnlisted,
+    )
+    .reverse();
 }

@@ -2,9 +2,9 @@ import { buildTitle } from '../../../test/builders';
 import { createTestSession } from '../../../test/createTestSession';
 import { buildWatchedChange } from '../../../test/libraryChanges';
 import {
+  createRandomGame,
   dealNextBatch,
   dispatchMovieNightAction,
-  startMovieNight,
 } from './movieNightGame';
 import { movieNightSetting } from './movieNightSettings';
 
@@ -20,7 +20,10 @@ async function startGame(options = {}) {
     titles: TITLES,
     ...options,
   });
-  await startMovieNight(session, ['Maya', 'Sam']);
+  await session.settings.setValue(
+    movieNightSetting,
+    createRandomGame(['Maya', 'Sam']),
+  );
   const getGame = () => session.settings.getValue(movieNightSetting);
   const dealBatch = () => dealNextBatch(session, getGame());
   return { session, services, getGame, dealBatch };
@@ -70,8 +73,11 @@ test('deals a batch once when two requests overlap', async () => {
 
 test('does not deal an earlier game’s batch into a new game', async () => {
   const { session, getGame } = await startGame();
-  const earlierGame = getGame();
-  await startMovieNight(session, ['Maya', 'Sam']);
-  await dealNextBatch(session, earlierGame);
+  const earlierDeal = dealNextBatch(session, getGame());
+  await session.settings.setValue(
+    movieNightSetting,
+    createRandomGame(['Maya', 'Sam']),
+  );
+  await earlierDeal;
   expect(getGame().batches).toEqual([]);
 });

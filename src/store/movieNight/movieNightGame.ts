@@ -17,16 +17,11 @@ import { fetchSuggestions } from '../recommendations/fetchSuggestions';
 import type { ViewerSession } from '../session/viewerSession';
 import { movieNightSetting } from './movieNightSettings';
 
-/** Replaces the saved game. The random seed gives each game its own order. */
-export function startMovieNight(
-  session: ViewerSession,
+/** Returns an unsaved game, which replaces the saved one with its first deal. The seed gives it its own order. */
+export function createRandomGame(
   playerNames: MovieNight['playerNames'],
-): Promise<void> {
-  const seed = getRandomValues(new Uint32Array(1))[0]!;
-  return session.settings.setValue(
-    movieNightSetting,
-    createMovieNight(playerNames, seed),
-  );
+): MovieNight {
+  return createMovieNight(playerNames, getRandomValues(new Uint32Array(1))[0]!);
 }
 
 /** Saves the result of `action` before the screen shows it. */
@@ -97,6 +92,7 @@ export async function dealNextBatch(
   session: ViewerSession,
   game: MovieNight,
 ): Promise<number> {
+  const initialGame = session.settings.getValue(movieNightSetting);
   const titles = orderByAcceptances(await getCandidates(session, game), [
     await loadAcceptedTitles(session, game, 0),
     await loadAcceptedTitles(session, game, 1),
@@ -110,20 +106,15 @@ export async function dealNextBatch(
     titleIds: titleIds.slice(0, BATCH_SIZE),
     reserveTitleIds: titleIds.slice(BATCH_SIZE),
   };
-  // During the request, the game may have been replaced, or this batch dealt.
-  const isAwaitingBatch = (current: MovieNight | null): boolean =>
-    current?.seed === game.seed &&
-    current.batches.length === game.batches.length;
-  if (isAwaitingBatch(session.settings.getValue(movieNightSetting))) {
-    await session.titleRepository.saveTitles(
-      titles,
-      getProfile(session).region,
-    );
-    await session.settings.updateValue(movieNightSetting, current =>
-      current && isAwaitingBatch(current)
-        ? reduceMovieNight(current, action)
-        : current,
-    );
-  }
+  await session.titleRepository.saveTitles(titles, getProfile(session).region);
+  await session.settings.updateValue(movieNightSetting, saved => {
+    // During the request, this batch may have been dealt or the game replaced.
+    const isDue =
+      saved?.seed === initialGame?.seed &&
+      saved?.batches.length === initialGame?.batches.length;
+    return isDue
+      ? reduceMovieNight(saved?.seed === game.seed ? saved : game, action)
+      : saved;
+  });
   return action.titleIds.length;
 }

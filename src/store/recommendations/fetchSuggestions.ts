@@ -32,7 +32,7 @@ export async function fetchSuggestions(
 
   const suggestions = await requestWithout([]);
   const unwatched = suggestions.filter(({ title }) => !watched.has(title.id));
-  const isCrowdedOut =
+  const hasTooFewUnwatched =
     unwatched.length < Math.min(suggestions.length, MIN_UNWATCHED_COUNT);
-  return isCrowdedOut ? requestWithout([...watched.keys()]) : suggestions;
+  return hasTooFewUnwatched ? requestWithout([...watched.keys()]) : suggestions;
 }

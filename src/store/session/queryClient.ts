@@ -34,6 +34,10 @@ export function getPersistedOptions(...sources: QuerySource[]) {
   return { meta: { sources, isPersisted: true }, gcTime: Infinity };
 }
 
+export function hasSource(query: Query, source: QuerySource): boolean {
+  return query.meta?.sources?.includes(source) ?? false;
+}
+
 /** Marks the queries that list `source` in `meta.sources` as stale, and by default refetches the mounted ones. */
 export function invalidateSource(
   queryClient: QueryClient,
@@ -41,7 +45,7 @@ export function invalidateSource(
   refetchType: 'active' | 'none' = 'active',
 ): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: query => query.meta?.sources?.includes(source) ?? false,
+    predicate: query => hasSource(query, source),
     refetchType,
   });
 }

@@ -5,9 +5,10 @@ import {
   createTestSession,
   loadViewerSession,
 } from '../../../test/createTestSession';
+import { draftsSetting } from '../assistant/assistantSettings';
+import { saveDraft } from '../assistant/conversationEdits';
 import { startConversation } from '../assistant/messaging';
-import { dealNextBatch, startMovieNight } from '../movieNight/movieNightGame';
-import { movieNightSetting } from '../movieNight/movieNightSettings';
+import { createRandomGame, dealNextBatch } from '../movieNight/movieNightGame';
 import { eraseAllData } from './sessionManager';
 import { SessionEndedError } from './sessionScope';
 
@@ -23,11 +24,12 @@ function respondAfterErase(session, response) {
 
 test('forgets unsent messages', async () => {
   const { session, services } = await createTestSession();
-  session.assistant.drafts.set('conversation-id', 'Unsent text');
+  await saveDraft(session, 'conversation-id', 'Unsent text');
 
   await eraseAllData(session);
 
-  expect((await loadViewerSession(services)).assistant.drafts.size).toBe(0);
+  const { settings } = await loadViewerSession(services);
+  expect(settings.getValue(draftsSetting)).toEqual({});
 });
 
 test('caches no title from a late batch response', async () => {
@@ -46,9 +48,10 @@ test('caches no title from a late movie-night batch', async () => {
   services.recommendations.getMovieNightBatch = respondAfterErase(session, [
     { title: alien, reason: 'Tense.', score: 1 },
   ]);
-  await startMovieNight(session, ['Maya', 'Sam']);
 
-  await dealNextBatch(session, session.settings.getValue(movieNightSetting));
+  await expect(
+    dealNextBatch(session, createRandomGame(['Maya', 'Sam'])),
+  ).rejects.toThrow(SessionEndedError);
 
   expect(await driver.selectRows('SELECT * FROM titles')).toEqual([]);
 });
@@ -66,7 +69,7 @@ test('caches no title from a late assistant reply', async () => {
 
   const id = await startConversation(session, 'Is Alien worth it?');
   await waitFor(() =>
-    expect(session.assistant.sendingMessageIds.getState()[id]).toBeUndefined(),
+    expect(session.sendingMessageIds.getState()[id]).toBeUndefined(),
   );
 
   expect(await driver.selectRows('SELECT * FROM titles')).toEqual([]);

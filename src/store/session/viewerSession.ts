@@ -7,10 +7,6 @@ import type { Database } from '../../database/database';
 import { selectLibraryRecords } from '../../database/libraryRecords';
 import type { NotifierPermissions } from '../../services/notifier/notifier';
 import type { Services } from '../../services/services';
-import {
-  createAssistantState,
-  type AssistantState,
-} from '../assistant/assistantState';
 import { createBillingState, type BillingState } from '../billing/entitlement';
 import {
   createTitleRepository,
@@ -59,7 +55,8 @@ export interface ViewerSession extends Device {
   clockTicks: StoreApi<number>;
   permissions: StoreApi<NotifierPermissions>;
   alertMutex: Mutex;
-  assistant: AssistantState;
+  /** The id of the message that awaits a reply, by conversation id. */
+  sendingMessageIds: StoreApi<Record<string, string | undefined>>;
   billing: BillingState;
   digest: DigestState;
 }
@@ -84,13 +81,20 @@ export async function createViewerSession(
   const library = createLibraryStore(database, records, generateVersion);
 
   library.state.subscribe(syncEngine.recordLocalChange);
-  // Visible rows stay in place; each screen refetches when it next gains focus.
+  // Verification hides a newly excluded title, but only a request brings one back.
   library.state.subscribe((next, previous) => {
     if (
       next.watched !== previous.watched ||
       next.dismissed !== previous.dismissed
     ) {
-      void invalidateSource(queryClient, 'library', 'none');
+      const isTitleRestored =
+        next.watched.size < previous.watched.size ||
+        next.dismissed.size < previous.dismissed.size;
+      void invalidateSource(
+        queryClient,
+        'library',
+        isTitleRestored ? 'active' : 'none',
+      );
     }
   });
 
@@ -106,7 +110,7 @@ export async function createViewerSession(
     clockTicks: createStore(() => 0),
     permissions: createPermissionStore(),
     alertMutex: new Mutex(),
-    assistant: createAssistantState(),
+    sendingMessageIds: createStore(() => ({})),
     billing: createBillingState(),
     digest: createDigestState(),
   };

@@ -31,7 +31,7 @@ const BENEFITS = [
 ];
 
 /** On a short window the benefits shrink to one line each, to keep the plans in view. */
-export function PremiumPitch({
+export function PremiumBenefits({
   trialPeriod,
 }: {
   trialPeriod: TrialPeriod | null;

@@ -8,13 +8,13 @@ import { StateView } from '../common/StateView';
 import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
 import { CardSkeleton } from './CardSkeleton';
 
-interface BatchDealerProps {
+interface NextBatchViewProps {
   game: MovieNight;
   onNewGame: () => void;
 }
 
 /** Deals the game's next batch when mounted, and shows why if it cannot. */
-export function BatchDealer({ game, onNewGame }: BatchDealerProps) {
+export function NextBatchView({ game, onNewGame }: NextBatchViewProps) {
   const access = useViewerAccess();
   const isFirstBatch = game.batches.length === 0;
   const { mutate: dealBatch, data: dealtCount, isError } = useDealBatch();
@@ -23,7 +23,11 @@ export function BatchDealer({ game, onNewGame }: BatchDealerProps) {
   if (isError) {
     return (
       <ErrorView
-        message="We couldn’t deal the cards. Your game is saved, so try again when you’re online."
+        message={
+          isFirstBatch
+            ? 'We couldn’t deal the cards. We’ll start as soon as you’re back online.'
+            : 'We couldn’t deal more cards. Your game is saved, and carries on when you’re back online.'
+        }
         onRetry={() => dealBatch(game)}
       />
     );
