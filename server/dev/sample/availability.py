@@ -38,7 +38,12 @@ def select_licensed_title_ids(
     titles: Sequence[FeedTitle], profile: PlatformProfile, seed: str
 ) -> Iterator[str]:
     """Select from each group of kinds separately, so that chance leaves no group empty."""
-    candidates = [title for title in titles if title.language not in profile.excluded_languages]
+    candidates = [
+        title
+        for title in titles
+        if title.language not in profile.excluded_languages
+        and profile.genre in (None, *title.genres)
+    ]
     for kinds, share in (
         (("movie",), profile.film_share),
         (("series",), profile.other_share),
@@ -50,7 +55,7 @@ def select_licensed_title_ids(
 
 
 def build_streaming_offer(platform_id: str, region: str) -> FeedOffer:
-    offer_type = LICENSING.platforms[platform_id].offer_type
+    offer_type: OfferType = "free" if PLATFORMS_BY_ID[platform_id].is_free else "subscription"
     return FeedOffer(platform_id=platform_id, region=region, offer_type=offer_type)
 
 

@@ -6,7 +6,6 @@ from pathlib import Path
 from pydantic import BaseModel, ConfigDict
 
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
-from nightreel.catalogue.schemas import OfferType
 
 LICENSING_PATH = Path(__file__).with_name("licensing.toml")
 
@@ -16,7 +15,7 @@ class LicensingModel(BaseModel):
 
 
 class PlatformProfile(LicensingModel):
-    offer_type: OfferType = "subscription"
+    genre: str | None = None
     film_share: float = 0
     other_share: float = 0
     excluded_languages: tuple[str, ...] = ()

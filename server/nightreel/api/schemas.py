@@ -23,6 +23,12 @@ class ApiModel(BaseModel):
     )
 
 
+class StoredModel(ApiModel):
+    """A response that the app stores, so a field with a default may be absent from its copy."""
+
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
+
 def split_commas(value: object) -> object:
     return [part for part in value.split(",") if part] if isinstance(value, str) else value
 
@@ -37,6 +43,8 @@ PlatformIds = Annotated[list[Slug], Field(max_length=MAX_PLATFORM_COUNT)]
 RegionCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 LanguageCode = Annotated[str, StringConstraints(pattern=r"^[a-z]{2,3}$")]
 PageNumber = Annotated[int, Field(ge=1, le=MAX_PAGE)]
+Weekday = Literal["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
+Season = Literal["spring", "summer", "autumn", "winter"]
 # Bounded so that date arithmetic cannot overflow.
 CalendarDate = Annotated[
     datetime.date, Field(ge=datetime.date(1800, 1, 1), le=datetime.date(2999, 12, 31))
@@ -53,8 +61,8 @@ class ViewerContext(ApiModel):
     region: RegionCode
     bundle_route: bool
     date: CalendarDate
-    weekday: Literal["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-    season: Literal["spring", "summer", "autumn", "winter"]
+    weekday: Weekday
+    season: Season
     weather: str | None = Field(default=None, max_length=100)
 
 

@@ -1,24 +1,33 @@
 """Catalogue routes."""
 
+from http import HTTPStatus
+
 from flask import Blueprint
 
+from nightreel.api.errors import ApiError
 from nightreel.api.operations import api_operation
+from nightreel.catalogue import browsing
 from nightreel.catalogue.errors import require_title_index
 from nightreel.catalogue.platforms import BUNDLES_BY_REGION, REGIONS, list_platforms
 from nightreel.catalogue.schemas import (
+    MAX_PERSON_TITLE_COUNT,
     BatchQuery,
     BrowsePage,
     BrowseQuery,
+    CollectionList,
     FilterOptions,
     Health,
+    OfferQuery,
+    PersonDetails,
+    PersonQuery,
     PlatformList,
     PlatformQuery,
     RegionList,
     RegionQuery,
+    SearchPage,
     SearchQuery,
     TitleDetails,
     TitleList,
-    TitlePage,
 )
 from nightreel.catalogue.state import get_catalogue_state
 from nightreel.database import db
@@ -59,22 +68,51 @@ def get_platforms(query: PlatformQuery) -> PlatformList:
 @blueprint.get("/filters")
 @api_operation(FilterOptions)
 def get_filter_options() -> FilterOptions:
-    """List the genres, decades and languages that occur in the catalogue."""
-    return get_index().filter_options
+    """List the genres, moods, decades and languages that occur in the catalogue."""
+    return browsing.build_filter_options(get_index())
 
 
 @blueprint.get("/titles")
 @api_operation(BrowsePage)
 def browse_titles(query: BrowseQuery) -> BrowsePage:
-    """List the titles that match every filter, best known first."""
-    return get_index().browse_titles(query)
+    """List the titles that match every filter, in the order of `sort`."""
+    return browsing.build_browse_page(get_index(), query)
+
+
+@blueprint.get("/collections")
+@api_operation(CollectionList)
+def get_collections(query: OfferQuery) -> CollectionList:
+    """List the collections with three titles or more. An id is a `collection` filter's value."""
+    return CollectionList(items=browsing.list_collections(get_index(), query))
+
+
+@blueprint.get("/moods")
+@api_operation(CollectionList)
+def get_moods(query: OfferQuery) -> CollectionList:
+    """List the moods with three titles or more. An id is a `mood` filter's value."""
+    return CollectionList(items=browsing.list_moods(get_index(), query))
+
+
+@blueprint.get("/people")
+@api_operation(PersonDetails)
+def get_person(query: PersonQuery) -> PersonDetails:
+    """Get a director or cast member by name, with their titles on any platform or none."""
+    catalogue = get_index()
+    person_index = catalogue.people.find_person(query.name)
+    if person_index is None:
+        raise ApiError(HTTPStatus.NOT_FOUND, "person_not_found", "No person has this name.")
+    title_indices = catalogue.people.get_title_indices(person_index)[:MAX_PERSON_TITLE_COUNT]
+    return PersonDetails(
+        **vars(catalogue.people.get_person(person_index, catalogue.titles)),
+        titles=catalogue.get_titles(title_indices, query.region),
+    )
 
 
 @blueprint.get("/search")
-@api_operation(TitlePage)
-def search_titles(query: SearchQuery) -> TitlePage:
-    """Find titles by name, tolerating prefixes, accents, punctuation, numerals and typos."""
-    return get_index().search_titles(query)
+@api_operation(SearchPage)
+def search_titles(query: SearchQuery) -> SearchPage:
+    """Find people and titles by name. A title matches despite prefixes, accents and typos."""
+    return browsing.build_search_page(get_index(), query)
 
 
 @blueprint.get("/titles/batch")
@@ -91,4 +129,6 @@ def get_titles(query: BatchQuery) -> TitleList:
 def get_title(title_id: str, query: RegionQuery) -> TitleDetails:
     """Get one title, with what the guide says about it."""
     catalogue = get_index()
-    return catalogue.get_details(require_title_index(catalogue, title_id), query.region)
+    return browsing.build_title_details(
+        catalogue, require_title_index(catalogue, title_id), query.region
+    )

@@ -14,16 +14,24 @@ from nightreel.api.schemas import (
     PlatformIds,
     RegionCode,
     Slug,
+    StoredModel,
     TitleId,
 )
 from nightreel.guide.schemas import Advisories
 
 MAX_BATCH_SIZE = 200
+MAX_PERSON_TITLE_COUNT = 200
 MAX_SEARCH_LENGTH = 200
 
 TitleKind = Literal["movie", "series", "documentary", "comedy", "theatre", "concert"]
 OfferType = Literal["subscription", "free", "rent", "buy"]
 RuntimeBand = Literal["under-90", "90-120", "over-120"]
+TitleSort = Literal["popular", "rating", "newest", "shortest"]
+PersonRole = Literal["director", "cast"]
+FilterText = Annotated[str, Field(min_length=1, max_length=300)]
+ViewerAge = Annotated[
+    int, Field(ge=0, le=120, description="A title of unknown suitability never passes.")
+]
 
 
 class Availability(ApiModel):
@@ -37,12 +45,8 @@ class Availability(ApiModel):
     leaving_on: datetime.date | None
 
 
-class TitleMetadata(ApiModel):
+class TitleMetadata(StoredModel):
     """The public fields of a title that are the same in every region."""
-
-    # Fields with a default are optional in the schema, since an app may have stored the title
-    # without them.
-    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
 
     id: str
     kind: TitleKind
@@ -103,7 +107,34 @@ class BrowsePage(TitlePage):
     total_count: int
 
 
-class Platform(ApiModel):
+class Person(ApiModel):
+    name: str
+    roles: list[PersonRole] = Field(description="The most frequent first.")
+    title_count: int
+    known_for: str = Field(description="The name of their most-voted title.")
+
+
+class PersonDetails(Person):
+    titles: list[Title] = Field(description="Their 200 most-voted titles, most voted first.")
+
+
+class SearchPage(TitlePage, StoredModel):
+    people: list[Person] = Field(default_factory=list, description="At most three, on page 1.")
+
+
+class Collection(ApiModel):
+    id: str
+    name: str
+    tagline: str | None
+    title_count: int
+    cover_title: Title
+
+
+class CollectionList(ApiModel):
+    items: list[Collection]
+
+
+class Platform(StoredModel):
     id: str
     name: str
     regions: list[str]
@@ -113,6 +144,7 @@ class Platform(ApiModel):
     mark_path: str | None = Field(description="SVG path in a 24 x 24 view box.")
     color: str
     gradient_end_color: str
+    is_free: bool = Field(default=False, description="True where no subscription is needed.")
 
 
 class Bundle(ApiModel):
@@ -141,8 +173,9 @@ class Language(ApiModel):
     name: str
 
 
-class FilterOptions(ApiModel):
+class FilterOptions(StoredModel):
     genres: list[str]
+    moods: list[str] = Field(default_factory=list)
     decades: list[int]
     languages: list[Language]
 
@@ -165,13 +198,17 @@ class BatchQuery(RegionQuery):
     ids: Annotated[list[TitleId], Field(max_length=MAX_BATCH_SIZE), CommaSeparated]
 
 
+class PersonQuery(RegionQuery):
+    name: FilterText
+
+
 class SearchQuery(RegionQuery):
     text: str = Field(max_length=MAX_SEARCH_LENGTH)
     page: PageNumber = 1
 
 
 class OfferQuery(RegionQuery):
-    """A page of titles, optionally limited to those that the viewer can watch on `date`."""
+    """Optionally limits titles to those that the viewer can play on `date`."""
 
     # An unknown filter is refused, since ignoring it would give a wrong result.
     model_config = ConfigDict(extra="forbid")
@@ -179,11 +216,10 @@ class OfferQuery(RegionQuery):
     platform_ids: Annotated[PlatformIds, CommaSeparated] = Field(default_factory=list)
     bundle_route: bool = False
     date: CalendarDate = Field(default_factory=datetime.date.today)
-    page: PageNumber = 1
 
-    @property
-    def has_platform_filter(self) -> bool:
-        return bool(self.platform_ids) or self.bundle_route
+
+class OfferPageQuery(OfferQuery):
+    page: PageNumber = 1
 
 
 class BrowseFilters(ApiModel):
@@ -192,7 +228,12 @@ class BrowseFilters(ApiModel):
     decade: Annotated[int, Field(ge=1800, le=2990, multiple_of=10)] | None = None
     language: LanguageCode | None = None
     runtime_band: RuntimeBand | None = None
+    mood: Slug | None = None
+    person: FilterText | None = None
+    descriptor: FilterText | None = None
+    collection: Slug | None = None
+    viewer_age: ViewerAge | None = None
 
 
-class BrowseQuery(BrowseFilters, OfferQuery):
-    pass
+class BrowseQuery(BrowseFilters, OfferPageQuery):
+    sort: TitleSort = "popular"

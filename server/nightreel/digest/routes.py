@@ -18,7 +18,13 @@ def _convert_section(viewer: Viewer, draft: SectionDraft | None) -> DigestSectio
     if draft is None:
         return None
     title = viewer.get_title(draft.title_index)
-    return DigestSection(title=title, label=draft.label, headline=draft.headline, text=draft.text)
+    return DigestSection(
+        title=title,
+        label=draft.label,
+        headline=draft.headline,
+        text=draft.text,
+        liked_title_id=title.id if draft.cites_like else None,
+    )
 
 
 @blueprint.post("/digests")

@@ -4,7 +4,13 @@ import datetime
 
 from pydantic import Field
 
-from nightreel.api.schemas import ApiModel, CalendarDate, RecommendationRequest, TitleId
+from nightreel.api.schemas import (
+    ApiModel,
+    CalendarDate,
+    RecommendationRequest,
+    StoredModel,
+    TitleId,
+)
 from nightreel.catalogue.schemas import Title
 from nightreel.recommendations.schemas import Suggestion
 
@@ -18,11 +24,12 @@ class DigestRequest(RecommendationRequest):
     used_story_title_ids: list[TitleId] = Field(max_length=MAX_USED_ID_COUNT)
 
 
-class DigestSection(ApiModel):
+class DigestSection(StoredModel):
     title: Title
     label: str = Field(description='The line above the headline, such as "This week in 1979".')
     headline: str
     text: str
+    liked_title_id: str | None = Field(default=None, description="The like that `label` cites.")
 
 
 class Digest(ApiModel):

@@ -9,3 +9,4 @@ class SectionDraft:
     label: str
     headline: str
     text: str
+    cites_like: bool = False

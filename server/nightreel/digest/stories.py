@@ -46,13 +46,14 @@ def _choose_subjects(
 def _draft_story(viewer: Viewer, title_index: int, day: date) -> SectionDraft:
     catalogue = viewer.catalogue
     trivia = catalogue.subjects.get_note(title_index).trivia
-    if title_index in viewer.liked_indices:
+    is_liked = title_index in viewer.liked_indices
+    if is_liked:
         noun = NOUN_BY_KIND.get(catalogue.titles.kinds.get_first_label(title_index) or "", "show")
         label = f"{'Behind' if trivia else 'About'} a {noun} you liked"
     else:
         label = "Behind the scenes" if trivia else "Did you know?"
     text = trivia or describe_fact(catalogue, title_index, rotation=day.toordinal())
-    return SectionDraft(title_index, label, catalogue.titles.names[title_index], text)
+    return SectionDraft(title_index, label, catalogue.titles.names[title_index], text, is_liked)
 
 
 def choose_stories(

@@ -62,6 +62,14 @@ class LabelColumn:
         span = slice(0) if code is None else slice(*self.matrix.indptr[code : code + 2])
         return self.matrix.indices[span].astype(np.intp)
 
+    def list_owners(self) -> NDArray[np.intp]:
+        """Return the title index of each element of `codes`."""
+        return np.repeat(np.arange(len(self.offsets) - 1), np.diff(self.offsets))
+
+    def list_positions(self) -> NDArray[np.intp]:
+        """Return the position of each element of `codes` among its title's labels."""
+        return np.arange(len(self.codes)) - self.offsets[self.list_owners()]
+
     def count_titles(self, label: str) -> int:
         return len(self.get_title_indices(label))
 

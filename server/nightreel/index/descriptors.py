@@ -31,8 +31,8 @@ def compute_descriptor_weights(descriptors: LabelColumn) -> FloatArray:
     lengths = np.diff(descriptors.offsets)
     label_weights = np.log1p(np.count_nonzero(lengths) / descriptors.title_counts)
     label_weights *= [not NON_CONTENT_PATTERN.search(label) for label in descriptors.labels]
-    positions = np.arange(len(descriptors.codes)) - np.repeat(descriptors.offsets[:-1], lengths)
-    position_weights = 1 - (1 - LAST_POSITION_WEIGHT) * positions / np.repeat(lengths, lengths)
+    relative_positions = descriptors.list_positions() / lengths[descriptors.list_owners()]
+    position_weights = 1 - (1 - LAST_POSITION_WEIGHT) * relative_positions
     return np.asarray(label_weights[descriptors.codes] * position_weights, dtype=np.float32)
 
 

@@ -13,6 +13,7 @@ from nightreel.index.guide_join import join_notes
 from nightreel.index.likeness import LikenessIndex, build_likeness_index
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
 from nightreel.index.offers import OfferIndex, build_offer_index
+from nightreel.index.people import PeopleIndex, build_people_index
 from nightreel.index.records import TitleRecord
 from nightreel.index.search import SearchIndex, write_search_index
 from nightreel.index.subjects import SubjectTable, build_subject_table
@@ -20,6 +21,7 @@ from nightreel.index.titles import TitleTable, build_title_table
 
 TITLES_FILE_NAME = "titles.bin"
 SUBJECTS_FILE_NAME = "subjects.bin"
+PEOPLE_FILE_NAME = "people.bin"
 LIKENESS_FILE_NAME = "likeness.bin"
 ASSISTANT_FILE_NAME = "assistant.bin"
 OFFERS_FILE_NAME = "offers.bin"
@@ -34,6 +36,7 @@ def write_title_files(
     titles, subjects = build_title_table(records.titles), build_subject_table(records.subjects)
     write_mapped_file(directory / TITLES_FILE_NAME, titles)
     write_mapped_file(directory / SUBJECTS_FILE_NAME, subjects)
+    write_mapped_file(directory / PEOPLE_FILE_NAME, build_people_index(titles))
     write_mapped_file(
         directory / LIKENESS_FILE_NAME,
         build_likeness_index(records.subjects, subjects, titles.count),
@@ -51,6 +54,7 @@ def open_index(directory: Path, state: CatalogueState) -> CatalogueIndex:
         state=state,
         titles=read_mapped_file(directory / TITLES_FILE_NAME, TitleTable),
         subjects=read_mapped_file(directory / SUBJECTS_FILE_NAME, SubjectTable),
+        people=read_mapped_file(directory / PEOPLE_FILE_NAME, PeopleIndex),
         offers=read_mapped_file(directory / OFFERS_FILE_NAME, OfferIndex),
         search=SearchIndex(directory),
         likeness=read_mapped_file(directory / LIKENESS_FILE_NAME, LikenessIndex),

@@ -4,8 +4,9 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
-from nightreel.catalogue.schemas import TitleMetadata
+from nightreel.catalogue.schemas import TitleMetadata, TitleSort
 from nightreel.index.ages import find_min_age
 from nightreel.index.arrays import BoolArray, DateArray, FloatArray, IntArray
 from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column, build_label_column
@@ -13,6 +14,8 @@ from nightreel.index.priors import score_popularity, score_quality, score_rating
 from nightreel.index.records import TitleRecord
 
 MAX_CAST_COUNT = 6
+# Sorting by rating puts titles with fewer votes after the others.
+MIN_RELIABLE_VOTE_COUNT = 5_000
 ADVISORY_NAMES = ("violence", "gore", "scares", "sex", "language")
 
 
@@ -54,6 +57,8 @@ class TitleTable:
     franchises: LabelColumn
     studios: LabelColumn
     verdicts: LabelColumn
+    # The title indices in each order but "popular", which is the order of the indices.
+    order_by_sort: dict[TitleSort, NDArray[np.intp]]
     # The JSON of each `TitleMetadata`.
     metadata: BytesColumn
 
@@ -89,6 +94,8 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
     years = np.array([record.year for record in records], dtype=np.int32)
     ratings = np.array([record.rating for record in records], dtype=np.float32)
     vote_counts = np.array([record.vote_count or 0 for record in records], dtype=np.int32)
+    runtimes = np.array([record.runtime_min for record in records], dtype=np.float32)
+    release_dates = np.array([record.release_date for record in records], dtype="datetime64[D]")
     notes = [record.note for record in records]
     verdicts = [record.review["verdict"] if record.review else None for record in records]
     return TitleTable(
@@ -98,10 +105,10 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         years=years,
         vote_counts=vote_counts,
         ratings=ratings,
-        runtimes=np.array([record.runtime_min for record in records], dtype=np.float32),
+        runtimes=runtimes,
         total_runtimes=np.array([record.total_runtime_min for record in records], dtype=np.float32),
         season_counts=np.array([record.seasons for record in records], dtype=np.float32),
-        release_dates=np.array([record.release_date for record in records], dtype="datetime64[D]"),
+        release_dates=release_dates,
         quality=score_quality(ratings, vote_counts, verdicts),
         popularity=score_popularity(vote_counts),
         rating_scores=score_rating(ratings, vote_counts),
@@ -123,5 +130,12 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         verdicts=build_label_column([verdict] for verdict in verdicts),
         min_ages=np.array(list(map(find_min_age, records)), dtype=np.float32),
         advisory_levels={name: build_advisory_column(records, name) for name in ADVISORY_NAMES},
+        order_by_sort={
+            "rating": np.lexsort(
+                (-ratings, np.isnan(ratings) | (vote_counts < MIN_RELIABLE_VOTE_COUNT))
+            ),
+            "newest": np.lexsort((np.datetime64(0, "D") - release_dates, -years)),
+            "shortest": np.argsort(runtimes, kind="stable"),
+        },
         metadata=build_bytes_column(list(map(serialize_metadata, records))),
     )

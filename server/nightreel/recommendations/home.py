@@ -5,18 +5,20 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from nightreel.index.columns import LabelColumn
+from nightreel.recommendations.mood_rows import MOOD_ROWS_BY_ID
 from nightreel.recommendations.rows import (
     PLURAL_BY_GENRE,
-    PLURAL_BY_KIND,
     RankedRow,
     build_new_mask,
     rank_because_you_liked,
     rank_leaving_soon,
     rank_live_on_stage,
+    rank_mood,
     rank_new,
     rank_top_rated,
 )
-from nightreel.recommendations.selection import add_noise, select_varied
+from nightreel.recommendations.selection import select_varied
 from nightreel.recommendations.viewer import Viewer
 
 FEATURED_COUNT = 10
@@ -24,15 +26,14 @@ FEATURED_COUNT = 10
 SHOWN_FEATURED_COUNT = 5
 FEATURED_BACKDROP_BONUS = 0.3
 FEATURED_ARRIVAL_BONUS = 0.1
-FEATURED_DAILY_NOISE = 0.12
 
 ROW_SIZE = 12
 # The number of a row's best titles among which it seeks those that no other row has.
 ROW_POOL_SIZE = 36
 MIN_ROW_SIZE = 6
+MIN_MOOD_ROW_SIZE = 4
 SEED_COUNT = 3
 SEED_RECENCY_STEP = 0.02
-GENRE_ROW_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -42,7 +43,7 @@ class FilledRow:
 
     @property
     def has_more(self) -> bool:
-        return int(np.count_nonzero(self.ranking.mask)) > len(self.title_indices)
+        return self.ranking.title_count > len(self.title_indices)
 
 
 @dataclass(frozen=True)
@@ -52,7 +53,7 @@ class HomeLayout:
 
 
 def _select_featured(viewer: Viewer) -> list[int]:
-    scores = add_noise(viewer.scores, FEATURED_DAILY_NOISE, seed=viewer.today)
+    scores = viewer.daily_scores.copy()
     scores[viewer.titles.has_backdrop] += FEATURED_BACKDROP_BONUS
     scores[build_new_mask(viewer)] += FEATURED_ARRIVAL_BONUS
     return select_varied(viewer.catalogue, scores, viewer.is_eligible, FEATURED_COUNT)
@@ -66,24 +67,41 @@ def _select_seeds(viewer: Viewer) -> list[int]:
     return select_varied(viewer.catalogue, scores, is_liked, SEED_COUNT)
 
 
-def _select_genres(viewer: Viewer) -> list[str]:
-    """Return the viewer's most liked genres. Ties rotate from day to day."""
-    genre_column = viewer.titles.genres
-    like_counts = Counter(
-        genre for index in viewer.liked_indices for genre in genre_column.get_labels(index)
-    )
+def _rank_mood_rows(viewer: Viewer) -> list[RankedRow]:
+    """Return the first mood row that applies today and has enough titles, or no row."""
+    for row_id, definition in MOOD_ROWS_BY_ID.items():
+        if definition.applies_to(viewer.context):
+            row = rank_mood(viewer, row_id)
+            if row.title_count >= MIN_MOOD_ROW_SIZE:
+                return [row]
+    return []
+
+
+def _count_liked_labels(viewer: Viewer, column: LabelColumn) -> Counter[str]:
+    return Counter(label for index in viewer.liked_indices for label in column.get_labels(index))
+
+
+def _rank_top_rated_rows(viewer: Viewer) -> tuple[RankedRow, RankedRow]:
+    """Return a row of films, of the most liked genre if any, and one of series or documentaries."""
+    genre_counts = _count_liked_labels(viewer, viewer.titles.genres)
+    # Tied genres rotate from day to day.
     genres = list(PLURAL_BY_GENRE)
     offset = viewer.today % len(genres)
-    rotated_genres = genres[offset:] + genres[:offset]
-    return sorted(rotated_genres, key=lambda genre: -like_counts[genre])[:GENRE_ROW_COUNT]
+    genre = max(genres[offset:] + genres[:offset], key=genre_counts.__getitem__)
+    film_row = rank_top_rated(viewer, genre if genre_counts[genre] else "movie")
+    if film_row.title_count < ROW_SIZE:
+        film_row = rank_top_rated(viewer, "movie")
+    kind_counts = _count_liked_labels(viewer, viewer.titles.kinds)
+    other_kind = max(("series", "documentary"), key=kind_counts.__getitem__)
+    return film_row, rank_top_rated(viewer, other_kind)
 
 
-def _fill_row(row: RankedRow, shown_indices: set[int], min_size: int) -> list[int]:
-    """Take the best titles not in `shown_indices`, then repeats until the row has `min_size`."""
+def _fill_row(row: RankedRow, shown_indices: set[int]) -> list[int]:
+    """Take the best titles not in `shown_indices`, then repeats up to `MIN_ROW_SIZE`."""
     pool = row.select_titles(ROW_POOL_SIZE)
     new_indices = [index for index in pool if index not in shown_indices][:ROW_SIZE]
     repeated_indices = [index for index in pool if index in shown_indices]
-    return new_indices + repeated_indices[: max(min_size - len(new_indices), 0)]
+    return new_indices + repeated_indices[: max(MIN_ROW_SIZE - len(new_indices), 0)]
 
 
 def lay_out_home(viewer: Viewer) -> HomeLayout:
@@ -91,8 +109,7 @@ def lay_out_home(viewer: Viewer) -> HomeLayout:
     new_row, leaving_row = rank_new(viewer), rank_leaving_soon(viewer)
     stage_row = rank_live_on_stage(viewer)
     liked_rows = [rank_because_you_liked(viewer, index) for index in _select_seeds(viewer)]
-    kind_rows = [rank_top_rated(viewer, kind) for kind in PLURAL_BY_KIND]
-    genre_rows = [rank_top_rated(viewer, genre) for genre in _select_genres(viewer)]
+    mood_rows, top_rated_rows = _rank_mood_rows(viewer), _rank_top_rated_rows(viewer)
 
     indices_by_row_id = {row.id: row.select_titles(ROW_SIZE) for row in (new_row, leaving_row)}
     hero_indices = featured_indices[:SHOWN_FEATURED_COUNT]
@@ -101,29 +118,23 @@ def lay_out_home(viewer: Viewer) -> HomeLayout:
     # The closest matches to a liked title belong in its row even when they are also new or leaving.
     shown_indices: set[int] = set()
     for row in liked_rows:
-        indices_by_row_id[row.id] = _fill_row(row, shown_indices, MIN_ROW_SIZE)
+        indices_by_row_id[row.id] = _fill_row(row, shown_indices)
         shown_indices.update(indices_by_row_id[row.id])
     shown_indices.update(hero_indices, *indices_by_row_id.values())
-    for row in (stage_row, *kind_rows):
-        indices_by_row_id[row.id] = _fill_row(row, shown_indices, MIN_ROW_SIZE)
+    for row in (*mood_rows, stage_row, *top_rated_rows):
+        indices_by_row_id[row.id] = _fill_row(row, shown_indices)
         shown_indices.update(indices_by_row_id[row.id])
-    # A genre row is an extra, which appears only when it has enough titles of its own.
-    for row in genre_rows:
-        title_indices = _fill_row(row, shown_indices, min_size=0)
-        if len(title_indices) >= MIN_ROW_SIZE:
-            indices_by_row_id[row.id] = title_indices
-            shown_indices.update(title_indices)
 
     display_order = [
+        *mood_rows,
         new_row,
         *liked_rows[:1],
         leaving_row,
         *liked_rows[1:2],
-        kind_rows[0],
+        top_rated_rows[0],
         stage_row,
         *liked_rows[2:],
-        *kind_rows[1:],
-        *genre_rows,
+        top_rated_rows[1],
     ]
-    rows = [FilledRow(row, indices_by_row_id.get(row.id, [])) for row in display_order]
+    rows = [FilledRow(row, indices_by_row_id[row.id]) for row in display_order]
     return HomeLayout(featured_indices, [row for row in rows if row.title_indices])

@@ -1,5 +1,7 @@
 """One-line reasons for a suggestion, from the guide's spoiler-free fields and the credits."""
 
+from dataclasses import dataclass
+
 import numpy as np
 
 from nightreel.index.catalogue_index import CatalogueIndex
@@ -23,6 +25,12 @@ NOUN_BY_KIND = {
     "concert": "concert film",
     "theatre": "stage production",
 }
+
+
+@dataclass(frozen=True)
+class Reason:
+    text: str
+    liked_title_id: str | None = None
 
 
 def _describe_credits(titles: TitleTable, title_index: int) -> str:
@@ -74,14 +82,16 @@ def _compare_with_like(
 
 def describe_suggestions(
     catalogue: CatalogueIndex, title_indices: list[int], liked_indices: list[int]
-) -> list[str]:
+) -> list[Reason]:
     """Compare each title with the closest liked title, or else describe it on its own."""
     if not liked_indices:
-        return [describe_merits(catalogue, title_index) for title_index in title_indices]
+        return [Reason(describe_merits(catalogue, index)) for index in title_indices]
     likeness = catalogue.likeness.estimate_pairs(liked_indices, title_indices)
     closest_indices = np.take(liked_indices, likeness.argmax(axis=0)).tolist()
     pairs = zip(title_indices, closest_indices, likeness.max(axis=0).tolist(), strict=True)
     return [
-        _compare_with_like(catalogue, *pair) or describe_merits(catalogue, pair[0])
-        for pair in pairs
+        Reason(text, catalogue.titles.ids[liked_index])
+        if (text := _compare_with_like(catalogue, title_index, liked_index, pair_likeness))
+        else Reason(describe_merits(catalogue, title_index))
+        for title_index, liked_index, pair_likeness in pairs
     ]

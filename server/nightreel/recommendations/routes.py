@@ -2,14 +2,14 @@
 
 from http import HTTPStatus
 
-import numpy as np
 from flask import Blueprint
 
 from nightreel.api.errors import ApiError
 from nightreel.api.operations import api_operation
 from nightreel.api.schemas import PAGE_SIZE, RecommendationRequest
+from nightreel.catalogue.browsing import build_scope_mask
 from nightreel.catalogue.errors import require_title_index
-from nightreel.catalogue.schemas import OfferQuery, TitlePage
+from nightreel.catalogue.schemas import OfferPageQuery, TitlePage
 from nightreel.recommendations.home import lay_out_home
 from nightreel.recommendations.rows import find_row
 from nightreel.recommendations.schemas import (
@@ -18,6 +18,7 @@ from nightreel.recommendations.schemas import (
     MovieNightRequest,
     RowPageRequest,
     SuggestionList,
+    SuggestionRequest,
 )
 from nightreel.recommendations.selection import select_top
 from nightreel.recommendations.similarity import score_similarity
@@ -42,6 +43,7 @@ def get_home_rows(body: RecommendationRequest) -> HomeRows:
             id=row.ranking.id,
             kind=row.ranking.kind,
             heading=row.ranking.heading,
+            caption=row.ranking.caption,
             seed_title=row.ranking.seed_title,
             items=list(map(viewer.get_title, row.title_indices)),
             has_more=row.has_more,
@@ -65,26 +67,24 @@ def get_row_page(body: RowPageRequest) -> TitlePage:
 
 @blueprint.post("/recommendations/tonight")
 @api_operation(SuggestionList)
-def get_tonight_candidates(body: RecommendationRequest) -> SuggestionList:
+def get_tonight_candidates(body: SuggestionRequest) -> SuggestionList:
     """Rank titles for one viewer, by likeness to the liked titles and by rating."""
-    return SuggestionList(items=rank_tonight(Viewer(get_index(), body)))
+    return rank_tonight(Viewer(get_index(), body), body.filters)
 
 
 @blueprint.post("/recommendations/movie-night")
 @api_operation(SuggestionList)
 def get_movie_night_batch(body: MovieNightRequest) -> SuggestionList:
     """Get a varied batch of crowd-pleasers for two players."""
-    return SuggestionList(items=rank_movie_night(Viewer(get_index(), body), body.seed))
+    return rank_movie_night(Viewer(get_index(), body), body.filters, body.seed)
 
 
 @blueprint.get("/titles/<title_id>/similar")
 @api_operation(TitlePage)
-def get_similar_titles(title_id: str, query: OfferQuery) -> TitlePage:
+def get_similar_titles(title_id: str, query: OfferPageQuery) -> TitlePage:
     """List the titles that are alike in feel and subject, most similar first."""
     catalogue = get_index()
     scores = score_similarity(catalogue, require_title_index(catalogue, title_id))
-    mask = scores > -np.inf
-    if query.has_platform_filter:
-        mask &= catalogue.offers.build_playable_mask(query)
+    mask = build_scope_mask(catalogue, query)
     title_indices = select_top(scores, mask, query.page * PAGE_SIZE + 1)
     return catalogue.build_page(title_indices, query.page, query.region)

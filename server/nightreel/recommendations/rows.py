@@ -6,6 +6,7 @@ import numpy as np
 
 from nightreel.catalogue.schemas import Title
 from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.recommendations.mood_rows import MOOD_ROWS_BY_ID
 from nightreel.recommendations.schemas import HomeRowKind
 from nightreel.recommendations.selection import select_top
 from nightreel.recommendations.similarity import score_similarity
@@ -40,6 +41,11 @@ class RankedRow:
     scores: FloatArray
     mask: BoolArray
     seed_title: Title | None = None
+    caption: str | None = None
+
+    @property
+    def title_count(self) -> int:
+        return int(np.count_nonzero(self.mask))
 
     def select_titles(self, count: int) -> list[int]:
         return select_top(self.scores, self.mask, count)
@@ -95,6 +101,14 @@ def rank_top_rated(viewer: Viewer, category: str) -> RankedRow:
     return RankedRow(f"top-rated:{category}", "top-rated", heading, catalogue.titles.quality, mask)
 
 
+def rank_mood(viewer: Viewer, mood_row_id: str) -> RankedRow:
+    row, titles = MOOD_ROWS_BY_ID[mood_row_id], viewer.titles
+    mask = titles.moods.build_mask(row.moods) | titles.descriptors.build_mask(row.descriptors)
+    mask &= viewer.is_eligible & ~titles.moods.build_mask(row.excluded_moods)
+    row_id = f"mood:{mood_row_id}"
+    return RankedRow(row_id, "mood", row.heading, viewer.daily_scores, mask, caption=row.caption)
+
+
 RANKER_BY_ROW_ID = {
     "new": rank_new,
     "leaving-soon": rank_leaving_soon,
@@ -108,6 +122,8 @@ def find_row(viewer: Viewer, row_id: str) -> RankedRow | None:
     kind, _, parameter = row_id.partition(":")
     if kind == "because-you-liked" and parameter in viewer.titles.index_by_id:
         return rank_because_you_liked(viewer, viewer.titles.index_by_id[parameter])
+    if kind == "mood" and parameter in MOOD_ROWS_BY_ID:
+        return rank_mood(viewer, parameter)
     if kind == "top-rated" and parameter in PLURAL_BY_KIND | PLURAL_BY_GENRE:
         return rank_top_rated(viewer, parameter)
     return None

@@ -2,18 +2,21 @@
 
 from typing import Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
-from nightreel.api.schemas import ApiModel, PageNumber, RecommendationRequest
-from nightreel.catalogue.schemas import Title
+from nightreel.api.schemas import ApiModel, PageNumber, RecommendationRequest, Slug, StoredModel
+from nightreel.catalogue.schemas import Title, TitleKind, ViewerAge
 
-HomeRowKind = Literal["new", "because-you-liked", "leaving-soon", "live-on-stage", "top-rated"]
+HomeRowKind = Literal[
+    "new", "because-you-liked", "leaving-soon", "live-on-stage", "top-rated", "mood"
+]
 
 
-class HomeRow(ApiModel):
+class HomeRow(StoredModel):
     id: str = Field(description="The `rowId` with which to page through the whole row.")
     kind: HomeRowKind
     heading: str
+    caption: str | None = Field(default=None, description="The line under a mood row's heading.")
     seed_title: Title | None = Field(description="The liked title of a because-you-liked row.")
     items: list[Title]
     has_more: bool
@@ -29,15 +32,35 @@ class RowPageRequest(RecommendationRequest):
     page: PageNumber
 
 
-class MovieNightRequest(RecommendationRequest):
+class SuggestionFilters(ApiModel):
+    model_config = ConfigDict(extra="forbid")
+
+    max_runtime_min: int | None = Field(
+        default=None, ge=1, le=10_000, description="For a series, the length of one episode."
+    )
+    kind: TitleKind | None = None
+    mood: Slug | None = None
+    viewer_age: ViewerAge | None = None
+
+
+class SuggestionRequest(RecommendationRequest):
+    # A filter outside `filters` is refused, since ignoring it would give a wrong result.
+    model_config = ConfigDict(extra="forbid")
+
+    filters: SuggestionFilters = Field(default_factory=SuggestionFilters)
+
+
+class MovieNightRequest(SuggestionRequest):
     seed: int = Field(description="Equal seeds give equal batches.")
 
 
-class Suggestion(ApiModel):
+class Suggestion(StoredModel):
     title: Title
     reason: str
+    liked_title_id: str | None = Field(default=None, description="The like that `reason` cites.")
     score: float = Field(ge=0, le=1)
 
 
 class SuggestionList(ApiModel):
     items: list[Suggestion] = Field(description="In descending order of `score`.")
+    total_count: int = Field(description="The number of eligible titles that pass the filters.")

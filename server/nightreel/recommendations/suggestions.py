@@ -4,10 +4,12 @@ from functools import partial
 
 import numpy as np
 
-from nightreel.index.arrays import FloatArray
-from nightreel.recommendations.reasons import describe_merits, describe_suggestions
-from nightreel.recommendations.schemas import Suggestion
+from nightreel.catalogue.filters import build_filter_mask
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.recommendations.reasons import Reason, describe_suggestions
+from nightreel.recommendations.schemas import Suggestion, SuggestionFilters, SuggestionList
 from nightreel.recommendations.selection import add_noise, select_varied
+from nightreel.recommendations.taste import score_for_viewer
 from nightreel.recommendations.viewer import Viewer
 
 SUGGESTION_COUNT = 60
@@ -22,40 +24,43 @@ LONG_RUNTIME_FACTOR = 0.85
 OTHER_KIND_FACTOR = 0.5
 
 
-def build_suggestion(viewer: Viewer, title_index: int, reason: str, score: float) -> Suggestion:
-    clipped_score = round(min(max(score, 0), 1), 3)
-    return Suggestion(title=viewer.get_title(title_index), reason=reason, score=clipped_score)
+def build_suggestion(viewer: Viewer, title_index: int, reason: Reason, score: float) -> Suggestion:
+    return Suggestion(
+        title=viewer.get_title(title_index),
+        reason=reason.text,
+        liked_title_id=reason.liked_title_id,
+        score=round(min(max(score, 0), 1), 3),
+    )
 
 
-def _list_suggestions(
-    viewer: Viewer, title_indices: list[int], reasons: list[str], scores: FloatArray
-) -> list[Suggestion]:
+def _select_suggestions(
+    viewer: Viewer, scores: FloatArray, mask: BoolArray, cited_indices: list[int]
+) -> SuggestionList:
+    """`cited_indices` are the liked titles that a reason may cite."""
+    title_indices = select_varied(viewer.catalogue, scores, mask, SUGGESTION_COUNT)
+    reasons = describe_suggestions(viewer.catalogue, title_indices, cited_indices)
     # The phone sorts by score, so scores are reassigned to descend along the varied order.
     descending_scores = sorted(scores[title_indices].tolist(), reverse=True)
-    return list(map(partial(build_suggestion, viewer), title_indices, reasons, descending_scores))
+    items = map(partial(build_suggestion, viewer), title_indices, reasons, descending_scores)
+    return SuggestionList(items=list(items), total_count=int(np.count_nonzero(mask)))
 
 
-def rank_tonight(viewer: Viewer) -> list[Suggestion]:
-    scores = add_noise(viewer.scores, TONIGHT_DAILY_NOISE, seed=viewer.today)
-    scores /= 1 + TONIGHT_DAILY_NOISE
-    title_indices = select_varied(viewer.catalogue, scores, viewer.is_eligible, SUGGESTION_COUNT)
-    reasons = describe_suggestions(viewer.catalogue, title_indices, viewer.liked_indices)
-    return _list_suggestions(viewer, title_indices, reasons, scores)
+def rank_tonight(viewer: Viewer, filters: SuggestionFilters) -> SuggestionList:
+    mask = viewer.is_eligible & build_filter_mask(viewer.catalogue, SuggestionFilters, filters)
+    scores = score_for_viewer(viewer.catalogue, viewer.liked_indices, mask)
+    scores = add_noise(scores, TONIGHT_DAILY_NOISE, seed=viewer.today) / (1 + TONIGHT_DAILY_NOISE)
+    return _select_suggestions(viewer, scores, mask, viewer.liked_indices)
 
 
-def rank_movie_night(viewer: Viewer, seed: int) -> list[Suggestion]:
+def rank_movie_night(viewer: Viewer, filters: SuggestionFilters, seed: int) -> SuggestionList:
     """Favour well-known, well-rated films that fit an evening. Other kinds fill a short batch."""
-    catalogue = viewer.catalogue
+    titles = viewer.titles
+    mask = viewer.is_eligible & build_filter_mask(viewer.catalogue, SuggestionFilters, filters)
     quality_share = 1 - MOVIE_NIGHT_TASTE_SHARE - MOVIE_NIGHT_POPULARITY_SHARE
-    base_scores = (
-        quality_share * catalogue.titles.quality
-        + MOVIE_NIGHT_POPULARITY_SHARE * catalogue.titles.popularity
-        + MOVIE_NIGHT_TASTE_SHARE * viewer.scores
-    ).astype(np.float32)
-    base_scores[catalogue.titles.runtimes > MOVIE_NIGHT_MAX_RUNTIME_MIN] *= LONG_RUNTIME_FACTOR
-    base_scores[~catalogue.titles.kinds.build_mask(["movie"])] *= OTHER_KIND_FACTOR
-    scores = add_noise(base_scores, MOVIE_NIGHT_NOISE, seed)
-    scores /= 1 + MOVIE_NIGHT_NOISE
-    title_indices = select_varied(catalogue, scores, viewer.is_eligible, SUGGESTION_COUNT)
-    reasons = [describe_merits(catalogue, index) for index in title_indices]
-    return _list_suggestions(viewer, title_indices, reasons, scores)
+    scores = score_for_viewer(viewer.catalogue, viewer.liked_indices, mask)
+    scores *= MOVIE_NIGHT_TASTE_SHARE
+    scores += quality_share * titles.quality + MOVIE_NIGHT_POPULARITY_SHARE * titles.popularity
+    scores[titles.runtimes > MOVIE_NIGHT_MAX_RUNTIME_MIN] *= LONG_RUNTIME_FACTOR
+    scores[~titles.kinds.build_mask([filters.kind or "movie"])] *= OTHER_KIND_FACTOR
+    scores = add_noise(scores, MOVIE_NIGHT_NOISE, seed) / (1 + MOVIE_NIGHT_NOISE)
+    return _select_suggestions(viewer, scores, mask, cited_indices=[])

@@ -8,7 +8,10 @@ from nightreel.catalogue.schemas import Title
 from nightreel.index.arrays import BoolArray, FloatArray, IntArray
 from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.index.titles import TitleTable
+from nightreel.recommendations.selection import add_noise
 from nightreel.recommendations.taste import score_for_viewer
+
+DAILY_NOISE = 0.12
 
 
 @dataclass(frozen=True)
@@ -63,6 +66,11 @@ class Viewer:
     @cached_property
     def scores(self) -> FloatArray:
         return score_for_viewer(self.catalogue, self.liked_indices, self.is_eligible)
+
+    @cached_property
+    def daily_scores(self) -> FloatArray:
+        """`scores` with noise that changes each day."""
+        return add_noise(self.scores, DAILY_NOISE, seed=self.today)
 
     @cached_property
     def _playable_days(self) -> tuple[IntArray, IntArray]:

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_offer, build_title, format_day
+from tests.builders import build_note, build_offer, build_title, format_day
 
 
 @pytest.fixture
@@ -133,6 +133,7 @@ def test_offers_the_filter_values_that_occur(load_titles, get_json):
     )
 
     assert get_json("/filters") == {
+        "moods": [],
         "genres": ["thriller", "action"],
         "decades": [2000, 1970],
         "languages": [{"code": "ko", "name": "Korean"}],
@@ -154,3 +155,59 @@ def test_refuses_an_unknown_filter(client, path):
     response = client.get(f"/api/v1{path}?region=US&colour=red")
 
     assert (response.status_code, response.json["error"]["fields"][0]["field"]) == (422, "colour")
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected_ids"),
+    [
+        ("popular", ["hit", "classic", "recent", "obscure", "bare"]),
+        ("rating", ["classic", "hit", "recent", "obscure", "bare"]),
+        ("newest", ["recent", "obscure", "hit", "bare", "classic"]),
+        ("shortest", ["obscure", "classic", "recent", "hit", "bare"]),
+    ],
+)
+def test_sorts_with_unknown_and_unreliable_values_last(load_titles, browse, sort, expected_ids):
+    load_titles(
+        build_title("hit", voteCount=900_000, rating=8, runtimeMin=150, releaseDate="2000-01-01"),
+        build_title("classic", voteCount=90_000, rating=9, runtimeMin=95, year=1950),
+        build_title("recent", voteCount=9_000, rating=6, runtimeMin=100, year=2020),
+        build_title("obscure", voteCount=9, rating=9.9, runtimeMin=60, releaseDate="2000-06-01"),
+        build_title("bare"),
+    )
+
+    assert browse(sort=sort) == expected_ids
+
+
+def test_an_age_limit_excludes_unknown_suitability(load_titles, browse):
+    load_titles(
+        build_title("for-all", ageRating="G"),
+        build_title("for-teens", ageRating="PG-13"),
+        build_title("for-adults", ageRating="R"),
+        build_title("unrated"),
+    )
+
+    assert browse(viewerAge=13) == ["for-all", "for-teens"]
+
+
+def test_filters_by_mood(load_titles, browse):
+    load_titles(build_title("heat", moods=["tense"]), build_title("up", moods=["moving"]))
+
+    assert browse(mood="tense") == ["heat"]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_ids"),
+    [
+        ("descriptor=Los Angeles", ["heat"]),
+        ("collection=heists", ["heat"]),
+        ("descriptor=betrayal", []),
+        ("collection=unknown", []),
+    ],
+)
+def test_filters_by_spoiler_free_descriptors(load_guided_titles, query, expected_ids):
+    note = build_note("heat", ["heist", "los angeles"], spoilerDescriptors=["betrayal"])
+    client = load_guided_titles([build_title("heat"), build_title("up")], [note])
+
+    page = client.get(f"/api/v1/titles?region=US&{query}").json
+
+    assert [title["id"] for title in page["items"]] == expected_ids

@@ -148,6 +148,7 @@ def test_tells_the_trivia_of_a_liked_title(client, load_titles):
     story = fetch_digests(client, likedTitleIds=["jaws"])[0]["story"]
 
     assert (story["label"], story["text"]) == ("Behind a film you liked", TRIVIA)
+    assert story["likedTitleId"] == "jaws"
 
 
 def test_tells_the_trivia_of_the_pick_when_no_liked_title_has_any(client, load_titles):

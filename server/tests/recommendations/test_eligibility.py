@@ -21,12 +21,16 @@ OFFER_DATES = [
     {"addedOn": format_day(1)},
     {"addedOn": format_day(-5), "leavingOn": format_day()},
 ]
+AGE_BY_RATING = {"G": 0, "PG-13": 13, "R": 17, "Not Rated": None, None: None}
 TITLES = [
     build_title(
         f"title-{number}",
         kind=["movie", "series", "comedy", "movie"][number % 4],
         genres=["comedy", "thriller"][: 1 + number % 2],
         rating=8,
+        moods=[["thrilling"], ["funny"], []][number // 3 % 3],
+        ageRating=list(AGE_BY_RATING)[number % 5],
+        runtimeMin=[None, 85, 90, 91, 120, 150, 30][number % 7],
         releaseDate="2000-03-20",
         keywords=[SENTINEL],
         plot=f"The {SENTINEL} ending.",
@@ -36,6 +40,7 @@ TITLES = [
         product(PLATFORM_IDS, ["US", "GB"], ["subscription", "free", "rent", "buy"], OFFER_DATES)
     )
 ]
+FIELDS_BY_ROUTE = {"tonight": {}, "movie-night": {"seed": 1}}
 
 id_lists = st.lists(st.sampled_from([*list_ids(TITLES), "unknown"]), max_size=12)
 requests = st.fixed_dictionaries(
@@ -51,6 +56,15 @@ requests = st.fixed_dictionaries(
             date=st.integers(-1, 2).map(format_day),
         ),
     }
+)
+suggestion_filters = st.fixed_dictionaries(
+    {},
+    optional={
+        "viewerAge": st.integers(0, 18),
+        "maxRuntimeMin": st.sampled_from([90, 120]),
+        "kind": st.sampled_from(["movie", "series"]),
+        "mood": st.sampled_from(["funny", "thrilling"]),
+    },
 )
 
 
@@ -98,11 +112,37 @@ def post_request(client, path, request):
 
 
 @hypothesis_settings(max_examples=40)
-@given(request_body=requests, route=st.sampled_from(["tonight", "movie-night"]))
+@given(request_body=requests, route=st.sampled_from(list(FIELDS_BY_ROUTE)))
 def test_suggestions_are_exactly_the_eligible_titles(client, request_body, route):
-    batch = post_request(client, f"/recommendations/{route}", {**request_body, "seed": 1})
+    batch = post_request(client, f"/recommendations/{route}", request_body | FIELDS_BY_ROUTE[route])
 
     assert sorted(list_suggested_ids(batch["items"])) == sorted(find_eligible_ids(request_body))
+
+
+def passes_filters(title, filters):
+    limits = {"viewerAge": AGE_BY_RATING[title["ageRating"]], "maxRuntimeMin": title["runtimeMin"]}
+    return (
+        all(
+            limits[name] is not None and limits[name] <= filters[name]
+            for name in limits.keys() & filters
+        )
+        and filters.get("kind", title["kind"]) == title["kind"]
+        and ("mood" not in filters or filters["mood"] in title["moods"])
+    )
+
+
+@hypothesis_settings(max_examples=80)
+@given(route=st.sampled_from(list(FIELDS_BY_ROUTE)), filters=suggestion_filters)
+def test_suggestions_and_their_count_are_exactly_the_titles_that_pass(client, route, filters):
+    request = {"context": build_context(platformIds=PLATFORM_IDS), "excludedTitleIds": []}
+    passing_ids = {title["id"] for title in TITLES if passes_filters(title, filters)}
+    expected_ids = sorted(passing_ids & find_eligible_ids(request))
+
+    body = {**request, **FIELDS_BY_ROUTE[route], "filters": filters}
+    batch = post_request(client, f"/recommendations/{route}", body)
+
+    assert sorted(list_suggested_ids(batch["items"])) == expected_ids
+    assert batch["totalCount"] == len(expected_ids)
 
 
 @hypothesis_settings(max_examples=40)

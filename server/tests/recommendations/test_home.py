@@ -178,3 +178,41 @@ def test_the_query_count_does_not_grow_with_the_rows(client, load_titles, record
         fetch_rows(client, likedTitleIds=["film-0", "film-1"])
 
     assert len(full_home_statements) == len(empty_home_statements)
+
+
+def test_has_at_most_two_top_rated_rows(client, load_titles):
+    kinds = ("movie", "series", "documentary")
+    load_titles(
+        *(
+            build_title(f"{kind}-{number}", kind=kind, genres=["comedy", "crime"], **ACCLAIMED)
+            for kind in kinds
+            for number in range(20)
+        )
+    )
+
+    rows = fetch_rows(client, likedTitleIds=["documentary-0"])
+
+    assert [row["kind"] for row in rows.values()].count("top-rated") == 2
+
+
+@pytest.mark.parametrize(
+    ("context", "expected_id", "expected_mood"),
+    [
+        ({"weekday": "friday"}, "mood:friday", "thrilling"),
+        ({"weekday": "sunday", "season": "winter"}, "mood:winter-evening", "cosy"),
+        ({"weather": "light rain, 9°C"}, "mood:rain", "cosy"),
+        ({"date": "2026-10-30"}, "mood:halloween", "scary"),
+        ({"date": "2026-12-18"}, "mood:friday", "thrilling"),
+    ],
+    ids=["weekday", "season", "weather", "date", "too few titles for the date"],
+)
+def test_opens_with_a_mood_row_for_the_day(
+    client, load_titles, context, expected_id, expected_mood
+):
+    moods = ("thrilling", "cosy", "scary")
+    load_titles(*(build_title(f"{mood}-{n}", moods=[mood]) for mood in moods for n in range(5)))
+
+    row = next(iter(fetch_rows(client, **context).values()))
+
+    assert row["id"] == expected_id
+    assert {mood for title in row["items"] for mood in title["moods"]} == {expected_mood}

@@ -16,7 +16,7 @@ def describe_thief(heat_note, thief_note):
         build_record("Thief", genres=["crime"]),
         notes=list(map(GuideNote.model_validate, notes)),
     )
-    return describe_suggestions(catalogue, [1], liked_indices=[0])[0]
+    return describe_suggestions(catalogue, [1], liked_indices=[0])[0].text
 
 
 def test_names_the_shared_descriptors_most_defining_first():

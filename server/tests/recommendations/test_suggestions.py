@@ -1,5 +1,7 @@
+import pytest
+
 from tests.builders import build_title
-from tests.recommendations.api import fetch_json, list_suggested_ids
+from tests.recommendations.api import fetch_json, list_suggested_ids, post_request
 
 
 def fetch_tonight(client, **context):
@@ -45,6 +47,7 @@ def test_tonight_names_the_liked_title_behind_a_suggestion(client, load_titles):
 
     expected_reason = "You liked Heat, and this is also from Michael Mann."
     assert suggestion["reason"] == expected_reason
+    assert suggestion["likedTitleId"] == "heat"
 
 
 def test_tonight_gives_60_titles_with_descending_scores(client, load_titles):
@@ -86,3 +89,8 @@ def test_movie_night_leads_with_a_well_known_film(client, load_titles):
     )
 
     assert {fetch_movie_night_ids(client, seed)[0] for seed in range(10)} == {"the-hit"}
+
+
+@pytest.mark.parametrize("body", [{"viewerAge": 6}, {"filters": {"youngestAge": 6}}])
+def test_refuses_a_misplaced_or_unknown_filter(client, body):
+    assert post_request(client, "/recommendations/tonight", body=body).status_code == 422

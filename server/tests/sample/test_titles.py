@@ -57,6 +57,13 @@ def test_only_series_have_seasons(sample_titles):
     assert list_failing_ids(sample_titles, has_consistent_seasons) == []
 
 
+def test_every_series_has_an_episode_count_per_season(sample_titles):
+    def has_count_per_season(title):
+        return len(title.episode_counts) == (title.seasons or 0)
+
+    assert list_failing_ids(sample_titles, has_count_per_season) == []
+
+
 def test_every_series_has_a_total_runtime(sample_titles):
     series = [title for title in sample_titles if title.kind == "series"]
 

@@ -1,0 +1,20 @@
+"""Reference data: the collections. A title belongs to one when its note has any descriptor."""
+
+import tomllib
+from pathlib import Path
+
+from nightreel.api.schemas import ApiModel
+
+COLLECTIONS_PATH = Path(__file__).with_name("collections.toml")
+
+
+class CollectionDefinition(ApiModel):
+    name: str
+    tagline: str
+    descriptors: list[str]
+
+
+COLLECTIONS_BY_ID = {
+    collection_id: CollectionDefinition.model_validate(fields)
+    for collection_id, fields in tomllib.loads(COLLECTIONS_PATH.read_text("utf-8")).items()
+}
