@@ -1,13 +1,14 @@
 """Answers the catalogue routes from one version of the index."""
 
-from collections.abc import Iterable
+from collections.abc import Mapping, Sequence
 
 import numpy as np
 from babel import Locale
+from numpy.typing import NDArray
 
 from nightreel.api.schemas import PAGE_SIZE
-from nightreel.catalogue.collections import COLLECTIONS_BY_ID
-from nightreel.catalogue.filters import build_collection_mask, build_filter_mask
+from nightreel.catalogue.collections import COLLECTIONS_BY_ID, CollectionDefinition
+from nightreel.catalogue.filters import build_filter_mask
 from nightreel.catalogue.names import build_name_key
 from nightreel.catalogue.schemas import (
     BrowseFilters,
@@ -21,9 +22,12 @@ from nightreel.catalogue.schemas import (
     SearchQuery,
     Title,
     TitleDetails,
+    TitleSort,
 )
 from nightreel.index.arrays import BoolArray
 from nightreel.index.catalogue_index import CatalogueIndex
+from nightreel.index.columns import LabelColumn
+from nightreel.index.titles import TitleTable
 
 LANGUAGE_NAMES = Locale("en", "GB").languages
 # Text that starts the name of a title with this many votes is not read as part of a person's name.
@@ -31,6 +35,10 @@ MIN_VOTE_COUNT_OVER_PEOPLE = 30_000
 MIN_BROWSABLE_TITLE_COUNT = 3
 MAX_FRANCHISE_TITLE_COUNT = 40
 MIN_COLLECTION_TITLE_COUNT = 3
+COVER_CANDIDATE_COUNT = 8
+# Sorted by rating, a long list has the titles with fewer votes after the others.
+MIN_RELIABLE_VOTE_COUNT = 5_000
+MIN_LONG_LIST_SIZE = 100
 
 
 def build_scope_mask(catalogue: CatalogueIndex, query: OfferQuery) -> BoolArray:
@@ -40,13 +48,20 @@ def build_scope_mask(catalogue: CatalogueIndex, query: OfferQuery) -> BoolArray:
     return np.ones(catalogue.titles.count, dtype=np.bool_)
 
 
+def _sort_titles(titles: TitleTable, mask: BoolArray, sort: TitleSort) -> NDArray[np.intp]:
+    if sort == "popular":
+        return np.flatnonzero(mask)
+    order = titles.order_by_sort[sort]
+    indices = order.compress(mask.take(order))
+    if sort == "rating" and len(indices) >= MIN_LONG_LIST_SIZE:
+        is_reliable = titles.vote_counts.take(indices) >= MIN_RELIABLE_VOTE_COUNT
+        return np.concatenate([indices.compress(is_reliable), indices.compress(~is_reliable)])
+    return indices
+
+
 def build_browse_page(catalogue: CatalogueIndex, query: BrowseQuery) -> BrowsePage:
     mask = build_filter_mask(catalogue, BrowseFilters, query) & build_scope_mask(catalogue, query)
-    if query.sort == "popular":
-        title_indices = np.flatnonzero(mask)
-    else:
-        order = catalogue.titles.order_by_sort[query.sort]
-        title_indices = order.compress(mask.take(order))
+    title_indices = _sort_titles(catalogue.titles, mask, query.sort)
     first_indices = title_indices[: query.page * PAGE_SIZE + 1].tolist()
     page = catalogue.build_page(first_indices, query.page, query.region)
     return BrowsePage(**vars(page), total_count=len(title_indices))
@@ -62,7 +77,7 @@ def build_search_page(catalogue: CatalogueIndex, query: SearchQuery) -> SearchPa
     page = catalogue.build_page(title_indices, query.page, query.region)
     if query.page > 1:
         return SearchPage(**vars(page))
-    is_title = bool(page.items) and _starts_well_known_name(query.text, page.items[0])
+    is_title = any(_starts_well_known_name(query.text, title) for title in page.items[:3])
     person_indices = catalogue.people.search_people(query.text, allows_partial_name=not is_title)
     people = [catalogue.people.get_person(index, catalogue.titles) for index in person_indices]
     return SearchPage(**vars(page), people=people)
@@ -103,44 +118,53 @@ def build_filter_options(catalogue: CatalogueIndex) -> FilterOptions:
     )
 
 
-def _summarize_groups(
+def _select_cover(column: LabelColumn, labels: Sequence[str], candidates: list[int]) -> int:
+    """Return the candidate that has one of `labels` earliest among its own."""
+
+    def find_position(title_index: int) -> int:
+        return [label in labels for label in column.get_labels(title_index)].index(True)
+
+    return min(candidates, key=find_position)
+
+
+def _summarize_collections(
     catalogue: CatalogueIndex,
     query: OfferQuery,
-    groups: Iterable[tuple[str, str, str | None, BoolArray]],
+    column: LabelColumn,
+    definitions: Mapping[str, CollectionDefinition],
 ) -> list[Collection]:
-    """Count each (id, name, tagline, mask), and give it a cover that no earlier one has."""
     in_scope = build_scope_mask(catalogue, query)
+    is_unused = np.ones(catalogue.titles.count, dtype=np.bool_)
     cover_scores = catalogue.titles.quality + catalogue.titles.has_backdrop
     collections = []
-    for group_id, name, tagline, mask in groups:
-        title_indices = np.flatnonzero(mask & in_scope)
-        if len(title_indices) >= MIN_COLLECTION_TITLE_COUNT:
-            cover_index = int(title_indices[cover_scores[title_indices].argmax()])
-            cover_scores[cover_index] = -1
-            collections.append(
-                Collection(
-                    id=group_id,
-                    name=name,
-                    tagline=tagline,
-                    title_count=len(title_indices),
-                    cover_title=catalogue.get_title(cover_index, query.region),
-                )
+    for collection_id, definition in definitions.items():
+        title_indices = np.flatnonzero(column.build_mask(definition.labels) & in_scope)
+        if len(title_indices) < MIN_COLLECTION_TITLE_COUNT:
+            continue
+        unused_indices = title_indices[is_unused[title_indices]]
+        candidates = unused_indices if len(unused_indices) else title_indices
+        best = candidates[np.argsort(-cover_scores[candidates])[:COVER_CANDIDATE_COUNT]]
+        cover_index = _select_cover(column, definition.labels, best.tolist())
+        is_unused[cover_index] = False
+        collections.append(
+            Collection(
+                id=collection_id,
+                name=definition.name,
+                tagline=definition.tagline,
+                title_count=len(title_indices),
+                cover_title=catalogue.get_title(cover_index, query.region),
             )
+        )
     return collections
 
 
 def list_collections(catalogue: CatalogueIndex, query: OfferQuery) -> list[Collection]:
-    groups = (
-        (item_id, item.name, item.tagline, build_collection_mask(catalogue, item_id))
-        for item_id, item in COLLECTIONS_BY_ID.items()
-    )
-    return _summarize_groups(catalogue, query, groups)
+    return _summarize_collections(catalogue, query, catalogue.titles.descriptors, COLLECTIONS_BY_ID)
 
 
 def list_moods(catalogue: CatalogueIndex, query: OfferQuery) -> list[Collection]:
-    moods = catalogue.titles.moods
-    groups = (
-        (mood, mood.capitalize(), None, moods.build_mask([mood]))
-        for mood in moods.list_labels_by_count()
-    )
-    return _summarize_groups(catalogue, query, groups)
+    definitions = {
+        mood: CollectionDefinition(name=mood.capitalize(), labels=[mood])
+        for mood in catalogue.titles.moods.list_labels_by_count()
+    }
+    return _summarize_collections(catalogue, query, catalogue.titles.moods, definitions)

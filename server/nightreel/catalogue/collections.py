@@ -1,4 +1,4 @@
-"""Reference data: the collections. A title belongs to one when its note has any descriptor."""
+"""Reference data: the collections. A title is in one when a label is among its descriptors."""
 
 import tomllib
 from pathlib import Path
@@ -10,8 +10,8 @@ COLLECTIONS_PATH = Path(__file__).with_name("collections.toml")
 
 class CollectionDefinition(ApiModel):
     name: str
-    tagline: str
-    descriptors: list[str]
+    tagline: str | None = None
+    labels: list[str]
 
 
 COLLECTIONS_BY_ID = {

@@ -32,7 +32,7 @@ def build_person_mask(catalogue: CatalogueIndex, name: str) -> BoolArray:
 
 def build_collection_mask(catalogue: CatalogueIndex, collection_id: str) -> BoolArray:
     collection = COLLECTIONS_BY_ID.get(collection_id)
-    return catalogue.titles.descriptors.build_mask(collection.descriptors if collection else [])
+    return catalogue.titles.descriptors.build_mask(collection.labels if collection else [])
 
 
 # An unknown age or runtime is NaN, which fails its comparison.

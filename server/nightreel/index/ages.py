@@ -4,6 +4,7 @@ import re
 
 from nightreel.index.records import TitleRecord
 
+TEENAGE_AGE = 13
 ADULT_AGE = 18
 # Ratings that restrict by age without stating it. Others state it: PG-13, TV-Y7, 12A, MA15+.
 AGE_BY_RESTRICTED_RATING = {"R": 17, "TV-MA": 17, "NC-17": ADULT_AGE, "X": ADULT_AGE}
@@ -11,6 +12,9 @@ AGE_BY_RESTRICTED_RATING = {"R": 17, "TV-MA": 17, "NC-17": ADULT_AGE, "X": ADULT
 AGE_BY_ADVISORY_RATING = {"G": 0, "U": 0, "TV-Y": 0, "TV-G": 0, "PG": 8, "TV-PG": 8}
 # Until this year PG also covered what is now PG-13.
 PG_13_INTRODUCTION_YEAR = 1984
+# Feeds give G to films from before age ratings, and to other countries' lowest rating.
+MATURE_GENRES = {"crime", "horror", "thriller", "war"}
+CHILDRENS_GENRES = {"animation", "family"}
 AGE_PATTERN = re.compile(r"(?<![0-9])[0-9]{1,2}(?![0-9])")
 
 
@@ -27,6 +31,9 @@ def find_min_age(record: TitleRecord) -> int | None:
     restricted_age = find_restricted_age(age_rating)
     if record.note:
         return max(record.note.advisories.min_age, restricted_age or 0)
-    if age_rating == "PG" and record.year <= PG_13_INTRODUCTION_YEAR:
-        return find_restricted_age("PG-13")
+    genres = set(record.genres)
+    has_mature_genre = genres & MATURE_GENRES and not genres & CHILDRENS_GENRES
+    is_early_pg = age_rating == "PG" and record.year <= PG_13_INTRODUCTION_YEAR
+    if is_early_pg or (age_rating in AGE_BY_ADVISORY_RATING and has_mature_genre):
+        return TEENAGE_AGE
     return AGE_BY_ADVISORY_RATING.get(age_rating, restricted_age)

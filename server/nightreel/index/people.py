@@ -24,7 +24,7 @@ KeyArray = NDArray[np.bytes_]
 
 
 def build_person_key(name: str) -> bytes:
-    return "".join(split_words(name)).encode()[:KEY_BYTES]
+    return " ".join(split_words(name)).encode()[:KEY_BYTES]
 
 
 def find_key_range(keys: KeyArray, key: bytes, *, is_prefix: bool) -> slice:
@@ -88,7 +88,7 @@ class PeopleIndex:
 def list_search_keys(name: str) -> set[bytes]:
     """The last two words cover "De Niro" and "del Toro"."""
     words = name.removesuffix(" Jr.").split()
-    return set(map(build_person_key, (name, "".join(words[-1:]), "".join(words[-2:]))))
+    return set(map(build_person_key, (name, " ".join(words[-1:]), " ".join(words[-2:]))))
 
 
 def build_people_index(titles: TitleTable) -> PeopleIndex:

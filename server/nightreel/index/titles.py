@@ -14,8 +14,6 @@ from nightreel.index.priors import score_popularity, score_quality, score_rating
 from nightreel.index.records import TitleRecord
 
 MAX_CAST_COUNT = 6
-# Sorting by rating puts titles with fewer votes after the others.
-MIN_RELIABLE_VOTE_COUNT = 5_000
 ADVISORY_NAMES = ("violence", "gore", "scares", "sex", "language")
 
 
@@ -131,9 +129,7 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         min_ages=np.array(list(map(find_min_age, records)), dtype=np.float32),
         advisory_levels={name: build_advisory_column(records, name) for name in ADVISORY_NAMES},
         order_by_sort={
-            "rating": np.lexsort(
-                (-ratings, np.isnan(ratings) | (vote_counts < MIN_RELIABLE_VOTE_COUNT))
-            ),
+            "rating": np.argsort(-ratings, kind="stable"),
             "newest": np.lexsort((np.datetime64(0, "D") - release_dates, -years)),
             "shortest": np.argsort(runtimes, kind="stable"),
         },

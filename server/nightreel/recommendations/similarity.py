@@ -6,7 +6,7 @@ from nightreel.index.arrays import FloatArray
 from nightreel.index.catalogue_index import CatalogueIndex
 
 # Quality orders titles of nearly equal likeness.
-QUALITY_WEIGHT = 0.2
+QUALITY_WEIGHT = 0.08
 # Below this likeness, a title that shares no genre with the seed is unrelated.
 MIN_CROSS_GENRE_LIKENESS = 0.55
 

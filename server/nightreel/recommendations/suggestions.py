@@ -5,6 +5,7 @@ from functools import partial
 import numpy as np
 
 from nightreel.catalogue.filters import build_filter_mask
+from nightreel.index.ages import CHILDRENS_GENRES, TEENAGE_AGE
 from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.reasons import Reason, describe_suggestions
 from nightreel.recommendations.schemas import Suggestion, SuggestionFilters, SuggestionList
@@ -14,6 +15,7 @@ from nightreel.recommendations.viewer import Viewer
 
 SUGGESTION_COUNT = 60
 TONIGHT_DAILY_NOISE = 0.03
+ADULT_INTEREST_FACTOR = 0.75
 
 # Only one of the two players owns the phone, so their taste counts for little.
 MOVIE_NIGHT_TASTE_SHARE = 0.25
@@ -45,9 +47,23 @@ def _select_suggestions(
     return SuggestionList(items=list(items), total_count=int(np.count_nonzero(mask)))
 
 
-def rank_tonight(viewer: Viewer, filters: SuggestionFilters) -> SuggestionList:
+def _score_candidates(viewer: Viewer, filters: SuggestionFilters) -> tuple[FloatArray, BoolArray]:
+    """Return the scores, and the mask of the eligible titles that pass `filters`."""
     mask = viewer.is_eligible & build_filter_mask(viewer.catalogue, SuggestionFilters, filters)
-    scores = score_for_viewer(viewer.catalogue, viewer.liked_indices, mask)
+    return score_for_viewer(viewer.catalogue, viewer.liked_indices, mask), mask
+
+
+def _favour_childrens_titles(
+    viewer: Viewer, filters: SuggestionFilters, scores: FloatArray
+) -> None:
+    """With a child present, lower the scores of titles that are suitable but made for adults."""
+    if filters.viewer_age is not None and filters.viewer_age < TEENAGE_AGE:
+        scores[~viewer.titles.genres.build_mask(CHILDRENS_GENRES)] *= ADULT_INTEREST_FACTOR
+
+
+def rank_tonight(viewer: Viewer, filters: SuggestionFilters) -> SuggestionList:
+    scores, mask = _score_candidates(viewer, filters)
+    _favour_childrens_titles(viewer, filters, scores)
     scores = add_noise(scores, TONIGHT_DAILY_NOISE, seed=viewer.today) / (1 + TONIGHT_DAILY_NOISE)
     return _select_suggestions(viewer, scores, mask, viewer.liked_indices)
 
@@ -55,12 +71,12 @@ def rank_tonight(viewer: Viewer, filters: SuggestionFilters) -> SuggestionList:
 def rank_movie_night(viewer: Viewer, filters: SuggestionFilters, seed: int) -> SuggestionList:
     """Favour well-known, well-rated films that fit an evening. Other kinds fill a short batch."""
     titles = viewer.titles
-    mask = viewer.is_eligible & build_filter_mask(viewer.catalogue, SuggestionFilters, filters)
     quality_share = 1 - MOVIE_NIGHT_TASTE_SHARE - MOVIE_NIGHT_POPULARITY_SHARE
-    scores = score_for_viewer(viewer.catalogue, viewer.liked_indices, mask)
+    scores, mask = _score_candidates(viewer, filters)
     scores *= MOVIE_NIGHT_TASTE_SHARE
     scores += quality_share * titles.quality + MOVIE_NIGHT_POPULARITY_SHARE * titles.popularity
     scores[titles.runtimes > MOVIE_NIGHT_MAX_RUNTIME_MIN] *= LONG_RUNTIME_FACTOR
     scores[~titles.kinds.build_mask([filters.kind or "movie"])] *= OTHER_KIND_FACTOR
+    _favour_childrens_titles(viewer, filters, scores)
     scores = add_noise(scores, MOVIE_NIGHT_NOISE, seed) / (1 + MOVIE_NIGHT_NOISE)
     return _select_suggestions(viewer, scores, mask, cited_indices=[])

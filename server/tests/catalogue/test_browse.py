@@ -161,12 +161,12 @@ def test_refuses_an_unknown_filter(client, path):
     ("sort", "expected_ids"),
     [
         ("popular", ["hit", "classic", "recent", "obscure", "bare"]),
-        ("rating", ["classic", "hit", "recent", "obscure", "bare"]),
+        ("rating", ["obscure", "classic", "hit", "recent", "bare"]),
         ("newest", ["recent", "obscure", "hit", "bare", "classic"]),
         ("shortest", ["obscure", "classic", "recent", "hit", "bare"]),
     ],
 )
-def test_sorts_with_unknown_and_unreliable_values_last(load_titles, browse, sort, expected_ids):
+def test_sorts_with_unknown_values_last(load_titles, browse, sort, expected_ids):
     load_titles(
         build_title("hit", voteCount=900_000, rating=8, runtimeMin=150, releaseDate="2000-01-01"),
         build_title("classic", voteCount=90_000, rating=9, runtimeMin=95, year=1950),
@@ -176,6 +176,13 @@ def test_sorts_with_unknown_and_unreliable_values_last(load_titles, browse, sort
     )
 
     assert browse(sort=sort) == expected_ids
+
+
+def test_a_rating_from_few_votes_does_not_lead_a_long_list(load_titles, browse):
+    obscure_titles = [build_title(f"obscure-{n}", rating=9.9, voteCount=9) for n in range(100)]
+    load_titles(build_title("hit", rating=8, voteCount=900_000), *obscure_titles)
+
+    assert browse(sort="rating")[0] == "hit"
 
 
 def test_an_age_limit_excludes_unknown_suitability(load_titles, browse):

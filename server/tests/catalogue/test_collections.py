@@ -40,7 +40,7 @@ def test_the_shipped_guide_fills_every_collection():
     descriptor_sets = [set(note.descriptors) for note in read_notes()]
 
     note_counts = {
-        collection_id: sum(not item.isdisjoint(collection.descriptors) for item in descriptor_sets)
+        collection_id: sum(not item.isdisjoint(collection.labels) for item in descriptor_sets)
         for collection_id, collection in COLLECTIONS_BY_ID.items()
     }
 

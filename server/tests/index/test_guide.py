@@ -77,8 +77,11 @@ def test_the_minimum_age_is_never_below_a_restricted_rating(age_rating, guide_ag
     assert find_min_age(build_record("Heat", age_rating=age_rating, note=note)) == expected_age
 
 
-def test_a_pg_rating_from_before_pg_13_counts_as_pg_13():
-    assert find_min_age(build_record("Jaws", age_rating="PG", year=1975)) == 13
+@pytest.mark.parametrize(
+    "fields", [{"age_rating": "PG", "year": 1975}, {"age_rating": "G", "genres": ["horror"]}]
+)
+def test_a_doubtful_rating_without_a_note_counts_as_pg_13(fields):
+    assert find_min_age(build_record("Jaws", **fields)) == 13
 
 
 def test_details_hold_the_pitch_descriptors_and_advisories(load_guided_titles):

@@ -94,3 +94,14 @@ def test_movie_night_leads_with_a_well_known_film(client, load_titles):
 @pytest.mark.parametrize("body", [{"viewerAge": 6}, {"filters": {"youngestAge": 6}}])
 def test_refuses_a_misplaced_or_unknown_filter(client, body):
     assert post_request(client, "/recommendations/tonight", body=body).status_code == 422
+
+
+def test_a_young_child_gets_a_family_film_before_a_suitable_drama(client, load_titles):
+    load_titles(
+        build_rated_title("a-drama", 8, ageRating="G", genres=["drama"]),
+        build_rated_title("a-cartoon", 7.5, ageRating="G", genres=["animation"]),
+    )
+
+    suggestions = fetch_tonight(client, body={"filters": {"viewerAge": 5}})
+
+    assert list_suggested_ids(suggestions) == ["a-cartoon", "a-drama"]
