@@ -103,10 +103,10 @@ def build_descriptor_matrix(subjects: SubjectTable) -> csr_array:
 def reduce_dimensions(matrix: csr_array, dimension_count: int) -> FloatArray:
     """Return the rows of a truncated SVD, whose dot products approximate those of `matrix`."""
     if min(matrix.shape) <= dimension_count:
-        vectors, values, _ = np.linalg.svd(matrix.toarray(), full_matrices=False)
+        _, _, basis = np.linalg.svd(matrix.toarray(), full_matrices=False)
     else:
-        vectors, values, _ = svds(matrix, dimension_count, rng=np.random.default_rng(0))
-    return np.ascontiguousarray(vectors * values, dtype=np.float32)
+        _, _, basis = svds(matrix, dimension_count, rng=np.random.default_rng(0))
+    return np.ascontiguousarray(matrix @ basis.T, dtype=np.float32)
 
 
 def build_link_matrix(records: Sequence[TitleRecord]) -> csr_array:

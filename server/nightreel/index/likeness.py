@@ -12,7 +12,7 @@ from nightreel.index.arrays import FloatArray
 from nightreel.index.records import TitleRecord
 from nightreel.index.subjects import SubjectTable
 
-CATEGORY_DIMENSION_COUNT = 40
+CATEGORY_DIMENSION_COUNT = 32
 TOPIC_DIMENSION_COUNT = 96
 
 DESCRIPTOR_WEIGHT = 0.8
@@ -24,7 +24,7 @@ SubjectIndices = list[int] | NDArray[np.intp]
 
 
 def get_row(matrix: csr_array, row_index: int) -> tuple[NDArray[np.integer], FloatArray]:
-    """Return the columns and values of a row. Indexing `matrix` takes 50 times as long."""
+    """Return the columns and values of a row, without the overhead of indexing `matrix`."""
     span = slice(matrix.indptr[row_index], matrix.indptr[row_index + 1])
     return matrix.indices[span], matrix.data[span]
 
@@ -42,22 +42,43 @@ class SparseFeatures:
 
 
 @dataclass(frozen=True)
+class Embeddings:
+    """One vector per subject. Equal vectors are stored once, which halves a product's cost."""
+
+    vectors: FloatArray
+    rows: NDArray[np.intp]
+    """Each subject's row in `vectors`."""
+
+    def score_subject(self, subject_index: int) -> FloatArray:
+        products: FloatArray = self.vectors @ self.vectors[self.rows[subject_index]]
+        return products.take(self.rows)
+
+    def score_pairs(self, subjects: SubjectIndices, others: SubjectIndices) -> FloatArray:
+        vectors = self.vectors.take(self.rows[subjects], axis=0)
+        return np.asarray(vectors @ self.vectors.take(self.rows[others], axis=0).T)
+
+
+def build_embeddings(vectors: FloatArray) -> Embeddings:
+    unique_vectors, rows = np.unique(vectors, axis=0, return_inverse=True)
+    return Embeddings(unique_vectors, rows.ravel())
+
+
+@dataclass(frozen=True)
 class LikenessIndex:
     """A `score_` method takes any subject, and returns one value per title."""
 
     title_count: int
-    categories: FloatArray
+    categories: Embeddings
     feed_features: SparseFeatures
     descriptors: SparseFeatures
-    topics: FloatArray
-    """The latent semantic analysis of the descriptors: a row of zeros, then a unit row per note."""
-    topic_rows: NDArray[np.intp]
+    topics: Embeddings
+    """The latent semantic analysis of the descriptors: unit vectors, or zeros without a note."""
     links: csr_array
     two_step_links: csr_array
 
     def score_categories(self, subject_index: int) -> FloatArray:
         """Genres, moods, countries, age band and kind, from 0 to about 0.55."""
-        return np.asarray(self.categories[: self.title_count] @ self.categories[subject_index])
+        return self.categories.score_subject(subject_index)[: self.title_count]
 
     def score_feed_text(self, subject_index: int) -> FloatArray:
         """Overview, plot, keywords, name and people, rarely above 0.2."""
@@ -67,8 +88,7 @@ class LikenessIndex:
         return self.descriptors.score_subject(subject_index)[: self.title_count]
 
     def score_topics(self, subject_index: int) -> FloatArray:
-        cosines: FloatArray = self.topics @ self.topics[self.topic_rows[subject_index]]
-        return cosines.take(self.topic_rows[: self.title_count])
+        return self.topics.score_subject(subject_index)[: self.title_count]
 
     def score_links(self, subject_index: int) -> FloatArray:
         return self._expand_row(self.links, subject_index)
@@ -87,9 +107,8 @@ class LikenessIndex:
 
     def estimate_pairs(self, rows: SubjectIndices, columns: SubjectIndices) -> FloatArray:
         """Return a cheap estimate of each pair's likeness, from categories, topics and links."""
-        row_topics = TOPIC_WEIGHT * self.topics.take(self.topic_rows[rows], axis=0)
-        scores: FloatArray = row_topics @ self.topics.take(self.topic_rows[columns], axis=0).T
-        scores += self.categories.take(rows, axis=0) @ self.categories.take(columns, axis=0).T
+        scores = self.categories.score_pairs(rows, columns)
+        scores += TOPIC_WEIGHT * self.topics.score_pairs(rows, columns)
         scores += LINK_WEIGHT * self.links[rows][:, columns].toarray()
         return scores
 
@@ -106,17 +125,17 @@ def build_likeness_index(
     categories = features.build_group_matrix(records, features.CATEGORY_GROUPS)
     feed_features = features.build_group_matrix(records, features.FEED_GROUPS)
     descriptors = features.build_descriptor_matrix(subjects)
-    has_topics = np.diff(descriptors.indptr) > 0
-    topics = features.reduce_dimensions(descriptors[has_topics], TOPIC_DIMENSION_COUNT)
+    topics = features.reduce_dimensions(descriptors, TOPIC_DIMENSION_COUNT)
     topics /= np.linalg.norm(topics, axis=1, keepdims=True).clip(min=1e-6)
     links = features.build_link_matrix(records)
     return LikenessIndex(
         title_count=title_count,
-        categories=features.reduce_dimensions(categories, CATEGORY_DIMENSION_COUNT),
+        categories=build_embeddings(
+            features.reduce_dimensions(categories, CATEGORY_DIMENSION_COUNT)
+        ),
         feed_features=SparseFeatures(feed_features, feed_features.tocsc()),
         descriptors=SparseFeatures(descriptors, descriptors.tocsc()),
-        topics=np.pad(topics, ((1, 0), (0, 0))),
-        topic_rows=np.cumsum(has_topics, dtype=np.intp) * has_topics,
+        topics=build_embeddings(topics),
         links=links,
         two_step_links=features.build_two_step_matrix(links),
     )

@@ -5,8 +5,10 @@ A subject is a title, under its title index, or a note whose title is in no feed
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 import numpy as np
+from pydantic import ConfigDict
 
 from nightreel.api.schemas import ApiModel
 from nightreel.catalogue.feed_schemas import Review
@@ -16,11 +18,14 @@ from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column
 from nightreel.index.descriptors import build_display_forms, compute_descriptor_weights
 from nightreel.index.records import TitleRecord
 
+CACHED_NOTE_COUNT = 1_024
 GUIDE_ONLY_FIELDS = {"pitch", "descriptors", "advisories", "franchise", "studio", "awards"}
 
 
 class PublicNote(ApiModel):
     """The fields that a response may hold. `scenes` and `spoilerDescriptors` are not stored."""
+
+    model_config = ConfigDict(frozen=True)
 
     pitch: str | None = None
     descriptors: tuple[str, ...] = ()
@@ -30,6 +35,11 @@ class PublicNote(ApiModel):
     awards: tuple[str, ...] = ()
     review: Review | None = None
     trivia: str | None = None
+
+
+@lru_cache(CACHED_NOTE_COUNT)
+def parse_note(note_json: bytes) -> PublicNote:
+    return PublicNote.model_validate_json(note_json)
 
 
 @dataclass(frozen=True, eq=False, repr=False)
@@ -45,7 +55,7 @@ class SubjectTable:
 
     def get_note(self, subject_index: int) -> PublicNote:
         """Every field is empty for a title of which neither the guide nor the feed says more."""
-        return PublicNote.model_validate_json(self.notes.get_value(subject_index))
+        return parse_note(self.notes.get_value(subject_index))
 
     def format_descriptor(self, descriptor: str) -> str:
         return self.display_forms.get(descriptor, descriptor)

@@ -18,7 +18,7 @@ from nightreel.recommendations.rows import (
     rank_new,
     rank_top_rated,
 )
-from nightreel.recommendations.selection import select_varied
+from nightreel.recommendations.selection import diversify_pool, select_varied
 from nightreel.recommendations.viewer import Viewer
 
 FEATURED_COUNT = 10
@@ -61,10 +61,8 @@ def _select_featured(viewer: Viewer) -> list[int]:
 
 def _select_seeds(viewer: Viewer) -> list[int]:
     """Return the latest liked title, then recent ones that differ from it."""
-    scores = np.zeros(viewer.titles.count, dtype=np.float32)
-    scores[viewer.liked_indices] = -SEED_RECENCY_STEP * np.arange(len(viewer.liked_indices))
-    is_liked = viewer.titles.build_mask(viewer.liked_indices)
-    return select_varied(viewer.catalogue, scores, is_liked, SEED_COUNT)
+    scores = -SEED_RECENCY_STEP * np.arange(len(viewer.liked_indices), dtype=np.float32)
+    return diversify_pool(viewer.catalogue, viewer.liked_indices, scores, SEED_COUNT)
 
 
 def _rank_mood_rows(viewer: Viewer) -> list[RankedRow]:

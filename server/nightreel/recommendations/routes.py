@@ -84,7 +84,7 @@ def get_movie_night_batch(body: MovieNightRequest) -> SuggestionList:
 def get_similar_titles(title_id: str, query: OfferPageQuery) -> TitlePage:
     """List the titles that are alike in feel and subject, most similar first."""
     catalogue = get_index()
-    scores = score_similarity(catalogue, require_title_index(catalogue, title_id))
-    mask = build_scope_mask(catalogue, query)
+    scores, is_related = score_similarity(catalogue, require_title_index(catalogue, title_id))
+    mask = is_related & build_scope_mask(catalogue, query)
     title_indices = select_top(scores, mask, query.page * PAGE_SIZE + 1)
     return catalogue.build_page(title_indices, query.page, query.region)

@@ -56,14 +56,14 @@ def build_new_mask(viewer: Viewer) -> BoolArray:
 
 
 def rank_new(viewer: Viewer) -> RankedRow:
-    age_penalties = RECENCY_WEIGHT * viewer.days_since_arrival / NEW_DAY_COUNT
-    scores = (viewer.scores - age_penalties).astype(np.float32)
+    days = viewer.days_since_arrival.astype(np.float32)
+    scores = viewer.scores - days * np.float32(RECENCY_WEIGHT / NEW_DAY_COUNT)
     return RankedRow("new", "new", "New on your platforms", scores, build_new_mask(viewer))
 
 
 def rank_leaving_soon(viewer: Viewer) -> RankedRow:
     """Soonest first. A title is leaving only when its last playable offer ends."""
-    scores = (viewer.scores - viewer.days_until_leaving).astype(np.float32)
+    scores = viewer.scores - viewer.days_until_leaving.astype(np.float32)
     mask = viewer.is_eligible & (viewer.days_until_leaving <= LEAVING_DAY_COUNT)
     return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", scores, mask)
 
@@ -75,13 +75,13 @@ def rank_live_on_stage(viewer: Viewer) -> RankedRow:
 
 def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
     catalogue = viewer.catalogue
-    scores = score_similarity(catalogue, seed_index)
+    scores, is_related = score_similarity(catalogue, seed_index)
     return RankedRow(
         id=f"because-you-liked:{catalogue.titles.ids[seed_index]}",
         kind="because-you-liked",
         heading=f"Because you liked {catalogue.titles.names[seed_index]}",
         scores=scores,
-        mask=viewer.is_eligible & (scores > -np.inf),
+        mask=viewer.is_eligible & is_related,
         seed_title=viewer.get_title(seed_index),
     )
 

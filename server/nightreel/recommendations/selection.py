@@ -6,7 +6,7 @@ from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.index.catalogue_index import CatalogueIndex
 
 MIN_POOL_SIZE = 60
-POOL_SIZE_FACTOR = 3
+POOL_SIZE_FACTOR = 2
 REDUNDANCY_WEIGHT = 0.35
 REDUNDANCY_DECAY = 0.9
 
@@ -14,7 +14,7 @@ REDUNDANCY_DECAY = 0.9
 def select_top(scores: FloatArray, mask: BoolArray, count: int) -> list[int]:
     """Return the indices of the `count` best titles in `mask`. Ties go to the lower index."""
     candidates = np.flatnonzero(mask & (scores > -np.inf))
-    candidate_scores = scores[candidates]
+    candidate_scores = scores.take(candidates)
     if 0 < count < len(candidates):
         is_kept = candidate_scores >= np.partition(candidate_scores, -count)[-count]
         candidates, candidate_scores = candidates[is_kept], candidate_scores[is_kept]
@@ -22,16 +22,15 @@ def select_top(scores: FloatArray, mask: BoolArray, count: int) -> list[int]:
     return list(candidates[order].tolist())
 
 
-def select_varied(
-    catalogue: CatalogueIndex, scores: FloatArray, mask: BoolArray, count: int
+def diversify_pool(
+    catalogue: CatalogueIndex, pool: list[int], pool_scores: FloatArray, count: int
 ) -> list[int]:
-    """Like `select_top`, but a title is penalised for its likeness to those just before it.
+    """Select the best of `pool`, penalising each title's likeness to those just before it.
 
-    This is maximal marginal relevance with a decaying memory. It expects `scores` to span about 1.
+    This is maximal marginal relevance with a decaying memory. The scores should span about 1.
     """
-    pool = select_top(scores, mask, max(count * POOL_SIZE_FACTOR, MIN_POOL_SIZE))
     penalties = REDUNDANCY_WEIGHT * catalogue.likeness.estimate_pairs(pool, pool)
-    pool_scores = scores[pool]
+    pool_scores = pool_scores.copy()
     redundancy = np.zeros(len(pool), dtype=np.float32)
     selected = []
     for _ in range(min(count, len(pool))):
@@ -40,6 +39,14 @@ def select_varied(
         pool_scores[best] = -np.inf
         redundancy = np.maximum(redundancy * REDUNDANCY_DECAY, penalties[best])
     return selected
+
+
+def select_varied(
+    catalogue: CatalogueIndex, scores: FloatArray, mask: BoolArray, count: int
+) -> list[int]:
+    """Like `select_top`, with `diversify_pool` applied."""
+    pool = select_top(scores, mask, max(count * POOL_SIZE_FACTOR, MIN_POOL_SIZE))
+    return diversify_pool(catalogue, pool, scores[pool], count)
 
 
 def add_noise(scores: FloatArray, amplitude: float, seed: int) -> FloatArray:

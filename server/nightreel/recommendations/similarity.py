@@ -1,8 +1,6 @@
 """Ranks the titles that are similar to a given one."""
 
-import numpy as np
-
-from nightreel.index.arrays import FloatArray
+from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.index.catalogue_index import CatalogueIndex
 
 # Quality orders titles of nearly equal likeness.
@@ -11,11 +9,11 @@ QUALITY_WEIGHT = 0.08
 MIN_CROSS_GENRE_LIKENESS = 0.55
 
 
-def score_similarity(catalogue: CatalogueIndex, seed_index: int) -> FloatArray:
-    """Score every title. The seed and unrelated titles score minus infinity."""
+def score_similarity(catalogue: CatalogueIndex, seed_index: int) -> tuple[FloatArray, BoolArray]:
+    """Return every title's score, and the mask of the other titles that are related at all."""
     titles = catalogue.titles
     likeness = catalogue.likeness.score_subject(seed_index)
     is_related = titles.genres.build_mask(titles.genres.get_labels(seed_index))
     is_related |= likeness >= MIN_CROSS_GENRE_LIKENESS
     is_related[seed_index] = False
-    return np.where(is_related, likeness + QUALITY_WEIGHT * titles.quality, np.float32(-np.inf))
+    return likeness + QUALITY_WEIGHT * titles.quality, is_related

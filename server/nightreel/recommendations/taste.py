@@ -6,7 +6,7 @@ from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.index.catalogue_index import CatalogueIndex
 
 # Taste is scored for this many of the most-voted candidates, which bounds a request's cost.
-MAX_CANDIDATE_COUNT = 3_000
+MAX_CANDIDATE_COUNT = 2_000
 # The maximum over the likes preserves a minority interest; the mean favours the common ones.
 CLOSEST_LIKE_SHARE = 0.6
 # The likeness of two unrelated titles of one kind, and that of two very similar titles.

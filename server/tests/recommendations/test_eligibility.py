@@ -21,7 +21,7 @@ OFFER_DATES = [
     {"addedOn": format_day(1)},
     {"addedOn": format_day(-5), "leavingOn": format_day()},
 ]
-AGE_BY_RATING = {"G": 0, "PG-13": 13, "R": 17, "Not Rated": None, None: None}
+AGE_BY_RATING = {"TV-Y7": 7, "PG-13": 13, "R": 17, "Not Rated": None, None: None}
 TITLES = [
     build_title(
         f"title-{number}",

@@ -88,9 +88,7 @@ def _build_scope_mask(viewer: Viewer, request: Request) -> BoolArray:
     """Return the titles that are related to a seed, or all titles when there is none."""
     if not request.subjects:
         return np.ones(viewer.titles.count, dtype=np.bool_)
-    masks = [
-        score_similarity(viewer.catalogue, index) > -np.inf for index in request.subject_indices
-    ]
+    masks = [score_similarity(viewer.catalogue, index)[1] for index in request.subject_indices]
     is_seed = viewer.titles.build_mask(request.subject_indices)
     return np.asarray(np.logical_or.reduce(masks) & ~is_seed)
 
