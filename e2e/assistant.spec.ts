@@ -28,7 +28,7 @@ test('check 3: a watched title never appears on a card', async ({
   const [closestName] = await getCardNames(firstReply);
   await pressButton(page, `Watched: ${closestName}`);
   await saveRating(page, 4);
-  await expect(getButton(page, `Skip: ${closestName}`)).toBeHidden();
+  await getButton(page, `Skip: ${closestName}`).waitFor({ state: 'hidden' });
 
   await pressButton(page, 'New conversation');
   await askAssistant(page, 'something like Alien');
@@ -49,7 +49,7 @@ test('check 4: a skipped title stays out of the chat and the journal', async ({
   );
 
   await pressButton(page, `Skip: ${skippedName}`);
-  await expect(getButton(page, `Skip: ${skippedName}`)).toBeHidden();
+  await getButton(page, `Skip: ${skippedName}`).waitFor({ state: 'hidden' });
   const secondReply = await askAssistant(page, 'more');
 
   expect(await getCardNames(secondReply)).toHaveLength(3);
@@ -105,14 +105,11 @@ test('a question about a watched title gets an answer and a link, but no card', 
   expect(await getCardNames(reply)).not.toContain('Tenet');
 });
 
-test('a message that times out fails, and Retry answers it', async ({
-  device,
-  page,
-}) => {
+test('Retry answers a message that timed out', async ({ device, page }) => {
   await openAskAsSubscriber(device);
   await setNetworkState(page, 'slow');
   await sendMessage(page, 'a comedy');
-  await expect(page.getByText('No reply came through')).toBeVisible();
+  await page.getByText('No reply came through').waitFor();
 
   await setNetworkState(page, 'online');
   await pressButton(page, 'Retry');
@@ -127,26 +124,41 @@ test('closing the app mid-send leaves the message failed', async ({
   await openAskAsSubscriber(device);
   await selectFakeAssistant(page, 'no-response');
   await sendMessage(page, 'a comedy');
-  await expect(page.getByText('Checking your platforms')).toBeVisible();
+  await page.getByText('Checking your platforms').waitFor();
 
   await resumeConversationAfterRestart(device);
 
   await expect(getButton(page, 'Retry')).toBeEnabled();
 });
 
-test('a conversation resumed after a restart keeps its request and skips', async ({
-  device,
-  page,
-}) => {
+async function skipCardAndRestart(device) {
+  const { page } = device;
   await openAskAsSubscriber(device);
   const [skippedName, ...keptNames] = await getCardNames(
     await askAssistant(page, 'a horror film'),
   );
   await pressButton(page, `Skip: ${skippedName}`);
-  await expect(page.getByText('Skipped for this chat')).toBeVisible();
-
+  await page.getByText('Skipped for this chat').waitFor();
   await resumeConversationAfterRestart(device);
+  return { skippedName, keptNames };
+}
+
+test('a resumed conversation shows the cards that were not skipped', async ({
+  device,
+  page,
+}) => {
+  const { keptNames } = await skipCardAndRestart(device);
+
   await expect.poll(() => getCardNames(page)).toEqual(keptNames);
+});
+
+test('a resumed conversation keeps its request and skips', async ({
+  device,
+  page,
+}) => {
+  const { skippedName } = await skipCardAndRestart(device);
+  await page.getByTestId('assistant-message').waitFor();
+
   const responsePromise = page.waitForResponse('**/assistant/replies');
   await askAssistant(page, 'more');
 
@@ -172,7 +184,7 @@ test('the reply is scrolled to its start', async ({ device, page }) => {
 test('the scene prompt leads to naming a film', async ({ device, page }) => {
   await openAskAsSubscriber(device);
   await pressButton(page, 'Name a film from one scene');
-  await expect(page.getByTestId('assistant-message')).toBeVisible();
+  await page.getByTestId('assistant-message').waitFor();
 
   const reply = await askAssistant(page, 'a weatherman relives the same day');
 

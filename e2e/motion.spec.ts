@@ -11,7 +11,7 @@ import { test } from './support/fixtures';
 import { getTitleRow } from './support/library';
 import { findMovingViews, getTiltDegrees } from './support/motion';
 import { holdRequests } from './support/requests';
-import { expectTurn, playTurn, startMovieNight } from './support/suggestions';
+import { waitForTurn, playTurn, startMovieNight } from './support/suggestions';
 
 async function holdWatchlistButton(device) {
   await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
@@ -33,7 +33,7 @@ async function findMovingSkeletons(device) {
 async function dealCards(device) {
   await device.openApp({ viewer: {}, path: '/movie-night' });
   await startMovieNight(device.page);
-  await expectTurn(device.page, 'Maya');
+  await waitForTurn(device.page, 'Maya');
   return device.page.getByTestId('movie-night-card');
 }
 
@@ -76,7 +76,7 @@ test.describe('with Reduce Motion', () => {
 
   test('the carousel does not advance', async ({ device, page }) => {
     await device.openApp({ viewer: {} });
-    await expect(page.getByLabel(/Showing 1 of/)).toBeVisible();
+    await page.getByLabel(/Showing 1 of/).waitFor();
 
     await page.waitForTimeout(motion.carouselIntervalMs + 1000);
 
@@ -88,7 +88,7 @@ test.describe('with Reduce Motion', () => {
     page,
   }) => {
     await device.openApp({ viewer: {} });
-    await expect(page.getByLabel(/Showing 1 of/)).toBeVisible();
+    await page.getByLabel(/Showing 1 of/).waitFor();
 
     const movingViews = await findMovingViews(page, async () => {
       await page.getByLabel(/Showing 1 of/).click();

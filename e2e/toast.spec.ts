@@ -2,8 +2,9 @@ import { expect } from '@playwright/test';
 
 import { MEDIUM_PHONE } from '../dev/preview/phoneModels';
 import { spacing } from '../src/constants/theme';
-import { getButton, pressButton } from './support/controls';
+import { getButton, goBack, pressButton } from './support/controls';
 import { test } from './support/fixtures';
+import { startMovieNight } from './support/suggestions';
 
 async function expectToastAbove(page, top) {
   await expect
@@ -42,4 +43,15 @@ test('a toast sits at the safe area without pinned controls', async ({
   await pressButton(page, 'Watchlist');
 
   await expectToastAbove(page, MEDIUM_PHONE.height - MEDIUM_PHONE.bottomInset);
+});
+
+test('a toast sits above movie night’s buttons', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/movie-night' });
+  await startMovieNight(page);
+  await page.getByTestId('movie-night-name').click();
+
+  await pressButton(page, 'Watchlist');
+  await goBack(page);
+
+  await expectToastAbove(page, (await getButton(page, 'Yes').boundingBox()).y);
 });

@@ -61,7 +61,7 @@ test('from onboarding to a chat, the weather is sent and the city is not', async
   await completeOnboardingInStockport(page);
   await openTab(page, 'Ask');
   await pressButton(page, 'Start 7-day free trial');
-  await expect(page.getByText('friday · rain, 12°C')).toBeVisible();
+  await page.getByText('friday · rain, 12°C').waitFor();
   await askAssistant(page, 'something for tonight');
 
   const serverUrl = await page.evaluate(

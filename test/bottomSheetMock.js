@@ -1,21 +1,33 @@
-// Extends the library's published mock, which omits footers and the ES module marker.
+// The published mock's modal is always visible and has no portal, and the mock lacks the ES module marker.
 const publishedMock = require('@gorhom/bottom-sheet/mock');
+const { Portal, PortalProvider } = require('@gorhom/portal');
+const { useImperativeHandle, useState } = require('react');
 
-class BottomSheetWithFooter extends publishedMock.default {
-  render() {
-    const { children, footerComponent: Footer } = this.props;
-    return (
-      <>
+function BottomSheetModal({ ref, onChange, onDismiss, backdropComponent: Backdrop, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present() {
+      setIsPresented(true);
+      onChange(0);
+    },
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+  return (
+    isPresented && (
+      <Portal>
+        <Backdrop animatedIndex={{ get: () => 0 }} />
         {children}
-        {Footer && <Footer />}
-      </>
-    );
-  }
+      </Portal>
+    )
+  );
 }
 
 module.exports = {
   ...publishedMock,
   __esModule: true,
-  default: BottomSheetWithFooter,
-  BottomSheetFooter: ({ children }) => children,
+  BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
 };

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { App } from '../src/App';
+import { SheetProvider } from '../src/components/common/Sheet';
 import { ToastHost } from '../src/components/common/ToastHost';
 import { SECOND_MS } from '../src/constants/time';
 import type { Services } from '../src/services/services';
@@ -49,7 +50,9 @@ export function renderWithSession(
       <ServicesContext value={session.services}>
         <SessionContext value={session}>
           <QueryClientProvider client={session.queryClient}>
-            <NavigationContainer>{children}</NavigationContainer>
+            <NavigationContainer>
+              <SheetProvider>{children}</SheetProvider>
+            </NavigationContainer>
             <ToastHost />
           </QueryClientProvider>
         </SessionContext>

@@ -5,7 +5,7 @@ import { dragHorizontally, pressButton } from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import { rewriteItems } from '../support/requests';
-import { expectTurn, playTurn, startMovieNight } from '../support/suggestions';
+import { waitForTurn, playTurn, startMovieNight } from '../support/suggestions';
 
 const VIEWER = { watched: [{ titleId: 'spirited-away-2001', stars: 5 }] };
 const LONG_PLAYER_NAME = 'Bartholomew-Maximilian';
@@ -100,7 +100,7 @@ test('movie night', async ({ device, page }) => {
   await startMovieNight(page);
   await playTurn(page, 'Maya', 'Yes');
   await playTurn(page, 'Sam', 'No');
-  await expectTurn(page, 'Maya');
+  await waitForTurn(page, 'Maya');
   await captureScreen(page, 'movie-night-card');
 
   await dragHorizontally(page.getByTestId('movie-night-card'), 85);
@@ -127,7 +127,7 @@ test('movie night with awkward titles', async ({ device, page }) => {
   await device.openApp({ viewer: VIEWER, path: '/movie-night' });
   await startMovieNight(page, LONG_PLAYER_NAME);
   await playTurn(page, 'Maya', 'Yes');
-  await expectTurn(page, LONG_PLAYER_NAME);
+  await waitForTurn(page, LONG_PLAYER_NAME);
   await captureScreen(page, 'movie-night-long-name');
 
   await playTurn(page, LONG_PLAYER_NAME, 'Yes');

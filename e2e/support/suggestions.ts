@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { pressButton, waitForRepeatWindow } from './controls';
 
@@ -10,10 +10,8 @@ export async function startMovieNight(
   await pressButton(page, /^Deal/);
 }
 
-export function expectTurn(page: Page, playerName: string): Promise<void> {
-  return expect(
-    page.getByRole('heading', { name: `${playerName}’s turn` }),
-  ).toBeVisible();
+export function waitForTurn(page: Page, playerName: string): Promise<void> {
+  return page.getByRole('heading', { name: `${playerName}’s turn` }).waitFor();
 }
 
 /** Waits for the turn of `playerName`, then presses a button. */
@@ -22,7 +20,7 @@ export async function playTurn(
   playerName: string,
   buttonName: 'Yes' | 'No' | 'Undo',
 ): Promise<void> {
-  await expectTurn(page, playerName);
+  await waitForTurn(page, playerName);
   await waitForRepeatWindow(page);
   await pressButton(page, buttonName);
 }

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 
 import { AppSchedules } from '../components/app/AppSchedules';
+import { SheetProvider } from '../components/common/Sheet';
 import { RatingSheetProvider } from '../components/rating/RatingSheetProvider';
 import { colors } from '../constants/theme';
 import { isOnboardingComplete } from '../store/profile/viewer';
@@ -33,9 +34,11 @@ export function AppNavigation() {
       linking={{ ...linking, filter: canOpenLinks }}
       documentTitle={{ enabled: false }}
     >
-      <RatingSheetProvider>
-        <RootNavigator />
-      </RatingSheetProvider>
+      <SheetProvider>
+        <RatingSheetProvider>
+          <RootNavigator />
+        </RatingSheetProvider>
+      </SheetProvider>
       <AppSchedules />
     </NavigationContainer>
   );

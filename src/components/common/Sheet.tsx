@@ -1,29 +1,30 @@
-import BottomSheet, {
-  BottomSheetFooter,
+import {
+  BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
-  type BottomSheetFooterProps,
+  type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {
-  createContext,
-  useContext,
+  useCallback,
   useEffect,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   interpolate,
   useAnimatedStyle,
-  useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { colors, motion, radii, spacing } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { blockRepeatPress, guardPress } from '../../utils/repeatPress';
 import { SheetHeader } from './SheetHeader';
+import { ToastClearance } from './ToastClearance';
 import { useRevealOffset } from './useRevealOffset';
 
 interface SheetProps {
@@ -40,6 +41,7 @@ interface SheetProps {
   header?: ReactNode;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
+  /** Rendered in a portal: keep a text field's state, and any context provider, inside them. */
   children: ReactNode;
 }
 
@@ -51,13 +53,38 @@ const SPRING = {
 };
 const TOP_MARGIN = spacing.xxl;
 
-/** `footerComponent` remounts when its identity changes, so the content travels by context. */
-const FooterContext = createContext<ReactNode>(null);
+const useOpenSheetCount = create<number>(() => 0);
 
-function SheetFooter(props: BottomSheetFooterProps) {
-  const footer = useContext(FooterContext);
+/** Hosts every `Sheet`, and hides `children` from screen readers while one is open. */
+export function SheetProvider({ children }: { children: ReactNode }) {
+  const isCovered = useOpenSheetCount(count => count > 0);
+  return (
+    <BottomSheetModalProvider>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+    </BottomSheetModalProvider>
+  );
+}
 
-  return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
+function SheetScrim({
+  animatedIndex,
+  onPress,
+}: BottomSheetBackdropProps & { onPress: () => void }) {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View style={[styles.scrim, fadeStyle]}>
+      <Pressable
+        aria-hidden
+        testID="sheet-scrim"
+        tabIndex={-1}
+        onPress={guardPress(() => onPress())}
+        style={styles.fill}
+      />
+    </Animated.View>
+  );
 }
 
 function SheetHandle() {
@@ -80,104 +107,104 @@ export function Sheet({
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
-  const sheetRef = useRef<BottomSheet>(null);
+  const sheetRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRevealOffset(isOpen ? revealOffset : 0);
-  const [isMounted, setIsMounted] = useState(visible);
-  const snapIndex = useSharedValue(-1);
-  const scrimStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(snapIndex.get(), [-1, 0], [0, 1], 'clamp'),
-  }));
+  // The scrim remounts, and loses a press, if its component's identity changes.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+  const renderScrim = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetScrim {...props} onPress={() => onCloseRef.current()} />
+    ),
+    [],
+  );
+  useAndroidBack(visible, onClose);
 
   useEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-      blockRepeatPress();
-      setIsMounted(true);
-      sheetRef.current?.snapToIndex(0);
+    if (!visible) {
       return;
     }
-    setIsOpen(false);
-    if (!sheetRef.current) {
-      setIsMounted(false);
-      return;
-    }
-    // `close` reports nothing when called before the first layout, so a timer unmounts.
-    sheetRef.current.close({ duration: motion.collapseMs });
-    const timer = setTimeout(() => setIsMounted(false), motion.collapseMs);
-    return () => clearTimeout(timer);
+    Keyboard.dismiss();
+    blockRepeatPress();
+    sheetRef.current?.present();
+    useOpenSheetCount.setState(count => count + 1);
+    return () => useOpenSheetCount.setState(count => count - 1);
   }, [visible]);
 
-  if (!isMounted) {
-    return null;
-  }
-  const bottomInset = Math.max(insets.bottom, spacing.lg);
-  const paddingBottom = footer === undefined ? bottomInset : footerHeight;
-  const footerView = (
-    <View
-      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, { paddingBottom: bottomInset }]}
-    >
-      {footer}
-    </View>
-  );
+  // After a `dismiss` that precedes its first layout, the modal never presents again.
+  useEffect(() => {
+    if (!visible && isOpen) {
+      sheetRef.current?.dismiss({ duration: motion.collapseMs });
+    }
+  }, [visible, isOpen]);
 
+  const bottomInset = Math.max(insets.bottom, keyboardHeight + spacing.lg);
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
+    <BottomSheetModal
+      ref={sheetRef}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={SPRING}
+      topInset={insets.top + TOP_MARGIN}
+      enablePanDownToClose={canSwipeToClose}
+      onChange={index => setIsOpen(index === 0)}
+      onDismiss={() => {
+        setIsOpen(false);
+        if (visible) {
+          onClose();
+        }
+      }}
+      backdropComponent={renderScrim}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
     >
-      <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[styles.scrim, scrimStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {/* A flattened view would not receive VoiceOver's escape gesture. */}
+      {/* A flattened view would not receive VoiceOver's escape gesture. */}
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.fill}
+      >
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+        >
           <View
-            collapsable={false}
-            onAccessibilityEscape={onClose}
-            style={styles.fill}
+            style={[
+              styles.content,
+              {
+                paddingBottom:
+                  footer === undefined ? bottomInset : footerHeight,
+              },
+            ]}
           >
-            <Pressable
-              aria-hidden
-              testID="sheet-scrim"
-              tabIndex={-1}
-              onPress={guardPress(() => onClose())}
-              style={StyleSheet.absoluteFill}
-            />
-            <FooterContext value={footerView}>
-              <BottomSheet
-                ref={sheetRef}
-                accessible={false}
-                accessibilityRole={null}
-                accessibilityLabel={null}
-                animatedIndex={snapIndex}
-                animationConfigs={SPRING}
-                topInset={insets.top + TOP_MARGIN}
-                enablePanDownToClose={canSwipeToClose}
-                onClose={visible ? onClose : undefined}
-                onChange={index => setIsOpen(index === 0)}
-                handleComponent={SheetHandle}
-                backgroundComponent={SheetBackground}
-                footerComponent={footer === undefined ? undefined : SheetFooter}
-              >
-                <BottomSheetScrollView
-                  ref={scrollRef}
-                  keyboardShouldPersistTaps="handled"
-                >
-                  <View style={[styles.content, { paddingBottom }]}>
-                    {header}
-                    {children}
-                  </View>
-                </BottomSheetScrollView>
-              </BottomSheet>
-            </FooterContext>
+            {header}
+            {children}
           </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+        </BottomSheetScrollView>
+        {/* The sheet's height counts only the scroll view, so the footer overlaps its padding. */}
+        {footer !== undefined && (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { marginTop: -footerHeight, paddingBottom: bottomInset },
+            ]}
+          >
+            <ToastClearance>{footer}</ToastClearance>
+          </View>
+        )}
+      </View>
+    </BottomSheetModal>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
+import { mockAndroidBack } from '../../../test/androidBack';
 import {
   buildTitle,
   buildWatchedEntry,
@@ -39,9 +40,12 @@ function typeNote(text) {
   return fireEventAsync.changeText(screen.getByLabelText('Note'), text);
 }
 
-function pressAndroidBack() {
-  return fireEventAsync(screen.getByLabelText('Note'), 'requestClose');
-}
+let pressAndroidBack;
+
+beforeEach(() => {
+  pressAndroidBack = mockAndroidBack();
+});
+afterEach(() => jest.restoreAllMocks());
 
 test('saves the stars, the trimmed note and today’s date', async () => {
   const { getEntry, onClose } = await renderSheet();
