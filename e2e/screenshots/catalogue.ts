@@ -10,6 +10,7 @@ import {
 } from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
+import { getTitleRow } from '../support/library';
 import { holdRequests } from '../support/requests';
 
 const viewer = { watched: [{ titleId: 'interstellar-2014', stars: 5 }] };
@@ -211,4 +212,18 @@ test('a catalogue without artwork', async ({ device, page }) => {
   await openTab(page, 'Browse');
   await expect(page.getByTestId('poster-grid')).toBeVisible();
   await captureScreen(page, 'browse-no-artwork');
+});
+
+test('title detail after a change of region offline', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: { watchlist: [{ titleId: 'dune-2021' }] } });
+  await setNetworkState(page, 'offline');
+  await page.evaluate(() =>
+    window.nightreelDev.seedViewer({ profile: { region: 'US' } }),
+  );
+  await openTab(page, 'Library');
+  await getTitleRow(page, 'Dune').click();
+  await captureScreen(page, 'title-detail-unchecked');
 });

@@ -6,6 +6,7 @@ import { buildWatchedChange } from '../../test/libraryChanges';
 import { enableDigest, prepareNotifications } from '../../test/notifications';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
+import { patchDigest } from '../database/digests';
 import { loadDigestHistory } from '../store/digest/digestContent';
 
 const titles = ['Alien', 'Jaws', 'Heat'].map(name => buildTitle({ name }));
@@ -155,4 +156,17 @@ test('leaves a day with the digest off out of the history', async () => {
   const digests = await loadDigestHistory(app.session, '2026-11-28');
 
   expect(digests.map(({ date }) => date)).not.toContain('2026-11-27');
+});
+
+test('does not cite a title that is no longer liked', async () => {
+  const likeClaim = { titleId: 'alien', likedTitleId: 'heat' };
+  await patchDigest(app.session.database, TEST_TODAY, {
+    picks: [{ ...likeClaim, reason: 'You liked Heat.' }],
+    story: { ...likeClaim, label: 'Behind a film you liked' },
+  });
+
+  await launchApp(app.services, 'digest');
+
+  await findPick('Alien');
+  expect(screen.queryAllByText(/you liked/i)).toEqual([]);
 });

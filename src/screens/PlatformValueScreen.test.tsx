@@ -9,12 +9,13 @@ const alien = buildTitle({
   availability: [buildOffer({ platformId: 'prime-video' })],
 });
 
-async function openPlatformValue({ isReachable }: { isReachable: boolean }) {
+async function openPlatformValue({ isReachable, isNetflixFree = false }) {
   const value = { addedAt: 1, alertOn: false };
   const { services } = await createTestSession({
     titles: [alien],
     library: [{ list: 'watchlist', titleId: alien.id, value }],
   });
+  services.catalogueData.platforms.items[0].isFree = isNetflixFree;
   services.catalogueData.isReachable = isReachable;
   await launchApp(services, 'settings');
   await pressControl('button', 'Which platforms earn their price');
@@ -34,4 +35,11 @@ test('gives no advice while the watchlist’s titles are unknown', async () => {
 
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
   expect(screen.queryByText(/^Nothing on/)).toBeNull();
+});
+
+test('does not advise pausing a free platform', async () => {
+  await openPlatformValue({ isReachable: true, isNetflixFree: true });
+
+  await screen.findByText('Prime Video would unlock the most');
+  expect(screen.queryByText(/^Paying for/)).toBeNull();
 });

@@ -111,3 +111,43 @@ test('asks for platforms when the viewer has none', async () => {
   await renderTonight({ profile: { platformIds: [] } });
   expect(await screen.findByText('Where do you watch?')).toBeVisible();
 });
+
+test('stops citing a title that is no longer liked, after a restart offline', async () => {
+  const { session, services } = await createTestSession({
+    library: [buildWatchedChange(alien, { stars: 5 })],
+  });
+  services.recommendations.getTonightCandidates = async () =>
+    TITLES.map(title => ({
+      title,
+      score: 1,
+      reason: 'You liked Alien.',
+      likedTitleId: alien.id,
+    }));
+  await launchApp(services, 'tonight');
+  await screen.findByText('You liked Alien.');
+  await screen.unmountAsync();
+  await session.library.applyChanges([buildWatchedChange(alien, { stars: 1 })]);
+  services.recommendations.getTonightCandidates = () =>
+    Promise.reject(new Error('offline'));
+
+  await launchApp({ ...services }, 'tonight');
+
+  expect(
+    await screen.findByText('Viewers rate it 8.5 out of 10.'),
+  ).toBeVisible();
+});
+
+test('stops citing the watchlist once the pick leaves it', async () => {
+  const title = buildTitle({
+    availability: [buildOffer({ leavingOn: '2026-11-28' })],
+  });
+  await renderTonight({
+    titles: [title],
+    library: [buildWatchlistChange(title)],
+  });
+  await screen.findByText(/^It’s on your watchlist/);
+
+  await pressControl('button', 'In watchlist');
+
+  expect(await screen.findByText('Released in 1979.')).toBeVisible();
+});

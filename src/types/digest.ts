@@ -16,11 +16,15 @@ export type Digest = components['schemas']['Digest'];
 export interface DigestPick {
   titleId: string;
   reason: string;
+  /** The liked title that `reason` cites. */
+  likedTitleId?: string | null;
 }
 
 export interface DigestSection {
   titleId: string;
   label: string;
+  /** The liked title that `label` cites. */
+  likedTitleId?: string | null;
   headline: string;
   text: string;
 }

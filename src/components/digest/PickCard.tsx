@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { VerifiedPick } from '../../domain/digest/digestContent';
+import { getVerifiedReason } from '../../domain/recommendations/verification';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { describeTitle } from '../../utils/formatTitle';
@@ -17,7 +18,9 @@ import { usePickArtworkHeight } from './usePickArtworkHeight';
 /** How far the text reaches up into the artwork's scrim. */
 const TEXT_OVERLAP = 44;
 
-export function PickCard({ title, reason }: VerifiedPick) {
+export function PickCard(pick: VerifiedPick) {
+  const { title } = pick;
+  const reason = useLibrary(({ watched }) => getVerifiedReason(pick, watched));
   const openTitle = useOpenTitle();
   const isWatched = useLibrary(library => library.watched.has(title.id));
   const artworkHeight = usePickArtworkHeight();

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCachedTitle } from '../../api/titles';
 import { radii, spacing } from '../../constants/theme';
 import { formatHeadline } from '../../domain/digest/digestContent';
+import { verifyLikeClaim } from '../../domain/recommendations/verification';
+import { useLibrary } from '../../hooks/useLibrary';
 import { useOpenTitle } from '../../hooks/useOpenTitle';
 import type { DigestSection } from '../../types/digest';
 import { AppText } from '../common/AppText';
@@ -17,19 +19,22 @@ interface SectionCardProps {
 /** The anniversary or the story. It opens the title that it is about. */
 export function SectionCard({ section, testID }: SectionCardProps) {
   const title = useCachedTitle(section.titleId);
+  const label = useLibrary(({ watched }) =>
+    verifyLikeClaim(section, watched) ? section.label : 'Did you know?',
+  );
   const openTitle = useOpenTitle();
 
   return (
     <Card
       testID={testID}
-      accessibilityLabel={`${section.label}. ${section.headline}. ${section.text}`}
+      accessibilityLabel={`${label}. ${section.headline}. ${section.text}`}
       onPress={title && (() => openTitle(title))}
       style={styles.card}
     >
       {title && <Poster title={title} width={68} radius={radii.thumbnail} />}
       <View style={styles.text}>
         <AppText variant="overline" color="accentText">
-          {section.label}
+          {label}
         </AppText>
         <AppText variant="subheading">
           {formatHeadline(section.headline)}

@@ -24,19 +24,18 @@ interface DigestPickState {
 }
 
 function useRecordOpening(
-  { date, isUnlisted, shownPick }: StoredDigest,
+  { date, isUnlisted, picks, shownPick }: StoredDigest,
   pick: VerifiedPick | undefined,
 ): void {
   const { mutate: updateDigest } = useUpdateDigest(date);
-  const titleId = shownPick ? undefined : pick?.title.id;
-  const reason = pick?.reason;
+  const firstPick = shownPick
+    ? undefined
+    : picks.find(({ titleId }) => titleId === pick?.titleId);
   useEffect(() => {
-    if (titleId && reason) {
-      updateDigest({ isUnlisted: false, shownPick: { titleId, reason } });
-    } else if (isUnlisted) {
-      updateDigest({ isUnlisted: false });
+    if (firstPick || isUnlisted) {
+      updateDigest({ isUnlisted: false, shownPick: firstPick });
     }
-  }, [titleId, reason, isUnlisted, updateDigest]);
+  }, [firstPick, isUnlisted, updateDigest]);
 }
 
 /**

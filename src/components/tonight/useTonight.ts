@@ -5,6 +5,7 @@ import { verifyTitle } from '../../domain/recommendations/verification';
 import {
   appendRecentPick,
   createTonightSession,
+  explainPick,
   listTonightPicks,
   rankTonightCandidates,
 } from '../../domain/tonight/tonight';
@@ -75,7 +76,10 @@ export function useTonight(): Tonight {
 
   return {
     ...request,
-    pick,
+    pick: pick && {
+      ...pick,
+      reason: explainPick(pick, { watchlist, watched }, access),
+    },
     nextPick,
     candidateCount: candidates.filter(({ title }) =>
       verifyTitle(title, criteria),

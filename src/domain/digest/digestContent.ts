@@ -1,9 +1,13 @@
 import type { RecommendationRequest, Title } from '../../types/catalogue';
-import type { Digest, DigestEntry, DigestSection } from '../../types/digest';
+import type {
+  Digest,
+  DigestEntry,
+  DigestPick,
+  DigestSection,
+} from '../../types/digest';
 
-export interface VerifiedPick {
+export interface VerifiedPick extends DigestPick {
   title: Title;
-  reason: string;
 }
 
 function convertSection(section: Digest['story']): DigestSection | null {
@@ -18,9 +22,10 @@ export function convertDigest(digest: Digest): DigestEntry {
   return {
     date: digest.date,
 
-    picks: digest.picks.map(({ title, reason }) => ({
+    picks: digest.picks.map(({ title, reason, likedTitleId }) => ({
       titleId: title.id,
       reason,
+      likedTitleId,
     })),
     anniversary: convertSection(digest.anniversary),
     story: convertSection(digest.story),
@@ -48,10 +53,10 @@ export function findVerifiedPick(
   findTitle: (titleId: string) => Title | undefined,
   isVerified: (title: Title) => boolean,
 ): VerifiedPick | undefined {
-  for (const { titleId, reason } of entry.picks) {
-    const title = findTitle(titleId);
+  for (const pick of entry.picks) {
+    const title = findTitle(pick.titleId);
     if (title && isVerified(title)) {
-      return { title, reason };
+      return { ...pick, title };
     }
   }
   return undefined;

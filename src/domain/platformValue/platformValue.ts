@@ -29,7 +29,7 @@ export interface PlatformValue {
   owned: PlatformShare[];
   /** The other platforms that hold a title, by decreasing count of titles unlocked. */
   others: PlatformShare[];
-  /** The viewer's own subscriptions that hold nothing. */
+  /** The viewer's own paid subscriptions that hold nothing. */
   unused: Platform[];
   /** The platform that would unlock the most, if any unlocks a title. */
   bestAddition: PlatformShare | null;
@@ -105,7 +105,10 @@ export function computePlatformValue(
     owned,
     others,
     unused: owned
-      .filter(({ route, held }) => route === 'direct' && !held.titles.length)
+      .filter(
+        ({ platform, route, held }) =>
+          route === 'direct' && !platform.isFree && !held.titles.length,
+      )
       .map(({ platform }) => platform),
     bestAddition: others[0]?.exclusive.titles.length ? others[0] : null,
   };

@@ -1,5 +1,6 @@
-import type { Title, ViewerAccess } from '../../types/catalogue';
+import type { Suggestion, Title, ViewerAccess } from '../../types/catalogue';
 import type { Library } from '../../types/records';
+import { formatRating } from '../../utils/formatTitle';
 import { hasPlayableOffer } from '../catalogue/offers';
 
 export interface VerificationCriteria {
@@ -30,4 +31,28 @@ export function isTitleLiked(
   watched: Library['watched'],
 ): boolean {
   return (watched.get(titleId)?.stars ?? 0) >= MIN_LIKED_STARS;
+}
+
+/** A reason that holds for any verified suggestion. */
+export function describeMerit({ rating }: Title): string {
+  return rating === null
+    ? 'It’s on your platforms tonight.'
+    : `Viewers rate it ${formatRating(rating)} out of 10.`;
+}
+
+/** False when a text cites `likedTitleId` and the viewer no longer likes that title. */
+export function verifyLikeClaim(
+  { likedTitleId }: Pick<Suggestion, 'likedTitleId'>,
+  watched: Library['watched'],
+): boolean {
+  return !likedTitleId || isTitleLiked(likedTitleId, watched);
+}
+
+export function getVerifiedReason(
+  suggestion: Omit<Suggestion, 'score'>,
+  watched: Library['watched'],
+): string {
+  return verifyLikeClaim(suggestion, watched)
+    ? suggestion.reason
+    : describeMerit(suggestion.title);
 }

@@ -4,14 +4,16 @@ import type {
   Title,
   ViewerAccess,
 } from '../../types/catalogue';
+import type { Library } from '../../types/records';
 import { countDaysBetween } from '../../utils/calendarDate';
-import { formatRating } from '../../utils/formatTitle';
 import {
   formatLeavingDate,
   getImminentLeavingDate,
   LEAVING_SOON_DAYS,
 } from '../catalogue/availabilityWindow';
 import {
+  describeMerit,
+  getVerifiedReason,
   verifyTitle,
   type VerificationCriteria,
 } from '../recommendations/verification';
@@ -36,21 +38,15 @@ export function createTonightSession(
   return { recentPickIds, picks: [], skippedTitleIds: [] };
 }
 
-function explainHomeTitle({ rating }: Title, seedTitle: Title | null): string {
-  if (seedTitle) {
-    return `You liked ${seedTitle.name}, so give this a try.`;
-  }
-  return rating === null
-    ? 'It’s on your platforms tonight.'
-    : `Viewers rate it ${formatRating(rating)} out of 10.`;
-}
-
 /** Scores Home's titles by rating, with those similar to a liked title above the rest. */
 export function suggestFromHomeRows(rows: readonly HomeRow[]): Suggestion[] {
   const suggestions = rows.flatMap(({ items, seedTitle }) =>
     items.map(title => ({
       title,
-      reason: explainHomeTitle(title, seedTitle),
+      reason: seedTitle
+        ? `You liked ${seedTitle.name}, so give this a try.`
+        : describeMerit(title),
+      likedTitleId: seedTitle?.id,
       score: ((seedTitle ? 1 : 0) + (title.rating ?? 0) / MAX_RATING) / 2,
     })),
   );
@@ -59,24 +55,30 @@ export function suggestFromHomeRows(rows: readonly HomeRow[]): Suggestion[] {
   return [...new Map(suggestions.map(item => [item.title.id, item])).values()];
 }
 
-function boostLeavingTitle(
-  title: Title,
-  score: number,
-  access: ViewerAccess,
-): Suggestion | null {
+function getLeavingBoost(title: Title, access: ViewerAccess): number {
   const leavingOn = getImminentLeavingDate(title, access);
   if (leavingOn === null) {
-    return null;
+    return 0;
   }
   const urgency =
     1 - countDaysBetween(access.date, leavingOn) / (LEAVING_SOON_DAYS + 1);
+  return MAX_LEAVING_BOOST * urgency ** 2;
+}
+
+/** Returns the reason that is true of `pick` now, whatever held when it was ranked. */
+export function explainPick(
+  pick: Suggestion,
+  { watchlist, watched }: Pick<Library, 'watchlist' | 'watched'>,
+  access: ViewerAccess,
+): string {
+  const leavingOn =
+    watchlist.has(pick.title.id) && getImminentLeavingDate(pick.title, access);
+  if (!leavingOn) {
+    return getVerifiedReason(pick, watched);
+  }
   const date = formatLeavingDate(leavingOn, access.date);
   const preposition = /^\d/.test(date) ? 'on ' : '';
-  return {
-    title,
-    score: score + MAX_LEAVING_BOOST * urgency ** 2,
-    reason: `It’s on your watchlist, and it leaves your platforms ${preposition}${date}.`,
-  };
+  return `It’s on your watchlist, and it leaves your platforms ${preposition}${date}.`;
 }
 
 /**
@@ -92,14 +94,17 @@ export function rankTonightCandidates(
   const candidates = new Map(suggestions.map(item => [item.title.id, item]));
   const lowestScore = Math.min(1, ...suggestions.map(({ score }) => score));
   for (const title of watchlistTitles) {
-    const suggestion = candidates.get(title.id);
-    const boosted = boostLeavingTitle(
-      suggestion?.title ?? title,
-      suggestion?.score ?? lowestScore,
-      access,
-    );
-    if (boosted) {
-      candidates.set(title.id, boosted);
+    const suggestion = candidates.get(title.id) ?? {
+      title,
+      reason: describeMerit(title),
+      score: lowestScore,
+    };
+    const boost = getLeavingBoost(suggestion.title, access);
+    if (boost > 0) {
+      candidates.set(title.id, {
+        ...suggestion,
+        score: suggestion.score + boost,
+      });
     }
   }
   return [...candidates.values()].sort(
