@@ -3,6 +3,7 @@
 import os
 import subprocess
 import sys
+from contextlib import suppress
 from typing import cast
 
 from gunicorn.arbiter import Arbiter
@@ -41,11 +42,15 @@ def post_worker_init(worker: Worker) -> None:
 
     app = cast(Flask, worker.wsgi)
     catalogue = app.extensions[EXTENSION_NAME].catalogue
-    # Native threads: a greenlet would download one socket buffer per round of requests.
-    thread_pool = gevent.get_hub().threadpool
-    first_load = thread_pool.spawn(catalogue.get_index)
+
+    def load_first_index() -> None:
+        # `poll_versions` logs the failure and retries.
+        with suppress(Exception):
+            catalogue.get_index()
+
+    first_load = gevent.spawn(load_first_index)
     while not first_load.ready():
         worker.notify()
-        first_load.wait(timeout=1)
-    thread_pool.spawn(catalogue.poll_versions)
+        first_load.join(timeout=1)
+    gevent.spawn(catalogue.poll_versions)
     get_announcer(app).start_polling()

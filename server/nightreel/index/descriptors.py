@@ -1,13 +1,10 @@
 """How much a descriptor says about a title, and how to capitalise it."""
 
 import re
-from collections import Counter
-from collections.abc import Iterable, Iterator
-from itertools import pairwise
+from pathlib import Path
 
 import numpy as np
 
-from nightreel.guide.schemas import GuideNote
 from nightreel.index.arrays import FloatArray
 from nightreel.index.columns import LabelColumn
 
@@ -15,15 +12,16 @@ from nightreel.index.columns import LabelColumn
 NON_CONTENT_PATTERN = re.compile(
     r"\b(adaptation|sequel|prequel|remake|reboot|spin-off|runtime|winner|nominee|original|flop"
     r"|underrated|overrated|hidden gem|panned|acclaimed|divisive|influential|rewatchable"
-    r"|great acting|cameos|finale|debut|cancelled)$|^(modern )?classic$"
+    r"|great acting|cameos|finale|debut|cancelled|masterpiece)$|^(modern )?classic$"
 )
 # A note's last descriptor counts for this share of its first.
 LAST_POSITION_WEIGHT = 0.45
 
-WORD_PATTERN = re.compile(r"[^\W\d_]+")
-SENTENCE_END_PATTERN = re.compile(r"[.!?:;]\s")
-MIN_CAPITALISED_SHARE = 0.8
-MIN_CAPITALISED_COUNT = 2
+PROPER_NOUNS_PATH = Path(__file__).parents[1] / "guide" / "proper_nouns.txt"
+PROPER_NOUNS = {name.lower(): name for name in PROPER_NOUNS_PATH.read_text("utf-8").splitlines()}
+# Longest first, so that "new mexico" is tried before "mexico".
+_ALTERNATIVES = "|".join(map(re.escape, sorted(PROPER_NOUNS, key=len, reverse=True)))
+PROPER_NOUN_PATTERN = re.compile(rf"(?<![\w'])({_ALTERNATIVES})\b")
 
 
 def compute_descriptor_weights(descriptors: LabelColumn) -> FloatArray:
@@ -36,42 +34,6 @@ def compute_descriptor_weights(descriptors: LabelColumn) -> FloatArray:
     return np.asarray(label_weights[descriptors.codes] * position_weights, dtype=np.float32)
 
 
-def _list_sentences(note: GuideNote) -> Iterator[str]:
-    texts = [note.pitch, note.trivia or ""]
-    if review := note.review:
-        texts += [review.summary, *review.strengths, *review.reservations]
-    for text in texts:
-        yield from SENTENCE_END_PATTERN.split(text)
-
-
-def _find_capitalised_forms(notes: Iterable[GuideNote]) -> dict[str, str]:
-    """Return the words and word pairs that the notes' prose capitalises, by lower-case form."""
-    form_counts: Counter[str] = Counter()
-    for note in notes:
-        for sentence in _list_sentences(note):
-            words = WORD_PATTERN.findall(sentence)[1:]
-            form_counts.update([*words, *map(" ".join, pairwise(words))])
-    total_counts: Counter[str] = Counter()
-    for form, count in form_counts.items():
-        total_counts[form.lower()] += count
-    return {
-        form.lower(): form
-        for form, count in form_counts.items()
-        if all(word[0].isupper() for word in form.split())
-        and count >= max(MIN_CAPITALISED_SHARE * total_counts[form.lower()], MIN_CAPITALISED_COUNT)
-    }
-
-
-def build_display_forms(descriptors: Iterable[str], notes: Iterable[GuideNote]) -> dict[str, str]:
-    """Return the descriptors that hold a proper noun, capitalised: "1970s New York"."""
-    forms = _find_capitalised_forms(notes)
-    display_forms = {}
-    for descriptor in descriptors:
-        words = WORD_PATTERN.findall(descriptor)
-        text = descriptor
-        for phrase in (*words, *map(" ".join, pairwise(words))):
-            if phrase in forms:
-                text = re.sub(rf"(?<!')\b{phrase}\b", forms[phrase], text, flags=re.IGNORECASE)
-        if text != descriptor:
-            display_forms[descriptor] = text
-    return display_forms
+def capitalize_descriptor(descriptor: str) -> str:
+    """Capitalise the proper nouns in `descriptor`: "1970s New York"."""
+    return PROPER_NOUN_PATTERN.sub(lambda match: PROPER_NOUNS[match[0]], descriptor)

@@ -1,8 +1,11 @@
 """The real `CatalogueSource`: keeps this process's index in step with the catalogue version."""
 
 import logging
+import operator
 import threading
 import time
+from collections.abc import Callable
+from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NoReturn
@@ -15,6 +18,9 @@ from nightreel.index.files import open_index
 from nightreel.index.storage import IndexStorage
 
 RETRY_DELAY_SECONDS = 2
+
+LoadRunner = Callable[[Callable[[], CatalogueIndex]], CatalogueIndex]
+"""Calls its argument, in any thread, and returns the result."""
 
 logger = logging.getLogger(__name__)
 
@@ -35,10 +41,15 @@ def load_index(engine: Engine, storage: IndexStorage) -> CatalogueIndex:
 
 class IndexLoader:
     def __init__(
-        self, engine: Engine, storage: IndexStorage, check_interval_seconds: float
+        self,
+        engine: Engine,
+        storage: IndexStorage,
+        check_interval_seconds: float,
+        run_load: LoadRunner = operator.call,
     ) -> None:
         self._engine = engine
         self._storage = storage
+        self._run_load = run_load
         self._check_interval_seconds = check_interval_seconds
         self._index: CatalogueIndex | None = None
         self._lock = threading.Lock()
@@ -54,7 +65,7 @@ class IndexLoader:
             with self._engine.connect() as connection:
                 state = get_catalogue_state(connection)
             if self._index is None or self._index.state != state:
-                self._index = load_index(self._engine, self._storage)
+                self._index = self._run_load(partial(load_index, self._engine, self._storage))
             return self._index
 
     def poll_versions(self) -> NoReturn:

@@ -22,7 +22,7 @@ PACKAGE_DIRECTORY = Path(__file__).parents[1]
 FORMAT_LIBRARIES = ("numpy", "scipy", "tantivy")
 FORMAT_SOURCE_PATTERNS = (
     "index/*.py",
-    "guide/*.py",
+    "guide/*.*",
     "assistant/**/*index*.py",
     "catalogue/names.py",
     "catalogue/platforms.*",

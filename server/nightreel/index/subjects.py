@@ -15,7 +15,7 @@ from nightreel.catalogue.feed_schemas import Review
 from nightreel.guide.schemas import Advisories
 from nightreel.index.arrays import FloatArray, IntArray
 from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column, build_label_column
-from nightreel.index.descriptors import build_display_forms, compute_descriptor_weights
+from nightreel.index.descriptors import capitalize_descriptor, compute_descriptor_weights
 from nightreel.index.records import TitleRecord
 
 CACHED_NOTE_COUNT = 1_024
@@ -80,13 +80,13 @@ def serialize_note(record: TitleRecord) -> bytes:
 
 def build_subject_table(records: Sequence[TitleRecord]) -> SubjectTable:
     descriptors = build_label_column(record.descriptors for record in records)
-    notes = (record.note for record in records if record.note)
+    forms = ((label, capitalize_descriptor(label)) for label in descriptors.labels)
     return SubjectTable(
         names=[record.name for record in records],
         years=np.array([record.year for record in records], dtype=np.int32),
         kinds=build_label_column([record.kind] for record in records),
         descriptors=descriptors,
         descriptor_weights=compute_descriptor_weights(descriptors),
-        display_forms=build_display_forms(descriptors.labels, notes),
+        display_forms={label: form for label, form in forms if form != label},
         notes=build_bytes_column(list(map(serialize_note, records))),
     )

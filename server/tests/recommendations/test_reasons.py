@@ -27,8 +27,8 @@ def test_names_the_shared_descriptors_most_defining_first():
     assert reason == "You liked Heat, and this is in the same vein: heist, neo-noir."
 
 
-def test_capitalises_a_descriptor_as_the_guides_prose_does():
-    note = {"descriptors": ["heist", "1980s new york"], "pitch": "A new job in New York."}
+def test_capitalises_a_proper_noun():
+    note = {"descriptors": ["heist", "1980s new york"]}
 
     assert describe_thief(note, note).endswith(": heist, 1980s New York.")
 
