@@ -23,7 +23,7 @@ async function receiveArrivalAlert(device) {
   await runBackgroundRefresh(page);
 }
 
-async function findBell(device) {
+async function findAlertSwitch(device) {
   await device.openApp({
     viewer: { watchlist: [{ titleId: 'severance-2022' }] },
     path: '/library',
@@ -54,12 +54,12 @@ test('no permission prompt precedes the first bell', async ({
   device,
   page,
 }) => {
-  await expect(await findBell(device)).not.toBeChecked();
+  await expect(await findAlertSwitch(device)).not.toBeChecked();
   expect((await getNotifierState(page)).permission).toBe('undetermined');
 });
 
 test('the first bell asks for permission', async ({ device, page }) => {
-  const bell = await findBell(device);
+  const bell = await findAlertSwitch(device);
 
   await bell.click();
 

@@ -5,7 +5,7 @@ import type { ViewerSession } from '../store/session/viewerSession';
 import { combineCleanups } from '../utils/combineCleanups';
 import { refreshCatalogueQueries } from './refreshCatalogueQueries';
 
-/** Every connected app hears of a version at once, so each waits a random part of this. */
+/** The upper bound of a random delay, which spreads the refetches of all connected apps. */
 export const MAX_REFRESH_DELAY_MS = 10 * SECOND_MS;
 
 /**

@@ -24,7 +24,7 @@ interface TonightCandidates {
   refetch: () => void;
 }
 
-/** When the request fails and no candidates are cached, Home's cached titles stand in. */
+/** When the request fails and no candidates are cached, it falls back to Home's cached titles. */
 export function useTonightCandidates(): TonightCandidates {
   const session = useSession();
   const access = useViewerAccess();

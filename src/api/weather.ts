@@ -27,7 +27,7 @@ export function getWeatherQuery(weather: WeatherSource, city: City | null) {
   });
 }
 
-/** Returns the summary at hand without a request, so weather never delays a message. */
+/** Returns the cached summary without a request, so weather never delays a message. */
 export function getCachedWeatherSummary({
   queryClient,
   services,

@@ -29,7 +29,7 @@ export function PaywallScreen({
   const { startRestore, isRestoring } = useRestorePurchases();
   const [isScrolled, setIsScrolled] = useState(false);
 
-  // A purchase, a restore and a later approval all end here.
+  // Runs when a purchase, a restore or a later approval sets `isPremium`.
   useFocusEffect(
     useCallback(() => {
       if (!isPremium) {

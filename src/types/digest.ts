@@ -29,7 +29,7 @@ export interface DigestSection {
   text: string;
 }
 
-/** One date's digest. Its titles are in the title cache. */
+/** One date's digest. Its titles are in the title repository. */
 export interface DigestEntry {
   date: string;
   /** The pick, then its alternates. */
@@ -50,7 +50,7 @@ export interface DigestDelivery {
 }
 
 export interface StoredDigest extends DigestEntry {
-  /** Identifies the platforms and taste that the content was chosen for. */
+  /** Identifies the platforms and lists of the request that returned it. */
   requestKey: string;
   delivery: DigestDelivery | null;
 }

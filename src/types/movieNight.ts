@@ -29,7 +29,7 @@ const choiceSchema = v.object({
   accepted: v.boolean(),
 });
 
-/** The titles themselves are in the title cache. */
+/** The titles themselves are in the title repository. */
 export const movieNightSchema = v.object({
   playerNames: v.tuple([playerNameSchema, playerNameSchema]),
   seed: v.number(),

@@ -18,7 +18,7 @@ async function launchAt(path, { alertOn = false, promptAnswer = 'granted' }) {
   return { notifier, requestPermission };
 }
 
-async function toggleBell(isChecked) {
+async function toggleAlert(isChecked) {
   await pressControl('switch', 'Alerts for Alien');
   await screen.findByRole('switch', { checked: isChecked });
 }
@@ -28,9 +28,9 @@ test('asks for permission only when a bell is first turned on', async () => {
   await screen.findByRole('switch', { name: 'Alerts for Alien' });
   expect(requestPermission).not.toHaveBeenCalled();
 
-  await toggleBell(true);
-  await toggleBell(false);
-  await toggleBell(true);
+  await toggleAlert(true);
+  await toggleAlert(false);
+  await toggleAlert(true);
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -4,7 +4,7 @@ import { useHasAlerts } from '../../hooks/useHasAlerts';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
-/** Renders nothing unless a bell is on while notifications are off. */
+/** Renders nothing unless an alert is enabled and notifications are denied. */
 export function BlockedAlertsNotice({
   style,
 }: {

@@ -15,7 +15,7 @@ interface NotificationsOffNoticeProps {
 
 export function NotificationsOffNotice(props: NotificationsOffNoticeProps) {
   const { enableNotifications } = useNotificationPermission();
-  // A bell synced from another device is on before this one has shown the prompt.
+  // An alert synced from another device can be enabled before this one has requested permission.
   const hasRequested = useSetting(hasRequestedPermissionSetting);
 
   return (

@@ -61,7 +61,7 @@ export function Greeting() {
 
   return (
     <View style={styles.greeting}>
-      <View style={styles.moment}>
+      <View style={styles.contextLine}>
         {weatherIcon && (
           <Icon icon={weatherIcon} size={14} color="accentText" />
         )}
@@ -90,7 +90,7 @@ export function Greeting() {
 
 const styles = StyleSheet.create({
   greeting: { gap: spacing.sm },
-  moment: {
+  contextLine: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -35,7 +35,7 @@ const KIND_NOUNS: Record<TitleKind, [singular: string, plural: string]> = {
   concert: ['concert', 'concerts'],
 };
 
-function toChoices(labels: Record<string, string>): FilterChoice[] {
+function buildChoices(labels: Record<string, string>): FilterChoice[] {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
@@ -45,7 +45,7 @@ export function buildFilterDefinitions(
 ): FilterDefinition[] {
   const { genres = [], decades = [], languages = [] } = options ?? {};
   return [
-    { name: 'kind', label: 'Type', choices: toChoices(KIND_LABELS) },
+    { name: 'kind', label: 'Type', choices: buildChoices(KIND_LABELS) },
     {
       name: 'genre',
       label: 'Genre',
@@ -61,7 +61,7 @@ export function buildFilterDefinitions(
     {
       name: 'runtimeBand',
       label: 'Runtime',
-      choices: toChoices(RUNTIME_BAND_LABELS),
+      choices: buildChoices(RUNTIME_BAND_LABELS),
     },
     {
       name: 'language',

@@ -9,14 +9,14 @@ import { colors, motion, radii } from '../../constants/theme';
 const TRACK_WIDTH = 51;
 const THUMB_SIZE = 27;
 const THUMB_INSET = 2;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET;
+const THUMB_MAX_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET;
 
-/** The picture of a switch. The row that holds it is the control. */
+/** A decorative switch. Its parent row handles the press. */
 export function Toggle({ isOn }: { isOn: boolean }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(isOn ? THUMB_MAX_OFFSET : 0, {
           duration: motion.pressMs,
         }),
       },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDigestHistory } from '../../api/digest';
 import { StateView } from '../common/StateView';
 
-/** Stands in for today's digest without Premium. Earlier digests stay readable. */
+/** Replaces today's digest without Premium. Earlier digests stay readable. */
 export function DigestLocked() {
   const navigation = useNavigation();
   const hasHistory = Boolean(useDigestHistory().data?.length);

@@ -15,7 +15,7 @@ import { WatchlistButton } from '../title/WatchlistButton';
 import { PickArtwork } from './PickArtwork';
 import { usePickArtworkHeight } from './usePickArtworkHeight';
 
-/** How far the text reaches up into the artwork's scrim. */
+/** The vertical overlap of the text and the artwork's scrim. */
 const TEXT_OVERLAP = 44;
 
 export function PickCard(pick: VerifiedPick) {

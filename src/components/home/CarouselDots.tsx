@@ -29,7 +29,7 @@ function Dot({ isActive }: { isActive: boolean }) {
   );
 }
 
-/** The page indicator, which is also the button that stands in for a swipe. */
+/** The page indicator, which is also the accessible alternative to a swipe. */
 export function CarouselDots({
   count,
   activeIndex,

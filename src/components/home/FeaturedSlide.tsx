@@ -21,8 +21,8 @@ interface FeaturedSlideProps {
 }
 
 const MAX_DISPLAY_NAME_LENGTH = 22;
-/** How far the scrim reaches above the buttons. */
-const SCRIM_RISE = 200;
+/** The scrim's height above the buttons. */
+const SCRIM_EXTRA_HEIGHT = 200;
 
 export function FeaturedSlide({
   title,
@@ -47,7 +47,9 @@ export function FeaturedSlide({
       <Backdrop
         title={title}
         height={height}
-        bottomScrimHeight={bottomInset + SCRIM_RISE * Math.max(1, fontScale)}
+        bottomScrimHeight={
+          bottomInset + SCRIM_EXTRA_HEIGHT * Math.max(1, fontScale)
+        }
         style={styles.backdrop}
       />
       {platform && (

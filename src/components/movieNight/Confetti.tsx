@@ -31,7 +31,7 @@ interface ConfettiPieceProps {
 
 function ConfettiPiece({ index, progress }: ConfettiPieceProps) {
   const { width } = useWindowDimensions();
-  // The pieces land beside the poster, clear of the text above and below it.
+  // `endX` and `endY` lie beside the poster, outside the text above and below it.
   const side = index % 2 === 0 ? 1 : -1;
   const endX = side * width * (0.4 + 0.1 * Math.cos(index * GOLDEN_ANGLE));
   const endY = width * 0.8 * (index / PIECE_COUNT - 0.6);

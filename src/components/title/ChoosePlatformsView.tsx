@@ -6,7 +6,7 @@ import { hasAnyPlatform } from '../../domain/catalogue/offers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { StateView } from '../common/StateView';
 
-/** Stands in for suggestions when the viewer has no platforms, or nothing unseen on them. */
+/** Replaces suggestions when the viewer has no platforms, or nothing unseen on them. */
 export function ChoosePlatformsView() {
   const navigation = useNavigation();
   const action = {

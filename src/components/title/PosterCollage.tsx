@@ -26,7 +26,7 @@ const COLUMNS: { offset: number; posters: BundledPosterName[] }[] = [
   { offset: -80, posters: ['grandBudapestHotel', 'laLaLand', 'alien', 'jaws'] },
 ];
 
-/** A tilted wall of posters that takes a column's free height and fades to black at its base. */
+/** A rotated poster grid that fills a column's free height and fades to black at its base. */
 export function PosterCollage({ minHeight, style }: PosterCollageProps) {
   return (
     <View aria-hidden style={[styles.collage, { minHeight }, style]}>

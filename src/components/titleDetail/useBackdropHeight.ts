@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MAX_HEIGHT = 400;
 const WINDOW_HEIGHT_RATIO = 0.48;
 
-/** How far the poster and name reach up into the backdrop. */
+/** The vertical overlap of `TitleSummary` and the backdrop. */
 export const SUMMARY_OVERLAP = 130;
 
 export function useBackdropHeight(): number {

@@ -62,7 +62,7 @@ export function findVerifiedPick(
   return undefined;
 }
 
-/** Changes when digests fetched ahead no longer suit the viewer's platforms or lists. */
+/** Changes when digests fetched ahead were requested for other platforms or lists. */
 export function getDigestRequestKey({
   context,
   excludedTitleIds = [],

@@ -84,7 +84,7 @@ export function planDigestNotification(
   if (!anniversary || !dates.includes(date) || !isDue) {
     return { date, isDelivered: false, delivery: null, notification: null };
   }
-  const invitation =
+  const contentsText =
     picks.length > 0
       ? 'Your pick and a story are inside.'
       : 'There’s a story inside, too.';
@@ -97,7 +97,7 @@ export function planDigestNotification(
       channel: 'digest',
       title: 'Your evening digest',
       // It never names the pick, which may be watched before delivery.
-      body: `${anniversary.headline}. ${invitation}`,
+      body: `${anniversary.headline}. ${contentsText}`,
       target: { screen: 'Digest', date },
       timestamp,
     },

@@ -19,7 +19,7 @@ function computeSimilarity(first: Title, second: Title): number {
   return unionSize === 0 ? 0 : sharedCount / unionSize;
 }
 
-function computeAffinity(title: Title, acceptedTitles: Title[]): number {
+function computeMeanSimilarity(title: Title, acceptedTitles: Title[]): number {
   const similaritySum = acceptedTitles.reduce(
     (sum, accepted) => sum + computeSimilarity(title, accepted),
     0,
@@ -30,15 +30,15 @@ function computeAffinity(title: Title, acceptedTitles: Title[]): number {
 /**
  * Orders `candidates` (best first) by what the players accepted. It takes in
  * rotation the best title for both, for the first and for the second, so that
- * neither taste crowds out the other. Without acceptances the order is kept.
+ * both players' scores get equal weight. Without acceptances the order is kept.
  */
 export function orderByAcceptances(
   candidates: readonly Title[],
   [firstAccepted, secondAccepted]: [Title[], Title[]],
 ): Title[] {
   const remaining = candidates.map((title, index) => {
-    const first = computeAffinity(title, firstAccepted);
-    const second = computeAffinity(title, secondAccepted);
+    const first = computeMeanSimilarity(title, firstAccepted);
+    const second = computeMeanSimilarity(title, secondAccepted);
     const joint = (first + second) / 4 + Math.min(first, second);
     const rankScore = RANK_WEIGHT * (1 - index / candidates.length);
     return {

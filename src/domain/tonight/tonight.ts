@@ -60,9 +60,9 @@ function getLeavingBoost(title: Title, access: ViewerAccess): number {
   if (leavingOn === null) {
     return 0;
   }
-  const urgency =
+  const leavingProximity =
     1 - countDaysBetween(access.date, leavingOn) / (LEAVING_SOON_DAYS + 1);
-  return MAX_LEAVING_BOOST * urgency ** 2;
+  return MAX_LEAVING_BOOST * leavingProximity ** 2;
 }
 
 /** Returns the reason that is true of `pick` now, whatever held when it was ranked. */

@@ -52,7 +52,7 @@ async function saveBaselines(session: ViewerSession): Promise<void> {
   }
 }
 
-/** Records the availability that the viewer saw on turning a bell on, and forgets bells that are off. */
+/** Stores the baseline of each newly enabled alert, and deletes those of disabled alerts. */
 export function updateAlertBaselines(session: ViewerSession): Promise<void> {
   return session.alertMutex.runExclusive(() => saveBaselines(session));
 }
@@ -65,7 +65,7 @@ async function isCheckDue(session: ViewerSession): Promise<boolean> {
     // The absolute value recovers from a clock that was set far ahead.
     Math.abs(elapsedMs) >= CHECK_INTERVAL_MS &&
     getAlertTitleIds(session).length > 0 &&
-    // Without permission a change would be consumed unseen.
+    // Without permission, the baseline would advance with no notification.
     (await refreshPermissions(session)).isGranted
   );
 }
@@ -97,7 +97,7 @@ export function checkAlerts(session: ViewerSession): Promise<void> {
     const { region } = getProfile(session);
     await titleRepository.refreshTitles(getAlertTitleIds(session), region, 0);
 
-    // The bells and the profile are read again, because they can change during the request.
+    // The alerts and the profile are read again, because they can change during the request.
     const storedStates = await selectAlertStates(database);
     const access = getViewerAccess(session);
     const results = getAlertTitleIds(session)

@@ -31,7 +31,7 @@ function limitIds(titleIds: readonly (string | undefined)[]): string[] {
   return [...new Set(definedIds)].slice(-MAX_EXCLUDED_TITLE_IDS);
 }
 
-/** Tells the server what `keptDigests` have used, including any alternate that stands in for a pick. */
+/** Lists the titles of `keptDigests` as used, including any alternate that replaces a pick. */
 async function buildDigestRequest(
   session: ViewerSession,
   dates: string[],
@@ -49,7 +49,7 @@ async function buildDigestRequest(
       verifyTitle(title, criteria),
     )?.title.id,
   ]);
-  // Watched titles that the context has no room for would fail verification as picks.
+  // Watched titles beyond the context's limit would fail verification as picks.
   const sentIds = new Set(request.context.watchedTitleIds);
   const unsentIds = [...criteria.watched.keys()].filter(id => !sentIds.has(id));
   return {
@@ -83,7 +83,7 @@ export async function updateDigest(
   await invalidateSource(session.queryClient, 'digests');
 }
 
-/** Fetches today's digest and the scheduled ones, where they are absent or were chosen for another taste. */
+/** Fetches today's digest and the scheduled ones, where they are absent or have another `requestKey`. */
 export function fetchUpcomingDigests(session: ViewerSession): Promise<void> {
   return session.digest.contentMutex.runExclusive(async () => {
     if (!isPremiumActive(session) || !isOnboardingComplete(session)) {

@@ -44,7 +44,7 @@ async function applySchedule(
   }
 }
 
-/** Brings the pending notifications in line with the settings and the stored digests. It sends no request. */
+/** Updates the pending notifications from the settings and the stored digests. It sends no request. */
 export function renewDigestSchedule(session: ViewerSession): Promise<void> {
   const { database, queryClient, services, settings } = session;
   return session.digest.scheduleMutex.runExclusive(async () => {

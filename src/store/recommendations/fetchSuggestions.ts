@@ -7,8 +7,8 @@ import type { ViewerSession } from '../session/viewerSession';
 const MIN_UNWATCHED_COUNT = 20;
 
 /**
- * The context names only the 500 latest watched titles. When older ones crowd
- * out the response, this asks once more with the whole journal excluded.
+ * The context names only the 500 latest watched titles. When older ones leave too
+ * few unwatched results, this repeats the request with the whole journal excluded.
  * The results are unverified.
  */
 export async function fetchSuggestions(
