@@ -26,6 +26,7 @@ test('the four steps', async ({ device, page }) => {
   await page.getByLabel('Type your city').fill('Zzyzx');
   await captureScreen(page, 'onboarding-city-no-match');
 
+  await pressButton(page, 'Clear search');
   await pressButton(page, 'Continue');
   for (const index of [0, 2, 4]) {
     await page.getByRole('checkbox').nth(index).click();

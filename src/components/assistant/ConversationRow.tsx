@@ -85,7 +85,7 @@ export function ConversationRow({ summary, dateLabel }: ConversationRowProps) {
         accessibilityLabel={`Delete: ${originalRequest}`}
         onPress={removeConversation}
       />
-      <View style={styles.divider} />
+      <View style={[styles.divider, !hasPosters && styles.fullDivider]} />
     </View>
   );
 }
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
   },
   logoFrame: { alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, gap: spacing.xs },
+  fullDivider: { left: spacing.gutter },
   divider: {
     position: 'absolute',
     left: spacing.gutter + POSTERS_WIDTH + 14,
