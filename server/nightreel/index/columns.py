@@ -50,7 +50,7 @@ class LabelColumn:
         return np.diff(self.offsets) > 0
 
     def get_labels(self, title_index: int) -> list[str]:
-        codes = self.codes[self.offsets[title_index] : self.offsets[title_index + 1]]
+        codes = self.codes[self.offsets.item(title_index) : self.offsets.item(title_index + 1)]
         return [self.labels[code] for code in codes.tolist()]
 
     def get_first_label(self, title_index: int) -> str | None:

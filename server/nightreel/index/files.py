@@ -36,7 +36,7 @@ def write_title_files(
     titles, subjects = build_title_table(records.titles), build_subject_table(records.subjects)
     write_mapped_file(directory / TITLES_FILE_NAME, titles)
     write_mapped_file(directory / SUBJECTS_FILE_NAME, subjects)
-    write_mapped_file(directory / PEOPLE_FILE_NAME, build_people_index(titles))
+    write_mapped_file(directory / PEOPLE_FILE_NAME, build_people_index(titles, records.titles))
     write_mapped_file(
         directory / LIKENESS_FILE_NAME,
         build_likeness_index(records.subjects, subjects, titles.count),

@@ -1,5 +1,6 @@
 """Directors and cast members. Spellings that differ in case, accents or punctuation are one."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -9,7 +10,8 @@ from scipy.sparse import csr_array
 from nightreel.catalogue.names import split_words
 from nightreel.catalogue.schemas import Person, PersonRole
 from nightreel.index.arrays import IntArray
-from nightreel.index.columns import BytesColumn, build_bytes_column
+from nightreel.index.columns import BytesColumn, build_bytes_column, build_label_column
+from nightreel.index.records import TitleRecord
 from nightreel.index.titles import TitleTable
 
 KEY_BYTES = 24
@@ -91,8 +93,8 @@ def list_search_keys(name: str) -> set[bytes]:
     return set(map(build_person_key, (name, " ".join(words[-1:]), " ".join(words[-2:]))))
 
 
-def build_people_index(titles: TitleTable) -> PeopleIndex:
-    directors, cast = titles.directors, titles.cast
+def build_people_index(titles: TitleTable, records: Sequence[TitleRecord]) -> PeopleIndex:
+    directors, cast = titles.directors, build_label_column(record.cast for record in records)
     labels = directors.labels + cast.labels
     all_keys = np.array(list(map(build_person_key, labels)), dtype=f"S{KEY_BYTES}")
     keys, label_indices, person_by_label = np.unique(all_keys, True, True)

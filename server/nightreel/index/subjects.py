@@ -5,10 +5,8 @@ A subject is a title, under its title index, or a note whose title is in no feed
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import lru_cache
 
 import numpy as np
-from pydantic import ConfigDict
 
 from nightreel.api.schemas import ApiModel
 from nightreel.catalogue.feed_schemas import Review
@@ -18,14 +16,12 @@ from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column
 from nightreel.index.descriptors import capitalize_descriptor, compute_descriptor_weights
 from nightreel.index.records import TitleRecord
 
-CACHED_NOTE_COUNT = 1_024
+FAVOURABLE_VERDICTS = ("must-see", "worth-it")
 GUIDE_ONLY_FIELDS = {"pitch", "descriptors", "advisories", "franchise", "studio", "awards"}
 
 
 class PublicNote(ApiModel):
     """The fields that a response may hold. `scenes` and `spoilerDescriptors` are not stored."""
-
-    model_config = ConfigDict(frozen=True)
 
     pitch: str | None = None
     descriptors: tuple[str, ...] = ()
@@ -35,11 +31,6 @@ class PublicNote(ApiModel):
     awards: tuple[str, ...] = ()
     review: Review | None = None
     trivia: str | None = None
-
-
-@lru_cache(CACHED_NOTE_COUNT)
-def parse_note(note_json: bytes) -> PublicNote:
-    return PublicNote.model_validate_json(note_json)
 
 
 @dataclass(frozen=True, eq=False, repr=False)
@@ -52,10 +43,12 @@ class SubjectTable:
     """One per element of `descriptors.codes`."""
     display_forms: dict[str, str]
     notes: BytesColumn
+    endorsements: BytesColumn
+    """The summary of a favourable review, or else empty."""
 
     def get_note(self, subject_index: int) -> PublicNote:
         """Every field is empty for a title of which neither the guide nor the feed says more."""
-        return parse_note(self.notes.get_value(subject_index))
+        return PublicNote.model_validate_json(self.notes.get_value(subject_index))
 
     def format_descriptor(self, descriptor: str) -> str:
         return self.display_forms.get(descriptor, descriptor)
@@ -78,6 +71,13 @@ def serialize_note(record: TitleRecord) -> bytes:
     return note.model_dump_json(exclude_defaults=True).encode()
 
 
+def find_endorsement(record: TitleRecord) -> str:
+    review = record.review
+    return (
+        (review.get("summary") or "") if review and review["verdict"] in FAVOURABLE_VERDICTS else ""
+    )
+
+
 def build_subject_table(records: Sequence[TitleRecord]) -> SubjectTable:
     descriptors = build_label_column(record.descriptors for record in records)
     forms = ((label, capitalize_descriptor(label)) for label in descriptors.labels)
@@ -88,5 +88,6 @@ def build_subject_table(records: Sequence[TitleRecord]) -> SubjectTable:
         descriptors=descriptors,
         descriptor_weights=compute_descriptor_weights(descriptors),
         display_forms={label: form for label, form in forms if form != label},
+        endorsements=build_bytes_column([find_endorsement(item).encode() for item in records]),
         notes=build_bytes_column(list(map(serialize_note, records))),
     )

@@ -47,6 +47,7 @@ class TitleTable:
     moods: LabelColumn
     countries: LabelColumn
     directors: LabelColumn
+    # The first `MAX_CAST_COUNT` of each title. `PeopleIndex` has them all.
     cast: LabelColumn
     descriptors: LabelColumn
     # For matching only: no response may name one.
@@ -119,7 +120,7 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         moods=build_label_column(record.moods for record in records),
         countries=build_label_column(record.countries for record in records),
         directors=build_label_column(record.directors for record in records),
-        cast=build_label_column(record.cast for record in records),
+        cast=build_label_column(record.cast[:MAX_CAST_COUNT] for record in records),
         descriptors=build_label_column(record.descriptors for record in records),
         spoiler_descriptors=build_label_column(n.spoiler_descriptors if n else () for n in notes),
         notices=build_label_column(note.advisories.notices if note else () for note in notes),

@@ -10,7 +10,6 @@ from nightreel.recommendations.mood_rows import MOOD_ROWS_BY_ID
 from nightreel.recommendations.rows import (
     PLURAL_BY_GENRE,
     RankedRow,
-    build_new_mask,
     rank_because_you_liked,
     rank_leaving_soon,
     rank_live_on_stage,
@@ -52,10 +51,10 @@ class HomeLayout:
     rows: list[FilledRow]
 
 
-def _select_featured(viewer: Viewer) -> list[int]:
+def _select_featured(viewer: Viewer, new_row: RankedRow) -> list[int]:
     scores = viewer.daily_scores.copy()
     scores[viewer.titles.has_backdrop] += FEATURED_BACKDROP_BONUS
-    scores[build_new_mask(viewer)] += FEATURED_ARRIVAL_BONUS
+    scores[new_row.candidates] += FEATURED_ARRIVAL_BONUS
     return select_varied(viewer.catalogue, scores, viewer.is_eligible, FEATURED_COUNT)
 
 
@@ -103,8 +102,8 @@ def _fill_row(row: RankedRow, shown_indices: set[int]) -> list[int]:
 
 
 def lay_out_home(viewer: Viewer) -> HomeLayout:
-    featured_indices = _select_featured(viewer)
     new_row, leaving_row = rank_new(viewer), rank_leaving_soon(viewer)
+    featured_indices = _select_featured(viewer, new_row)
     stage_row = rank_live_on_stage(viewer)
     liked_rows = [rank_because_you_liked(viewer, index) for index in _select_seeds(viewer)]
     mood_rows, top_rated_rows = _rank_mood_rows(viewer), _rank_top_rated_rows(viewer)

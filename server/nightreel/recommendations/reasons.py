@@ -15,7 +15,6 @@ MAX_DESCRIPTOR_COUNT = 3
 # From this `estimate_pairs` value, a reason may compare a title with a liked one.
 MIN_COMPARED_LIKENESS = 0.6
 MIN_QUOTED_RATING = 7.0
-FAVOURABLE_VERDICTS = ("must-see", "worth-it")
 
 NOUN_BY_KIND = {
     "movie": "film",
@@ -50,10 +49,8 @@ def describe_title(catalogue: CatalogueIndex, title_index: int) -> str:
 
 def describe_merits(catalogue: CatalogueIndex, title_index: int) -> str:
     """Return the summary of a favourable review, or else describe the title."""
-    review = catalogue.subjects.get_note(title_index).review
-    if review and review.summary and review.verdict in FAVOURABLE_VERDICTS:
-        return review.summary
-    return describe_title(catalogue, title_index)
+    endorsement = catalogue.subjects.endorsements.get_value(title_index).decode()
+    return endorsement or describe_title(catalogue, title_index)
 
 
 def _list_shared_labels(column: LabelColumn, title_index: int, other_index: int) -> list[str]:

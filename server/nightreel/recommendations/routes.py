@@ -20,8 +20,6 @@ from nightreel.recommendations.schemas import (
     SuggestionList,
     SuggestionRequest,
 )
-from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.suggestions import (
     rank_movie_night,
     rank_tonight,
@@ -84,7 +82,6 @@ def get_movie_night_batch(body: MovieNightRequest) -> SuggestionList:
 def get_similar_titles(title_id: str, query: OfferPageQuery) -> TitlePage:
     """List the titles that are alike in feel and subject, most similar first."""
     catalogue = get_index()
-    scores, is_related = score_similarity(catalogue, require_title_index(catalogue, title_id))
-    mask = is_related & build_scope_mask(catalogue, query)
-    title_indices = select_top(scores, mask, query.page * PAGE_SIZE + 1)
-    return catalogue.build_page(title_indices, query.page, query.region)
+    seed_index = require_title_index(catalogue, title_id)
+    title_indices = catalogue.find_similar(seed_index, build_scope_mask(catalogue, query))
+    return catalogue.build_page(title_indices.tolist(), query.page, query.region)

@@ -5,11 +5,9 @@ from dataclasses import dataclass
 import numpy as np
 
 from nightreel.catalogue.schemas import Title
-from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.arrays import BoolArray, FloatArray, IndexArray, sort_best
 from nightreel.recommendations.mood_rows import MOOD_ROWS_BY_ID
 from nightreel.recommendations.schemas import HomeRowKind
-from nightreel.recommendations.selection import select_top
-from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.viewer import Viewer
 
 NEW_DAY_COUNT = 30
@@ -38,75 +36,76 @@ class RankedRow:
     id: str
     kind: HomeRowKind
     heading: str
+    candidates: IndexArray
     scores: FloatArray
-    mask: BoolArray
+    """One per candidate."""
     seed_title: Title | None = None
     caption: str | None = None
 
     @property
     def title_count(self) -> int:
-        return int(np.count_nonzero(self.mask))
+        return len(self.candidates)
 
     def select_titles(self, count: int) -> list[int]:
-        return select_top(self.scores, self.mask, count)
+        return list(sort_best(self.candidates, self.scores, count).tolist())
 
 
-def build_new_mask(viewer: Viewer) -> BoolArray:
-    return viewer.is_eligible & (viewer.days_since_arrival <= NEW_DAY_COUNT)
+def _find_eligible(viewer: Viewer, mask: BoolArray) -> IndexArray:
+    return np.flatnonzero(mask & viewer.is_eligible)
 
 
 def rank_new(viewer: Viewer) -> RankedRow:
-    days = viewer.days_since_arrival.astype(np.float32)
-    scores = viewer.scores - days * np.float32(RECENCY_WEIGHT / NEW_DAY_COUNT)
-    return RankedRow("new", "new", "New on your platforms", scores, build_new_mask(viewer))
+    candidates = _find_eligible(viewer, viewer.days_since_arrival <= NEW_DAY_COUNT)
+    days = viewer.days_since_arrival[candidates].astype(np.float32)
+    scores = viewer.scores[candidates] - days * np.float32(RECENCY_WEIGHT / NEW_DAY_COUNT)
+    return RankedRow("new", "new", "New on your platforms", candidates, scores)
 
 
 def rank_leaving_soon(viewer: Viewer) -> RankedRow:
     """Soonest first. A title is leaving only when its last playable offer ends."""
-    scores = viewer.scores - viewer.days_until_leaving.astype(np.float32)
-    mask = viewer.is_eligible & (viewer.days_until_leaving <= LEAVING_DAY_COUNT)
-    return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", scores, mask)
+    candidates = _find_eligible(viewer, viewer.days_until_leaving <= LEAVING_DAY_COUNT)
+    scores = viewer.scores[candidates] - viewer.days_until_leaving[candidates].astype(np.float32)
+    return RankedRow("leaving-soon", "leaving-soon", "Leaving soon", candidates, scores)
 
 
 def rank_live_on_stage(viewer: Viewer) -> RankedRow:
-    mask = viewer.is_eligible & viewer.titles.kinds.build_mask(STAGE_KINDS)
-    return RankedRow("live-on-stage", "live-on-stage", "Live on stage", viewer.scores, mask)
+    candidates = _find_eligible(viewer, viewer.titles.kinds.build_mask(STAGE_KINDS))
+    scores = viewer.scores[candidates]
+    return RankedRow("live-on-stage", "live-on-stage", "Live on stage", candidates, scores)
 
 
 def rank_because_you_liked(viewer: Viewer, seed_index: int) -> RankedRow:
-    catalogue = viewer.catalogue
-    scores, is_related = score_similarity(catalogue, seed_index)
+    seed_title = viewer.get_title(seed_index)
+    candidates = viewer.catalogue.find_similar(seed_index, viewer.is_eligible)
     return RankedRow(
-        id=f"because-you-liked:{catalogue.titles.ids[seed_index]}",
+        id=f"because-you-liked:{seed_title.id}",
         kind="because-you-liked",
-        heading=f"Because you liked {catalogue.titles.names[seed_index]}",
-        scores=scores,
-        mask=viewer.is_eligible & is_related,
-        seed_title=viewer.get_title(seed_index),
+        heading=f"Because you liked {seed_title.name}",
+        candidates=candidates,
+        scores=-np.arange(len(candidates), dtype=np.float32),
+        seed_title=seed_title,
     )
 
 
 def rank_top_rated(viewer: Viewer, category: str) -> RankedRow:
     """Rank one kind of `PLURAL_BY_KIND`, or the films of one genre of `PLURAL_BY_GENRE`."""
-    catalogue = viewer.catalogue
+    titles = viewer.titles
     if category in PLURAL_BY_KIND:
-        plural, mask = PLURAL_BY_KIND[category], catalogue.titles.kinds.build_mask([category])
+        plural, mask = PLURAL_BY_KIND[category], titles.kinds.build_mask([category])
     else:
         plural = PLURAL_BY_GENRE[category]
-        mask = catalogue.titles.kinds.build_mask(["movie"]) & catalogue.titles.genres.build_mask(
-            [category]
-        )
-    mask &= viewer.is_eligible & (catalogue.titles.ratings >= MIN_TOP_RATING)
-    heading = f"Top rated {plural}"
-    return RankedRow(f"top-rated:{category}", "top-rated", heading, catalogue.titles.quality, mask)
+        mask = titles.kinds.build_mask(["movie"]) & titles.genres.build_mask([category])
+    candidates = _find_eligible(viewer, mask & (titles.ratings >= MIN_TOP_RATING))
+    row_id, heading = f"top-rated:{category}", f"Top rated {plural}"
+    return RankedRow(row_id, "top-rated", heading, candidates, titles.quality[candidates])
 
 
 def rank_mood(viewer: Viewer, mood_row_id: str) -> RankedRow:
     row, titles = MOOD_ROWS_BY_ID[mood_row_id], viewer.titles
     mask = titles.moods.build_mask(row.moods) | titles.descriptors.build_mask(row.descriptors)
-    mask &= viewer.is_eligible & ~titles.moods.build_mask(row.excluded_moods)
-    row_id = f"mood:{mood_row_id}"
-    return RankedRow(row_id, "mood", row.heading, viewer.daily_scores, mask, caption=row.caption)
+    candidates = _find_eligible(viewer, mask & ~titles.moods.build_mask(row.excluded_moods))
+    row_id, scores = f"mood:{mood_row_id}", viewer.daily_scores[candidates]
+    return RankedRow(row_id, "mood", row.heading, candidates, scores, caption=row.caption)
 
 
 RANKER_BY_ROW_ID = {

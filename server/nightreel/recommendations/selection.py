@@ -1,25 +1,24 @@
 """Turns scores into an ordered selection of titles."""
 
+from functools import lru_cache
+
 import numpy as np
 
-from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.arrays import BoolArray, FloatArray, sort_best
 from nightreel.index.catalogue_index import CatalogueIndex
 
 MIN_POOL_SIZE = 60
 POOL_SIZE_FACTOR = 2
 REDUNDANCY_WEIGHT = 0.35
 REDUNDANCY_DECAY = 0.9
+# Most seeds are today's date.
+CACHED_NOISE_COUNT = 8
 
 
 def select_top(scores: FloatArray, mask: BoolArray, count: int) -> list[int]:
     """Return the indices of the `count` best titles in `mask`. Ties go to the lower index."""
     candidates = np.flatnonzero(mask & (scores > -np.inf))
-    candidate_scores = scores.take(candidates)
-    if 0 < count < len(candidates):
-        is_kept = candidate_scores >= np.partition(candidate_scores, -count)[-count]
-        candidates, candidate_scores = candidates[is_kept], candidate_scores[is_kept]
-    order = np.argsort(-candidate_scores, kind="stable")[:count]
-    return list(candidates[order].tolist())
+    return list(sort_best(candidates, scores.take(candidates), count).tolist())
 
 
 def diversify_pool(
@@ -49,7 +48,11 @@ def select_varied(
     return diversify_pool(catalogue, pool, scores[pool], count)
 
 
+@lru_cache(CACHED_NOISE_COUNT)
+def _generate_noise(seed: int, size: int) -> FloatArray:
+    return np.random.default_rng(seed % 2**64).random(size, dtype=np.float32)
+
+
 def add_noise(scores: FloatArray, amplitude: float, seed: int) -> FloatArray:
     """Return `scores` plus uniform noise from 0 to `amplitude`. Equal seeds give equal noise."""
-    noise = np.random.default_rng(seed % 2**64).random(len(scores), dtype=np.float32)
-    return scores + np.float32(amplitude) * noise
+    return scores + np.float32(amplitude) * _generate_noise(seed, len(scores))

@@ -9,7 +9,6 @@ import numpy as np
 from nightreel.assistant.request import Criterion, Group, Request
 from nightreel.assistant.retrieval.grading import grade_criterion
 from nightreel.index.arrays import BoolArray, FloatArray
-from nightreel.recommendations.similarity import score_similarity
 from nightreel.recommendations.viewer import Viewer
 
 SITTING_MINUTES = 60
@@ -88,7 +87,12 @@ def _build_scope_mask(viewer: Viewer, request: Request) -> BoolArray:
     """Return the titles that are related to a seed, or all titles when there is none."""
     if not request.subjects:
         return np.ones(viewer.titles.count, dtype=np.bool_)
-    masks = [score_similarity(viewer.catalogue, index)[1] for index in request.subject_indices]
+    masks = [
+        viewer.titles.build_mask(
+            viewer.catalogue.find_similar(index, np.ones(viewer.titles.count, np.bool_)).tolist()
+        )
+        for index in request.subject_indices
+    ]
     is_seed = viewer.titles.build_mask(request.subject_indices)
     return np.asarray(np.logical_or.reduce(masks) & ~is_seed)
 
