@@ -1,6 +1,7 @@
 // These packages publish untranspiled or ES-module-only code.
 const transpiledPackages = [
   '.*react-native.*',
+  '@exodus',
   '@expo.*',
   '@gorhom',
   '@react-navigation',

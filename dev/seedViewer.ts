@@ -1,8 +1,10 @@
-import type { WatchedFields } from '../src/domain/library';
+import { toTitleReference } from '../src/domain/library/titleReference';
+import { BLANK_VIEWING } from '../src/domain/library/viewings';
 import { citySetting } from '../src/store/profile/profileSettings';
 import { updateProfile } from '../src/store/profile/viewer';
 import type { ViewerSession } from '../src/store/session/viewerSession';
 import type { City } from '../src/types/city';
+import type { ViewingFields } from '../src/types/library';
 import type { LibraryChange, Profile } from '../src/types/records';
 
 /** Each list starts with its most recently added title. */
@@ -10,7 +12,8 @@ export interface ViewerSeed {
   profile?: Partial<Profile>;
   city?: City;
   watchlist?: { titleId: string; alertOn?: boolean }[];
-  watched?: ({ titleId: string } & Partial<WatchedFields>)[];
+  /** A title may have several viewings. */
+  watched?: ({ titleId: string } & Partial<ViewingFields>)[];
   dismissed?: { titleId: string }[];
 }
 
@@ -21,30 +24,34 @@ const SEED_PROFILE = {
 };
 
 function buildLibraryChanges(
+  { titleRepository, services }: ViewerSession,
   { watchlist = [], watched = [], dismissed = [] }: ViewerSeed,
-  timestamp: number,
 ): LibraryChange[] {
+  function buildValue(titleId: string, index: number) {
+    const title = titleRepository.findTitle(titleId);
+    return {
+      title: title
+        ? toTitleReference(title)
+        : { id: titleId, name: '', year: null, kind: null, imdbId: null },
+      addedAt: services.clock.getNow().getTime() - index,
+    };
+  }
+
   return [
     ...watchlist.map(({ titleId, alertOn = false }, index) => ({
-      list: 'watchlist' as const,
-      titleId,
-      value: { addedAt: timestamp - index, alertOn },
+      type: 'watchlist' as const,
+      id: titleId,
+      value: { ...buildValue(titleId, index), alertOn },
     })),
     ...watched.map(({ titleId, ...fields }, index) => ({
-      list: 'watched' as const,
-      titleId,
-      value: {
-        addedAt: timestamp - index,
-        watchedOn: null,
-        stars: null,
-        note: null,
-        ...fields,
-      },
+      type: 'viewing' as const,
+      id: `seed-${index}`,
+      value: { ...buildValue(titleId, index), ...BLANK_VIEWING, ...fields },
     })),
     ...dismissed.map(({ titleId }, index) => ({
-      list: 'dismissed' as const,
-      titleId,
-      value: { addedAt: timestamp - index },
+      type: 'dismissed' as const,
+      id: titleId,
+      value: buildValue(titleId, index),
     })),
   ];
 }
@@ -55,15 +62,12 @@ export async function seedViewer(
   seed: ViewerSeed,
 ): Promise<void> {
   const profile = { ...SEED_PROFILE, ...seed.profile };
-  const changes = buildLibraryChanges(
-    seed,
-    session.services.clock.getNow().getTime(),
-  );
+  const { watchlist = [], watched = [], dismissed = [] } = seed;
   await session.titleRepository.refreshTitles(
-    changes.map(({ titleId }) => titleId),
+    [...watchlist, ...watched, ...dismissed].map(({ titleId }) => titleId),
     profile.region,
   );
-  await session.library.applyChanges(changes);
+  await session.library.applyChanges(buildLibraryChanges(session, seed));
   await session.settings.setValue(citySetting, seed.city ?? null);
   await updateProfile(session, () => profile);
 }

@@ -266,7 +266,7 @@ test('a press on the scrim asks before it discards a note', async ({
 
   await page.getByTestId('sheet-scrim').click({ position: { x: 195, y: 150 } });
 
-  await expect(page.getByText('Discard your note?')).toBeVisible();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
 
 for (const networkState of ['offline', 'refusing', 'slow'] as const) {

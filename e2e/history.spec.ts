@@ -14,6 +14,7 @@ import {
   openImportFromOnboarding,
   readLibrary,
 } from './support/history';
+import { getTitleRow, openWatchedTab } from './support/library';
 
 const EMPTY_LIBRARY = { watched: {}, watchlist: {}, dismissed: {} };
 
@@ -26,23 +27,27 @@ test('imports a Letterboxd ZIP, and undoes it after a restart', async ({
   const request = page.waitForRequest('**/titles/matches');
   await chooseFile(page, 'letterboxd.zip', buildZip(LETTERBOXD_FILES));
 
-  await expect(page.getByRole('tab', { name: 'Not found, 1' })).toBeVisible();
+  await expect(page.getByTestId('import-summary')).toContainText(
+    '15 rows, none lost',
+  );
   expect((await request).postData()).not.toMatch(/cat lives|3\.5|\d{4}-\d\d/);
   expect(await readLibrary(page)).toEqual(EMPTY_LIBRARY);
 
-  await pressButton(page, 'Import 4 titles');
-  await expect(page.getByText('4 titles imported')).toBeVisible();
+  await pressButton(page, 'Import all 15');
+  await expect(page.getByText('7 titles imported')).toBeVisible();
   expect((await readLibrary(page)).watched['alien-1979']).toMatchObject({
-    stars: 4,
+    stars: 3.5,
     watchedOn: '2023-10-31',
   });
 
   await device.restartApp();
+  await openTab(page, 'Library');
+  await openWatchedTab(page);
+  await expect(getTitleRow(page, 'The Lantern Keeper')).toContainText(
+    'Imported',
+  );
   await openTab(page, 'Settings');
   await openImport(page);
-  await pressButton(page, /^Not imported/);
-  await expect(page.getByText('The Lantern Keeper (2019)')).toBeVisible();
-  await pressButton(page, 'Close');
   await pressButton(page, /^Undo import/);
   await pressButton(page, 'Undo');
   await expect.poll(() => readLibrary(page)).toEqual(EMPTY_LIBRARY);
@@ -55,16 +60,13 @@ test('imports a Netflix history during onboarding, with a choice', async ({
   await device.openApp();
   await openImportFromOnboarding(page);
   await chooseFile(page, 'NetflixViewingHistory.csv', NETFLIX_CSV);
-  await openTab(page, 'Needs a choice, 1');
-  await pressButton(page, /^Dune/);
   await pressButton(page, /^Dune · 1984/);
-  await pressButton(page, 'Import 3 titles');
+  await pressButton(page, 'Import 6');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Show my Home');
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   expect(Object.keys((await readLibrary(page)).watched)).toEqual([
-    'breaking-bad-2008',
     'dune-part-two-2024',
     'dune-1984',
   ]);
@@ -105,7 +107,7 @@ test('names the cause of a rejected file and changes nothing', async ({
 
   for (const [content, message] of [
     ['Item,Price\nPopcorn,4', 'That isn’t a history we know'],
-    [buildZip(LETTERBOXD_FILES).slice(0, 400), 'That ZIP is damaged'],
+    [buildZip(LETTERBOXD_FILES).slice(0, 400), 'We can’t open that ZIP'],
   ] as const) {
     await chooseFile(page, 'export', content);
     await expect(page.getByText(message)).toBeVisible();

@@ -6,7 +6,6 @@ import type {
   ViewerAccess,
 } from '../src/types/catalogue';
 import type { City } from '../src/types/city';
-import type { WatchedEntry } from '../src/types/records';
 
 /** A Thursday, at 18:00 local time. */
 export const TEST_NOW = new Date(2026, 10, 26, 18);
@@ -77,10 +76,4 @@ export function buildAccess(fields: Partial<ViewerAccess> = {}): ViewerAccess {
     date: TEST_TODAY,
     ...fields,
   };
-}
-
-export function buildWatchedEntry(
-  fields: Partial<WatchedEntry> = {},
-): WatchedEntry {
-  return { addedAt: 1, watchedOn: null, stars: null, note: null, ...fields };
 }

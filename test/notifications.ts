@@ -6,6 +6,7 @@ import type { DigestSettings } from '../src/types/digest';
 import type { LibraryChange } from '../src/types/records';
 import { parseCalendarDate } from '../src/utils/calendarDate';
 import { getSessionManager, type createTestSession } from './createTestSession';
+import { buildWatchlistChange } from './libraryChanges';
 
 type TestSession = Awaited<ReturnType<typeof createTestSession>>;
 
@@ -13,7 +14,7 @@ export function buildBellChange(
   titleId: string,
   alertOn = true,
 ): LibraryChange {
-  return { list: 'watchlist', titleId, value: { addedAt: 1, alertOn } };
+  return buildWatchlistChange({ id: titleId }, 1, alertOn);
 }
 
 /** Grants permission and registers the background task, as a first launch with a toggle on would. */

@@ -7,9 +7,11 @@ interface TestDatabaseDriver extends DatabaseDriver {
   setReadOnly(isReadOnly: boolean): void;
 }
 
-export async function createSqlJsDriver(): Promise<TestDatabaseDriver> {
+export async function createSqlJsDriver(
+  fileBytes?: Uint8Array,
+): Promise<TestDatabaseDriver> {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const database = new Database(fileBytes);
   return {
     async executeScript(script) {
       database.exec(script);

@@ -2,6 +2,7 @@ import {
   hasAnyPlatform,
   hasPlayableOffer,
 } from '../../src/domain/catalogue/offers';
+import { isEpisodic } from '../../src/domain/catalogue/titleLength';
 import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
 import { ApiError } from '../../src/services/http/client';
 import type {
@@ -88,14 +89,19 @@ export function createFakeCatalogueSource(
     },
     async matchTitles(queries, region) {
       const titles = getRegionTitles(data, region);
-      return queries.map(({ name, year, imdbId }) => {
+      return queries.map(({ name, year, imdbId, kind }) => {
         const candidates = titles.filter(title =>
           imdbId
             ? title.imdbId === imdbId
             : normalizeText(title.name) === normalizeText(name) &&
               (!year || title.year === year),
         );
-        return { isConfident: candidates.length > 0, candidates };
+        const sameKind = candidates.filter(
+          title => imdbId || !kind || isEpisodic(title) === (kind === 'series'),
+        );
+        return sameKind.length > 0
+          ? { isConfident: true, candidates: sameKind }
+          : { isConfident: false, candidates };
       });
     },
     async getSimilarTitles(titleId, access) {

@@ -159,9 +159,9 @@ test('Title detail and the rating sheet', async ({ device, page }) => {
   await pressButton(page, 'Close');
   await captureScreen(page, 'rating-sheet-discard');
 
-  await pressButton(page, 'Keep writing');
+  await pressButton(page, 'Keep editing');
   await pressButton(page, 'Save to journal');
-  await expect(page.getByText('Your rating')).toBeVisible();
+  await expect(page.getByText('Your viewings')).toBeVisible();
   await captureScreen(page, 'title-detail-watched');
 
   await page.getByText('More like this').scrollIntoViewIfNeeded();

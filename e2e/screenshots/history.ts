@@ -3,11 +3,17 @@ import { expect } from '@playwright/test';
 import {
   buildZip,
   LETTERBOXD_FILES,
+  NETFLIX_ACTIVITY_CSV,
   NETFLIX_CSV,
   WATCHED_CSV,
 } from '../../test/history/historyFiles';
 import { captureScreen } from '../support/captureScreen';
-import { getButton, goBack, openTab, pressButton } from '../support/controls';
+import {
+  getButton,
+  goBack,
+  pressButton,
+  waitForRepeatWindow,
+} from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import {
@@ -60,28 +66,31 @@ test('import', async ({ device, page }) => {
   await captureScreen(page, 'history-start');
 
   await chooseFile(page, 'letterboxd.zip', ARCHIVE);
-  await expect(page.getByTestId('import-preview')).toBeVisible();
-  await captureScreen(page, 'history-matched');
-  await openTab(page, /^Not found/);
-  await captureScreen(page, 'history-not-found');
-  await openTab(page, /^Skipped/);
-  await captureScreen(page, 'history-skipped');
-  await openTab(page, /^Needs a choice/);
-  await captureScreen(page, 'history-undecided');
-  await pressButton(page, /^Dune/);
+  await expect(page.getByTestId('import-review')).toBeVisible();
+  await captureScreen(page, 'history-review');
+  await pressButton(page, 'More options for Dune');
   await captureScreen(page, 'history-choice');
-  await pressButton(page, /^Dune · 1984/);
-  await pressButton(page, /^Heat · 1995/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Dune · 1984/ })
+    .click();
+  await waitForRepeatWindow(page);
+  await pressButton(page, 'See all: Kept without a match');
+  await captureScreen(page, 'history-unmatched');
+  await pressButton(page, 'Find The Lantern Keeper');
+  await page.getByRole('searchbox').fill('the');
+  await captureScreen(page, 'history-search');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Show less');
+  await pressButton(page, 'See all: Matched');
+  await captureScreen(page, 'history-matched');
   await goBack(page);
   await captureScreen(page, 'history-leave');
   await pressButton(page, 'Stay');
 
-  await pressButton(page, /^Import \d/);
+  await pressButton(page, /^Import (all )?\d/);
   await expect(page.getByText(/titles imported/)).toBeVisible();
   await captureScreen(page, 'history-done');
-  await pressButton(page, /^Not imported/);
-  await captureScreen(page, 'history-not-imported');
-  await pressButton(page, 'Close');
   await pressButton(page, 'Import another file');
   await captureScreen(page, 'history-start-after-import');
   await pressButton(page, /^Undo import/);
@@ -92,7 +101,7 @@ test('questions, progress and errors', async ({ device, page }) => {
   await device.openApp();
   await openImportFromOnboarding(page);
   await chooseFile(page, 'letterboxd.zip', ARCHIVE.slice(0, 400));
-  await expect(page.getByText('That ZIP is damaged')).toBeVisible();
+  await expect(page.getByText('We can’t open that ZIP')).toBeVisible();
   await captureScreen(page, 'history-rejected');
 
   await chooseFile(page, 'films.csv', WATCHED_CSV);
@@ -115,6 +124,18 @@ test('questions, progress and errors', async ({ device, page }) => {
   await holdRequests(page, '**/titles/matches');
   await pressButton(page, 'Try again');
   await captureScreen(page, 'history-progress');
+});
+
+test('Netflix account', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/settings' });
+  await openImport(page);
+  await chooseFile(page, 'ViewingActivity.csv', NETFLIX_ACTIVITY_CSV);
+  await expect(page.getByText('Which profile is yours?')).toBeVisible();
+  await captureScreen(page, 'history-profile-question');
+
+  await pressButton(page, 'Maya');
+  await expect(page.getByTestId('import-review')).toBeVisible();
+  await captureScreen(page, 'history-review-netflix');
 });
 
 test('backup', async ({ device, page }) => {

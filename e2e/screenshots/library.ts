@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addDays, toCalendarDate } from '../../src/utils/calendarDate';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { captureScreen } from '../support/captureScreen';
 import {
   dragHorizontally,
@@ -33,7 +34,8 @@ const WATCHED = [
   ['the-bear-2022', 2, 4, 'Stressful in the best way, and I would go back.'],
   ['interstellar-2014', 3, 5],
   [LONG_TITLE_ID, 4, null],
-  ['parasite-2019', 35, 5],
+  ['spirited-away-2001', 900, 4.5, 'Watched it for the soot sprites.'],
+  ['parasite-2019', 35, 4.5],
   ['heat-1995', 40, 4],
   ['fargo-1996', 70, 4],
   ['coco-2017', 100, 3],
@@ -56,6 +58,17 @@ function allowNotifications(page) {
   return page.evaluate(() =>
     window.nightreelDev.services.notifier.requestPermission(),
   );
+}
+
+function importUnmatchedTitle(page) {
+  const change = buildWatchedChange(
+    { id: null, name: 'Gallivant', year: 1996 },
+    { stars: 4, watchedOn: addDays(TODAY, -2), source: 'letterboxd' },
+  );
+  return page.evaluate(async viewing => {
+    const { library } = await window.nightreelDev.loadSession();
+    await library.applyChanges([viewing]);
+  }, change);
 }
 
 test('watchlist', async ({ device, page }) => {
@@ -103,7 +116,19 @@ test('journal', async ({ device, page }) => {
     beforeRender: allowNotifications,
   });
   await openWatchedTab(page);
+  await importUnmatchedTitle(page);
   await captureScreen(page, 'library-watched');
+
+  await page.getByRole('radio', { name: 'Poster wall' }).click();
+  await captureScreen(page, 'library-wall');
+
+  await pressButton(page, /^Gallivant/);
+  await captureScreen(page, 'library-unmatched-viewing');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Spirited Away/);
+  await page.getByTestId('viewing-card').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'title-viewings');
 });
 
 test('large journal', async ({ device, page }) => {
@@ -137,7 +162,7 @@ test('absent titles', async ({ device, page }) => {
     path: '/library',
     beforeRender: allowNotifications,
   });
-  await expect(page.getByText('No longer listed')).toBeVisible();
+  await expect(page.getByText('No longer in the catalogue')).toBeVisible();
   await captureScreen(page, 'library-unlisted-title');
 
   await setNetworkState(page, 'slow');
@@ -145,7 +170,7 @@ test('absent titles', async ({ device, page }) => {
   await captureScreen(page, 'library-loading-title');
 
   await setNetworkState(page, 'offline');
-  await expect(page.getByText('Not loaded yet')).toBeVisible();
+  await expect(page.getByText('Some titles haven’t loaded yet')).toBeVisible();
   await captureScreen(page, 'library-offline');
 });
 

@@ -43,10 +43,17 @@ export function readLibrary(page: Page) {
   return page.evaluate(async () => {
     const { library } = await window.nightreelDev.loadSession();
     const { watched, watchlist, dismissed } = library.state.getState();
+    const readEntries = (entries: ReadonlyMap<string, object>) =>
+      Object.fromEntries(
+        [...entries].map(([id, entry]) => [
+          id,
+          { ...entry, records: undefined },
+        ]),
+      );
     return {
-      watched: Object.fromEntries(watched),
-      watchlist: Object.fromEntries(watchlist),
-      dismissed: Object.fromEntries(dismissed),
+      watched: readEntries(watched),
+      watchlist: readEntries(watchlist),
+      dismissed: readEntries(dismissed),
     };
   });
 }

@@ -33,17 +33,21 @@ export function seedLargeJournal(
     }));
     await titleRepository.saveTitles(titles, 'GB');
     await library.applyChanges(
-      titles.map(({ id }, index) => {
+      titles.map((title, index) => {
         const date = services.clock.getNow();
         date.setDate(date.getDate() - index);
         return {
-          list: 'watched',
-          titleId: id,
+          type: 'viewing',
+          id: title.id,
           value: {
+            title,
             addedAt: 1,
             watchedOn: date.toLocaleDateString('sv'),
             stars: (index % 5) + 1,
+            ratedOn: null,
             note: null,
+            platformId: null,
+            source: null,
           },
         };
       }),

@@ -4,31 +4,37 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { selectImportLog } from '../database/importLog';
 import type { Backup } from '../domain/history/backup';
-import type { ImportLog } from '../domain/history/importLog';
-import type { ImportPlan } from '../domain/history/importPlan';
-import { applyImportPlan, undoLastImport } from '../store/history/importWrites';
+import type { LastImport } from '../domain/history/lastImport';
+import {
+  applyImport,
+  loadUndoableImport,
+  undoLastImport,
+  type ReviewedImport,
+} from '../store/history/importWrites';
 import { restoreBackup } from '../store/history/restoreBackup';
 import { useSession } from '../store/session/useSession';
+import { useSetting } from '../store/session/useSetting';
 import type { ViewerSession } from '../store/session/viewerSession';
+import { syncStateSetting } from '../store/sync/syncSettings';
 import { showSaveFailure, showToast } from '../store/toast';
-import type { HistorySource } from '../types/history';
 
-export function useImportLog(): UseQueryResult<ImportLog> {
-  const { database } = useSession();
+export function useUndoableImport(): UseQueryResult<LastImport | null> {
+  const session = useSession();
+  const { activeCloud } = useSetting(syncStateSetting);
   return useQuery({
-    queryKey: ['import-log'],
+    queryKey: ['last-import', activeCloud?.account],
     meta: { sources: ['importLog'] },
-    queryFn: () => selectImportLog(database),
+    queryFn: () => loadUndoableImport(session),
+    staleTime: 0,
     structuralSharing: false,
   });
 }
 
-export function useApplyImport(source: HistorySource) {
+export function useApplyImport() {
   const session = useSession();
   return useMutation({
-    mutationFn: (plan: ImportPlan) => applyImportPlan(session, source, plan),
+    mutationFn: (review: ReviewedImport) => applyImport(session, review),
     onError: showSaveFailure,
   });
 }
@@ -52,16 +58,12 @@ export function useRestoreBackup(backup: Backup) {
   });
 }
 
-interface ExportOption {
-  exportFile(session: ViewerSession): Promise<void>;
-  errorMessage: string;
-}
-
 export function useExportFile() {
   const session = useSession();
   return useMutation({
-    mutationFn: ({ exportFile }: ExportOption) => exportFile(session),
-    onError: (_error, { errorMessage }) =>
-      showToast({ tone: 'error', message: errorMessage }),
+    mutationFn: (exportFile: (session: ViewerSession) => Promise<void>) =>
+      exportFile(session),
+    onError: () =>
+      showToast({ tone: 'error', message: 'Couldn’t export. Try again.' }),
   });
 }

@@ -19,6 +19,7 @@ export const colors = {
   accentSelected: '#3d1d08',
   accentBorder: '#7a3708',
   rating: '#ffb43a',
+  emptyStar: '#48484d',
   warningSurface: '#2e2008',
   success: '#4cd964',
   successSurface: '#0d2613',

@@ -1,3 +1,4 @@
+import { getRecordKey } from '../domain/library/records';
 import type { LibraryRecord } from '../types/records';
 import type { SqlExecutor } from './database';
 
@@ -5,26 +6,21 @@ import type { SqlExecutor } from './database';
 export async function selectLibraryRecords(
   executor: SqlExecutor,
 ): Promise<LibraryRecord[]> {
-  // One JSON row crosses the native boundary faster than thousands of rows.
-  const [row] = await executor.selectRows<{ records: string }>(
-    `SELECT json_group_array(json_object(
-       'list', list, 'titleId', title_id, 'value', json(value),
-       'updatedAt', updated_at, 'deviceId', device_id
-     )) AS records
-     FROM library_records`,
+  // One row crosses the native boundary faster than thousands of rows.
+  const [row] = await executor.selectRows<{ documents: string | null }>(
+    'SELECT group_concat(document) AS documents FROM records',
   );
-  return JSON.parse(row!.records) as LibraryRecord[];
+  return JSON.parse(`[${row!.documents ?? ''}]`) as LibraryRecord[];
 }
 
+/** One statement, so it is atomic without a transaction. */
 export function upsertLibraryRecords(
   executor: SqlExecutor,
   records: readonly LibraryRecord[],
 ): Promise<void> {
   return executor.runStatement(
-    `INSERT OR REPLACE INTO library_records (list, title_id, value, updated_at, device_id)
-     SELECT value ->> 'list', value ->> 'titleId', value ->> 'value',
-            value ->> 'updatedAt', value ->> 'deviceId'
-     FROM json_each(?)`,
+    `INSERT OR REPLACE INTO records (key, document)
+     SELECT (value ->> 'type') || '/' || (value ->> 'id'), value FROM json_each(?)`,
     [JSON.stringify(records)],
   );
 }
@@ -35,10 +31,7 @@ export function purgeLibraryRecords(
   records: readonly LibraryRecord[],
 ): Promise<void> {
   return executor.runStatement(
-    `DELETE FROM library_records WHERE (list, title_id) IN (
-       SELECT record.value ->> 'list', record.value ->> 'titleId'
-       FROM json_each(?) AS record
-     )`,
-    [JSON.stringify(records)],
+    'DELETE FROM records WHERE key IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(records.map(getRecordKey))],
   );
 }

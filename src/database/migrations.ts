@@ -2,6 +2,7 @@ import { CREATE_LIBRARY_TABLES } from './schema/001-library';
 import { CREATE_CONVERSATION_TABLES } from './schema/002-conversations';
 import { CREATE_DIGEST_TABLES } from './schema/003-digests';
 import { CREATE_IMPORT_LOG_TABLE } from './schema/004-importLog';
+import { CREATE_RECORD_TABLE } from './schema/005-records';
 
 /**
  * `PRAGMA user_version` holds the number of scripts applied.
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_CONVERSATION_TABLES,
   CREATE_DIGEST_TABLES,
   CREATE_IMPORT_LOG_TABLE,
+  CREATE_RECORD_TABLE,
 ];

@@ -28,6 +28,18 @@ export async function selectTitles(
   }));
 }
 
+export async function selectAbsentTitleIds(
+  executor: SqlExecutor,
+  titleIds: readonly string[],
+): Promise<string[]> {
+  const rows = await executor.selectRows<{ value: string }>(
+    `SELECT DISTINCT value FROM json_each(?)
+     WHERE value NOT IN (SELECT titles.id FROM titles)`,
+    [JSON.stringify(titleIds)],
+  );
+  return rows.map(({ value }) => value);
+}
+
 export function upsertTitles(
   executor: SqlExecutor,
   cachedTitles: readonly CachedTitle[],

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useSession } from '../store/session/useSession';
-import type { Library } from '../types/records';
+import type { Library } from '../types/library';
 
 /** Re-renders only when the result of `selector` changes identity. */
 export function useLibrary<Selection>(

@@ -6,8 +6,8 @@ import { useSession } from '../store/session/useSession';
 import type { Title } from '../types/catalogue';
 import { blockRepeatPress } from '../utils/repeatPress';
 
-/** Returns a function that opens Title detail, which renders `title` at once and then refetches it. */
-export function useOpenTitle(): (title: Title) => void {
+/** Returns a function that opens Title detail, which renders a given `Title` at once and then refetches it. */
+export function useOpenTitle(): (title: Title | string) => void {
   const navigation = useNavigation();
   const session = useSession();
   return useCallback(
@@ -17,10 +17,11 @@ export function useOpenTitle(): (title: Title) => void {
         return;
       }
       blockRepeatPress();
-      session.titleRepository.addTitle(title, getProfile(session).region);
-      navigation.dispatch(
-        StackActions.push('TitleDetail', { titleId: title.id }),
-      );
+      if (typeof title !== 'string') {
+        session.titleRepository.addTitle(title, getProfile(session).region);
+      }
+      const titleId = typeof title === 'string' ? title : title.id;
+      navigation.dispatch(StackActions.push('TitleDetail', { titleId }));
     },
     [navigation, session],
   );

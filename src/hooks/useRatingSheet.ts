@@ -1,16 +1,22 @@
 import { createContext, useContext } from 'react';
 
 import type { Title } from '../types/catalogue';
+import type { Viewing } from '../types/library';
 
-export const RatingSheetContext = createContext<
-  ((title: Title) => void) | null
->(null);
+export interface RatingSheetControl {
+  /** Opens the sheet on a new viewing of `title`. */
+  logViewing(title: Title): void;
+  openViewing(viewing: Viewing): void;
+}
 
-/** Returns a function that opens the rating sheet, on the title's journal entry if it has one. */
-export function useRatingSheet(): (title: Title) => void {
-  const openRatingSheet = useContext(RatingSheetContext);
-  if (!openRatingSheet) {
+export const RatingSheetContext = createContext<RatingSheetControl | null>(
+  null,
+);
+
+export function useRatingSheet(): RatingSheetControl {
+  const control = useContext(RatingSheetContext);
+  if (!control) {
     throw new Error('useRatingSheet requires a RatingSheetProvider');
   }
-  return openRatingSheet;
+  return control;
 }

@@ -11,10 +11,17 @@ export function useVerifyTitle(
 ): (title: Title) => boolean {
   const access = useViewerAccess();
   const watched = useLibrary(library => library.watched);
+  const progress = useLibrary(library => library.progress);
   const dismissed = useLibrary(library => library.dismissed);
   return useCallback(
     title =>
-      verifyTitle(title, { access, watched, dismissed, skippedTitleIds }),
-    [access, watched, dismissed, skippedTitleIds],
+      verifyTitle(title, {
+        access,
+        watched,
+        progress,
+        dismissed,
+        skippedTitleIds,
+      }),
+    [access, watched, progress, dismissed, skippedTitleIds],
   );
 }

@@ -5,7 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { buildTitle, buildWatchedEntry } from '../../test/builders';
+import { buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
@@ -61,9 +61,8 @@ describe('the Ask tab', () => {
   });
 
   test('offers a prompt from the latest liked title', async () => {
-    const value = buildWatchedEntry({ stars: 5 });
     await launchAsSubscriber({
-      library: [{ list: 'watched', titleId: 'heat', value }],
+      library: [buildWatchedChange({ id: 'heat' }, { stars: 5 })],
     });
 
     await pressControl('button', 'Like Heat');

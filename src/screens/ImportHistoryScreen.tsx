@@ -7,7 +7,7 @@ import { StateView } from '../components/common/StateView';
 import { BackupPreview } from '../components/history/BackupPreview';
 import { FileQuestionView } from '../components/history/FileQuestionView';
 import { ImportDone } from '../components/history/ImportDone';
-import { ImportPreview } from '../components/history/ImportPreview';
+import { ImportReview } from '../components/history/ImportReview';
 import { ImportStart } from '../components/history/ImportStart';
 import { PROBLEM_TEXTS } from '../components/history/importText';
 import { MatchingProgress } from '../components/history/MatchingProgress';
@@ -50,8 +50,8 @@ export function ImportHistoryScreen({
             onRetry={step.onRetry}
           />
         );
-      case 'preview':
-        return <ImportPreview {...step} onImported={finishFlow} />;
+      case 'review':
+        return <ImportReview {...step} onImported={finishFlow} />;
       case 'backup':
         return <BackupPreview backup={step.backup} onImported={finishFlow} />;
       case 'done':
@@ -63,7 +63,12 @@ export function ImportHistoryScreen({
 
   return (
     <Screen hasHeaderGradient testID="import-history">
-      <ScreenHeader title="Import your history" onBack={navigation.goBack} />
+      <ScreenHeader
+        title={
+          step.kind === 'review' ? 'Review your import' : 'Import your history'
+        }
+        onBack={navigation.goBack}
+      />
       {renderStep()}
     </Screen>
   );

@@ -6,6 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 
+import { createMemoryCloud } from '../../dev/fakes/fakeCloud';
 import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
+import { createConnectedDevice, syncInOrder } from '../../test/sync/testDevice';
 
 const alien = buildTitle({ name: 'Alien' });
 const heat = buildTitle({ name: 'Heat', availability: [] });
@@ -22,7 +24,9 @@ const jaws = buildTitle({
   availability: [buildOffer({ leavingOn: '2026-11-30' })],
 });
 const TITLES = [alien, heat, jaws];
-const WATCHLIST = TITLES.map(buildWatchlistChange);
+const WATCHLIST = TITLES.map((title, index) =>
+  buildWatchlistChange(title, index),
+);
 
 function renderLibrary(library) {
   return renderApp({ titles: TITLES, library, path: 'library' });
@@ -137,8 +141,8 @@ describe('watchlist', () => {
 
   test('removes a title that has left the catalogue', async () => {
     await renderLibrary([buildWatchlistChange({ id: 'withdrawn' })]);
-    await screen.findByText('No longer listed');
-    await pressControl('button', 'Remove this title');
+    await screen.findByText(/No longer in the catalogue/);
+    await pressControl('button', /^Remove ./);
     expect(await screen.findByText('Nothing saved yet')).toBeVisible();
   });
 
@@ -149,7 +153,7 @@ describe('watchlist', () => {
     });
     services.catalogueData.isReachable = false;
     await launchApp(services, 'library');
-    await screen.findByText('Not loaded yet');
+    await screen.findByText(/back online/);
     services.catalogueData.isReachable = true;
     await pressControl('button', 'Retry');
     await expectRowNames(['Alien']);
@@ -161,6 +165,64 @@ describe('journal', () => {
     await renderLibrary([buildWatchedChange(alien, { stars: 5 })]);
     await pressControl('tab', /^Watched/);
     expect(await findRow('Alien')).toHaveAccessibleName('Alien, 1979, 5 stars');
+  });
+
+  test('shows the poster wall, with a rewatch count, and remembers it', async () => {
+    const { services } = await renderLibrary([
+      buildWatchedChange(alien, { stars: 4.5, watchedOn: '2026-11-21' }),
+      buildWatchedChange(alien, { id: 'first' }),
+    ]);
+    await pressControl('tab', /^Watched/);
+    await pressControl('radio', 'Poster wall');
+    await screen.findByTestId('journal-poster');
+
+    await screen.unmountAsync();
+    await launchApp({ ...services }, 'library');
+    await pressControl('tab', /^Watched/);
+
+    expect(await screen.findByTestId('journal-poster')).toHaveAccessibleName(
+      'Alien, 1979, 4.5 stars, watched 21 Nov, 2 viewings',
+    );
+  });
+
+  test('attaches an imported title that the viewer finds later', async () => {
+    await renderLibrary([
+      buildWatchedChange(
+        { id: null, name: 'Jawz' },
+        { stars: 3, source: 'letterboxd' },
+      ),
+    ]);
+    await pressControl('tab', /^Watched/);
+
+    await pressControl('button', 'Edit Jawz');
+    await pressControl('button', 'Find it');
+    fireEvent.changeText(
+      await screen.findByLabelText('Search for the title'),
+      'jaws',
+    );
+    await pressControl('button', /^Jaws · /);
+
+    expect(await findRow('Jaws')).toHaveAccessibleName('Jaws, 1979, 3 stars');
+  });
+
+  test('closes an open rating sheet, which writes nothing, when another device erases', async () => {
+    const cloud = createMemoryCloud();
+    const device = await createConnectedDevice(cloud, {
+      titles: TITLES,
+      library: [buildWatchedChange(alien)],
+    });
+    const other = await createConnectedDevice(cloud);
+    await launchApp(device.services, 'library');
+    await pressControl('tab', /^Watched/);
+    await pressControl('button', 'Edit Alien');
+    await pressControl('radio', '4 stars');
+
+    await other.eraseAllData();
+    await syncInOrder(device);
+
+    await screen.findByText('Get started');
+    expect(screen.queryByText('Save changes')).toBeNull();
+    expect(device.getTitleIds()).toEqual([]);
   });
 
   test('updates the row and the totals after an offline edit', async () => {

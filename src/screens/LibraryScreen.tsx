@@ -8,6 +8,7 @@ import { Journal } from '../components/library/Journal';
 import { Watchlist } from '../components/library/Watchlist';
 import { SyncStatusButton } from '../components/sync/SyncStatusButton';
 import { spacing } from '../constants/theme';
+import { countEntries } from '../domain/library/library';
 import { useLibrary } from '../hooks/useLibrary';
 import { joinMeta } from '../utils/formatTitle';
 import { formatNumber } from '../utils/text';
@@ -18,8 +19,10 @@ function formatTabLabel(name: string, titleCount: number): string {
 
 export function LibraryScreen() {
   const [list, setList] = useState<'watchlist' | 'watched'>('watchlist');
-  const watchlistCount = useLibrary(library => library.watchlist.size);
-  const watchedCount = useLibrary(library => library.watched.size);
+  const watchlistCount = useLibrary(library =>
+    countEntries(library, 'watchlist'),
+  );
+  const watchedCount = useLibrary(library => countEntries(library, 'watched'));
 
   return (
     <Screen edges={['top']}>

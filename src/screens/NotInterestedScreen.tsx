@@ -15,11 +15,13 @@ import { RowDivider } from '../components/library/RowDivider';
 import { TitleMeta } from '../components/title/TitleMeta';
 import { TitleRow } from '../components/title/TitleRow';
 import { spacing } from '../constants/theme';
-import { buildDismissedItems } from '../domain/libraryItems';
+import { buildDismissedItems } from '../domain/library/libraryItems';
+import { getTitleKey } from '../domain/library/titleReference';
 import { useLibrary } from '../hooks/useLibrary';
 import { useLibraryActions } from '../hooks/useLibraryActions';
 import { useListTitles } from '../hooks/useListTitles';
 import type { RootScreenProps } from '../routes/types';
+import type { TitleEntry } from '../types/library';
 
 const POSTER_WIDTH = 54;
 /** Below this window width, at normal text size, a label would squeeze the title's name. */
@@ -50,11 +52,13 @@ export function NotInterestedScreen({
   const titles = useListTitles(dismissed);
   const items = useMemo(() => buildDismissedItems(dismissed), [dismissed]);
 
-  function renderRow(titleId: string) {
+  function renderRow([entry]: TitleEntry<'dismissed'>[]) {
+    const titleId = getTitleKey(entry!.title);
     const title = titles.findTitle(titleId);
     if (!title) {
       return (
         <AbsentTitleRow
+          title={entry!.title}
           absence={titles.absence ?? 'loading'}
           posterWidth={POSTER_WIDTH}
           onRemove={() => restoreTitle(titleId)}

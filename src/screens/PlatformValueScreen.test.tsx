@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
+import { buildWatchlistChange } from '../../test/libraryChanges';
 import { pressControl } from '../../test/pressControl';
 import { launchApp } from '../../test/renderApp';
 
@@ -10,10 +11,9 @@ const alien = buildTitle({
 });
 
 async function openPlatformValue({ isReachable, isNetflixFree = false }) {
-  const value = { addedAt: 1, alertOn: false };
   const { services } = await createTestSession({
     titles: [alien],
-    library: [{ list: 'watchlist', titleId: alien.id, value }],
+    library: [buildWatchlistChange(alien)],
   });
   services.catalogueData.platforms.items[0].isFree = isNetflixFree;
   services.catalogueData.isReachable = isReachable;

@@ -70,23 +70,26 @@ export type UndoEdit = () => Promise<unknown>;
 /**
  * Shows `message` with Undo once `edit` is saved, or an error. Resolves to whether it
  * was saved. Call it in the press handler, so that a double tap edits once.
+ * An `edit` that changed nothing resolves to `null`, and shows no toast.
  */
 export function offerUndo(
   session: ViewerSession,
   message: string,
-  edit: Promise<UndoEdit>,
+  edit: Promise<UndoEdit | null>,
 ): Promise<boolean> {
   blockRepeatPress();
   return reportSaveFailure(
     session,
-    edit.then(undoEdit =>
-      showToast({
-        message,
-        action: {
-          label: 'Undo',
-          onPress: () => reportSaveFailure(session, undoEdit()),
-        },
-      }),
+    edit.then(
+      undoEdit =>
+        undoEdit &&
+        showToast({
+          message,
+          action: {
+            label: 'Undo',
+            onPress: () => reportSaveFailure(session, undoEdit()),
+          },
+        }),
     ),
   );
 }

@@ -12,6 +12,11 @@ export const KIND_LABELS: Record<TitleKind, string> = {
   concert: 'Concert',
 };
 
+/** `kind` is that of a title reference, which may be `episode` or unknown. */
+export function formatKind(kind: string | null): string {
+  return KIND_LABELS[kind as TitleKind] ?? capitalizeText(kind ?? '');
+}
+
 /** Returns "2h 35m", "2h" or "45m". */
 export function formatRuntime(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

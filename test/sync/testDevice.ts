@@ -8,13 +8,14 @@ import {
 } from '../../src/domain/sync/syncConnection';
 import { profileSetting } from '../../src/store/profile/profileSettings';
 import { eraseAllData } from '../../src/store/session/sessionManager';
-import type { WatchedEntry } from '../../src/types/records';
-import { buildWatchedEntry, TEST_NOW } from '../builders';
+import type { ViewingFields } from '../../src/types/library';
+import { TEST_NOW } from '../builders';
 import {
   createTestSession,
   getSessionManager,
   type TestSessionOptions,
 } from '../createTestSession';
+import { buildWatchedChange } from '../libraryChanges';
 
 export const TEST_CONNECTION: SyncConnection = {
   provider: 'webdav',
@@ -53,13 +54,13 @@ export async function createDevice(
     getProblem: () => engine.activity.getState().problem,
     setClockOffset: (offsetMs: number) =>
       services.clock.setNow(new Date(TEST_NOW.getTime() + offsetMs)),
-    saveEntry: (titleId: string, fields?: Partial<WatchedEntry>) =>
+    saveEntry: (titleId: string, fields?: Partial<ViewingFields>) =>
       getSession().library.applyChanges([
-        { list: 'watched', titleId, value: buildWatchedEntry(fields) },
+        buildWatchedChange({ id: titleId }, fields),
       ]),
     deleteEntry: (titleId: string) =>
       getSession().library.applyChanges([
-        { list: 'watched', titleId, value: null },
+        { type: 'viewing', id: titleId, value: null },
       ]),
     /** As "Erase my data", then waits for the attempt to erase the cloud. */
     async eraseAllData() {

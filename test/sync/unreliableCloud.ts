@@ -10,12 +10,20 @@ interface CloudConditions {
   requestBudget: number;
   /** Hides an uploaded device file until `deliverUpload`, as iCloud may. */
   isUploadDelayed: boolean;
+  /** The entries that a listing leaves out. */
+  omittedIndexes: readonly number[];
 }
+
+export const RELIABLE_CONDITIONS: CloudConditions = {
+  requestBudget: Infinity,
+  isUploadDelayed: false,
+  omittedIndexes: [],
+};
 
 export function createUnreliableCloud() {
   const directory = createMemoryCloud().openDirectory('');
   const delayedUploads = new Map<string, string>();
-  const conditions = { requestBudget: Infinity, isUploadDelayed: false };
+  const conditions = { ...RELIABLE_CONDITIONS };
 
   async function sendRequest<Result>(request: () => Promise<Result>) {
     conditions.requestBudget -= 1;
@@ -23,6 +31,13 @@ export function createUnreliableCloud() {
       throw new SyncStoreError('unreachable');
     }
     return request();
+  }
+
+  async function listFiles() {
+    const entries = await directory.listFiles();
+    return entries.filter(
+      (_, index) => !conditions.omittedIndexes.includes(index),
+    );
   }
 
   async function writeFile(name: string, content: string) {
@@ -35,13 +50,21 @@ export function createUnreliableCloud() {
 
   return {
     openDirectory: (): SyncStore => ({
-      listFiles: () => sendRequest(directory.listFiles),
+      listFiles: () => sendRequest(listFiles),
       readFile: name => sendRequest(() => directory.readFile(name)),
       writeFile: (name, content) => sendRequest(() => writeFile(name, content)),
       deleteFile: name => sendRequest(() => directory.deleteFile(name)),
     }),
-    setConditions({ requestBudget, isUploadDelayed }: CloudConditions) {
-      Object.assign(conditions, { requestBudget, isUploadDelayed });
+    setConditions({
+      requestBudget,
+      isUploadDelayed,
+      omittedIndexes,
+    }: CloudConditions) {
+      Object.assign(conditions, {
+        requestBudget,
+        isUploadDelayed,
+        omittedIndexes,
+      });
     },
     async deliverUpload(name: string) {
       const content = delayedUploads.get(name);

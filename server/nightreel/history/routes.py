@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from nightreel.api.operations import api_operation
 from nightreel.catalogue.schemas import Title
-from nightreel.history.matching import match_name
+from nightreel.history.matching import match_query
 from nightreel.history.schemas import TitleMatch, TitleMatchList, TitleMatchRequest, TitleQuery
 from nightreel.services import get_index
 
@@ -20,10 +20,8 @@ def match_titles(body: TitleMatchRequest) -> TitleMatchList:
     def find_titles(name_key: str, *, typo_limit: int) -> list[Title]:
         return catalogue.get_titles(catalogue.search.find_by_key(name_key, typo_limit), body.region)
 
-    def match_query(query: TitleQuery) -> TitleMatch:
-        if query.imdb_id and (title_indices := catalogue.search.find_by_imdb_id(query.imdb_id)):
-            candidates = catalogue.get_titles(title_indices, body.region)
-            return TitleMatch(is_confident=True, candidates=candidates)
-        return match_name(query, find_titles)
+    def find_match(query: TitleQuery) -> TitleMatch:
+        title_indices = catalogue.search.find_by_imdb_id(query.imdb_id) if query.imdb_id else []
+        return match_query(query, catalogue.get_titles(title_indices, body.region), find_titles)
 
-    return TitleMatchList(items=list(map(match_query, body.queries)))
+    return TitleMatchList(items=list(map(find_match, body.queries)))

@@ -1,6 +1,6 @@
 """Request and response models of the matching route."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
@@ -17,6 +17,9 @@ class TitleQuery(ApiModel):
     name: str = Field(max_length=MAX_NAME_LENGTH)
     year: int | None = Field(default=None, ge=1800, le=2999)
     imdb_id: ImdbId | None = None
+    kind: Literal["film", "series"] | None = Field(
+        default=None, description="A title of the other kind is never a confident match by name."
+    )
 
 
 class TitleMatchRequest(ApiModel):

@@ -7,6 +7,9 @@ from nightreel.catalogue.names import build_name_key, convert_numerals, split_wo
 TRAILING_ARTICLE_PATTERN = re.compile(r",\s*(the|an?)\s*$", re.IGNORECASE)
 QUALIFIER_PATTERN = re.compile(r"\s\((?P<qualifier>[^()]*)\)\s*$")
 SUBTITLE_PATTERN = re.compile(r":\s|\s[-\N{EN DASH}\N{EM DASH}]\s")
+EPISODE_NUMBER_PATTERN = re.compile(
+    r"(?<=:)\sEpisode [0-9IVX]+\s?[-:\N{EN DASH}\N{EM DASH}]", re.IGNORECASE
+)
 YEAR_PATTERN = re.compile(r"(18|19|20)[0-9]{2}")
 NUMBER_PATTERN = re.compile(r"[0-9]+")
 
@@ -45,6 +48,11 @@ def split_qualifier(name: str) -> tuple[str, int | None]:
         return name, None
     qualifier = match["qualifier"]
     return name[: match.start()], int(qualifier) if YEAR_PATTERN.fullmatch(qualifier) else None
+
+
+def strip_episode_number(name: str) -> str:
+    """Read "Star Wars: Episode VIII - The Last Jedi" as "Star Wars: The Last Jedi"."""
+    return EPISODE_NUMBER_PATTERN.sub("", name)
 
 
 def strip_subtitle(name: str) -> str:

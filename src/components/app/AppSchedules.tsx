@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { startUpdateListener } from '../../api/catalogueUpdates';
+import { useTitleRelinking } from '../../api/library';
 import { usePlatformRefresh } from '../../api/platforms';
 import { startRecovery } from '../../api/recovery';
 import { useNotificationPress } from '../../hooks/useNotificationPress';
@@ -30,6 +31,7 @@ export function AppSchedules() {
 
   useNotificationPress();
   usePlatformRefresh();
+  useTitleRelinking();
   useWeatherSummary();
   return null;
 }

@@ -62,7 +62,7 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({ title, reason, onSkip }: SuggestionCardProps) {
   const openTitle = useOpenTitle();
-  const openRatingSheet = useRatingSheet();
+  const { logViewing } = useRatingSheet();
   const { isSaved, toggleSaved } = useWatchlistToggle(title);
   const { platform } = usePlayableOffer(title);
 
@@ -97,7 +97,7 @@ export function SuggestionCard({ title, reason, onSkip }: SuggestionCardProps) {
             icon={Eye}
             label="Watched"
             titleName={title.name}
-            onPress={() => openRatingSheet(title)}
+            onPress={() => logViewing(title)}
           />
           <CardAction
             icon={isSaved ? BookmarkCheck : Plus}

@@ -9,6 +9,7 @@ interface DebouncedSearchFieldProps {
   onSearch: (text: string) => void;
   placeholder?: string;
   autoFocus?: boolean;
+  isOnSheet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

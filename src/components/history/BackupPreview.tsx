@@ -2,14 +2,18 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import List from 'lucide-react-native/icons/list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Moon from 'lucide-react-native/icons/moon';
+import Tv from 'lucide-react-native/icons/tv';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 
 import { useRestoreBackup } from '../../api/history';
-import { listRestoredChanges, type Backup } from '../../domain/history/backup';
-import { countImportedTitles } from '../../domain/history/importLog';
+import type { Backup } from '../../domain/history/backup';
+import { countTitles } from '../../domain/history/lastImport';
+import { buildLibrary, countEntries } from '../../domain/library/library';
+import { listRestoredRecords } from '../../store/history/restoreBackup';
 import { useSession } from '../../store/session/useSession';
 import { useToday } from '../../store/session/useToday';
 import { formatShortDate } from '../../utils/calendarDate';
@@ -20,13 +24,26 @@ import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 import { StatusHero } from '../common/StatusHero';
 
-const CONTENTS = [
-  { field: 'watched', icon: Eye, label: 'Watched' },
-  { field: 'watchlist', icon: Bookmark, label: 'Watchlist' },
-  { field: 'dismissed', icon: EyeOff, label: 'Not interested' },
-  { field: 'conversations', icon: MessageCircle, label: 'Chats' },
-  { field: 'digests', icon: Moon, label: 'Past digests' },
-] as const;
+function listContents({ records, conversations, digests }: Backup) {
+  const library = buildLibrary(records);
+  return [
+    { icon: Eye, label: 'Watched', count: countEntries(library, 'watched') },
+    {
+      icon: Tv,
+      label: 'Series in progress',
+      count: countEntries(library, 'progress'),
+    },
+    {
+      icon: Bookmark,
+      label: 'Watchlist',
+      count: countEntries(library, 'watchlist'),
+    },
+    { icon: List, label: 'Lists', count: library.lists.length },
+    { icon: EyeOff, label: 'Not interested', count: library.dismissed.size },
+    { icon: MessageCircle, label: 'Chats', count: conversations.length },
+    { icon: Moon, label: 'Past digests', count: digests.length },
+  ];
+}
 
 interface BackupPreviewProps {
   backup: Backup;
@@ -38,10 +55,9 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
   const today = useToday();
   const [includesPreferences, setIncludesPreferences] = useState(true);
   const [newTitleCount] = useState(() =>
-    countImportedTitles(
-      listRestoredChanges(backup, session.library.state.getState()),
-    ),
+    countTitles(listRestoredRecords(session, backup)),
   );
+  const [contents] = useState(() => listContents(backup));
   const { mutate: confirmRestore, isPending } = useRestoreBackup(backup);
 
   return (
@@ -51,7 +67,7 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
           icon={ArchiveRestore}
           tone="accent"
           title={`Backup from ${formatShortDate(backup.exportedOn, today)}`}
-          message="We’ll add what’s missing. Anything already on this phone stays as it is."
+          message="We’ll add what’s missing. Anything you’ve changed or removed since stays that way."
         />
         <SettingsGroup>
           <SettingsRow
@@ -68,12 +84,12 @@ export function BackupPreview({ backup, onImported }: BackupPreviewProps) {
           title="In this backup"
           footer="Your city is never in a backup."
         >
-          {CONTENTS.map(({ field, icon, label }) => (
+          {contents.map(({ icon, label, count }) => (
             <SettingsRow
-              key={field}
+              key={label}
               icon={icon}
               label={label}
-              value={formatNumber(backup[field].length)}
+              value={formatNumber(count)}
             />
           ))}
         </SettingsGroup>

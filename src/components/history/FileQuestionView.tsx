@@ -1,8 +1,11 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Eye from 'lucide-react-native/icons/eye';
+import Heart from 'lucide-react-native/icons/heart';
 import List from 'lucide-react-native/icons/list';
+import Users from 'lucide-react-native/icons/users';
 
+import { LETTERBOXD_LIKES } from '../../domain/history/formats/letterboxd';
 import type {
   FileAnswers,
   FileQuestion,
@@ -22,6 +25,27 @@ export function FileQuestionView({
   question,
   onAnswer,
 }: FileQuestionViewProps) {
+  if (question.kind === 'profile-question') {
+    return (
+      <ScrollContent>
+        <StatusHero
+          icon={Users}
+          tone="accent"
+          title="Which profile is yours?"
+          message="This file holds everyone on the account. We’ll import only you."
+        />
+        <SettingsGroup>
+          {question.profiles.map(profile => (
+            <SettingsRow
+              key={profile}
+              label={profile}
+              onPress={() => onAnswer({ profile })}
+            />
+          ))}
+        </SettingsGroup>
+      </ScrollContent>
+    );
+  }
   if (question.kind === 'list-question') {
     return (
       <ScrollContent>
@@ -29,20 +53,26 @@ export function FileQuestionView({
           icon={List}
           tone="accent"
           title="Which list is this?"
-          message="Letterboxd’s watched list and watchlist look the same inside."
+          message="Letterboxd’s watched list, watchlist and likes look the same inside."
         />
         <SettingsGroup>
           <SettingsRow
             icon={Eye}
             label="Films I’ve watched"
             description="They go in your journal"
-            onPress={() => onAnswer({ list: 'watched' })}
+            onPress={() => onAnswer({ target: 'watched' })}
           />
           <SettingsRow
             icon={Bookmark}
             label="Films I want to watch"
             description="They go on your watchlist"
-            onPress={() => onAnswer({ list: 'watchlist' })}
+            onPress={() => onAnswer({ target: 'watchlist' })}
+          />
+          <SettingsRow
+            icon={Heart}
+            label="Films I’ve liked"
+            description="They become a list"
+            onPress={() => onAnswer({ target: LETTERBOXD_LIKES })}
           />
         </SettingsGroup>
       </ScrollContent>

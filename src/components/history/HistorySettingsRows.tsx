@@ -14,14 +14,12 @@ const EXPORTS = [
     icon: Archive,
     label: 'Export a backup',
     description: 'Restores everything but your city',
-    errorMessage: 'Couldn’t export. Try again.',
     exportFile: exportBackup,
   },
   {
     icon: Table,
     label: 'Export a spreadsheet',
     description: 'Your lists, ratings and notes, as CSV',
-    errorMessage: 'Couldn’t export. Check your connection.',
     exportFile: exportCsv,
   },
 ];
@@ -36,7 +34,7 @@ export function HistorySettingsRows() {
       <SettingsRow
         icon={Import}
         label="Import your history"
-        description="Letterboxd, IMDb, Netflix or a backup"
+        description="Letterboxd, Netflix, Trakt and more"
         onPress={() => navigation.navigate('ImportHistory')}
       />
       {EXPORTS.map(option => (
@@ -47,7 +45,7 @@ export function HistorySettingsRows() {
             label={option.label}
             description={option.description}
             disabled={isPending}
-            onPress={() => mutate(option)}
+            onPress={() => mutate(option.exportFile)}
           />
         </Fragment>
       ))}

@@ -1,4 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Star from 'lucide-react-native/icons/star';
@@ -31,6 +33,16 @@ const SOURCES = [
     icon: Tv,
     label: 'Netflix',
     description: 'Viewing activity › Download all',
+  },
+  {
+    icon: CircleCheck,
+    label: 'Trakt',
+    description: 'Settings › Data › Export',
+  },
+  {
+    icon: CalendarCheck,
+    label: 'TV Time',
+    description: 'The export that its support team sends',
   },
   {
     icon: Archive,
@@ -69,7 +81,7 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
         <LastImportGroup />
         <SettingsGroup
           title="Where to get your file"
-          footer={`Export from the service’s website. Files can be up to ${MAX_FILE_MEGABYTES} MB, and you’ll see a preview first.`}
+          footer={`Export from the service’s website. Files can be up to ${MAX_FILE_MEGABYTES} MB, and you’ll review it first.`}
         >
           {SOURCES.map(source => (
             <SettingsRow key={source.label} {...source} />
@@ -77,7 +89,7 @@ export function ImportStart({ isPicking, onPick }: ImportStartProps) {
         </SettingsGroup>
       </ScrollContent>
       <PinnedFooter
-        status="From your file, only names, years and ids go to our server. Never ratings, dates or notes."
+        status="From your file, only names, years, kinds and ids go to our server. Never ratings, dates or notes."
         action={{
           label: 'Choose a file',
           icon: FileUp,

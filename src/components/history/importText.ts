@@ -1,8 +1,13 @@
 import type { FileProblem } from '../../domain/history/historyFileError';
-import type { LastImport } from '../../domain/history/importLog';
+import type { PlannedGroup } from '../../domain/history/importPlan';
+import type { LastImport } from '../../domain/history/lastImport';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/history/limits';
-import type { SkipReason, TitleQuery } from '../../types/history';
+import type { RowGroup } from '../../domain/history/rowGroups';
+import type { SkipReason } from '../../types/history';
+import type { RecordType } from '../../types/records';
+import { joinMeta } from '../../utils/formatTitle';
 import { formatCount } from '../../utils/text';
+import { formatQuotedName } from '../library/viewingText';
 
 export type PickProblem = FileProblem | 'unreadable';
 
@@ -10,16 +15,18 @@ export const SOURCE_NAMES: Record<LastImport['source'], string> = {
   letterboxd: 'Letterboxd',
   imdb: 'IMDb',
   netflix: 'Netflix',
+  trakt: 'Trakt',
+  'tv-time': 'TV Time',
   backup: 'a backup',
 };
 
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
-  episode: 'A single episode',
-  unnamed: 'The row has no title',
   'extra-columns': 'The row has too many columns',
-  'invalid-date': 'Its date is unreadable or in the future',
-  'invalid-rating': 'Its rating is unreadable',
-  'invalid-year': 'Its year is unreadable',
+  'not-a-viewing': 'Not a viewing or a rating',
+  'other-profile': 'From another profile',
+  'short-view': 'Played for under five minutes',
+  trailer: 'A trailer or a preview',
+  unnamed: 'The row has no title',
 };
 
 export const PROBLEM_TEXTS: Record<
@@ -35,10 +42,14 @@ export const PROBLEM_TEXTS: Record<
     message:
       'A quotation mark is out of place, so rows run together. Download it again.',
   },
+  'damaged-json': {
+    title: 'That file is damaged',
+    message: 'It was cut short, or isn’t from Trakt. Download it again.',
+  },
   'damaged-zip': {
-    title: 'That ZIP is damaged',
+    title: 'We can’t open that ZIP',
     message:
-      'It may have been cut short, or locked with a password. Download it again.',
+      'It was cut short, or has a password. Download it again, or unzip it and choose a file from inside.',
   },
   empty: {
     title: 'That file is empty',
@@ -47,11 +58,6 @@ export const PROBLEM_TEXTS: Record<
   'newer-backup': {
     title: 'That backup is from a newer Nightreel',
     message: 'Update the app, then try again.',
-  },
-  'not-utf8': {
-    title: 'That isn’t a UTF-8 text file',
-    message:
-      'Choose a CSV, a ZIP or a backup. From a spreadsheet, save as “CSV UTF-8”.',
   },
   'too-large': {
     title: 'That file is too large',
@@ -68,16 +74,16 @@ export const PROBLEM_TEXTS: Record<
   'unknown-format': {
     title: 'That isn’t a history we know',
     message:
-      'It isn’t a Letterboxd, IMDb or Netflix export, or a Nightreel backup.',
+      'It isn’t from Letterboxd, IMDb, Netflix, Trakt or TV Time, or a Nightreel backup.',
   },
   'unknown-zip': {
-    title: 'That ZIP isn’t from Letterboxd',
+    title: 'That ZIP has no history in it',
     message:
-      'It has no diary, ratings, watched list or watchlist. If it holds a CSV, unzip it and choose that.',
+      'It isn’t from Letterboxd, Netflix, Trakt or TV Time. If it holds a CSV, unzip it and choose that.',
   },
   workbook: {
     title: 'That’s an office document',
-    message: 'From a spreadsheet, save as “CSV UTF-8” and choose that file.',
+    message: 'From a spreadsheet, save as CSV and choose that file.',
   },
   unreadable: {
     title: 'We couldn’t open that file',
@@ -85,7 +91,35 @@ export const PROBLEM_TEXTS: Record<
   },
 };
 
-export function formatQuery({ name, year, imdbId }: TitleQuery): string {
-  const label = name || imdbId || '';
-  return year ? `${label} (${year})` : label;
+/** A series' episodes are named by the series, and any other row by its own text. */
+export function formatGroupName({ query, rows }: RowGroup): string {
+  return formatQuotedName({
+    name: rows.length > 1 && query.name ? query.name : rows[0]!.text,
+    year: query.year ?? null,
+  });
+}
+
+/** Says what importing the group would change. */
+export function describeEffect({
+  visibleChanges,
+  wasRemoved,
+}: PlannedGroup): string {
+  if (visibleChanges.length === 0) {
+    return wasRemoved
+      ? 'You removed it. Pick it again to bring it back'
+      : 'Already in your library';
+  }
+  const countChanges = (type: RecordType): number =>
+    visibleChanges.filter(change => change.type === type).length;
+  const viewingCount = countChanges('viewing');
+  const listCount = countChanges('listItem');
+  const episode = visibleChanges.find(change => change.type === 'progress')
+    ?.value?.episode;
+  return joinMeta([
+    viewingCount === 1 ? 'Saves to your journal' : null,
+    viewingCount > 1 ? `Saves ${viewingCount} viewings` : null,
+    episode && `Up to season ${episode.season}, episode ${episode.number}`,
+    countChanges('watchlist') && 'Adds to your watchlist',
+    listCount && `Adds to ${formatCount(listCount, 'list')}`,
+  ]);
 }

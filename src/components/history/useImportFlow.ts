@@ -1,19 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { selectImportLog } from '../../database/importLog';
 import type { Backup } from '../../domain/history/backup';
 import {
-  interpretTables,
+  interpretRows,
   type FileAnswers,
   type FileQuestion,
+  type RowFile,
 } from '../../domain/history/historyFile';
 import { HistoryFileError } from '../../domain/history/historyFileError';
-import type { HistoryTable } from '../../domain/history/historyTable';
-import type { ImportBaseline } from '../../domain/history/importLog';
 import type { RowGroup } from '../../domain/history/rowGroups';
 import { matchRows } from '../../store/history/matchRows';
 import { pickHistoryFile } from '../../store/history/pickHistoryFile';
-import { getToday } from '../../store/profile/viewer';
+import { getProfile, getToday } from '../../store/profile/viewer';
 import { useSession } from '../../store/session/useSession';
 import type { History, TitleMatch } from '../../types/history';
 import type { PickProblem } from './importText';
@@ -29,15 +27,14 @@ type ImportStep =
   | { kind: 'matching'; history: History; fraction: number }
   | { kind: 'unreachable'; onRetry: () => void }
   | {
-      kind: 'preview';
+      kind: 'review';
       history: History;
       groups: RowGroup[];
-      baseline: ImportBaseline;
     }
   | { kind: 'backup'; backup: Backup }
   | { kind: 'done'; titleCount: number };
 
-/** Takes a file from the picker to its preview. It writes nothing. */
+/** Takes a file from the picker to its review. It writes nothing. */
 export function useImportFlow() {
   const session = useSession();
   const [step, setStep] = useState<ImportStep>({ kind: 'start' });
@@ -60,14 +57,18 @@ export function useImportFlow() {
 
     showStep({ kind: 'matching', history, fraction: 0 });
     try {
-      const groups = await matchRows(session, history.rows, {
-        matches,
-        signal,
-        onProgress: fraction =>
-          showStep({ kind: 'matching', history, fraction }),
-      });
-      const { baseline } = await selectImportLog(session.database);
-      showStep({ kind: 'preview', history, groups, baseline });
+      const groups = await matchRows(
+        session.services.catalogue,
+        getProfile(session).region,
+        history.rows,
+        {
+          matches,
+          signal,
+          onProgress: fraction =>
+            showStep({ kind: 'matching', history, fraction }),
+        },
+      );
+      showStep({ kind: 'review', history, groups });
     } catch {
       showStep({
         kind: 'unreachable',
@@ -77,15 +78,15 @@ export function useImportFlow() {
     }
   }
 
-  function continueWith(tables: HistoryTable[], answers: FileAnswers): void {
-    const result = interpretTables(tables, answers, getToday(session));
+  function continueWith(file: RowFile, answers: FileAnswers): void {
+    const result = interpretRows(file, answers, getToday(session));
     if (result.kind === 'history') {
       void matchHistory(result.history);
     } else {
       setStep({
         kind: 'question',
         question: result,
-        onAnswer: answer => continueWith(tables, { ...answers, ...answer }),
+        onAnswer: answer => continueWith(file, { ...answers, ...answer }),
       });
     }
   }
@@ -94,8 +95,8 @@ export function useImportFlow() {
     setStep({ kind: 'start', isPicking: true });
     try {
       const file = await pickHistoryFile(session);
-      if (file?.kind === 'tables') {
-        continueWith(file.tables, {});
+      if (file?.kind === 'rows') {
+        continueWith(file, {});
       } else {
         setStep(file ?? { kind: 'start' });
       }

@@ -1,75 +1,60 @@
-import Film from 'lucide-react-native/icons/film';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { TitleAbsence } from '../../hooks/useListTitles';
+import type { TitleReference } from '../../types/records';
+import { joinMeta } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { LoadingView } from '../common/LoadingView';
-import { Skeleton } from '../common/Skeleton';
-import { PosterFrame } from '../title/PosterFrame';
+import { FindTitleButton } from './FindTitleButton';
+import { ReferencePoster } from './ReferencePoster';
 import { RowDivider } from './RowDivider';
+import { formatReferenceName } from './viewingText';
 
 interface AbsentTitleRowProps {
+  title: TitleReference;
   absence: TitleAbsence;
   posterWidth: number;
   onRemove: () => void;
-  /** Replaces the explanation under the heading. */
-  children?: ReactNode;
 }
 
-const TEXTS = {
-  offline: {
-    heading: 'Not loaded yet',
-    explanation: 'Its details will appear when you’re back online.',
-  },
-  unlisted: {
-    heading: 'No longer listed',
-    explanation: 'This title has left the catalogue.',
-  },
+const EXPLANATIONS: Record<TitleAbsence, string | null> = {
+  loading: null,
+  offline: 'More when you’re back online',
+  unlisted: 'No longer in the catalogue',
 };
 
-/** The row of a listed title that the cache does not hold. */
+/** The row of a listed title that is unmatched, or that the cache does not hold. */
 export function AbsentTitleRow({
+  title,
   absence,
   posterWidth,
   onRemove,
-  children,
 }: AbsentTitleRowProps) {
+  const isUnmatched = title.id === null;
+  const name = formatReferenceName(title);
+
   return (
     <View testID="absent-title-row" style={styles.row}>
-      <PosterFrame width={posterWidth} style={styles.poster}>
-        {absence !== 'loading' && <Icon icon={Film} color="textTertiary" />}
-      </PosterFrame>
-      {absence === 'loading' ? (
-        <LoadingView label="Loading title" style={styles.skeleton}>
-          <Skeleton width="70%" height={16} />
-          <Skeleton width="50%" height={12} />
-        </LoadingView>
-      ) : (
-        <View style={styles.text}>
-          <AppText variant="subheading" color="textSecondary">
-            {TEXTS[absence].heading}
-          </AppText>
-          {children ?? (
-            <AppText variant="caption" color="textTertiary">
-              {TEXTS[absence].explanation}
-            </AppText>
-          )}
-        </View>
-      )}
-      {absence !== 'loading' && (
-        <IconButton
-          icon={Trash}
-          variant="plain"
-          iconColor="textTertiary"
-          accessibilityLabel="Remove this title"
-          onPress={() => onRemove()}
-        />
-      )}
+      <ReferencePoster title={title} width={posterWidth} />
+      <View style={styles.text}>
+        <AppText variant="subheading">{name}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {joinMeta([
+            title.year,
+            isUnmatched ? 'Imported' : EXPLANATIONS[absence],
+          ])}
+        </AppText>
+        {isUnmatched && <FindTitleButton title={title} />}
+      </View>
+      <IconButton
+        icon={Trash}
+        variant="plain"
+        iconColor="textTertiary"
+        accessibilityLabel={`Remove ${title.name || 'this title'}`}
+        onPress={() => onRemove()}
+      />
       <RowDivider posterWidth={posterWidth} />
     </View>
   );
@@ -83,7 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 9.5,
   },
-  poster: { alignItems: 'center', justifyContent: 'center' },
-  skeleton: { flex: 1, gap: spacing.gridGap },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -1,76 +1,111 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { computeJournalTotals } from '../../domain/journalTotals';
-import { buildJournalItems, JOURNAL_SORTS } from '../../domain/libraryItems';
+import { spacing } from '../../constants/theme';
+import { computeJournalTotals } from '../../domain/library/journalTotals';
+import { EMPTY_LIBRARY } from '../../domain/library/library';
+import {
+  buildJournalItems,
+  JOURNAL_SORTS,
+} from '../../domain/library/libraryItems';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useLibraryActions } from '../../hooks/useLibraryActions';
 import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
 } from '../../hooks/useListTitles';
-import { journalSortSetting } from '../../store/library/librarySettings';
+import {
+  journalLayoutSetting,
+  journalSortSetting,
+} from '../../store/library/librarySettings';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { useSetting } from '../../store/session/useSetting';
+import type { WatchedEntry } from '../../types/library';
 import { StateView } from '../common/StateView';
-import { AbsentTitleRow } from './AbsentTitleRow';
-import { JournalEntryLines } from './JournalEntryLines';
-import { JOURNAL_POSTER_WIDTH, JournalRow } from './JournalRow';
+import { JournalPoster } from './JournalPoster';
+import { JournalRow } from './JournalRow';
 import { JournalTotalsCard } from './JournalTotalsCard';
+import { LayoutToggle } from './LayoutToggle';
 import { LibraryList } from './LibraryList';
 import { LibraryToolbar } from './LibraryToolbar';
 import { NoMatchesView } from './NoMatchesView';
 import { SortChip } from './SortChip';
+import { useLibraryEntries } from './useLibraryEntries';
 import { useLibraryFilter } from './useLibraryFilter';
+
+const WALL_POSTER_WIDTH = 80;
+const MIN_WALL_COLUMN_COUNT = 4;
+
+function useWallLayout(): { columnCount: number; posterWidth: number } {
+  const rowWidth =
+    useWindowDimensions().width - 2 * spacing.gutter + spacing.gridGap;
+  const columnCount = Math.max(
+    MIN_WALL_COLUMN_COUNT,
+    Math.floor(rowWidth / (WALL_POSTER_WIDTH + spacing.gridGap)),
+  );
+  return {
+    columnCount,
+    posterWidth: Math.floor(rowWidth / columnCount) - spacing.gridGap,
+  };
+}
 
 export function Journal() {
   const navigation = useNavigation();
-  const watched = useLibrary(library => library.watched);
-  const { removeWatchedEntry } = useLibraryActions();
+  // Deferred, so that a save on another screen, or the first rows, never wait for the whole journal.
+  const entries = useDeferredValue(useLibraryEntries(({ watched }) => watched));
+  const matched = useDeferredValue(
+    useLibrary(({ watched }) => watched),
+    EMPTY_LIBRARY.watched,
+  );
   const access = useViewerAccess();
   const sort = useSetting(journalSortSetting);
+  const isWall = useSetting(journalLayoutSetting) === 'wall';
+  const { columnCount, posterWidth } = useWallLayout();
   const filter = useLibraryFilter();
   const { text, isPlayableOnly } = filter;
   // The rows show no offers, so only the platform filter needs them refetched.
   const titles = useListTitles(
-    watched,
+    matched,
     isPlayableOnly ? AVAILABILITY_MAX_AGE_MS : undefined,
   );
-  const { findTitle } = titles;
+  const findTitle = useDeferredValue(titles.findTitle);
   const items = useMemo(
     () =>
-      buildJournalItems(watched, {
-        text,
-        isPlayableOnly,
-        sort,
-        access,
-        findTitle,
-      }),
-    [watched, text, isPlayableOnly, sort, access, findTitle],
+      buildJournalItems(
+        entries,
+        { text, isPlayableOnly, sort, access, findTitle },
+        isWall ? columnCount : 1,
+      ),
+    [
+      entries,
+      text,
+      isPlayableOnly,
+      sort,
+      access,
+      findTitle,
+      isWall,
+      columnCount,
+    ],
   );
   const totals = useMemo(
-    () => computeJournalTotals(watched, findTitle, access.date),
-    [watched, findTitle, access.date],
+    () => computeJournalTotals(entries, findTitle, access.date),
+    [entries, findTitle, access.date],
   );
 
-  function renderRow(titleId: string) {
-    const title = findTitle(titleId);
-    const entry = watched.get(titleId)!;
-    return title ? (
-      <JournalRow title={title} entry={entry} />
+  function renderRow(rowEntries: WatchedEntry[]) {
+    return isWall ? (
+      <View style={styles.wallRow}>
+        {rowEntries.map((entry, index) => (
+          <JournalPoster key={index} entry={entry} width={posterWidth} />
+        ))}
+      </View>
     ) : (
-      <AbsentTitleRow
-        absence={titles.absence ?? 'loading'}
-        posterWidth={JOURNAL_POSTER_WIDTH}
-        onRemove={() => removeWatchedEntry(titleId)}
-      >
-        <JournalEntryLines entry={entry} />
-      </AbsentTitleRow>
+      <JournalRow entry={rowEntries[0]!} />
     );
   }
 
-  if (watched.size === 0) {
+  if (entries.length === 0) {
     return (
       <StateView
         illustration={NotebookPen}
@@ -102,9 +137,20 @@ export function Journal() {
             sortChip={
               <SortChip setting={journalSortSetting} sorts={JOURNAL_SORTS} />
             }
+            trailing={<LayoutToggle />}
           />
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  wallRow: {
+    flexDirection: 'row',
+    gap: spacing.gridGap,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gridGap,
+    paddingBottom: 2,
+  },
+});

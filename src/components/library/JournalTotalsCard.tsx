@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import type { JournalTotals } from '../../domain/journalTotals';
+import type { JournalTotals } from '../../domain/library/journalTotals';
 import { formatRating } from '../../utils/formatTitle';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';

@@ -3,37 +3,35 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { LibraryItem } from '../../domain/libraryItems';
+import type { LibraryItem } from '../../domain/library/libraryItems';
 import type { ListTitles } from '../../hooks/useListTitles';
 import { useSession } from '../../store/session/useSession';
+import type { TitleReference } from '../../types/records';
+import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { OpenRowContext, type SwipeableRef } from './SwipeableRow';
 
-interface LibraryListProps {
-  items: LibraryItem[];
+interface LibraryListProps<Entry> {
+  items: LibraryItem<Entry>[];
   titles: ListTitles;
   header: ReactNode;
   emptyView?: ReactElement;
   /** Return a memoised row, because any change to the list calls this for every visible item. */
-  renderRow: (titleId: string) => ReactElement | null;
+  renderRow: (entries: Entry[]) => ReactElement | null;
 }
 
 /** A fast fling mounts extra rows, which would otherwise stay mounted. */
 const MAX_RECYCLED_ROW_COUNT = 10;
 const FIRST_PAGE_ITEM_COUNT = 20;
 
-function getItemKey(item: LibraryItem): string {
-  return `${item.type}/${item.type === 'title' ? item.titleId : item.label}`;
-}
-
-export function LibraryList({
+export function LibraryList<Entry extends { title: TitleReference }>({
   items,
   titles,
   header,
   emptyView,
   renderRow,
-}: LibraryListProps) {
+}: LibraryListProps<Entry>) {
   const openRowRef = useRef<SwipeableRef>(null);
   const { titleRepository, services } = useSession();
 
@@ -41,25 +39,31 @@ export function LibraryList({
   useEffect(() => {
     const titleIds = items
       .slice(0, FIRST_PAGE_ITEM_COUNT)
-      .flatMap(item => (item.type === 'title' ? item.titleId : []));
+      .flatMap(item => (item.type === 'row' ? item.entries : []))
+      .flatMap(({ title }) => title.id ?? []);
     titleRepository
       .loadTitles(titleIds)
       .catch(error => services.logger.logError('loadTitles', error));
   }, [items, titleRepository, services]);
 
-  function renderItem({ item }: ListRenderItemInfo<LibraryItem>) {
-    if (item.type === 'title') {
-      return renderRow(item.titleId);
+  function renderItem({ item }: ListRenderItemInfo<LibraryItem<Entry>>) {
+    if (item.type === 'row') {
+      return renderRow(item.entries);
     }
     return (
-      <AppText
-        variant="overline"
-        color="textTertiary"
-        role="heading"
-        style={styles.heading}
-      >
-        {item.label}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText
+          variant="overline"
+          color="textSecondary"
+          role="heading"
+          style={styles.month}
+        >
+          {item.key}
+        </AppText>
+        <AppText variant="captionSmall" color="textSecondary">
+          {formatCount(item.titleCount, 'title')}
+        </AppText>
+      </View>
     );
   }
 
@@ -74,7 +78,7 @@ export function LibraryList({
         testID="library-list"
         data={items}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
+        keyExtractor={({ type, key }) => `${type}/${key}`}
         getItemType={item => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
         maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
@@ -103,5 +107,12 @@ export function LibraryList({
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
   banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
-  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  month: { flex: 1 },
 });

@@ -15,12 +15,15 @@ interface LibraryToolbarProps {
   filter: LibraryFilterControl;
   searchLabel: string;
   sortChip: ReactNode;
+  /** Stays in view while the chips scroll. */
+  trailing?: ReactNode;
 }
 
 export function LibraryToolbar({
   filter: { isPlayableOnly, isSearchOpen, updateFilter },
   searchLabel,
   sortChip,
+  trailing,
 }: LibraryToolbarProps) {
   const updateText = useCallback(
     (text: string) => updateFilter({ text }),
@@ -44,33 +47,36 @@ export function LibraryToolbar({
           />
         </View>
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {!isSearchOpen && (
-          <ScalePressable
-            aria-label={searchLabel}
-            onPress={() => updateFilter({ isSearchOpen: true })}
-            style={styles.searchTarget}
-          >
-            <View style={styles.searchPill}>
-              <Icon icon={Search} size={sizes.iconSmall} />
-            </View>
-          </ScalePressable>
-        )}
-        {sortChip}
-        <FilterChip
-          role="checkbox"
-          aria-checked={isPlayableOnly}
-          label="On my platforms"
-          isSelected={isPlayableOnly}
-          leadingIcon={isPlayableOnly ? Check : undefined}
-          onPress={() => updateFilter({ isPlayableOnly: !isPlayableOnly })}
-        />
-      </ScrollView>
+      <View style={styles.chipLine}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {!isSearchOpen && (
+            <ScalePressable
+              aria-label={searchLabel}
+              onPress={() => updateFilter({ isSearchOpen: true })}
+              style={styles.searchTarget}
+            >
+              <View style={styles.searchPill}>
+                <Icon icon={Search} size={sizes.iconSmall} />
+              </View>
+            </ScalePressable>
+          )}
+          {sortChip}
+          <FilterChip
+            role="checkbox"
+            aria-checked={isPlayableOnly}
+            label="On my platforms"
+            isSelected={isPlayableOnly}
+            leadingIcon={isPlayableOnly ? Check : undefined}
+            onPress={() => updateFilter({ isPlayableOnly: !isPlayableOnly })}
+          />
+        </ScrollView>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </View>
   );
 }
@@ -88,8 +94,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+  },
+  chipLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingTop: spacing.xs,
   },
+  trailing: { paddingLeft: spacing.sm, paddingRight: spacing.gutter },
   searchTarget: { width: sizes.touchTarget, paddingVertical: spacing.xs },
   searchPill: {
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { MonthlyCount } from '../../domain/journalTotals';
+import type { MonthlyCount } from '../../domain/library/journalTotals';
 import { getMonthName } from '../../utils/calendarDate';
 import { AppText } from '../common/AppText';
 

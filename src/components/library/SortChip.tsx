@@ -1,7 +1,10 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 
-import type { JournalSort, WatchlistSort } from '../../domain/libraryItems';
+import type {
+  JournalSort,
+  WatchlistSort,
+} from '../../domain/library/libraryItems';
 import type { Setting } from '../../store/session/settingsStore';
 import { useSession } from '../../store/session/useSession';
 import { useSetting } from '../../store/session/useSetting';

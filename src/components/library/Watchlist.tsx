@@ -7,7 +7,8 @@ import { spacing } from '../../constants/theme';
 import {
   buildWatchlistItems,
   WATCHLIST_SORTS,
-} from '../../domain/libraryItems';
+} from '../../domain/library/libraryItems';
+import { getTitleKey } from '../../domain/library/titleReference';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import {
@@ -17,6 +18,7 @@ import {
 import { watchlistSortSetting } from '../../store/library/librarySettings';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { useSetting } from '../../store/session/useSetting';
+import type { WatchlistItem } from '../../types/library';
 import { BlockedAlertsNotice } from '../alerts/BlockedAlertsNotice';
 import { StateView } from '../common/StateView';
 import { AbsentTitleRow } from './AbsentTitleRow';
@@ -24,12 +26,14 @@ import { LibraryList } from './LibraryList';
 import { LibraryToolbar } from './LibraryToolbar';
 import { NoMatchesView } from './NoMatchesView';
 import { SortChip } from './SortChip';
+import { useLibraryEntries } from './useLibraryEntries';
 import { useLibraryFilter } from './useLibraryFilter';
 import { WATCHLIST_POSTER_WIDTH, WatchlistRow } from './WatchlistRow';
 
 export function Watchlist() {
   const navigation = useNavigation();
   const watchlist = useLibrary(library => library.watchlist);
+  const entries = useLibraryEntries(collections => collections.watchlist);
   const { removeFromWatchlist } = useLibraryActions();
   const access = useViewerAccess();
   const sort = useSetting(watchlistSortSetting);
@@ -39,30 +43,32 @@ export function Watchlist() {
   const { text, isPlayableOnly } = filter;
   const items = useMemo(
     () =>
-      buildWatchlistItems(watchlist, {
+      buildWatchlistItems(entries, {
         text,
         isPlayableOnly,
         sort,
         access,
         findTitle,
       }),
-    [watchlist, text, isPlayableOnly, sort, access, findTitle],
+    [entries, text, isPlayableOnly, sort, access, findTitle],
   );
 
-  function renderRow(titleId: string) {
-    const title = findTitle(titleId);
+  function renderRow([entry]: WatchlistItem[]) {
+    const titleKey = getTitleKey(entry!.title);
+    const title = findTitle(titleKey);
     return title ? (
       <WatchlistRow title={title} />
     ) : (
       <AbsentTitleRow
+        title={entry!.title}
         absence={titles.absence ?? 'loading'}
         posterWidth={WATCHLIST_POSTER_WIDTH}
-        onRemove={() => removeFromWatchlist(titleId)}
+        onRemove={() => removeFromWatchlist(titleKey)}
       />
     );
   }
 
-  if (watchlist.size === 0) {
+  if (entries.length === 0) {
     return (
       <StateView
         illustration={BookmarkPlus}

@@ -24,7 +24,7 @@ export const WatchlistRow = memo(function MemoizedWatchlistRow({
   title: Title;
 }) {
   const { removeFromWatchlist } = useLibraryActions();
-  const openRatingSheet = useRatingSheet();
+  const { logViewing } = useRatingSheet();
   const { offer, platform } = usePlayableOffer(title);
   const badge = getAvailabilityBadge(title, useViewerAccess());
   const noOfferLabel = useNoOfferLabel(title);
@@ -35,7 +35,7 @@ export const WatchlistRow = memo(function MemoizedWatchlistRow({
     <SwipeableRow
       titleId={title.id}
       onRemove={() => removeFromWatchlist(title.id)}
-      onMarkWatched={() => openRatingSheet(title)}
+      onMarkWatched={() => logViewing(title)}
     >
       {actionProps => (
         <>

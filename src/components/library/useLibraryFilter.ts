@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { LibraryFilter } from '../../domain/libraryItems';
+import type { LibraryFilter } from '../../domain/library/libraryItems';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 interface FilterState extends LibraryFilter {

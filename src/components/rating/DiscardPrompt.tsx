@@ -10,9 +10,9 @@ interface DiscardPromptProps {
   onDiscard: () => void;
 }
 
-const QUESTION = 'Discard your note?';
+const QUESTION = 'Discard your changes?';
 
-/** Asks inside the sheet, so that the note stays in view and no modal covers another. */
+/** Asks inside the sheet, so that the changes stay in view and no modal covers another. */
 export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
   useAnnouncement(QUESTION);
   return (
@@ -22,7 +22,7 @@ export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
       </AppText>
       <View style={styles.buttons}>
         <Button
-          label="Keep writing"
+          label="Keep editing"
           variant="secondary"
           onPress={() => onKeep()}
           style={styles.button}

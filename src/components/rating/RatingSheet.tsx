@@ -1,47 +1,73 @@
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useLibrary } from '../../hooks/useLibrary';
+import { getTitleKey } from '../../domain/library/titleReference';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
+import { useSession } from '../../store/session/useSession';
 import { useToday } from '../../store/session/useToday';
+import { useUnsavedInput } from '../../store/unsavedInput';
 import type { Title } from '../../types/catalogue';
-import { MAX_NOTE_LENGTH } from '../../types/records';
-import { AppText } from '../common/AppText';
+import type { Viewing } from '../../types/library';
+import { MAX_NOTE_LENGTH, type TitleReference } from '../../types/records';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { SheetHeader } from '../common/SheetHeader';
+import { StatusText } from '../common/StatusText';
 import { TextField } from '../common/TextField';
+import { ReferencePoster } from '../library/ReferencePoster';
+import { TitleSearch } from '../library/TitleSearch';
 import { Poster } from '../title/Poster';
 import { DiscardPrompt } from './DiscardPrompt';
 import { StarPicker } from './StarPicker';
+import { ViewingChips } from './ViewingChips';
 import { WatchedDateField } from './WatchedDateField';
 
+/** A new viewing of a title, or an existing viewing. */
+export type RatingSubject =
+  | { title: Title; viewing?: undefined }
+  | { title: TitleReference; viewing: Viewing };
+
 interface RatingSheetProps {
-  title: Title;
+  subject: RatingSubject;
   visible: boolean;
+  onSelectViewing: (viewing: Viewing) => void;
   onClose: () => void;
 }
 
-/** Creates or edits the journal entry of `title`. The form reads the entry once, on mount. */
-export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
+const POSTER_WIDTH = 52;
+
+/** Logs or edits one viewing. An edit saves only the fields that the viewer changed. */
+export function RatingSheet({
+  subject,
+  visible,
+  onSelectViewing,
+  onClose,
+}: RatingSheetProps) {
+  const { title, viewing } = subject;
   const today = useToday();
-  const storedEntry = useLibrary(library => library.watched.get(title.id));
-  const [entry] = useState(storedEntry);
+  const { library } = useSession();
+  const [isWatched] = useState(() =>
+    library.state.getState().watched.has(getTitleKey(title)),
+  );
+  const [isSearching, setIsSearching] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [noteOffset, setNoteOffset] = useState(0);
-  const { saveWatchedEntry, removeWatchedEntry } = useLibraryActions();
+  const actions = useLibraryActions();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: {
-      stars: entry?.stars ?? null,
-      watchedOn: entry ? entry.watchedOn : today,
-      note: entry?.note ?? '',
+      stars: viewing?.stars ?? null,
+      watchedOn: viewing ? viewing.watchedOn : today,
+      note: viewing?.note ?? '',
     },
   });
-  const hasUnsavedNote = formState.dirtyFields.note === true;
-  const heading = `How was ${title.name}?`;
+  const { isDirty, dirtyFields } = formState;
+  useUnsavedInput(visible && isDirty);
+  const heading = `How was ${title.name || 'it'}?`;
+  const newOverline = isWatched ? 'Log a rewatch' : 'Mark watched';
 
   async function closeWhenSaved(write: Promise<boolean>) {
     if (await write) {
@@ -52,31 +78,60 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
     }
   }
 
-  const saveEntry = handleSubmit(({ note, ...fields }) =>
-    closeWhenSaved(
-      saveWatchedEntry(title, { ...fields, note: note.trim() || null }),
-    ),
-  );
+  const saveEntry = handleSubmit(({ stars, watchedOn, note: text }) => {
+    const note = text.trim() || null;
+    return closeWhenSaved(
+      subject.viewing
+        ? actions.editViewing(subject.viewing, {
+            ...(dirtyFields.stars && { stars }),
+            ...(dirtyFields.watchedOn && { watchedOn }),
+            ...(dirtyFields.note && { note }),
+          })
+        : actions.addViewing(subject.title, { stars, watchedOn, note }),
+    );
+  });
+
+  async function chooseTitle(chosenTitle: Title) {
+    await closeWhenSaved(
+      title.id === null
+        ? actions.attachTitle(getTitleKey(title), chosenTitle)
+        : actions.moveViewing(viewing!, chosenTitle),
+    );
+    setIsSearching(false);
+  }
 
   function requestClose() {
-    if (hasUnsavedNote) {
+    if (isDirty) {
       setIsConfirmingDiscard(true);
     } else {
       onClose();
     }
   }
 
+  if (isSearching) {
+    return (
+      <Sheet visible={visible} title="Which one is it?" onClose={onClose}>
+        <TitleSearch name={title.name} onChoose={chooseTitle} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible={visible}
       title={heading}
       onClose={requestClose}
-      canSwipeToClose={!hasUnsavedNote}
+      canSwipeToClose={!isDirty}
       header={
         <SheetHeader
           title={heading}
-          overline={entry ? 'Your journal' : 'Mark watched'}
-          leading={<Poster title={title} width={52} />}
+          overline={viewing ? 'Your journal' : newOverline}
+          leading={
+            subject.viewing ? (
+              <ReferencePoster title={title} width={POSTER_WIDTH} />
+            ) : (
+              <Poster title={subject.title} width={POSTER_WIDTH} />
+            )
+          }
           onClose={requestClose}
         />
       }
@@ -90,12 +145,12 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
         ) : (
           <View style={styles.footer}>
             {formState.errors.root && (
-              <AppText variant="caption" color="dangerText" role="alert">
-                {formState.errors.root.message}
-              </AppText>
+              <StatusText variant="caption" color="dangerText" role="alert">
+                {formState.errors.root.message!}
+              </StatusText>
             )}
             <Button
-              label={entry ? 'Save changes' : 'Save to journal'}
+              label={viewing ? 'Save changes' : 'Save to journal'}
               isLoading={formState.isSubmitting}
               onPress={() => saveEntry()}
             />
@@ -103,6 +158,9 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
         )
       }
     >
+      {viewing && !isDirty && (
+        <ViewingChips viewing={viewing} onSelect={onSelectViewing} />
+      )}
       <Controller
         control={control}
         name="stars"
@@ -138,13 +196,25 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
           )}
         />
       </View>
-      {entry && (
-        <Button
-          label="Remove from journal"
-          variant="plain"
-          size="compact"
-          onPress={() => closeWhenSaved(removeWatchedEntry(title.id))}
-        />
+      {viewing && (
+        <View style={styles.actions}>
+          {viewing.source !== null && viewing.source !== 'onboarding' && (
+            <Button
+              label={title.id === null ? 'Find it' : 'Wrong title?'}
+              icon={Search}
+              variant="link"
+              size="compact"
+              disabled={isDirty}
+              onPress={() => setIsSearching(true)}
+            />
+          )}
+          <Button
+            label="Remove this viewing"
+            variant="plain"
+            size="compact"
+            onPress={() => closeWhenSaved(actions.removeViewing(viewing))}
+          />
+        </View>
       )}
     </Sheet>
   );
@@ -152,4 +222,9 @@ export function RatingSheet({ title, visible, onClose }: RatingSheetProps) {
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
 });

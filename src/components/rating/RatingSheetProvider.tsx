@@ -1,11 +1,13 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { RatingSheetContext } from '../../hooks/useRatingSheet';
-import type { Title } from '../../types/catalogue';
-import { RatingSheet } from './RatingSheet';
+import {
+  RatingSheetContext,
+  type RatingSheetControl,
+} from '../../hooks/useRatingSheet';
+import { RatingSheet, type RatingSubject } from './RatingSheet';
 
 interface RatingRequest {
-  title: Title;
+  subject: RatingSubject;
   /** Differs for each opening, so that the form starts afresh. */
   key: number;
 }
@@ -14,19 +16,26 @@ interface RatingRequest {
 export function RatingSheetProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<RatingRequest>();
   const [visible, setVisible] = useState(false);
-  const openRatingSheet = useCallback((title: Title) => {
-    setRequest(previous => ({ title, key: (previous?.key ?? 0) + 1 }));
-    setVisible(true);
+  const control = useMemo((): RatingSheetControl => {
+    function openSheet(subject: RatingSubject): void {
+      setRequest(previous => ({ subject, key: (previous?.key ?? 0) + 1 }));
+      setVisible(true);
+    }
+    return {
+      logViewing: title => openSheet({ title }),
+      openViewing: viewing => openSheet({ title: viewing.title, viewing }),
+    };
   }, []);
 
   return (
-    <RatingSheetContext value={openRatingSheet}>
+    <RatingSheetContext value={control}>
       {children}
       {request && (
         <RatingSheet
           key={request.key}
-          title={request.title}
+          subject={request.subject}
           visible={visible}
+          onSelectViewing={control.openViewing}
           onClose={() => setVisible(false)}
         />
       )}

@@ -1,17 +1,20 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import List from 'lucide-react-native/icons/list';
 import Star from 'lucide-react-native/icons/star';
+import Tv from 'lucide-react-native/icons/tv';
 import User from 'lucide-react-native/icons/user';
 
+import { countEntries } from '../../domain/library/library';
 import { useLibrary } from '../../hooks/useLibrary';
 import { formatCount } from '../../utils/text';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { SettingsRow } from '../common/SettingsRow';
 
 const LIST_ROWS = [
-  { list: 'watchlist', icon: Bookmark, label: 'Watchlist' },
-  { list: 'watched', icon: Star, label: 'Watched and ratings' },
-  { list: 'dismissed', icon: EyeOff, label: 'Not interested' },
+  { collection: 'watchlist', icon: Bookmark, label: 'Watchlist' },
+  { collection: 'progress', icon: Tv, label: 'Series in progress' },
+  { collection: 'watched', icon: Star, label: 'Watched and ratings' },
 ] as const;
 
 export function SyncedDataGroup() {
@@ -21,14 +24,24 @@ export function SyncedDataGroup() {
       title="What syncs"
       footer="Your city and your chats are never synced."
     >
-      {LIST_ROWS.map(({ list, icon, label }) => (
+      {LIST_ROWS.map(({ collection, icon, label }) => (
         <SettingsRow
-          key={list}
+          key={collection}
           icon={icon}
           label={label}
-          value={formatCount(library[list].size, 'title')}
+          value={formatCount(countEntries(library, collection), 'title')}
         />
       ))}
+      <SettingsRow
+        icon={List}
+        label="Lists"
+        value={formatCount(library.lists.length, 'list')}
+      />
+      <SettingsRow
+        icon={EyeOff}
+        label="Not interested"
+        value={formatCount(library.dismissed.size, 'title')}
+      />
       <SettingsRow icon={User} label="Name, region and platforms" />
     </SettingsGroup>
   );

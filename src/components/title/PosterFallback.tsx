@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, fonts } from '../../constants/theme';
-import type { Title } from '../../types/catalogue';
-import { getInitial, KIND_LABELS } from '../../utils/formatTitle';
+import type { TitleReference } from '../../types/records';
+import { formatKind, getInitial } from '../../utils/formatTitle';
 import { getFallbackGradient } from '../../utils/titleGradient';
 import { AppText } from '../common/AppText';
 import { Gradient } from '../common/Gradient';
 
 interface PosterFallbackProps {
-  title: Pick<Title, 'id' | 'name' | 'kind' | 'year'>;
+  title: Pick<TitleReference, 'name' | 'kind' | 'year'> & { id: string };
+  /** Replaces the kind. */
+  label?: string;
   width: number;
 }
 
@@ -31,7 +33,7 @@ function getNameFontSize(name: string, lineWidth: number): number {
 }
 
 /** A typographic poster that fills its parent. */
-export function PosterFallback({ title, width }: PosterFallbackProps) {
+export function PosterFallback({ title, label, width }: PosterFallbackProps) {
   const gradient = getFallbackGradient(title.id);
   const initial = getInitial(title.name.replace(/^(the|an?) |^\W(?=\w)/i, ''));
 
@@ -67,12 +69,13 @@ export function PosterFallback({ title, width }: PosterFallbackProps) {
         {initial}
       </AppText>
       <AppText
-        variant="overline"
+        variant={label ? 'micro' : 'overline'}
         allowFontScaling={false}
         numberOfLines={1}
         style={styles.kind}
       >
-        {title.kind === 'documentary' ? 'Doc' : KIND_LABELS[title.kind]}
+        {label ??
+          (title.kind === 'documentary' ? 'Doc' : formatKind(title.kind))}
       </AppText>
       <View style={{ gap: width * 0.04 }}>
         <View style={[styles.rule, { width: width * 0.15 }]} />

@@ -10,18 +10,20 @@ import { Button } from '../common/Button';
 import { WatchlistButton } from '../title/WatchlistButton';
 
 export function LibraryButtons({ title }: { title: Title }) {
-  const isWatched = useLibrary(library => library.watched.has(title.id));
-  const openRatingSheet = useRatingSheet();
+  const viewing = useLibrary(
+    ({ watched }) => watched.get(title.id)?.viewings[0],
+  );
+  const { logViewing, openViewing } = useRatingSheet();
 
   return (
     <View style={styles.row}>
       <WatchlistButton title={title} size="compact" style={styles.button} />
       <Button
-        label={isWatched ? 'Watched' : 'Mark watched'}
-        icon={isWatched ? CircleCheck : Eye}
-        variant={isWatched ? 'tinted' : 'secondary'}
+        label={viewing ? 'Watched' : 'Mark watched'}
+        icon={viewing ? CircleCheck : Eye}
+        variant={viewing ? 'tinted' : 'secondary'}
         size="compact"
-        onPress={() => openRatingSheet(title)}
+        onPress={() => (viewing ? openViewing(viewing) : logViewing(title))}
         style={styles.button}
       />
     </View>

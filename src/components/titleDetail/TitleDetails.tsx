@@ -13,9 +13,9 @@ import { AppText } from '../common/AppText';
 import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ViewingsSection } from '../library/ViewingsSection';
 import { Backdrop } from '../title/Backdrop';
 import { WatchButton } from '../title/WatchButton';
-import { JournalCard } from './JournalCard';
 import { LibraryButtons } from './LibraryButtons';
 import { NotInterestedButton } from './NotInterestedButton';
 import { OfferChips } from './OfferChips';
@@ -71,8 +71,8 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
               <UnavailableNotice title={title} offers={offers} />
             )}
             <LibraryButtons title={title} />
-            <JournalCard title={title} />
           </View>
+          <ViewingsSection title={title} />
           {title.overview !== null && <Synopsis text={title.overview} />}
           {isPlayable && (
             <View style={styles.group}>

@@ -23,7 +23,7 @@ const MAX_SECONDARY_FONT_SCALE = 1.3;
 
 export function TonightActions({ title, onSkip }: TonightActionsProps) {
   const { dismissTitle } = useLibraryActions();
-  const openRatingSheet = useRatingSheet();
+  const { logViewing } = useRatingSheet();
   const size = useIsShortWindow() ? 'compact' : 'regular';
   const secondaryProps = {
     maxFontSizeMultiplier: MAX_SECONDARY_FONT_SCALE,
@@ -50,7 +50,7 @@ export function TonightActions({ title, onSkip }: TonightActionsProps) {
           icon={Check}
           variant="plain"
           size="compact"
-          onPress={() => openRatingSheet(title)}
+          onPress={() => logViewing(title)}
           {...secondaryProps}
         />
         <Button

@@ -37,7 +37,9 @@ export function useTonight(): Tonight {
   const session = useSession();
   const { settings } = session;
   const access = useViewerAccess();
-  const { watchlist, watched, dismissed } = useLibrary(library => library);
+  const { watchlist, watched, progress, dismissed } = useLibrary(
+    library => library,
+  );
   const [pickState, setPickState] = useState(() =>
     createTonightSession(settings.getValue(recentPicksSetting)),
   );
@@ -55,7 +57,7 @@ export function useTonight(): Tonight {
       ? []
       : rankTonightCandidates(suggestions, watchlistTitles, access);
   }, [isLoading, suggestions, watchlist, findTitle, access]);
-  const criteria = { access, watched, dismissed };
+  const criteria = { access, watched, progress, dismissed };
   const [pick, nextPick] = listTonightPicks(candidates, pickState, criteria);
 
   const isNewPick = pick !== undefined && !pickState.picks.includes(pick);

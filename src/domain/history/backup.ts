@@ -2,33 +2,24 @@ import * as v from 'valibot';
 
 import { digestSettingsSchema } from '../../types/digest';
 import {
-  dismissedTitleSchema,
+  calendarDateSchema,
+  libraryRecordSchema,
+  profileRecordSchema,
   profileSchema,
-  watchedEntrySchema,
-  watchlistItemSchema,
-  type Library,
-  type LibraryChange,
+  titleIdSchema,
 } from '../../types/records';
-import { isCalendarDate } from '../../utils/calendarDate';
-import { JOURNAL_SORTS, WATCHLIST_SORTS } from '../libraryItems';
+import {
+  convertFormatOneRecord,
+  formatOneTitleSchema,
+  formatOneValueSchemas,
+  type FormatOneList,
+} from '../library/formatOneRecords';
+import { JOURNAL_SORTS, WATCHLIST_SORTS } from '../library/libraryItems';
+import { OLDEST_VERSION } from '../library/recordVersion';
 import { HistoryFileError } from './historyFileError';
 
 const FORMAT_NAME = 'nightreel-backup';
-const FORMAT_VERSION = 1;
-
-/** The server refuses any request that holds an id of another form. */
-const titleIdSchema = v.pipe(
-  v.string(),
-  v.regex(/^[A-Za-z0-9][\w.:-]{0,119}$/),
-);
-const calendarDateSchema = v.pipe(v.string(), v.check(isCalendarDate));
-
-/** `name` and `year` are for people and other apps. A restore reads `titleId`. */
-const titleEntries = {
-  titleId: titleIdSchema,
-  name: v.optional(v.string()),
-  year: v.optional(v.number()),
-};
+const FORMAT_VERSION = 2;
 
 const messageSchema = v.object({
   id: v.string(),
@@ -57,9 +48,16 @@ const digestSectionSchema = v.nullable(
   }),
 );
 
+const digestPickSchema = v.object({
+  titleId: titleIdSchema,
+  reason: v.string(),
+});
+
 const digestSchema = v.object({
   date: calendarDateSchema,
-  picks: v.array(v.object({ titleId: titleIdSchema, reason: v.string() })),
+  picks: v.array(digestPickSchema),
+  isUnlisted: v.optional(v.boolean()),
+  shownPick: v.optional(digestPickSchema),
   anniversary: digestSectionSchema,
   story: digestSectionSchema,
   requestKey: v.string(),
@@ -69,7 +67,7 @@ const digestSchema = v.object({
 });
 
 export const preferencesSchema = v.object({
-  profile: profileSchema,
+  profile: profileRecordSchema,
   digest: digestSettingsSchema,
   watchlistSort: v.picklist(WATCHLIST_SORTS),
   journalSort: v.picklist(JOURNAL_SORTS),
@@ -78,18 +76,49 @@ export const preferencesSchema = v.object({
 const backupSchema = v.object({
   exportedOn: calendarDateSchema,
   preferences: preferencesSchema,
-  watched: v.array(
-    v.object({ ...titleEntries, ...watchedEntrySchema.entries }),
-  ),
-  watchlist: v.array(
-    v.object({ ...titleEntries, ...watchlistItemSchema.entries }),
-  ),
-  dismissed: v.array(
-    v.object({ ...titleEntries, ...dismissedTitleSchema.entries }),
-  ),
+  records: v.array(libraryRecordSchema),
   conversations: v.array(conversationSchema),
   digests: v.array(digestSchema),
 });
+
+/** Format 1 has no versions, so its records count as imported and lose to any edit or deletion. */
+function createFormatOneListSchema(list: FormatOneList) {
+  return v.array(
+    v.pipe(
+      v.intersect([formatOneTitleSchema, formatOneValueSchemas[list]]),
+      v.transform(({ titleId, name, year, ...fields }) =>
+        convertFormatOneRecord(list, { titleId, name, year }, fields, {
+          ...OLDEST_VERSION,
+          updatedAt: fields.addedAt,
+        }),
+      ),
+    ),
+  );
+}
+
+const formatOneBackupSchema = v.pipe(
+  v.object({
+    ...v.omit(backupSchema, ['records']).entries,
+    preferences: v.object({
+      ...preferencesSchema.entries,
+      profile: v.pipe(
+        profileSchema,
+        v.transform(profile => ({
+          ...profile,
+          updatedAt: profile.createdAt,
+          deviceId: '',
+        })),
+      ),
+    }),
+    watched: createFormatOneListSchema('watched'),
+    watchlist: createFormatOneListSchema('watchlist'),
+    dismissed: createFormatOneListSchema('dismissed'),
+  }),
+  v.transform(({ watched, watchlist, dismissed, ...backup }) => ({
+    ...backup,
+    records: [...watched, ...watchlist, ...dismissed],
+  })),
+);
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -100,15 +129,18 @@ const envelopeSchema = v.pipe(
 export type Backup = v.InferOutput<typeof backupSchema>;
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
-/** The schema drops every field that it does not declare, such as the device id. */
+/** Device ids only break ties between versions, so they stay out of a file that may be shared. */
 export function serializeBackup(
   content: Record<keyof Backup, unknown>,
 ): string {
-  return JSON.stringify({
-    format: FORMAT_NAME,
-    formatVersion: FORMAT_VERSION,
-    ...v.parse(backupSchema, content),
-  });
+  return JSON.stringify(
+    {
+      format: FORMAT_NAME,
+      formatVersion: FORMAT_VERSION,
+      ...v.parse(backupSchema, content),
+    },
+    (key, value: unknown) => (key === 'deviceId' ? '' : value),
+  );
 }
 
 export function parseBackup(text: string): Backup {
@@ -121,38 +153,15 @@ export function parseBackup(text: string): Backup {
   if (envelope.output.formatVersion > FORMAT_VERSION) {
     throw new HistoryFileError('newer-backup');
   }
-  const backup = v.safeParse(backupSchema, envelope.output, {
-    abortEarly: true,
-  });
+  const backup = v.safeParse(
+    envelope.output.formatVersion === 1 ? formatOneBackupSchema : backupSchema,
+    envelope.output,
+    {
+      abortEarly: true,
+    },
+  );
   if (!backup.success) {
     throw new HistoryFileError('damaged-backup');
   }
   return backup.output;
-}
-
-/** Returns the backup's entries that `library` lacks. Present entries are the newer ones, and stay. */
-export function listRestoredChanges(
-  backup: Backup,
-  library: Library,
-): LibraryChange[] {
-  const changes: LibraryChange[] = [
-    ...backup.watched.map(({ titleId, addedAt, watchedOn, stars, note }) => ({
-      list: 'watched' as const,
-      titleId,
-      value: { addedAt, watchedOn, stars, note },
-    })),
-    ...backup.watchlist
-      .filter(({ titleId }) => !library.watched.has(titleId))
-      .map(({ titleId, addedAt, alertOn }) => ({
-        list: 'watchlist' as const,
-        titleId,
-        value: { addedAt, alertOn },
-      })),
-    ...backup.dismissed.map(({ titleId, addedAt }) => ({
-      list: 'dismissed' as const,
-      titleId,
-      value: { addedAt },
-    })),
-  ];
-  return changes.filter(({ list, titleId }) => !library[list].has(titleId));
 }

@@ -1,10 +1,10 @@
 export type FileProblem =
   | 'damaged-backup'
   | 'damaged-csv'
+  | 'damaged-json'
   | 'damaged-zip'
   | 'empty'
   | 'newer-backup'
-  | 'not-utf8'
   | 'too-large'
   | 'too-large-expanded'
   | 'too-many-rows'

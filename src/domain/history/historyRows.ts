@@ -1,162 +1,152 @@
 import type {
+  FileRow,
   History,
   HistoryRow,
   HistorySource,
-  ImportedList,
+  RowTarget,
   SkipReason,
-  TitleLookup,
 } from '../../types/history';
-import { MAX_NOTE_LENGTH, MAX_STARS } from '../../types/records';
-import { getCell, type HistoryTable } from './historyTable';
+import {
+  MAX_LIST_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_STARS,
+  STAR_STEP,
+} from '../../types/records';
+import type { FileAnswers, RowFile } from './historyFile';
 import { MAX_NAME_LENGTH } from './limits';
-import { createNetflixLookupLister } from './netflixNames';
+import { createNetflixNameReader } from './netflixNames';
+import { toLocalDate } from './viewingDates';
 
-/** Letterboxd's `Date` and IMDb's `Date Rated` record an edit, not a viewing. */
-const LAYOUTS = {
-  letterboxd: {
-    name: 'name',
-    date: 'watched date',
-    rating: 'rating',
-    pointsPerStar: 1,
-  },
-  imdb: { name: 'title', date: null, rating: 'your rating', pointsPerStar: 2 },
-  netflix: { name: 'title', date: 'date', rating: null, pointsPerStar: 1 },
-} as const satisfies Record<HistorySource, unknown>;
-
-/** IMDb translates `Title Type` into the account's language. */
-const EPISODE_TYPE_PATTERN = /[eé]pis[oó]d|folge|エピソード|एपिसोड/i;
+const TEN_POINT_SOURCES: readonly HistorySource[] = ['imdb', 'trakt'];
 const IMDB_ID_PATTERN = /^tt\d{7,10}$/;
 /** A spreadsheet may write 1979 as "1,979" or "1979.0". */
 const YEAR_PATTERN = /^([12])[\s,.'’]?(\d{3})([.,]0+)?$/;
 const MIN_YEAR = 1800;
-const HTML_TAG_PATTERN = /<\/?(a|b|blockquote|em|i|p|strong)(\s[^<>]*)?>/gi;
+/** What people and spreadsheets write in a cell that has no value. */
+const NO_VALUE_PATTERN = /^(0|-|#?n\/?a|null|none|nan)?$/i;
 
-interface RowReaders {
-  parseDate: (text: string) => string | null;
-  listNetflixLookups: (name: string) => TitleLookup[];
-}
+type ParseDate = (text: string) => string | null;
 
 /** Never ends on half of a surrogate pair, which is invalid in UTF-8. */
 function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
 
-function readName(table: HistoryTable, cells: string[]): string {
-  const name = getCell(table, cells, LAYOUTS[table.source].name);
-  return truncateText(name.replace(/\s+/g, ' '), MAX_NAME_LENGTH);
+function readName({ name }: FileRow): string {
+  return truncateText(name.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH);
 }
 
-export function readDateText(table: HistoryTable, cells: string[]): string {
-  const column = LAYOUTS[table.source].date;
-  return column ? getCell(table, cells, column) : '';
+function readNote(text: string | null | undefined): string | null {
+  return truncateText(text?.trim() ?? '', MAX_NOTE_LENGTH) || null;
 }
 
-/** Returns unrounded stars, `null` for a blank cell, or NaN. */
-function readStars(table: HistoryTable, cells: string[]): number | null {
-  const { rating, pointsPerStar } = LAYOUTS[table.source];
-  const text = rating ? getCell(table, cells, rating) : '';
-  const stars = Number(text.replace(',', '.')) / pointsPerStar;
-  if (stars === 0) {
-    return null;
-  }
-  return stars > 0 && stars <= MAX_STARS ? stars : NaN;
+export function listDateTexts({ watchedAt, ratedAt }: FileRow): string[] {
+  return [watchedAt ?? '', ratedAt ?? ''].filter(Boolean);
 }
 
-/** Returns `undefined` for a blank cell, or NaN. */
-function readYear(table: HistoryTable, cells: string[]): number | undefined {
-  const text = getCell(table, cells, 'year');
-  if (text === '') {
-    return undefined;
-  }
+function parseStars(text: string, source: HistorySource): number | null {
+  const points = Number(text.replace(',', '.'));
+  const stars = TEN_POINT_SOURCES.includes(source) ? points / 2 : points;
+  return stars > 0 && stars <= MAX_STARS
+    ? Math.ceil(stars / STAR_STEP) * STAR_STEP
+    : null;
+}
+
+function parseYear(text: string): number | null {
   const year = Number(text.replace(YEAR_PATTERN, '$1$2'));
-  return YEAR_PATTERN.test(text) && year >= MIN_YEAR ? year : NaN;
+  return YEAR_PATTERN.test(text) && year >= MIN_YEAR ? year : null;
 }
 
-function readReview(table: HistoryTable, cells: string[]): string {
-  return getCell(table, cells, 'review').replace(HTML_TAG_PATTERN, '');
+function readTarget(target: RowTarget): RowTarget {
+  return typeof target === 'string'
+    ? target
+    : {
+        name: truncateText(target.name, MAX_LIST_NAME_LENGTH),
+        note: readNote(target.note),
+      };
 }
 
 function readRow(
-  table: HistoryTable,
-  cells: string[],
-  list: ImportedList,
-  { parseDate, listNetflixLookups }: RowReaders,
-): HistoryRow | SkipReason {
-  const name = readName(table, cells);
-  const idText = getCell(table, cells, 'const').toLowerCase();
-  const imdbId = IMDB_ID_PATTERN.test(idText) ? idText : undefined;
-  const year = readYear(table, cells);
-  const stars = readStars(table, cells);
-  const dateText = readDateText(table, cells);
-  const watchedOn = dateText ? parseDate(dateText) : null;
+  row: FileRow,
+  target: RowTarget,
+  source: HistorySource,
+  parseDate: ParseDate,
+): HistoryRow {
+  const unreadValues: string[] = [];
 
-  if (cells.slice(table.columns.length).some(cell => cell.trim())) {
-    return 'extra-columns';
+  function readValue<Value>(
+    text: string | undefined,
+    parse: (text: string) => Value | null,
+  ): Value | null {
+    const value = text ? parse(text) : null;
+    if (value === null && !NO_VALUE_PATTERN.test(text ?? '')) {
+      unreadValues.push(truncateText(text!, MAX_NAME_LENGTH));
+    }
+    return value;
   }
-  if (EPISODE_TYPE_PATTERN.test(getCell(table, cells, 'title type'))) {
-    return 'episode';
+
+  function parseRowDate(text: string): string | null {
+    const date = parseDate(text);
+    return date && row.isUtc ? toLocalDate(date, text) : date;
   }
-  // Netflix lists an episode of a withdrawn series as ": Episode 3".
-  if (!imdbId && (name === '' || name.startsWith(':'))) {
-    return 'unnamed';
-  }
-  if (Number.isNaN(year)) {
-    return 'invalid-year';
-  }
-  if (Number.isNaN(stars)) {
-    return 'invalid-rating';
-  }
-  if (dateText && !watchedOn) {
-    return 'invalid-date';
-  }
-  const query = { name, year, imdbId };
+
+  const name = readName(row);
+  const idText = row.imdbId?.toLowerCase() ?? '';
+  const imdbId = IMDB_ID_PATTERN.test(idText) ? idText : undefined;
+  const year = readValue(row.year, parseYear) ?? undefined;
+  const stars = readValue(row.rating, text => parseStars(text, source));
+  const watchedOn = readValue(row.watchedAt, parseRowDate);
+  const kind = row.kind === 'episode' ? undefined : row.kind;
+  // Letterboxd leaves the year blank for a film that has not been released.
+  const isGuess = source === 'letterboxd' && year === undefined;
   return {
-    list: stars === null ? list : 'watched',
-    lookups:
-      table.source === 'netflix'
-        ? listNetflixLookups(name)
-        : [{ query, isSeriesOnly: false, isGuess: false }],
+    text: name || idText,
+    target: stars === null ? readTarget(target) : 'watched',
+    lookups: [{ query: { name, year, imdbId, kind }, isGuess }],
+    isEpisodeRating: row.kind === 'episode',
+    episode: row.episode ?? null,
     watchedOn,
-    stars: stars && Math.ceil(stars),
-    note: truncateText(readReview(table, cells), MAX_NOTE_LENGTH) || null,
+    ratedOn: stars && !watchedOn ? readValue(row.ratedAt, parseRowDate) : null,
+    stars,
+    note: readNote(row.note),
+    entryId: truncateText(row.entryId ?? '', MAX_NAME_LENGTH),
+    unreadValues,
   };
 }
 
-/** Converts the tables of one source. Every row ends in `rows` or in `skippedRows`. */
+function findSkipReason(
+  row: FileRow,
+  { profile }: FileAnswers,
+): SkipReason | undefined {
+  if (profile && row.profile !== profile) {
+    return 'other-profile';
+  }
+  // Netflix lists an episode of a withdrawn series as ": Episode 3".
+  const isUnnamed = !row.imdbId && /^\s*(:|$)/.test(row.name);
+  return row.skipReason ?? (isUnnamed ? 'unnamed' : undefined);
+}
+
 export function readHistory(
-  tables: readonly (HistoryTable & { list: ImportedList })[],
-  parseDate: RowReaders['parseDate'],
+  { source, fileName, rows: fileRows }: RowFile,
+  answers: FileAnswers,
+  parseDate: ParseDate,
 ): History {
-  const history: History = {
-    source: tables[0]!.source,
-    rows: [],
-    skippedRows: [],
-    hasRoundedRatings: false,
-    hasShortenedNotes: false,
-  };
-  for (const table of tables) {
-    const listNetflixLookups = createNetflixLookupLister(
-      table.source === 'netflix'
-        ? table.rows.map(cells => readName(table, cells))
-        : [],
-    );
-    for (const cells of table.rows) {
-      const row = readRow(table, cells, table.list, {
-        parseDate,
-        listNetflixLookups,
-      });
-      if (typeof row === 'string') {
-        const name =
-          readName(table, cells) ||
-          truncateText(cells.join(' ').trim(), MAX_NAME_LENGTH);
-        history.skippedRows.push({ name, reason: row });
-        continue;
-      }
-      history.rows.push(row);
-      history.hasRoundedRatings ||= row.stars !== readStars(table, cells);
-      history.hasShortenedNotes ||=
-        readReview(table, cells).length > MAX_NOTE_LENGTH;
+  const history: History = { source, fileName, rows: [], skippedRows: [] };
+  for (const row of fileRows) {
+    const reason = findSkipReason(row, answers);
+    if (reason) {
+      history.skippedRows.push({ text: readName(row), reason });
+    } else {
+      history.rows.push(
+        readRow(row, row.target ?? answers.target!, source, parseDate),
+      );
     }
+  }
+  if (source === 'netflix') {
+    const readNetflixName = createNetflixNameReader(
+      history.rows.map(({ text }) => text),
+    );
+    history.rows.forEach(row => Object.assign(row, readNetflixName(row.text)));
   }
   return history;
 }

@@ -1,26 +1,28 @@
 import Papa from 'papaparse';
 
-import type { HistorySource, ImportedList } from '../../types/history';
+import type { FileRow, HistorySource } from '../../types/history';
+import { IMDB_FORMATS } from './formats/imdb';
+import { LETTERBOXD_FORMATS } from './formats/letterboxd';
+import { NETFLIX_FORMATS } from './formats/netflix';
+import type { TableFormat } from './formats/tableFormat';
+import { TV_TIME_FORMAT } from './formats/tvTime';
 import { HistoryFileError } from './historyFileError';
 import { MAX_ROW_COUNT } from './limits';
 
+const FORMATS = [
+  ...IMDB_FORMATS,
+  ...LETTERBOXD_FORMATS,
+  ...NETFLIX_FORMATS,
+  TV_TIME_FORMAT,
+];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A title or a note may stand above the header. */
 const MAX_HEADER_ROW_INDEX = 20;
-const MAX_HEADER_OFFSET = 20_000;
-/** "Title" and "Date" are common headings, so a wider table is another kind of file. */
-const MAX_NETFLIX_COLUMN_COUNT = 3;
+const MAX_HEADER_OFFSET = 200_000;
 
-interface TableFormat {
+export interface SourceRows {
   source: HistorySource;
-  /** `null` when the header is the one that Letterboxd's watched and watchlist files share. */
-  list: ImportedList | null;
-}
-
-export interface HistoryTable extends TableFormat {
-  /** Lower-case headings. */
-  columns: string[];
-  rows: string[][];
+  rows: FileRow[];
 }
 
 function normalizeHeading(heading: string): string {
@@ -30,24 +32,9 @@ function normalizeHeading(heading: string): string {
     .toLowerCase();
 }
 
-function detectFormat(columns: string[]): TableFormat | null {
-  const hasColumns = (...names: string[]) =>
-    names.every(name => columns.includes(name));
-  if (hasColumns('name', 'year', 'letterboxd uri')) {
-    const isWatched = hasColumns('rating') || hasColumns('watched date');
-    return { source: 'letterboxd', list: isWatched ? 'watched' : null };
-  }
-  if (hasColumns('const', 'title', 'position')) {
-    return { source: 'imdb', list: 'watchlist' };
-  }
-  if (hasColumns('const', 'title', 'your rating')) {
-    return { source: 'imdb', list: 'watched' };
-  }
-  const isNetflix =
-    hasColumns('title', 'date') &&
-    !hasColumns('year') &&
-    columns.filter(Boolean).length <= MAX_NETFLIX_COLUMN_COUNT;
-  return isNetflix ? { source: 'netflix', list: 'watched' } : null;
+function findFormat(cells: string[]): TableFormat | undefined {
+  const columns = cells.map(normalizeHeading);
+  return FORMATS.find(format => format.isHeader(columns));
 }
 
 function parseCsv(text: string, delimiter: string, maxRowCount: number) {
@@ -59,19 +46,15 @@ function parseCsv(text: string, delimiter: string, maxRowCount: number) {
   });
 }
 
-function isHeader(cells: string[]): boolean {
-  return detectFormat(cells.map(normalizeHeading)) !== null;
-}
-
 /** The delimiter is the one that yields a known header. */
-export function readHistoryTable(fileText: string): HistoryTable {
-  const text = fileText.normalize('NFC').replace(/\r\n?/g, '\n');
+export function readHistoryTable(path: string, fileText: string): SourceRows {
+  const text = fileText.replace(/\r\n?/g, '\n');
   const delimiter = DELIMITERS.find(candidate =>
     parseCsv(
       text.slice(0, MAX_HEADER_OFFSET),
       candidate,
       MAX_HEADER_ROW_INDEX,
-    ).data.some(isHeader),
+    ).data.some(findFormat),
   );
   if (!delimiter) {
     throw new HistoryFileError(text.trim() ? 'unknown-format' : 'empty');
@@ -81,24 +64,33 @@ export function readHistoryTable(fileText: string): HistoryTable {
   if (errors.length > 0) {
     throw new HistoryFileError('damaged-csv');
   }
-  const headerIndex = data.findIndex(isHeader);
+  const headerIndex = data.findIndex(findFormat);
   if (data.length - headerIndex - 1 > MAX_ROW_COUNT) {
     throw new HistoryFileError('too-many-rows');
   }
   const header = data[headerIndex]!;
+  const format = findFormat(header)!;
   const columns = header.map(normalizeHeading);
-  // Files that were joined together repeat their header.
+  const context = { path, preamble: data.slice(0, headerIndex) };
+
+  function readCells(cells: string[]): FileRow {
+    const getCell = (...names: string[]): string =>
+      names.map(name => cells[columns.indexOf(name)]?.trim()).find(Boolean) ??
+      '';
+    const row = format.readRow(getCell, context);
+    const rowText = cells.join(' ').trim();
+    if (cells.slice(columns.length).some(cell => cell.trim())) {
+      return { ...row, name: rowText, skipReason: 'extra-columns' };
+    }
+    return row.name || row.imdbId
+      ? row
+      : { ...row, name: rowText, skipReason: row.skipReason ?? 'unnamed' };
+  }
+
   const rows = data
     .slice(headerIndex + 1)
-    .filter(cells => cells[0] !== header[0] || !isHeader(cells));
-  return { ...detectFormat(columns)!, columns, rows };
-}
-
-/** Returns "" for a column that the table or the row lacks. */
-export function getCell(
-  table: HistoryTable,
-  cells: string[],
-  column: string,
-): string {
-  return cells[table.columns.indexOf(column)]?.trim() ?? '';
+    // Files that were joined together repeat their header.
+    .filter(cells => cells[0] !== header[0] || !findFormat(cells))
+    .map(readCells);
+  return { source: format.source, rows };
 }

@@ -1,220 +1,264 @@
 import type { Title } from '../../types/catalogue';
-import type { HistoryRow, ImportedList } from '../../types/history';
-import type { Library, LibraryChange } from '../../types/records';
+import type { History } from '../../types/history';
+import type { Library } from '../../types/library';
+import type {
+  LibraryChange,
+  LibraryRecord,
+  TitleReference,
+} from '../../types/records';
+import { toCalendarDate } from '../../utils/calendarDate';
+import { getCollections } from '../library/library';
+import { getNextPosition } from '../library/listChanges';
 import {
-  buildWatchedChanges,
+  applyChange,
+  findRecordTitle,
   getRecordKey,
-  type WatchedFields,
-} from '../library';
-import type { ImportBaseline } from './importLog';
+  type RecordMap,
+} from '../library/records';
+import { getTitleKey, toTitleReference } from '../library/titleReference';
+import { isDuplicateViewing } from '../library/viewings';
+import {
+  buildGroupChanges,
+  getImportedListId,
+  getRowReference,
+  type GroupContext,
+} from './importedChanges';
+import { compareEpisodes } from './importedProgress';
 import type { RowGroup } from './rowGroups';
 
-const BLANK_FIELDS: WatchedFields = {
-  watchedOn: null,
-  stars: null,
-  note: null,
-};
+export type GroupStatus = 'matched' | 'undecided' | 'unmatched';
 
-type EntryOutcome = 'added' | 'updated' | 'present' | 'removed';
+/** The title that the viewer chose for a group key, or `null` for none. */
+export type Choices = ReadonlyMap<string, Title | null>;
 
-export interface PlannedEntry {
-  title: Title;
-  groups: RowGroup[];
-  list: ImportedList;
-  /** What the file says. */
-  incoming: WatchedFields;
-  /** What the journal will hold. */
-  fields: WatchedFields;
-  /** `removed`: an earlier import added it, and the viewer has removed it since. */
-  outcome: EntryOutcome;
+export interface PlannedGroup {
+  group: RowGroup;
+  /** An undecided group is imported like an unmatched one. */
+  status: GroupStatus;
+  title: Title | null;
+  reference: TitleReference;
   changes: LibraryChange[];
+  /** The changes that the viewer will notice. */
+  visibleChanges: LibraryChange[];
+  /** True if the viewer has deleted what an earlier import of these rows added. */
+  wasRemoved: boolean;
 }
 
 export interface ImportPlan {
-  /** The entries that change the library. */
-  matched: PlannedEntry[];
-  unchanged: PlannedEntry[];
-  undecided: RowGroup[];
-  notFound: RowGroup[];
+  groups: PlannedGroup[];
   changes: LibraryChange[];
-  /** The choices of this preview and of earlier imports. */
-  choices: ImportBaseline['choices'];
+  /** These add up to the rows of the file. */
+  rowCounts: Record<GroupStatus | 'skipped', number>;
 }
 
-interface ImportPlanInput {
+export interface ImportPlanInput {
+  history: History;
   groups: readonly RowGroup[];
-  /** The choices made in this preview. */
-  choices: ImportBaseline['choices'];
+  choices: Choices;
   library: Library;
-  baseline: ImportBaseline;
+  records: RecordMap;
   timestamp: number;
 }
 
-function overlayFields(
-  fields: WatchedFields,
-  next: WatchedFields,
-): WatchedFields {
+/** Beats every earlier import, as the version that the store gives will. */
+const NEXT_IMPORT_VERSION = {
+  updatedAt: Number.MAX_SAFE_INTEGER,
+  deviceId: '',
+  isImported: true,
+};
+
+function isDeleted(record: LibraryRecord | undefined): record is LibraryRecord {
+  return record?.value === null && !record.isImported;
+}
+
+/** Keeps what the current record has and the row lacks, and never moves a series back. */
+function overlayChange(
+  change: LibraryChange,
+  current: LibraryRecord | undefined,
+): LibraryChange {
+  if (!current?.value) {
+    return change;
+  }
+  const isBehind =
+    change.type === 'progress' &&
+    current.type === 'progress' &&
+    compareEpisodes(change.value!.episode, current.value.episode) <= 0;
+  const fields = Object.entries(change.value!).filter(
+    ([name, value]) =>
+      value !== null && name !== 'addedAt' && (!isBehind || name === 'title'),
+  );
   return {
-    watchedOn: next.watchedOn ?? fields.watchedOn,
-    stars: next.stars ?? fields.stars,
-    note: next.note ?? fields.note,
-  };
+    ...change,
+    value: { ...current.value, ...Object.fromEntries(fields) },
+  } as LibraryChange;
 }
 
-/** The latest viewing wins. An undated row is the current rating, so it is applied last. */
-function combineRows(rows: readonly HistoryRow[]): WatchedFields {
-  const getSortKey = (row: HistoryRow) => row.watchedOn ?? '9999';
-  return [...rows]
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
-    .reduce(overlayFields, BLANK_FIELDS);
+/** Format 1 had one entry a title, so its tombstone stands for every viewing up to its date. */
+function isRemoved(change: LibraryChange, records: RecordMap): boolean {
+  const current = records.get(getRecordKey(change));
+  if (current || change.type !== 'viewing') {
+    return isDeleted(current);
+  }
+  const { title, watchedOn } = change.value!;
+  const entry = records.get(
+    getRecordKey({ ...change, id: getTitleKey(title) }),
+  );
+  return (
+    isDeleted(entry) &&
+    (watchedOn ?? '') <= toCalendarDate(new Date(entry.updatedAt))
+  );
 }
 
-/** A three-way merge: a field takes the file's value unless the viewer has changed it. */
-function mergeFields(
-  current: WatchedFields,
-  lastImported: WatchedFields,
-  incoming: WatchedFields,
-): WatchedFields {
-  function mergeField<Name extends keyof WatchedFields>(name: Name) {
-    return current[name] === lastImported[name]
-      ? (incoming[name] ?? current[name])
-      : current[name];
+function isVisible(
+  change: LibraryChange,
+  { library, records }: ImportPlanInput,
+): boolean {
+  const current = records.get(getRecordKey(change));
+  const isEffective =
+    !change.isImported ||
+    applyChange(current, change, NEXT_IMPORT_VERSION) !== current;
+  if (!isEffective || change.type !== 'viewing') {
+    return isEffective;
   }
-  const watchedOn = mergeField('watchedOn');
-  const isLater = (watchedOn ?? '') > (current.watchedOn ?? '');
-  return {
-    watchedOn: isLater ? watchedOn : current.watchedOn,
-    stars: mergeField('stars'),
-    note: mergeField('note'),
-  };
+  const titleKey = getTitleKey(change.value!.title);
+  return !getCollections(library, titleKey)
+    .watched.get(titleKey)
+    ?.viewings.some(viewing => isDuplicateViewing(change.value!, viewing));
 }
 
-function getEntryKey(list: ImportedList, title: Title): string {
-  return getRecordKey({ list, titleId: title.id, value: null });
-}
+function planGroup(
+  rowContext: GroupContext,
+  input: ImportPlanInput,
+): PlannedGroup {
+  const { choices, records } = input;
+  const { group } = rowContext;
+  const choice = choices.get(group.key);
+  const rowChanges = buildGroupChanges(rowContext);
+  // An earlier import's title stands, because the viewer may have chosen it.
+  const earlierReference = rowChanges
+    .map(change => records.get(getRecordKey(change)))
+    .map(record => record && findRecordTitle(record))
+    .find(earlier => earlier?.id ?? earlier?.rejectedId);
 
-function planEntry(
-  title: Title,
-  groups: RowGroup[],
-  { library, baseline, choices }: ImportPlanInput,
-  addedAt: number,
-): PlannedEntry {
-  const rows = groups.flatMap(group => group.rows);
-  const list = rows.some(row => row.list === 'watched')
-    ? 'watched'
-    : 'watchlist';
-  const incoming = combineRows(rows);
-  const lastImported = baseline.importedFields[getEntryKey(list, title)];
-  const current = library.watched.get(title.id);
-  const titleId = title.id;
-
-  function buildEntry(
-    outcome: EntryOutcome,
-    changes: LibraryChange[] = [],
-    fields = incoming,
-  ): PlannedEntry {
-    return {
-      title,
-      groups,
-      list: current ? 'watched' : list,
-      incoming,
-      fields,
-      outcome,
-      changes,
-    };
+  let title = choice === undefined ? group.matchedTitle : choice;
+  let reference = title ? toTitleReference(title) : rowContext.reference;
+  if (choice === undefined && earlierReference) {
+    reference = earlierReference;
+    title = group.candidates.find(({ id }) => id === reference.id) ?? null;
+  } else if (choice === null && group.candidates.length > 0) {
+    const { id } = group.matchedTitle ?? group.candidates[0]!;
+    reference = { ...reference, rejectedId: id };
   }
 
-  if (list === 'watchlist' && (current || library.watchlist.has(titleId))) {
-    return buildEntry('present');
-  }
-  if (
-    !current &&
-    lastImported &&
-    !groups.some(({ key }) => choices[key] === titleId)
-  ) {
-    return buildEntry('removed');
-  }
-  if (list === 'watchlist') {
-    return buildEntry('added', [
-      { list, titleId, value: { addedAt, alertOn: false } },
-    ]);
-  }
-  if (!current) {
-    return buildEntry(
-      'added',
-      buildWatchedChanges(library, titleId, incoming, addedAt),
-    );
-  }
-  const fields = mergeFields(current, lastImported ?? BLANK_FIELDS, incoming);
-  const isUnchanged =
-    fields.watchedOn === current.watchedOn &&
-    fields.stars === current.stars &&
-    fields.note === current.note;
-  return isUnchanged
-    ? buildEntry('present')
-    : buildEntry(
-        'updated',
-        [{ list, titleId, value: { ...current, ...fields } }],
-        fields,
+  const allChanges = buildGroupChanges({ ...rowContext, title, reference }).map(
+    change => {
+      // A record that began unmatched keeps the id that it had then.
+      const rowId = change.id.replace(getTitleKey(reference), () =>
+        getTitleKey(rowContext.reference),
       );
+      const hasRowRecord =
+        change.type !== 'viewing' &&
+        records.has(getRecordKey({ ...change, id: rowId }));
+      return hasRowRecord ? { ...change, id: rowId } : change;
+    },
+  );
+  // Choosing a title is an edit, so it also brings back what the viewer removed.
+  const changes = allChanges
+    .filter(change => choice || !isRemoved(change, records))
+    .map(change => {
+      const current = records.get(getRecordKey(change));
+      const isEdit = choice && current && !current.isImported;
+      return isEdit && current.value
+        ? ({
+            ...change,
+            value: { ...current.value, title: reference },
+          } as LibraryChange)
+        : { ...overlayChange(change, current), isImported: !isEdit };
+    });
+  const isOpen = group.candidates.length > 0 && !reference.rejectedId;
+  return {
+    group,
+    status: reference.id ? 'matched' : isOpen ? 'undecided' : 'unmatched',
+    title,
+    reference,
+    changes,
+    visibleChanges: changes.filter(change => isVisible(change, input)),
+    wasRemoved: changes.length === 0,
+  };
+}
+
+function buildListChanges({
+  history,
+  library,
+  records,
+  timestamp,
+}: ImportPlanInput): LibraryChange[] {
+  const lists = new Map(
+    history.rows.flatMap(({ target }) =>
+      typeof target === 'string' ? [] : [[target.name, target] as const],
+    ),
+  );
+  return [...lists.values()].map(({ name, note }, index) => {
+    const position = getNextPosition(library.lists) + index;
+    const id = getImportedListId(history.source, name);
+    const current = records.get(getRecordKey({ type: 'list', id }));
+    const value = current?.value ?? {
+      name,
+      addedAt: timestamp,
+      position,
+      note,
+    };
+    return { type: 'list', id, value, isImported: true } as LibraryChange;
+  });
+}
+
+/** Two groups can share a title, and then a record. The further progress stands. */
+function removeRepeatedChanges(changes: LibraryChange[]): LibraryChange[] {
+  const changesByKey = new Map<string, LibraryChange>();
+  for (const change of changes) {
+    const key = getRecordKey(change);
+    const earlier = changesByKey.get(key);
+    const isFurther =
+      earlier?.type === 'progress' &&
+      change.type === 'progress' &&
+      compareEpisodes(change.value!.episode, earlier.value!.episode) > 0;
+    changesByKey.set(key, !earlier || isFurther ? change : earlier);
+  }
+  return [...changesByKey.values()];
 }
 
 export function buildImportPlan(input: ImportPlanInput): ImportPlan {
-  const choices = { ...input.baseline.choices, ...input.choices };
-  const groupsByTitleId = new Map<string, [Title, RowGroup[]]>();
-  const undecided: RowGroup[] = [];
-  const notFound: RowGroup[] = [];
-
-  for (const group of input.groups) {
-    const choice = choices[group.key];
-    const title =
-      choice === null
-        ? null
-        : (group.candidates.find(({ id }) => id === choice) ??
-          group.matchedTitle);
-    if (!title) {
-      const isOpen = choice !== null && group.candidates.length > 0;
-      (isOpen ? undecided : notFound).push(group);
-    } else if (groupsByTitleId.has(title.id)) {
-      groupsByTitleId.get(title.id)![1].push(group);
-    } else {
-      groupsByTitleId.set(title.id, [title, [group]]);
-    }
-  }
-
-  // Consecutive timestamps keep the file's order in the lists.
-  const firstTimestamp = input.timestamp - groupsByTitleId.size + 1;
-  const entries = [...groupsByTitleId.values()].map(([title, groups], index) =>
-    planEntry(title, groups, input, firstTimestamp + index),
+  const { history, timestamp } = input;
+  const rowIndexes = new Map(history.rows.map((row, index) => [row, index]));
+  const groups = input.groups.map((group, index) =>
+    planGroup(
+      {
+        source: history.source,
+        group,
+        title: null,
+        reference: getRowReference(group),
+        // Consecutive timestamps keep the file's order in the lists.
+        addedAt: timestamp - input.groups.length + index + 1,
+        rowIndexes,
+      },
+      input,
+    ),
   );
-  return {
-    matched: entries.filter(({ changes }) => changes.length > 0),
-    unchanged: entries.filter(({ changes }) => changes.length === 0),
-    undecided,
-    notFound,
-    changes: entries.flatMap(({ changes }) => changes),
-    choices,
+  const rowCounts = {
+    matched: 0,
+    undecided: 0,
+    unmatched: 0,
+    skipped: history.skippedRows.length,
   };
-}
-
-/** Returns the baseline to store with the changes of `plan`. */
-export function updateBaseline(
-  baseline: ImportBaseline,
-  plan: ImportPlan,
-): ImportBaseline {
-  const importedFields = { ...baseline.importedFields };
-  const unmatchedQueries = { ...baseline.unmatchedQueries };
-  for (const { list, title, groups, incoming } of [
-    ...plan.matched,
-    ...plan.unchanged,
-  ]) {
-    const entryKey = getEntryKey(list, title);
-    const previous = importedFields[entryKey] ?? BLANK_FIELDS;
-    importedFields[entryKey] = mergeFields(previous, previous, incoming);
-    groups.forEach(({ key }) => delete unmatchedQueries[key]);
+  for (const { status, group } of groups) {
+    rowCounts[status] += group.rows.length;
   }
-  for (const { key, query } of [...plan.undecided, ...plan.notFound]) {
-    unmatchedQueries[key] = query;
-  }
-  return { importedFields, unmatchedQueries, choices: plan.choices };
+  return {
+    groups,
+    changes: removeRepeatedChanges([
+      ...buildListChanges(input),
+      ...groups.flatMap(({ changes }) => changes),
+    ]),
+    rowCounts,
+  };
 }

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
-import type { Title } from '../../types/catalogue';
-import type { Library, WatchedEntry } from '../../types/records';
+import type { Library, TitleCollections } from '../../types/library';
+import type { RecordValue, TitleReference } from '../../types/records';
 import { toCalendarDate } from '../../utils/calendarDate';
-import { KIND_LABELS } from '../../utils/formatTitle';
+import { formatKind } from '../../utils/formatTitle';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -17,12 +17,9 @@ const COLUMNS = [
   'Added',
   'Note',
   'IMDb ID',
+  'Season',
+  'Episode',
 ];
-const LIST_LABELS = {
-  watched: 'Watched',
-  watchlist: 'Watchlist',
-  dismissed: 'Not interested',
-} as const satisfies Record<keyof Library, string>;
 
 const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 /** Where the list separator is a semicolon, a spreadsheet may start a cell inside quotes. */
@@ -38,33 +35,47 @@ function escapeText(text: string): string {
     : escaped;
 }
 
-export function serializeLibraryCsv(
-  library: Library,
-  findTitle: (titleId: string) => Title | undefined,
-): string {
-  function buildRow(
-    list: keyof Library,
-    titleId: string,
-    entry: Partial<WatchedEntry> & { addedAt: number },
-  ) {
-    const title = findTitle(titleId);
-    return [
-      LIST_LABELS[list],
-      escapeText(title?.name ?? titleId),
-      title?.year,
-      title && KIND_LABELS[title.kind],
-      entry.stars,
-      entry.watchedOn,
-      toCalendarDate(new Date(entry.addedAt)),
-      escapeText(entry.note ?? ''),
-      escapeText(title?.imdbId ?? ''),
-    ];
-  }
+type RowValue = Partial<RecordValue<'viewing'> & RecordValue<'progress'>> & {
+  title: TitleReference;
+  addedAt: number;
+};
 
-  const data = (['watched', 'watchlist', 'dismissed'] as const).flatMap(list =>
-    [...library[list]].map(([titleId, entry]) =>
-      buildRow(list, titleId, entry),
-    ),
+function buildRow(listName: string, { title, ...value }: RowValue) {
+  return [
+    escapeText(listName),
+    escapeText(title.name || title.id || ''),
+    title.year,
+    formatKind(title.kind),
+    value.stars,
+    value.watchedOn,
+    toCalendarDate(new Date(value.addedAt)),
+    escapeText(value.note ?? ''),
+    escapeText(title.imdbId ?? ''),
+    value.episode?.season,
+    value.episode?.number,
+  ];
+}
+
+/** Writes one row for each viewing, and for each title in a list. */
+export function serializeLibraryCsv(library: Library): string {
+  const listEntries = <Entry>(
+    select: (collections: TitleCollections) => ReadonlyMap<string, Entry>,
+  ) => [...select(library).values(), ...select(library.unmatched).values()];
+  const sections: [string, readonly RowValue[]][] = [
+    [
+      'Watched',
+      listEntries(({ watched }) => watched).flatMap(({ viewings }) => viewings),
+    ],
+    ['Watching', listEntries(({ progress }) => progress)],
+    ['Watchlist', listEntries(({ watchlist }) => watchlist)],
+    ['Not interested', [...library.dismissed.values()]],
+    ...library.lists.map(({ name, items }): [string, readonly RowValue[]] => [
+      `List: ${name}`,
+      items,
+    ]),
+  ];
+  const data = sections.flatMap(([listName, values]) =>
+    values.map(value => buildRow(listName, value)),
   );
   return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data });
 }

@@ -5,12 +5,15 @@ import type {
   TitleMatch,
   TitleQuery,
 } from '../../types/history';
+import { groupBy } from '../../utils/groupBy';
+import { normalizeText } from '../../utils/text';
 import { isEpisodic } from '../catalogue/titleLength';
 
 /** The rows that name one title, such as a film's rating and diary rows or a series' episodes. */
 export interface RowGroup {
   /** The same in every export that names the title in the same way. */
   key: string;
+  /** What the rows say about their title. */
   query: TitleQuery;
   candidates: Title[];
   /** Set only when there is no doubt. */
@@ -18,48 +21,110 @@ export interface RowGroup {
   rows: HistoryRow[];
 }
 
-type Resolution = Omit<RowGroup, 'rows'>;
+type Resolution = Omit<RowGroup, 'key' | 'rows'>;
 
-export function getQueryKey({ name, year, imdbId }: TitleQuery): string {
-  return imdbId ?? `${year ?? ''}/${name}`;
+export function getQueryKey({ name, year, imdbId, kind }: TitleQuery): string {
+  return imdbId ?? `${kind ?? ''}/${year ?? ''}/${name}`;
 }
 
-/** Returns each distinct query once. These are all that the server learns from a file. */
+/** These are all that the server learns from a file. */
 export function listQueries(rows: readonly HistoryRow[]): TitleQuery[] {
-  const queries = rows.flatMap(row => row.lookups.map(({ query }) => query));
-  return [
-    ...new Map(queries.map(query => [getQueryKey(query), query])).values(),
-  ];
+  return rows
+    .filter(row => !row.isEpisodeRating)
+    .flatMap(row => row.lookups.map(({ query }) => query));
 }
 
-function resolveLookup(
-  { query, isSeriesOnly, isGuess }: TitleLookup,
-  matches: ReadonlyMap<string, TitleMatch>,
+/**
+ * Applies the viewing date, which stays on the phone, to the server's `match`.
+ * A stated year outranks it, because a premiere can precede the catalogue's year.
+ */
+export function resolveLookup(
+  { query, isGuess, platformId }: TitleLookup,
+  match: TitleMatch,
+  watchedOn: string | null,
 ): Resolution {
-  const queryKey = getQueryKey(query);
-  const match = matches.get(queryKey)!;
-  const candidates = isSeriesOnly
-    ? match.candidates.filter(isEpisodic)
-    : match.candidates;
-  const isCertain = match.isConfident && !isGuess && candidates.length === 1;
-  return {
-    key: isSeriesOnly ? `series/${queryKey}` : queryKey,
-    query,
-    candidates,
-    matchedTitle: isCertain ? candidates[0]! : null,
-  };
+  const latestYear =
+    watchedOn && !query.year && !query.imdbId
+      ? parseInt(watchedOn, 10)
+      : Infinity;
+  const candidates = match.candidates.filter(
+    title =>
+      title.year <= latestYear &&
+      (query.kind !== 'series' || query.imdbId || isEpisodic(title)),
+  );
+  const isOffered = candidates.some(
+    title =>
+      normalizeText(title.name) === normalizeText(query.name) &&
+      isEpisodic(title) === (query.kind === 'series') &&
+      title.availability.some(offer => offer.platformId === platformId),
+  );
+  const isCertain =
+    (match.isConfident || isOffered) && !isGuess && candidates.length === 1;
+  return { query, candidates, matchedTitle: isCertain ? candidates[0]! : null };
 }
 
 function resolveRow(
-  { lookups }: HistoryRow,
+  { lookups, watchedOn, isEpisodeRating }: HistoryRow,
   matches: ReadonlyMap<string, TitleMatch>,
 ): Resolution {
-  const resolutions = lookups.map(lookup => resolveLookup(lookup, matches));
-  return (
-    resolutions.find(({ candidates }) => candidates.length > 0) ??
-    // The episodes of a series that was not found are listed once, under the series.
-    resolutions[lookups.findLastIndex(({ isGuess }) => !isGuess)]!
+  // The episodes of a series that was not found stay together. A guess keeps the row's own name.
+  const { query } = lookups.findLast(({ isGuess }) => !isGuess) ?? lookups[0]!;
+  if (isEpisodeRating) {
+    return { query, candidates: [], matchedTitle: null };
+  }
+  const resolutions = lookups.map(lookup =>
+    resolveLookup(lookup, matches.get(getQueryKey(lookup.query))!, watchedOn),
   );
+  const candidates = resolutions
+    .filter(
+      resolution =>
+        query.kind !== 'series' || resolution.query.kind === 'series',
+    )
+    .flatMap(resolution => resolution.candidates);
+  return (
+    resolutions.find(({ matchedTitle }) => matchedTitle) ?? {
+      query,
+      candidates: [
+        ...new Map(candidates.map(title => [title.id, title])).values(),
+      ],
+      matchedTitle: null,
+    }
+  );
+}
+
+/** Rows of different dates can disagree about a title, which makes it a question. */
+function combineResolutions(resolutions: Resolution[]): Resolution {
+  const [first] = resolutions as [Resolution];
+  const isUnanimous = resolutions.every(
+    ({ matchedTitle }) => matchedTitle?.id === first.matchedTitle?.id,
+  );
+  const { candidates } = resolutions.reduce((widest, resolution) =>
+    resolution.candidates.length > widest.candidates.length
+      ? resolution
+      : widest,
+  );
+  return {
+    query: first.query,
+    candidates,
+    matchedTitle: isUnanimous ? first.matchedTitle : null,
+  };
+}
+
+/** A service lists a title under one year, so a second year for the same match is a namesake. */
+function unmatchNamesakes(groups: RowGroup[]): RowGroup[] {
+  const groupsByTitleId = groupBy(
+    groups.filter(({ query, matchedTitle }) => matchedTitle && query.year),
+    ({ matchedTitle }) => matchedTitle!.id,
+  );
+  return groups.map(group => {
+    const { query, matchedTitle } = group;
+    const isNamesake =
+      matchedTitle &&
+      query.year !== matchedTitle.year &&
+      !(query.imdbId && query.imdbId === matchedTitle.imdbId) &&
+      groupsByTitleId.get(matchedTitle.id)?.some(other => other !== group);
+    return isNamesake && query.year ? { ...group, matchedTitle: null } : group;
+  });
 }
 
 /** `matches` holds the match of every query of `rows`, by `getQueryKey`. */
@@ -67,13 +132,15 @@ export function groupRows(
   rows: readonly HistoryRow[],
   matches: ReadonlyMap<string, TitleMatch>,
 ): RowGroup[] {
-  const groups = new Map<string, RowGroup>();
-  for (const row of rows) {
-    const resolution = resolveRow(row, matches);
-    const group = groups.get(resolution.key) ?? { ...resolution, rows: [] };
-    group.matchedTitle ??= resolution.matchedTitle;
-    group.rows.push(row);
-    groups.set(group.key, group);
-  }
-  return [...groups.values()];
+  const resolvedRows = groupBy(
+    rows.map(row => ({ row, ...resolveRow(row, matches) })),
+    ({ query }) => getQueryKey(query),
+  );
+  return unmatchNamesakes(
+    [...resolvedRows].map(([key, resolutions]) => ({
+      key,
+      ...combineResolutions(resolutions),
+      rows: resolutions.map(({ row }) => row),
+    })),
+  );
 }

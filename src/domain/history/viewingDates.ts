@@ -1,4 +1,9 @@
-import { addDays, isCalendarDate } from '../../utils/calendarDate';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
+import {
+  addDays,
+  isCalendarDate,
+  toCalendarDate,
+} from '../../utils/calendarDate';
 
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
@@ -13,6 +18,7 @@ const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 );
 const FIRST_TWO_DIGIT_YEAR = 1970;
 const TIME_PATTERN = /[T\s,]+\d{1,2}:\d{2}.*$/;
+const CLOCK_PATTERN = /(\d{1,2}):(\d{2})(?::[\d.]+)?\s*([ap]m)?/i;
 /** A spreadsheet cell that lost its date format holds a count of days. */
 const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const SERIAL_EPOCH = '1899-12-30';
@@ -63,6 +69,27 @@ export function parseViewingDate(
 ): string | null {
   const date = parseDate(text, order);
   return date !== null && date <= latestDate ? date : null;
+}
+
+/** Returns the milliseconds since midnight, or `null` if `text` has no time. */
+function parseTimeOfDay(text: string): number | null {
+  const dayFraction = SERIAL_PATTERN.exec(text)?.[1];
+  if (dayFraction) {
+    return Number(dayFraction.replace(',', '.')) * DAY_MS;
+  }
+  const [, hours, minutes, period] = CLOCK_PATTERN.exec(text) ?? [];
+  const hour = period
+    ? (Number(hours) % 12) + (period.toLowerCase() === 'pm' ? 12 : 0)
+    : Number(hours);
+  return hours ? hour * HOUR_MS + Number(minutes) * MINUTE_MS : null;
+}
+
+/** Returns the phone's calendar date at the UTC time in `text`, whose date is `utcDate`. */
+export function toLocalDate(utcDate: string, text: string): string {
+  const timeOfDay = parseTimeOfDay(text);
+  return timeOfDay === null
+    ? utcDate
+    : toCalendarDate(new Date(Date.parse(utcDate) + timeOfDay));
 }
 
 /** Returns the order that reads the most of `texts`, or a date on which the best two disagree. */

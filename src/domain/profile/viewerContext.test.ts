@@ -1,11 +1,17 @@
-import { buildAccess, buildWatchedEntry } from '../../../test/builders';
+import { buildAccess } from '../../../test/builders';
+import {
+  buildTestLibrary,
+  buildWatchedChange,
+} from '../../../test/libraryChanges';
 import { addDays } from '../../utils/calendarDate';
-import { EMPTY_LIBRARY } from '../library';
+import { EMPTY_LIBRARY } from '../library/library';
 import { buildRecommendationRequest, getSeason } from './viewerContext';
 
 function buildContext(entries) {
-  const watched = new Map(
-    entries.map((fields, index) => [`t${index}`, buildWatchedEntry(fields)]),
+  const { watched } = buildTestLibrary(
+    entries.map((fields, index) =>
+      buildWatchedChange({ id: `t${index}` }, fields),
+    ),
   );
   return buildRecommendationRequest(buildAccess(), {
     ...EMPTY_LIBRARY,

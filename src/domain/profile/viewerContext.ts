@@ -3,9 +3,10 @@ import type {
   ViewerAccess,
   ViewerContext,
 } from '../../types/catalogue';
-import type { Library, Profile } from '../../types/records';
+import type { Library } from '../../types/library';
+import type { Profile } from '../../types/records';
 import { getWeekday, parseCalendarDate } from '../../utils/calendarDate';
-import { compareWatchedEntries } from '../library';
+import { compareByWatchedDate } from '../library/viewings';
 
 const MIN_LIKED_STARS = 4;
 export const MAX_EXCLUDED_TITLE_IDS = 10_000;
@@ -43,7 +44,7 @@ export function buildRecommendationRequest(
   library: Library,
 ): RecommendationRequest {
   const journal = [...library.watched].sort(([, first], [, second]) =>
-    compareWatchedEntries(first, second),
+    compareByWatchedDate(first, second),
   );
   const likes = journal.filter(
     ([, entry]) => (entry.stars ?? 0) >= MIN_LIKED_STARS,
@@ -60,8 +61,9 @@ export function buildRecommendationRequest(
       weekday: getWeekday(access.date),
       season: getSeason(access.date, access.region),
     },
-    excludedTitleIds: [...library.dismissed.keys()].slice(
-      -MAX_EXCLUDED_TITLE_IDS,
-    ),
+    excludedTitleIds: [
+      ...library.progress.keys(),
+      ...library.dismissed.keys(),
+    ].slice(-MAX_EXCLUDED_TITLE_IDS),
   };
 }

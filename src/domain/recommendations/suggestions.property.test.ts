@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  buildOffer,
-  buildTitle,
-  buildWatchedEntry,
-  TEST_TODAY,
-} from '../../../test/builders';
+import { buildOffer, buildTitle, TEST_TODAY } from '../../../test/builders';
 import {
   createMovieNight,
   findUndoIndex,
@@ -50,9 +45,10 @@ const catalogueArbitrary = fc.tuple(
 );
 const listArbitrary = fc
   .subarray(TITLE_IDS, { maxLength: 6 })
-  .map(titleIds => new Map(titleIds.map(id => [id, buildWatchedEntry()])));
+  .map(titleIds => new Map(titleIds.map(id => [id, {}])));
 const viewerArbitrary = fc.record({
   watched: listArbitrary,
+  progress: listArbitrary,
   dismissed: listArbitrary,
   access: fc.record({
     region: regionArbitrary,

@@ -1,14 +1,16 @@
+import { buildAccess, buildTitle } from '../../../test/builders';
 import {
-  buildAccess,
-  buildTitle,
-  buildWatchedEntry,
-} from '../../../test/builders';
+  buildProgressChange,
+  buildTestLibrary,
+  buildWatchedChange,
+} from '../../../test/libraryChanges';
 import { verifyTitle } from './verification';
 
 const title = buildTitle();
 const criteria = {
   access: buildAccess(),
   watched: new Map(),
+  progress: new Map(),
   dismissed: new Map(),
 };
 
@@ -19,8 +21,9 @@ test('accepts an unwatched title on the viewer’s platform', () => {
 test.each([
   [
     'in the journal with no date',
-    { watched: new Map([[title.id, buildWatchedEntry()]]) },
+    buildTestLibrary([buildWatchedChange(title)]),
   ],
+  ['in progress', buildTestLibrary([buildProgressChange(title)])],
   [
     'marked not interested',
     { dismissed: new Map([[title.id, { addedAt: 1 }]]) },

@@ -1,11 +1,12 @@
 import type { Suggestion, Title, ViewerAccess } from '../../types/catalogue';
-import type { Library } from '../../types/records';
+import type { Library } from '../../types/library';
 import { formatRating } from '../../utils/formatTitle';
 import { hasPlayableOffer } from '../catalogue/offers';
 
 export interface VerificationCriteria {
   access: ViewerAccess;
   watched: Library['watched'];
+  progress: Library['progress'];
   dismissed: Library['dismissed'];
   /** The titles skipped in the current conversation. */
   skippedTitleIds?: readonly string[];
@@ -18,6 +19,7 @@ export function verifyTitle(
 ): boolean {
   return (
     !criteria.watched.has(title.id) &&
+    !criteria.progress.has(title.id) &&
     !criteria.dismissed.has(title.id) &&
     !criteria.skippedTitleIds?.includes(title.id) &&
     hasPlayableOffer(title, criteria.access)

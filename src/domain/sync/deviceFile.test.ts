@@ -1,4 +1,4 @@
-import { buildWatchedEntry } from '../../../test/builders';
+import { buildWatchedChange } from '../../../test/libraryChanges';
 import {
   isDeviceFileName,
   MAX_FILE_LENGTH,
@@ -7,7 +7,10 @@ import {
 } from './deviceFile';
 
 const VERSION = { updatedAt: 5, deviceId: 'a' };
-const ENTRY = buildWatchedEntry({ watchedOn: '2026-07-20', note: '"🍿"\n' });
+const VIEWING = buildWatchedChange(
+  { id: 'alien' },
+  { watchedOn: '2026-07-20', note: '"🍿"\n' },
+);
 const FILE = {
   appliedMarkerIds: ['marker'],
   profile: {
@@ -19,8 +22,8 @@ const FILE = {
     ...VERSION,
   },
   records: [
-    { list: 'watched', titleId: 'alien', value: ENTRY, ...VERSION },
-    { list: 'watchlist', titleId: 'alien', value: null, ...VERSION },
+    { ...VIEWING, ...VERSION },
+    { type: 'watchlist', id: 'alien', value: null, ...VERSION },
   ],
 };
 const CONTENT = serializeDeviceFile(FILE);
@@ -49,14 +52,14 @@ describe('the device file', () => {
     ['is null', 'null'],
     ['has no version', '{"records":[]}'],
     ['has an impossible date', CONTENT.replace('2026-07-20', '2026-02-31')],
-    ['has an unknown list', CONTENT.replace('watchlist', 'wishlist')],
+    ['has an unknown type', CONTENT.replace('watchlist', 'wishlist')],
     ['is over the size limit', CONTENT.padEnd(MAX_FILE_LENGTH + 1)],
   ])('is damaged when it %s', (_, content) => {
     expect(parseDeviceFile(content).status).toBe('damaged');
   });
 
   test('is of a newer format whatever else it holds', () => {
-    expect(parseDeviceFile('{"formatVersion":2,"records":7}').status).toBe(
+    expect(parseDeviceFile('{"formatVersion":3,"records":7}').status).toBe(
       'newer-format',
     );
   });

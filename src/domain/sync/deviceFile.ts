@@ -1,17 +1,23 @@
 import * as v from 'valibot';
 
 import {
-  libraryChangeSchema,
+  libraryRecordSchema,
   profileRecordSchema,
   recordVersionSchema,
+  titleIdSchema,
   type LibraryRecord,
 } from '../../types/records';
-import { getRecordKey } from '../library';
+import {
+  convertFormatOneRecord,
+  formatOneValueSchemas,
+  type FormatOneList,
+} from '../library/formatOneRecords';
+import { getRecordKey } from '../library/records';
 import type { SyncedData } from './merge';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** About 150,000 records. */
-export const MAX_FILE_LENGTH = 32_000_000;
+export const MAX_FILE_LENGTH = 64_000_000;
 
 const FILE_NAME_PREFIX = 'device-';
 const FILE_NAME_PATTERN = /^device-[\w-]+\.json$/;
@@ -34,11 +40,35 @@ const envelopeSchema = v.pipe(
   }),
 );
 
-const deviceFileSchema = v.object({
-  appliedMarkerIds: v.array(v.string()),
-  profile: v.nullable(profileRecordSchema),
-  records: v.array(v.intersect([libraryChangeSchema, recordVersionSchema])),
-});
+function createFormatOneSchema<List extends FormatOneList>(list: List) {
+  return v.object({
+    list: v.literal(list),
+    titleId: titleIdSchema,
+    value: v.nullable(formatOneValueSchemas[list]),
+    ...recordVersionSchema.entries,
+  });
+}
+
+const formatOneRecordSchema = v.pipe(
+  v.variant('list', [
+    createFormatOneSchema('watched'),
+    createFormatOneSchema('watchlist'),
+    createFormatOneSchema('dismissed'),
+  ]),
+  v.transform(({ list, titleId, value, ...version }) =>
+    convertFormatOneRecord(list, { titleId }, value, version),
+  ),
+);
+
+function createFileSchema(formatVersion: number) {
+  return v.object({
+    appliedMarkerIds: v.array(v.string()),
+    profile: v.nullable(profileRecordSchema),
+    records: v.array(
+      formatVersion === 1 ? formatOneRecordSchema : libraryRecordSchema,
+    ),
+  });
+}
 
 export function getDeviceFileName(deviceId: string): string {
   return `${FILE_NAME_PREFIX}${deviceId}.json`;
@@ -66,15 +96,7 @@ export function serializeDeviceFile(file: DeviceFile): string {
     formatVersion: FORMAT_VERSION,
     appliedMarkerIds: [...file.appliedMarkerIds].sort(),
     profile: file.profile,
-    records: sortRecords(file.records).map(
-      ({ list, titleId, value, updatedAt, deviceId }) => ({
-        list,
-        titleId,
-        value,
-        updatedAt,
-        deviceId,
-      }),
-    ),
+    records: sortRecords(file.records),
   });
 }
 
@@ -83,10 +105,11 @@ export function parseDeviceFile(content: string): ParsedDeviceFile {
   if (!envelope.success) {
     return { status: 'damaged' };
   }
-  if (envelope.output.formatVersion > FORMAT_VERSION) {
+  const { formatVersion } = envelope.output;
+  if (formatVersion > FORMAT_VERSION) {
     return { status: 'newer-format' };
   }
-  const file = v.safeParse(deviceFileSchema, envelope.output, {
+  const file = v.safeParse(createFileSchema(formatVersion), envelope.output, {
     abortEarly: true,
   });
   return file.success

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
-import { getRecordKey } from '../library';
+import { buildDismissedChange } from '../../../test/libraryChanges';
+import { getRecordKey } from '../library/records';
 import { mergeProfiles, mergeRecords } from './merge';
 
-function buildRecord(fields) {
+function buildRecord(fields?) {
   return {
-    list: 'dismissed',
-    titleId: 'alien',
-    value: { addedAt: 1 },
+    ...buildDismissedChange({ id: 'alien' }),
     updatedAt: 1,
     deviceId: 'a',
     ...fields,
@@ -21,7 +20,7 @@ function indexByKey(records) {
 const replicaArbitrary = fc.array(
   fc
     .record({
-      titleId: fc.constantFrom('alien', 'dune'),
+      id: fc.constantFrom('alien', 'dune'),
       updatedAt: fc.nat(3),
       deviceId: fc.constantFrom('a', 'b', 'c'),
     })
@@ -35,6 +34,14 @@ describe('mergeRecords', () => {
     expect(mergeRecords([[tombstone], [buildRecord()]])).toEqual([tombstone]);
   });
 
+  test('keeps an edit over any import', () => {
+    const imported = buildRecord({ updatedAt: 9, isImported: true });
+
+    expect(mergeRecords([[imported], [buildRecord()]])).toEqual([
+      buildRecord(),
+    ]);
+  });
+
   test('breaks a tie in favour of the greater device id', () => {
     const expected = buildRecord({ deviceId: 'b' });
 
@@ -42,7 +49,7 @@ describe('mergeRecords', () => {
   });
 
   test('keeps one title’s records in different lists apart', () => {
-    const records = [buildRecord(), buildRecord({ list: 'watchlist' })];
+    const records = [buildRecord(), buildRecord({ type: 'watchlist' })];
 
     expect(mergeRecords([records])).toEqual(records);
   });

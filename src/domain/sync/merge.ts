@@ -1,9 +1,6 @@
-import type {
-  LibraryRecord,
-  ProfileRecord,
-  RecordVersion,
-} from '../../types/records';
-import { getRecordKey } from '../library';
+import type { LibraryRecord, ProfileRecord } from '../../types/records';
+import { getRecordKey, mergeRecord } from '../library/records';
+import { compareVersions } from '../library/recordVersion';
 
 /** Everything that syncs. `records` includes tombstones. */
 export interface SyncedData {
@@ -11,27 +8,18 @@ export interface SyncedData {
   records: readonly LibraryRecord[];
 }
 
-function isNewer(candidate: RecordVersion, current: RecordVersion): boolean {
-  return candidate.updatedAt === current.updatedAt
-    ? candidate.deviceId > current.deviceId
-    : candidate.updatedAt > current.updatedAt;
-}
-
-/** Keeps the last write of each record: by `updatedAt`, then by `deviceId`. */
+/** A record of the first replica keeps its identity unless another replica adds to it. */
 export function mergeRecords(
   replicas: readonly (readonly LibraryRecord[])[],
 ): LibraryRecord[] {
-  const latestRecords = new Map<string, LibraryRecord>();
+  const mergedRecords = new Map<string, LibraryRecord>();
   for (const records of replicas) {
     for (const record of records) {
       const key = getRecordKey(record);
-      const current = latestRecords.get(key);
-      if (!current || isNewer(record, current)) {
-        latestRecords.set(key, record);
-      }
+      mergedRecords.set(key, mergeRecord(mergedRecords.get(key), record));
     }
   }
-  return [...latestRecords.values()];
+  return [...mergedRecords.values()];
 }
 
 /** A later `createdAt` is another device's onboarding, which must not win. */
@@ -40,7 +28,7 @@ function isPreferredProfile(
   current: ProfileRecord,
 ): boolean {
   return candidate.createdAt === current.createdAt
-    ? isNewer(candidate, current)
+    ? compareVersions(candidate, current) > 0
     : candidate.createdAt < current.createdAt;
 }
 

@@ -1,6 +1,6 @@
 import type { LibraryRecord, ProfileRecord } from '../../types/records';
 import type { DeviceFile, ParsedDeviceFile } from './deviceFile';
-import { getEraseCutoff, type EraseMarker } from './eraseMarker';
+import { getEraseCutoff, isErasedAfter, type EraseMarker } from './eraseMarker';
 import { mergeProfiles, mergeRecords, type SyncedData } from './merge';
 
 export type CloudFile = ParsedDeviceFile & { name: string; content: string };
@@ -24,36 +24,51 @@ export interface SyncPlan {
   canUpload: boolean;
 }
 
+/** What a device remembers of the cloud that it is connected to. */
+export interface CloudMembership {
+  /** Null before the first sync, which adopts every marker that it sees. */
+  appliedMarkerIds: readonly string[] | null;
+  connectedAt: number;
+}
+
 /** Returns the content of `file` unless it is unreadable or predates an erase. */
 function getCurrentFile(
   file: CloudFile | undefined,
-  markers: readonly EraseMarker[],
+  markerIds: readonly string[],
 ): DeviceFile | null {
   if (file?.status !== 'valid') {
     return null;
   }
   const { appliedMarkerIds } = file.file;
-  return markers.every(marker => appliedMarkerIds.includes(marker.id))
+  return markerIds.every(id => appliedMarkerIds.includes(id))
     ? file.file
     : null;
 }
 
-/** `appliedMarkerIds` is null on a first sync, which adopts markers without erasing. */
 export function planSync(
   { markers, files }: CloudSnapshot,
   ownFileName: string,
-  appliedMarkerIds: readonly string[] | null,
+  { appliedMarkerIds, connectedAt }: CloudMembership,
 ): SyncPlan {
+  // A listing can omit a marker that this device, or on a first sync another, has applied.
+  const knownMarkerIds =
+    appliedMarkerIds ??
+    files.flatMap(file => getCurrentFile(file, [])?.appliedMarkerIds ?? []);
+  const markerIds = [
+    ...new Set([...knownMarkerIds, ...markers.map(({ id }) => id)]),
+  ];
   const currentFiles = files.flatMap(
-    file => getCurrentFile(file, markers) ?? [],
+    file => getCurrentFile(file, markerIds) ?? [],
   );
   const cloud = {
     profile: mergeProfiles(currentFiles.map(file => file.profile)),
     records: mergeRecords(currentFiles.map(file => file.records)),
   };
-  const newMarkers = appliedMarkerIds
-    ? markers.filter(marker => !appliedMarkerIds.includes(marker.id))
-    : [];
+  const newMarkers = markers.filter(
+    marker =>
+      appliedMarkerIds?.includes(marker.id) === false &&
+      isErasedAfter(marker, connectedAt, ownFileName),
+  );
   const ownFile = files.find(file => file.name === ownFileName);
   const damagedFileNames = files
     .filter(file => file.status === 'damaged' && file !== ownFile)
@@ -62,10 +77,8 @@ export function planSync(
   return {
     cloud,
     eraseCutoff: getEraseCutoff(newMarkers),
-    appliedMarkerIds: [
-      ...new Set([...(appliedMarkerIds ?? []), ...markers.map(({ id }) => id)]),
-    ],
-    isJoining: !getCurrentFile(ownFile, markers)?.profile,
+    appliedMarkerIds: markerIds,
+    isJoining: !getCurrentFile(ownFile, markerIds)?.profile,
     damagedFileNames,
     // If the only profile is in a damaged file, ours would later overwrite it.
     canUpload: cloud.profile !== null || damagedFileNames.length === 0,

@@ -1,4 +1,5 @@
 import { buildAccess, buildOffer, buildTitle } from '../../../test/builders';
+import { EMPTY_LIBRARY } from '../library/library';
 import {
   appendRecentPick,
   createTonightSession,
@@ -9,7 +10,7 @@ import {
 } from './tonight';
 
 const access = buildAccess();
-const criteria = { access, watched: new Map(), dismissed: new Map() };
+const criteria = { access, ...EMPTY_LIBRARY };
 
 const JAWS_LISTED = { watchlist: new Map([['jaws', {}]]), watched: new Map() };
 

@@ -4,7 +4,7 @@ import type {
   Title,
   ViewerAccess,
 } from '../../types/catalogue';
-import type { Library } from '../../types/records';
+import type { Library } from '../../types/library';
 import { countDaysBetween } from '../../utils/calendarDate';
 import {
   formatLeavingDate,

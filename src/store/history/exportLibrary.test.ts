@@ -1,10 +1,17 @@
 import Papa from 'papaparse';
 
-import { buildTitle, buildWatchedEntry } from '../../../test/builders';
 import {
   createTestSession,
   loadViewerSession,
 } from '../../../test/createTestSession';
+import { buildZip, LETTERBOXD_FILES } from '../../../test/history/historyFiles';
+import { importFile } from '../../../test/history/importFile';
+import {
+  buildDismissedChange,
+  buildProgressChange,
+  buildWatchedChange,
+  buildWatchlistChange,
+} from '../../../test/libraryChanges';
 import {
   appendMessage,
   insertConversation,
@@ -25,24 +32,22 @@ async function createViewer() {
   const testSession = await createTestSession({
     profile: { firstName: 'Zoë', bundleRoute: true },
     library: [
-      {
-        list: 'watched',
-        titleId: 'alien',
-        value: {
-          addedAt: 5,
+      buildWatchedChange(
+        { id: 'alien' },
+        {
           watchedOn: '2020-07-20',
-          stars: 4,
+          stars: 4.5,
           note: '=🎬\n"',
+          platformId: 'netflix',
         },
-      },
-      {
-        list: 'watchlist',
-        titleId: 'alien',
-        value: { addedAt: 6, alertOn: true },
-      },
-      { list: 'dismissed', titleId: 'cats', value: { addedAt: 7 } },
+      ),
+      buildWatchedChange({ id: 'alien' }, { id: 'rewatch' }),
+      buildWatchlistChange({ id: 'alien' }, 6, true),
+      buildProgressChange({ id: 'dark' }),
+      buildDismissedChange({ id: 'cats' }),
     ],
   });
+  await importFile(testSession.session, buildZip(LETTERBOXD_FILES));
   const { database, settings, services } = testSession.session;
   const [city] = await services.cities.loadCities();
   await settings.setValue(citySetting, city!);
@@ -83,7 +88,12 @@ async function readViewerData(session: ViewerSession) {
     getProfile(session);
   return {
     profile: { firstName, region, platformIds, bundleRoute, createdAt },
-    library: session.library.state.getState(),
+    library: JSON.stringify(session.library.state.getState(), (key, value) => {
+      if (value instanceof Map) {
+        return [...value];
+      }
+      return key === 'deviceId' ? undefined : value;
+    }),
     digestSettings: session.settings.getValue(digestSetting),
     conversation: await selectConversation(session.database, 'chat'),
     digests: await selectDigests(session.database),
@@ -92,10 +102,7 @@ async function readViewerData(session: ViewerSession) {
 
 async function exportCsvRow(name: string, note: string) {
   const { session, services } = await createTestSession({
-    titles: [buildTitle({ id: 'film', name })],
-    library: [
-      { list: 'watched', titleId: 'film', value: buildWatchedEntry({ note }) },
-    ],
+    library: [buildWatchedChange({ id: 'film', name }, { note })],
   });
   await exportCsv(session);
   const { text } = services.documents.sharedDocuments[0]!;
@@ -124,19 +131,18 @@ describe('a backup', () => {
     expect(text).not.toContain(session.deviceId);
   });
 
-  test('keeps an entry that is already on the phone', async () => {
-    const { text } = await createViewer();
-    const value = buildWatchedEntry({ stars: 1 });
-    const { session } = await createTestSession({
-      library: [{ list: 'watched', titleId: 'alien', value }],
-    });
+  test('keeps an edit that was made since', async () => {
+    const { session, text } = await createViewer();
+    await session.library.applyChanges([
+      buildWatchedChange({ id: 'alien' }, { note: 'Newer' }),
+    ]);
 
     await restoreBackup(session, parseBackup(text), {
       includesPreferences: false,
     });
 
-    expect(session.library.state.getState().watched.get('alien')).toEqual(
-      value,
+    expect(session.library.state.getState().watched.get('alien')?.note).toBe(
+      'Newer',
     );
   });
 

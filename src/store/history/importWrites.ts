@@ -4,98 +4,116 @@ import {
 } from '../../database/conversations';
 import type { SqlExecutor } from '../../database/database';
 import { deleteDigests } from '../../database/digests';
-import { selectImportLog, upsertImportLog } from '../../database/importLog';
 import {
-  listUndoChanges,
-  type ImportLog,
-  type LastImport,
-} from '../../domain/history/importLog';
+  deleteLastImport,
+  selectLastImport,
+  upsertLastImport,
+} from '../../database/importLog';
 import {
-  updateBaseline,
+  buildImportPlan,
   type ImportPlan,
+  type ImportPlanInput,
 } from '../../domain/history/importPlan';
-import type { HistorySource } from '../../types/history';
-import type { LibraryChange } from '../../types/records';
+import {
+  buildUndoChanges,
+  countTitles,
+  listWrites,
+  revertRecords,
+  type LastImport,
+} from '../../domain/history/lastImport';
+import type { LibraryRecord } from '../../types/records';
 import { getProfile, getToday } from '../profile/viewer';
 import { invalidateSource } from '../session/queryClient';
 import type { ViewerSession } from '../session/viewerSession';
+import { findActiveCloudId } from '../sync/syncSettings';
 import { hasPreferences, savePreferences } from './preferences';
 
-/**
- * Applies `changes`, then stores the log that `writeTables` returns in one
- * transaction with its other writes. If that fails, `changes` are undone.
- */
-export async function commitChanges(
-  session: ViewerSession,
-  changes: readonly LibraryChange[],
-  writeTables: (
-    transaction: SqlExecutor,
-    undoChanges: LibraryChange[],
-  ) => Promise<ImportLog>,
-): Promise<void> {
-  const { database, library, queryClient } = session;
-  const undoChanges = await library.applyChanges(changes);
-  try {
-    await database.runTransaction(async transaction =>
-      upsertImportLog(transaction, await writeTables(transaction, undoChanges)),
-    );
-  } catch (error) {
-    await library.applyChanges(undoChanges);
-    throw error;
-  }
-  await invalidateSource(queryClient, 'importLog');
-}
+/** What the review has established about a file. */
+export type ReviewedImport = Pick<
+  ImportPlanInput,
+  'history' | 'groups' | 'choices'
+>;
 
-export async function reloadRestoredTables(
+export function planImport(
   session: ViewerSession,
-): Promise<void> {
-  await invalidateSource(session.queryClient, 'conversations');
-  await invalidateSource(session.queryClient, 'digests');
-}
-
-/** A plan without changes keeps the earlier import's undo. */
-export async function applyImportPlan(
-  session: ViewerSession,
-  source: HistorySource,
-  plan: ImportPlan,
-): Promise<void> {
-  const { matched, changes } = plan;
-  await commitChanges(session, changes, async (transaction, undoChanges) => {
-    const log = await selectImportLog(transaction);
-    const lastImport: LastImport = {
-      source,
-      importedOn: getToday(session),
-      changes,
-      undoChanges,
-      previousBaseline: log.baseline,
-    };
-    return {
-      baseline: updateBaseline(log.baseline, plan),
-      lastImport: changes.length > 0 ? lastImport : log.lastImport,
-    };
+  review: ReviewedImport,
+): ImportPlan {
+  return buildImportPlan({
+    ...review,
+    library: session.library.state.getState(),
+    records: session.library.getRecords(),
+    timestamp: session.services.clock.getNow().getTime(),
   });
+}
+
+/** Call it while `updated` is being stored, when the library still has the previous records. */
+export function buildLastImport(
+  session: ViewerSession,
+  source: LastImport['source'],
+  updated: readonly LibraryRecord[],
+): LastImport {
+  return {
+    source,
+    importedOn: getToday(session),
+    titleCount: countTitles(updated),
+    cloudId: findActiveCloudId(session.settings),
+    writes: listWrites(updated, session.library.getRecords()),
+  };
+}
+
+/** An undo after connecting would delete other devices' copies, so a change of cloud ends it. */
+export async function loadUndoableImport(
+  session: ViewerSession,
+): Promise<LastImport | null> {
+  const lastImport = await selectLastImport(session.database);
+  return lastImport?.cloudId === findActiveCloudId(session.settings)
+    ? lastImport
+    : null;
+}
+
+export async function reloadImportedTables({
+  queryClient,
+}: ViewerSession): Promise<void> {
+  await invalidateSource(queryClient, 'importLog');
+  await invalidateSource(queryClient, 'conversations');
+  await invalidateSource(queryClient, 'digests');
+}
+
+/** Resolves to the number of titles that changed. Without a change, the earlier import keeps its undo. */
+export async function applyImport(
+  session: ViewerSession,
+  review: ReviewedImport,
+): Promise<number> {
+  const { groups, changes } = planImport(session, review);
+  await session.library.applyChanges(changes, async (transaction, updated) => {
+    if (updated.length > 0) {
+      await upsertLastImport(
+        transaction,
+        buildLastImport(session, review.history.source, updated),
+      );
+    }
+  });
+  await invalidateSource(session.queryClient, 'importLog');
   // This is the largest write, and only a cache: if it fails, the lists fetch their titles.
-  const titles = matched.map(({ title }) => title);
   session.titleRepository
-    .saveTitles(titles, getProfile(session).region)
+    .saveTitles(
+      groups.flatMap(({ title }) => title ?? []),
+      getProfile(session).region,
+    )
     .catch(error => session.services.logger.logError('saveTitles', error));
+  return countTitles(groups.flatMap(({ visibleChanges }) => visibleChanges));
 }
 
 /** Keeps the entries, chats and preferences that the viewer has changed since. */
 export async function undoLastImport(session: ViewerSession): Promise<void> {
-  const { lastImport } = await selectImportLog(session.database);
+  const lastImport = await loadUndoableImport(session);
   if (!lastImport) {
     return;
   }
-  const { previousBaseline, restored } = lastImport;
-  if (
-    restored?.preferences &&
-    hasPreferences(session, restored.preferences.next)
-  ) {
-    await savePreferences(session, restored.preferences.previous);
-  }
-  const changes = listUndoChanges(lastImport, session.library.state.getState());
-  await commitChanges(session, changes, async transaction => {
+  const { library } = session;
+  const { restored, cloudId } = lastImport;
+
+  async function deleteRestoredRows(transaction: SqlExecutor): Promise<void> {
     for (const { id, messageCount } of restored?.conversations ?? []) {
       const conversation = await selectConversation(transaction, id);
       if (conversation?.messages.length === messageCount) {
@@ -103,14 +121,23 @@ export async function undoLastImport(session: ViewerSession): Promise<void> {
       }
     }
     await deleteDigests(transaction, restored?.digestDates ?? []);
-    return { baseline: previousBaseline, lastImport: null };
-  });
-  await reloadRestoredTables(session);
-}
+    await deleteLastImport(transaction);
+  }
 
-export function clearUnmatchedRows(session: ViewerSession): Promise<void> {
-  return commitChanges(session, [], async transaction => {
-    const log = await selectImportLog(transaction);
-    return { ...log, baseline: { ...log.baseline, unmatchedQueries: {} } };
-  });
+  if (
+    restored?.preferences &&
+    hasPreferences(session, restored.preferences.next)
+  ) {
+    await savePreferences(session, restored.preferences.previous);
+  }
+  await (cloudId === null
+    ? library.replaceRecords(
+        () => revertRecords(lastImport, library.getRecords()),
+        deleteRestoredRows,
+      )
+    : library.applyChanges(
+        () => buildUndoChanges(lastImport, library.getRecords()),
+        deleteRestoredRows,
+      ));
+  await reloadImportedTables(session);
 }

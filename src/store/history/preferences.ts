@@ -4,42 +4,60 @@ import {
   preferencesSchema,
   type Preferences,
 } from '../../domain/history/backup';
+import { profileSchema } from '../../types/records';
 import { digestSetting } from '../digest/digestSettings';
 import {
   journalSortSetting,
   watchlistSortSetting,
 } from '../library/librarySettings';
-import { getProfile, updateProfile } from '../profile/viewer';
+import { profileSetting } from '../profile/profileSettings';
+import { isOnboardingComplete, updateProfile } from '../profile/viewer';
 import type { ViewerSession } from '../session/viewerSession';
+import { findActiveCloudId } from '../sync/syncSettings';
 
-export function getPreferences(session: ViewerSession): Preferences {
-  const { settings } = session;
+const editableProfileSchema = v.omit(profileSchema, ['createdAt']);
+
+/** Call it only after onboarding, which creates the profile. */
+export function getPreferences({ settings }: ViewerSession): Preferences {
   return v.parse(preferencesSchema, {
-    profile: getProfile(session),
+    profile: settings.getValue(profileSetting),
     digest: settings.getValue(digestSetting),
     watchlistSort: settings.getValue(watchlistSortSetting),
     journalSort: settings.getValue(journalSortSetting),
   });
 }
 
-/** The schema gives both values the same key order. */
+/** The schemas fix the order of the keys. */
+function serializeValues(preferences: Preferences): string {
+  return JSON.stringify({
+    ...v.parse(preferencesSchema, preferences),
+    profile: v.parse(editableProfileSchema, preferences.profile),
+  });
+}
+
 export function hasPreferences(
   session: ViewerSession,
   preferences: Preferences,
 ): boolean {
   return (
-    JSON.stringify(getPreferences(session)) ===
-    JSON.stringify(v.parse(preferencesSchema, preferences))
+    serializeValues(getPreferences(session)) === serializeValues(preferences)
   );
 }
 
-/** The profile goes last, because saving it ends onboarding. */
+/**
+ * On a synced phone the profile is saved as an edit, which the next sync keeps.
+ * Otherwise it keeps its version, so that a cloud's newer profile wins on
+ * connecting. It goes last, because saving it ends onboarding.
+ */
 export async function savePreferences(
   session: ViewerSession,
   { profile, digest, watchlistSort, journalSort }: Preferences,
 ): Promise<void> {
-  await session.settings.setValue(digestSetting, digest);
-  await session.settings.setValue(watchlistSortSetting, watchlistSort);
-  await session.settings.setValue(journalSortSetting, journalSort);
-  await updateProfile(session, () => profile);
+  const { settings } = session;
+  await settings.setValue(digestSetting, digest);
+  await settings.setValue(watchlistSortSetting, watchlistSort);
+  await settings.setValue(journalSortSetting, journalSort);
+  await (findActiveCloudId(settings) && isOnboardingComplete(session)
+    ? updateProfile(session, () => v.parse(editableProfileSchema, profile))
+    : settings.setValue(profileSetting, profile));
 }

@@ -8,14 +8,17 @@ import {
   updateDigestDeliveries,
   upsertDigests,
 } from '../../database/digests';
-import { selectImportLog } from '../../database/importLog';
+import { upsertLastImport } from '../../database/importLog';
 import { getReferencedTitleIds } from '../../domain/assistant/conversationList';
-import { listRestoredChanges, type Backup } from '../../domain/history/backup';
-import { getProfile, getToday, isOnboardingComplete } from '../profile/viewer';
+import type { Backup } from '../../domain/history/backup';
+import { getRecordKey, mergeRecord } from '../../domain/library/records';
+import { mergeRecords } from '../../domain/sync/merge';
+import type { LibraryRecord } from '../../types/records';
+import { getProfile, isOnboardingComplete } from '../profile/viewer';
 import type { ViewerSession } from '../session/viewerSession';
 import {
-  commitChanges,
-  reloadRestoredTables,
+  buildLastImport,
+  reloadImportedTables,
   undoLastImport,
 } from './importWrites';
 import { getPreferences, savePreferences } from './preferences';
@@ -45,11 +48,10 @@ async function insertDigests(
   const stored = await selectDigests(transaction);
   const storedDates = new Set(stored.map(({ date }) => date));
   const absent = digests.filter(({ date }) => !storedDates.has(date));
-  for (const { date, picks, anniversary, story, requestKey } of absent) {
-    const entry = { date, picks, anniversary, story };
+  for (const { requestKey, delivery, ...entry } of absent) {
     await upsertDigests(transaction, [entry], requestKey);
+    await updateDigestDeliveries(transaction, [{ date: entry.date, delivery }]);
   }
-  await updateDigestDeliveries(transaction, absent);
   return absent.map(({ date }) => date);
 }
 
@@ -68,35 +70,39 @@ async function fetchReferencedTitles(
   );
 }
 
-/** Adds what the phone lacks. It needs no connection, because a title's id never changes. */
+/** Returns the records of `backup` that are newer than the phone's, tombstones included. */
+export function listRestoredRecords(
+  { library }: ViewerSession,
+  backup: Backup,
+): LibraryRecord[] {
+  return backup.records.filter(record => {
+    const current = library.getRecords().get(getRecordKey(record));
+    return mergeRecord(current, record) !== current;
+  });
+}
+
+/** Merges `backup` as a sync would, so that later edits and deletions win. It needs no connection. */
 export async function restoreBackup(
   session: ViewerSession,
   backup: Backup,
   { includesPreferences }: { includesPreferences: boolean },
 ): Promise<void> {
-  const changes = listRestoredChanges(backup, session.library.state.getState());
-  const isOnboarded = isOnboardingComplete(session);
-  await commitChanges(session, changes, async (transaction, undoChanges) => {
-    const { baseline } = await selectImportLog(transaction);
-    return {
-      baseline,
-      lastImport: {
-        source: 'backup',
-        importedOn: getToday(session),
-        changes,
-        undoChanges,
-        previousBaseline: baseline,
+  const preferences =
+    includesPreferences && isOnboardingComplete(session)
+      ? { previous: getPreferences(session), next: backup.preferences }
+      : null;
+  await session.library.replaceRecords(
+    records => mergeRecords([records, backup.records]),
+    async (transaction, updated) =>
+      upsertLastImport(transaction, {
+        ...buildLastImport(session, 'backup', updated),
         restored: {
           conversations: await insertConversations(transaction, backup),
           digestDates: await insertDigests(transaction, backup),
-          preferences:
-            includesPreferences && isOnboarded
-              ? { previous: getPreferences(session), next: backup.preferences }
-              : null,
+          preferences,
         },
-      },
-    };
-  });
+      }),
+  );
   try {
     if (includesPreferences) {
       await savePreferences(session, backup.preferences);
@@ -105,7 +111,7 @@ export async function restoreBackup(
     await undoLastImport(session);
     throw error;
   }
-  await reloadRestoredTables(session);
+  await reloadImportedTables(session);
   // Offline, the titles are fetched when a screen needs them.
   fetchReferencedTitles(session, backup).catch(error =>
     session.services.logger.logError('fetchReferencedTitles', error),

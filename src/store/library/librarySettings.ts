@@ -5,7 +5,7 @@ import {
   WATCHLIST_SORTS,
   type JournalSort,
   type WatchlistSort,
-} from '../../domain/libraryItems';
+} from '../../domain/library/libraryItems';
 import type { Setting } from '../session/settingsStore';
 
 export const watchlistSortSetting: Setting<WatchlistSort> = {
@@ -18,4 +18,10 @@ export const journalSortSetting: Setting<JournalSort> = {
   key: 'viewer.journalSort',
   schema: v.picklist(JOURNAL_SORTS),
   defaultValue: 'recent',
+};
+
+export const journalLayoutSetting: Setting<'rows' | 'wall'> = {
+  key: 'viewer.journalLayout',
+  schema: v.picklist(['rows', 'wall']),
+  defaultValue: 'rows',
 };

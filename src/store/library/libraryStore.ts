@@ -2,38 +2,45 @@ import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Database } from '../../database/database';
+import type { Database, SqlExecutor } from '../../database/database';
 import {
   purgeLibraryRecords,
   upsertLibraryRecords,
 } from '../../database/libraryRecords';
+import { buildLibrary } from '../../domain/library/library';
 import {
-  applyLibraryChanges,
-  EMPTY_LIBRARY,
+  applyChange,
+  getLatestVersion,
   getRecordKey,
-  invertLibraryChanges,
-} from '../../domain/library';
+  type RecordMap,
+} from '../../domain/library/records';
+import type { Library } from '../../types/library';
 import {
-  libraryChangeSchema,
-  type Library,
+  libraryRecordSchema,
   type LibraryChange,
   type LibraryRecord,
 } from '../../types/records';
 import type { GenerateVersion } from './versionGenerator';
 
+/** A function runs after all earlier writes, so it builds on the current values. */
+export type ChangeSource =
+  readonly LibraryChange[] | ((library: Library) => readonly LibraryChange[]);
+
+/** Runs in the transaction that stores `updated`, before `getRecords` returns them. */
+export type WriteTables = (
+  transaction: SqlExecutor,
+  updated: readonly LibraryRecord[],
+) => Promise<void>;
+
 /** Writes go to SQLite first and are then published, so a rejected write changes nothing. */
 export interface LibraryStore {
   state: StoreApi<Library>;
-  /** Returns every record, tombstones included. */
-  getRecords(): LibraryRecord[];
-  /** Saves local edits atomically, and returns the changes that undo them. */
-  applyChanges(changes: readonly LibraryChange[]): Promise<LibraryChange[]>;
-  /**
-   * As `applyChanges`, but a new record gets the earliest possible version, so
-   * that it never replaces what another device holds for the same title.
-   */
-  applyInitialChanges(
-    changes: readonly LibraryChange[],
+  /** Returns every record by `getRecordKey`, tombstones included. The map is live. */
+  getRecords(): RecordMap;
+  /** Saves local changes atomically, and returns the changes that undo them. */
+  applyChanges(
+    changes: ChangeSource,
+    writeTables?: WriteTables,
   ): Promise<LibraryChange[]>;
   /**
    * Atomically replaces all records with the result of `update`, keeping the
@@ -41,6 +48,7 @@ export interface LibraryStore {
    */
   replaceRecords(
     update: (records: LibraryRecord[]) => readonly LibraryRecord[],
+    writeTables?: WriteTables,
   ): Promise<void>;
 }
 
@@ -52,74 +60,68 @@ export function createLibraryStore(
   const records = new Map(
     storedRecords.map(record => [getRecordKey(record), record]),
   );
-  const state = createStore(() =>
-    applyLibraryChanges(EMPTY_LIBRARY, storedRecords),
-  );
+  const state = createStore(() => buildLibrary(storedRecords));
   const mutex = new Mutex();
 
-  function getRecords(): LibraryRecord[] {
-    return [...records.values()];
-  }
-
-  function hasStoredVersion(record: LibraryRecord): boolean {
-    const stored = records.get(getRecordKey(record));
-    return (
-      stored?.updatedAt === record.updatedAt &&
-      stored.deviceId === record.deviceId
-    );
-  }
-
   async function writeRecords(
-    updated: readonly LibraryRecord[],
+    nextRecords: readonly LibraryRecord[],
     removed: readonly LibraryRecord[],
+    writeTables?: WriteTables,
   ): Promise<void> {
-    if (updated.length + removed.length === 0) {
-      return;
+    const updated = nextRecords.filter(
+      record => record !== records.get(getRecordKey(record)),
+    );
+    if (writeTables || removed.length > 0) {
+      await database.runTransaction(async transaction => {
+        await purgeLibraryRecords(transaction, removed);
+        await upsertLibraryRecords(transaction, updated);
+        await writeTables?.(transaction, updated);
+      });
+    } else if (updated.length > 0) {
+      await upsertLibraryRecords(database, updated);
     }
-    await database.runTransaction(async transaction => {
-      await purgeLibraryRecords(transaction, removed);
-      await upsertLibraryRecords(transaction, updated);
-    });
-    removed.forEach(record => records.delete(getRecordKey(record)));
-    updated.forEach(record => records.set(getRecordKey(record), record));
-    const deletions = removed.map(record => ({ ...record, value: null }));
-    state.setState(library =>
-      applyLibraryChanges(library, [...deletions, ...updated]),
+    if (updated.length + removed.length > 0) {
+      removed.forEach(record => records.delete(getRecordKey(record)));
+      updated.forEach(record => records.set(getRecordKey(record), record));
+      state.setState(library => buildLibrary([...records.values()], library));
+    }
+  }
+
+  function buildRecord(change: LibraryChange): LibraryRecord {
+    const current = records.get(getRecordKey(change));
+    const version = generateVersion(current && getLatestVersion(current));
+    return applyChange(
+      current,
+      v.parse(libraryRecordSchema, { ...change, ...version }),
+      change.isImported ? { ...version, isImported: true } : version,
     );
   }
 
-  function writeChanges(
-    changes: readonly LibraryChange[],
-    getVersion: GenerateVersion,
-  ): Promise<LibraryChange[]> {
-    return mutex.runExclusive(async () => {
-      const undoChanges = invertLibraryChanges(state.getState(), changes);
-      const updated = changes.map(change => ({
-        ...v.parse(libraryChangeSchema, change),
-        ...getVersion(records.get(getRecordKey(change))),
-      }));
-      await writeRecords(updated, []);
-      return undoChanges;
-    });
+  function invertChange({ type, id }: LibraryChange): LibraryChange {
+    const value = records.get(getRecordKey({ type, id }))?.value ?? null;
+    return { type, id, value } as LibraryChange;
   }
 
   return {
     state,
-    getRecords,
-    applyChanges: changes => writeChanges(changes, generateVersion),
-    applyInitialChanges: changes =>
-      writeChanges(changes, previous =>
-        previous
-          ? generateVersion(previous)
-          : { ...generateVersion(), updatedAt: 0 },
-      ),
-    replaceRecords: update =>
+    getRecords: () => records,
+    applyChanges: (source, writeTables) =>
+      mutex.runExclusive(async () => {
+        const changes =
+          typeof source === 'function' ? source(state.getState()) : source;
+        const undoChanges = changes.map(invertChange);
+        await writeRecords(changes.map(buildRecord), [], writeTables);
+        return undoChanges;
+      }),
+    replaceRecords: (update, writeTables) =>
       mutex.runExclusive(() => {
-        const nextRecords = update(getRecords());
+        const currentRecords = [...records.values()];
+        const nextRecords = update(currentRecords);
         const nextKeys = new Set(nextRecords.map(getRecordKey));
         return writeRecords(
-          nextRecords.filter(record => !hasStoredVersion(record)),
-          getRecords().filter(record => !nextKeys.has(getRecordKey(record))),
+          nextRecords,
+          currentRecords.filter(record => !nextKeys.has(getRecordKey(record))),
+          writeTables,
         );
       }),
   };

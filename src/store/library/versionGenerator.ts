@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
-import { getNextUpdatedAt } from '../../domain/recordVersion';
+import { getNextUpdatedAt } from '../../domain/library/recordVersion';
 import type { Clock } from '../../services/clock/clock';
 import type { RecordVersion } from '../../types/records';
 import type { Setting, SettingsStore } from '../session/settingsStore';

@@ -1,8 +1,9 @@
-import { buildWatchedChanges } from '../../domain/library';
+import { toTitleReference } from '../../domain/library/titleReference';
+import { BLANK_VIEWING } from '../../domain/library/viewings';
 import type { PlatformSelection } from '../../domain/profile/platformSelection';
 import type { Title } from '../../types/catalogue';
 import type { City } from '../../types/city';
-import { MAX_STARS } from '../../types/records';
+import { MAX_STARS, type LibraryChange } from '../../types/records';
 import { citySetting } from '../profile/profileSettings';
 import { updateProfile } from '../profile/viewer';
 import type { ViewerSession } from '../session/viewerSession';
@@ -19,20 +20,22 @@ export async function completeOnboarding(
   session: ViewerSession,
   { firstName, selection, city, likedTitles }: OnboardingAnswers,
 ): Promise<void> {
-  const library = session.library.state.getState();
-  const timestamp = session.services.clock.getNow().getTime();
-  const changes = likedTitles.flatMap(({ id }) => {
-    // An entry imported during onboarding keeps its date and note.
-    const { watchedOn = null, note = null } = library.watched.get(id) ?? {};
-    return buildWatchedChanges(
-      library,
-      id,
-      { stars: MAX_STARS, watchedOn, note },
-      timestamp,
-    );
-  });
+  const addedAt = session.services.clock.getNow().getTime();
+  // A like counts as imported, so it never outranks a rating from the cloud or a file.
+  const changes = likedTitles.map((title): LibraryChange => ({
+    type: 'viewing',
+    id: title.id,
+    value: {
+      title: toTitleReference(title),
+      addedAt,
+      ...BLANK_VIEWING,
+      stars: MAX_STARS,
+      source: 'onboarding',
+    },
+    isImported: true,
+  }));
   await session.titleRepository.saveTitles(likedTitles, selection.region);
-  await session.library.applyInitialChanges(changes);
+  await session.library.applyChanges(changes);
   await session.settings.setValue(citySetting, city);
   await updateProfile(session, () => ({ firstName, ...selection }));
 }

@@ -58,8 +58,8 @@ export function getViewerAccess(session: ViewerSession): ViewerAccess {
 export function getVerificationCriteria(
   session: ViewerSession,
 ): VerificationCriteria {
-  const { watched, dismissed } = session.library.state.getState();
-  return { access: getViewerAccess(session), watched, dismissed };
+  const { watched, progress, dismissed } = session.library.state.getState();
+  return { access: getViewerAccess(session), watched, progress, dismissed };
 }
 
 export function getRecommendationRequest(

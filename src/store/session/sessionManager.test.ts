@@ -18,14 +18,11 @@ async function createErasedSession() {
   return testSession;
 }
 
-test.each(['library_records', 'titles'])(
-  'empties the %s table',
-  async table => {
-    const { driver } = await createErasedSession();
+test.each(['records', 'titles'])('empties the %s table', async table => {
+  const { driver } = await createErasedSession();
 
-    expect(await driver.selectRows(`SELECT * FROM ${table}`)).toEqual([]);
-  },
-);
+  expect(await driver.selectRows(`SELECT * FROM ${table}`)).toEqual([]);
+});
 
 test('keeps only the device settings', async () => {
   const { services } = await createErasedSession();

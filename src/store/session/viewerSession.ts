@@ -85,6 +85,7 @@ export async function createViewerSession(
   library.state.subscribe((next, previous) => {
     if (
       next.watched !== previous.watched ||
+      next.progress !== previous.progress ||
       next.dismissed !== previous.dismissed
     ) {
       const isTitleRestored =

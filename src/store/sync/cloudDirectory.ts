@@ -1,11 +1,13 @@
 import {
   canHoldViewerData,
+  getDeviceFileName,
   isDeviceFileName,
   parseDeviceFile,
 } from '../../domain/sync/deviceFile';
 import {
   getMarkerFileName,
-  parseMarkerFileName,
+  isMarkerFileName,
+  parseMarker,
   type EraseMarker,
 } from '../../domain/sync/eraseMarker';
 import type { CloudFile, CloudSnapshot } from '../../domain/sync/syncPlan';
@@ -68,13 +70,25 @@ export function createSnapshotReader(store: SyncStore): SnapshotReader {
     return file;
   }
 
+  // A marker's content matters only until it is applied, so it is read once.
+  const markers = new Map<string, EraseMarker>();
+
+  async function readMarker({ name }: SyncFileEntry): Promise<EraseMarker> {
+    const marker =
+      markers.get(name) ?? parseMarker(name, await store.readFile(name));
+    markers.set(name, marker);
+    return marker;
+  }
+
   async function readSnapshot(): Promise<CloudSnapshot> {
     const entries = await store.listFiles();
     const files = await Promise.all(
       entries.filter(({ name }) => isDeviceFileName(name)).map(readFile),
     );
     const nextSnapshot = {
-      markers: entries.flatMap(({ name }) => parseMarkerFileName(name) ?? []),
+      markers: await Promise.all(
+        entries.filter(({ name }) => isMarkerFileName(name)).map(readMarker),
+      ),
       files: files.filter(file => file !== null),
     };
     if (!isSameSnapshot(snapshot, nextSnapshot)) {
@@ -95,6 +109,23 @@ async function deleteViewerFiles(store: SyncStore): Promise<void> {
       await store.deleteFile(name);
     }
   }
+}
+
+/** Returns `marker` with the files of the devices other than `deviceId` that are in the cloud now. */
+export async function addDeviceFileNames(
+  store: SyncStore,
+  marker: EraseMarker,
+  deviceId: string,
+): Promise<EraseMarker> {
+  const names = (await store.listFiles())
+    .map(({ name }) => name)
+    .filter(
+      name => isDeviceFileName(name) && name !== getDeviceFileName(deviceId),
+    );
+  return {
+    ...marker,
+    deviceFileNames: [...new Set([...marker.deviceFileNames, ...names])],
+  };
 }
 
 /** Safe to repeat after a failure at any step. */

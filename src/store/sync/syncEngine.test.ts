@@ -2,6 +2,10 @@ import { createMemoryCloud } from '../../../dev/fakes/fakeCloud';
 import { WEBDAV_TEST_LOGIN } from '../../../dev/fakes/webDavTestLogin';
 import { loadViewerSession } from '../../../test/createTestSession';
 import {
+  buildDismissedChange,
+  buildWatchlistChange,
+} from '../../../test/libraryChanges';
+import {
   createConnectedDevice,
   openTestDirectory,
   syncInOrder,
@@ -24,12 +28,8 @@ beforeEach(async () => {
 describe('syncing two devices', () => {
   test('carries the watchlist, the journal and "not interested"', async () => {
     await deviceA.session.library.applyChanges([
-      {
-        list: 'watchlist',
-        titleId: 'dune',
-        value: { addedAt: 1, alertOn: true },
-      },
-      { list: 'dismissed', titleId: 'cats', value: { addedAt: 2 } },
+      buildWatchlistChange({ id: 'dune' }, 1, true),
+      buildDismissedChange({ id: 'cats' }),
     ]);
 
     await syncInOrder(deviceA, deviceB);
@@ -169,7 +169,7 @@ describe('with a truncated file', () => {
   });
 
   test('leaves local data untouched and says why', async () => {
-    const records = deviceB.session.library.getRecords();
+    const records = new Map(deviceB.session.library.getRecords());
 
     await syncInOrder(deviceB);
 
@@ -203,8 +203,8 @@ describe('with a truncated file', () => {
 });
 
 test('leaves local data untouched beside a file of a newer format, and says why', async () => {
-  const records = deviceB.session.library.getRecords();
-  await directory.writeFile(deviceA.fileName, '{"formatVersion":2}');
+  const records = new Map(deviceB.session.library.getRecords());
+  await directory.writeFile(deviceA.fileName, '{"formatVersion":3}');
 
   await syncInOrder(deviceB);
 

@@ -14,7 +14,7 @@ import { SyncStoreError, type SyncStore } from '../../services/sync/syncStore';
 import { profileSetting } from '../profile/profileSettings';
 import type { SettingsStore } from '../session/settingsStore';
 import type { ViewerSession } from '../session/viewerSession';
-import { eraseCloud } from './cloudDirectory';
+import { addDeviceFileNames, eraseCloud } from './cloudDirectory';
 import {
   deleteCredentials,
   loadConnection,
@@ -148,12 +148,31 @@ export function createSyncEngine(
     await deleteCredentials(secureStorage, erase.account);
   }
 
+  /** The marker's file names are stored first, because a retry would find the files gone. */
+  async function finishErase(
+    store: SyncStore,
+    erase: PendingErase,
+  ): Promise<void> {
+    const marker = await addDeviceFileNames(
+      store,
+      erase.marker,
+      (await loadSession()).deviceId,
+    );
+    await settings.updateValue(syncStateSetting, state => ({
+      ...state,
+      pendingErases: state.pendingErases.map(other =>
+        other.marker.id === marker.id ? { ...other, marker } : other,
+      ),
+    }));
+    await eraseCloud(store, marker);
+    await removePendingErase(erase);
+  }
+
   async function finishPendingErases(): Promise<void> {
     let eraseProblem: SyncProblem | null = null;
     for (const erase of getState().pendingErases) {
       try {
-        await eraseCloud(await openStore(erase.account), erase.marker);
-        await removePendingErase(erase);
+        await finishErase(await openStore(erase.account), erase);
       } catch (error) {
         eraseProblem = getSyncProblem(error);
       }
@@ -182,7 +201,12 @@ export function createSyncEngine(
       ...state,
       activeCloud: isPasswordChange
         ? previous
-        : { account, appliedMarkerIds: null, syncedAt: null },
+        : {
+            account,
+            appliedMarkerIds: null,
+            connectedAt: clock.getNow().getTime(),
+            syncedAt: null,
+          },
     }));
     if (previous && !isPasswordChange) {
       await deleteCredentials(secureStorage, previous.account);
@@ -217,8 +241,7 @@ export function createSyncEngine(
         // Erased data must not be restored, so this cloud's erase comes first.
         for (const erase of getState().pendingErases) {
           if (isSameCloud(erase.account, connection)) {
-            await eraseCloud(store, erase.marker);
-            await removePendingErase(erase);
+            await finishErase(store, erase);
           }
         }
         if (isActive()) {
@@ -237,7 +260,11 @@ export function createSyncEngine(
     },
 
     requestCloudErase() {
-      const marker = { id: randomUUID(), erasedAt: clock.getNow().getTime() };
+      const marker = {
+        id: randomUUID(),
+        erasedAt: clock.getNow().getTime(),
+        deviceFileNames: [],
+      };
       return changeConnection(({ activeCloud, pendingErases }) => ({
         activeCloud: null,
         pendingErases: activeCloud

@@ -12,7 +12,8 @@ import {
 import type { SyncProblem } from '../../domain/sync/syncStatus';
 import type { Clock } from '../../services/clock/clock';
 import type { SyncStore } from '../../services/sync/syncStore';
-import type { Library, ProfileRecord } from '../../types/records';
+import type { Library } from '../../types/library';
+import type { ProfileRecord } from '../../types/records';
 import type { LibraryStore } from '../library/libraryStore';
 import { profileSetting } from '../profile/profileSettings';
 import type { SettingsStore } from '../session/settingsStore';
@@ -81,7 +82,7 @@ export function createSyncSession({
     return planSync(
       snapshot,
       ownFileName,
-      activeCloud?.appliedMarkerIds ?? null,
+      activeCloud ?? { appliedMarkerIds: null, connectedAt: 0 },
     );
   }
 
@@ -110,7 +111,7 @@ export function createSyncSession({
     const file = {
       appliedMarkerIds: plan.appliedMarkerIds,
       profile,
-      records: library.getRecords(),
+      records: [...library.getRecords().values()],
     };
     const content = serializeDeviceFile(file);
     const ownFile = snapshot.files.find(({ name }) => name === ownFileName);

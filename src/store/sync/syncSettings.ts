@@ -1,13 +1,18 @@
 import * as v from 'valibot';
 
 import { eraseMarkerSchema } from '../../domain/sync/eraseMarker';
-import { syncAccountSchema } from '../../domain/sync/syncConnection';
-import type { Setting } from '../session/settingsStore';
+import {
+  getCloudId,
+  syncAccountSchema,
+} from '../../domain/sync/syncConnection';
+import type { Setting, SettingsStore } from '../session/settingsStore';
 
 const activeCloudSchema = v.object({
   account: syncAccountSchema,
   /** Null before the first sync. */
   appliedMarkerIds: v.nullable(v.array(v.string())),
+  /** 0 for a connection that release 1.0 made. */
+  connectedAt: v.optional(v.number(), 0),
   syncedAt: v.nullable(v.number()),
 });
 
@@ -31,3 +36,9 @@ export const syncStateSetting: Setting<SyncState> = {
   schema: syncStateSchema,
   defaultValue: { activeCloud: null, pendingErases: [] },
 };
+
+/** Returns `null` while sync is off. */
+export function findActiveCloudId(settings: SettingsStore): string | null {
+  const { activeCloud } = settings.getValue(syncStateSetting);
+  return activeCloud && getCloudId(activeCloud.account);
+}

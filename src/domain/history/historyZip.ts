@@ -1,5 +1,9 @@
 import { gzipSync, unzipSync, type UnzipFileInfo } from 'fflate';
 
+import { LETTERBOXD_PATH_PATTERN } from './formats/letterboxd';
+import { NETFLIX_PATH_PATTERN } from './formats/netflix';
+import { TRAKT_PATH_PATTERN } from './formats/trakt';
+import { TV_TIME_PATH_PATTERN } from './formats/tvTime';
 import { HistoryFileError } from './historyFileError';
 import { MAX_FILE_BYTE_COUNT } from './limits';
 
@@ -8,9 +12,16 @@ const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
 const DIRECTORY_HEADER_CHECKSUM_OFFSET = 16;
 const GZIP_TRAILER_LENGTH = 8;
 
-const HISTORY_FILE_PATTERN =
-  /^(diary|ratings|reviews|watched|watchlist)\.csv$/i;
-const IGNORED_DIRECTORY_PATTERN = /^(deleted|orphaned|likes|lists|__MACOSX)$/i;
+/** Each accepts a parent directory, which an export gains when it is unzipped and zipped again. */
+const HISTORY_PATH_PATTERNS = [
+  LETTERBOXD_PATH_PATTERN,
+  NETFLIX_PATH_PATTERN,
+  TRAKT_PATH_PATTERN,
+  TV_TIME_PATH_PATTERN,
+];
+/** Letterboxd's `likes/reviews.csv` and Netflix's `Ratings.csv` only share a history file's name. */
+const IGNORED_PATH_PATTERN =
+  /(^|\/)((deleted|orphaned|__macosx)\/|likes\/reviews|content_interaction\/ratings)/;
 const WORKBOOK_PATH_PATTERN =
   /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
@@ -24,16 +35,14 @@ export function isZip(bytes: Uint8Array): boolean {
   return first === SIGNATURE_FIRST_BYTE && second === 0x4b && third < 0x09;
 }
 
-function splitPath(path: string): string[] {
-  return path.split(/[/\\]/);
+function normalizePath(path: string): string {
+  return path.replace(/\\/g, '/').toLowerCase();
 }
 
-/** Accepts a parent directory, which an export gains when it is unzipped and zipped again. */
 function isHistoryPath(path: string): boolean {
-  const segments = splitPath(path);
   return (
-    HISTORY_FILE_PATTERN.test(segments.at(-1)!) &&
-    !segments.some(segment => IGNORED_DIRECTORY_PATTERN.test(segment))
+    HISTORY_PATH_PATTERNS.some(pattern => pattern.test(path)) &&
+    !IGNORED_PATH_PATTERN.test(path)
   );
 }
 
@@ -73,7 +82,7 @@ function unzipHistoryFiles(archive: Uint8Array): Record<string, Uint8Array> {
     if (WORKBOOK_PATH_PATTERN.test(name)) {
       throw new HistoryFileError('workbook');
     }
-    if (!isHistoryPath(name)) {
+    if (!isHistoryPath(normalizePath(name))) {
       return false;
     }
     expandedByteCount += Math.max(size, originalSize);
@@ -92,10 +101,10 @@ function unzipHistoryFiles(archive: Uint8Array): Record<string, Uint8Array> {
   }
 }
 
-/** Returns the CSV files that hold the history. No other entry is expanded. */
-export function extractLetterboxdFiles(archive: Uint8Array): NamedFile[] {
+/** Returns the files that hold the history. No other entry is expanded. */
+export function extractHistoryFiles(archive: Uint8Array): NamedFile[] {
   const files = Object.entries(unzipHistoryFiles(archive)).map(
-    ([path, bytes]) => ({ name: splitPath(path).at(-1)!, bytes }),
+    ([path, bytes]) => ({ name: normalizePath(path), bytes }),
   );
   if (files.length === 0) {
     throw new HistoryFileError('unknown-zip');

@@ -1,11 +1,11 @@
-import type { Title } from '../types/catalogue';
-import type { Library } from '../types/records';
+import type { Title } from '../../types/catalogue';
+import type { WatchedEntry } from '../../types/library';
 import {
   getMonthStart,
   parseCalendarDate,
   toCalendarDate,
-} from '../utils/calendarDate';
-import { getTotalRuntime } from './catalogue/titleLength';
+} from '../../utils/calendarDate';
+import { getTotalRuntime } from '../catalogue/titleLength';
 
 const MONTH_COUNT = 12;
 
@@ -33,31 +33,39 @@ function listRecentMonthStarts(today: string): string[] {
 }
 
 export function computeJournalTotals(
-  watched: Library['watched'],
+  entries: readonly WatchedEntry[],
   findTitle: (titleId: string) => Title | undefined,
   today: string,
 ): JournalTotals {
+  const monthStarts = listRecentMonthStarts(today);
   const countByMonth = new Map<string, number>();
   let minuteCount = 0;
   let starSum = 0;
   let ratedCount = 0;
-  watched.forEach(({ watchedOn, stars }, titleId) => {
-    const title = findTitle(titleId);
-    minuteCount += (title && getTotalRuntime(title)) ?? 0;
+  for (const {
+    title: { id },
+    viewings,
+    viewingCount,
+    stars,
+  } of entries) {
+    const title = id === null ? undefined : findTitle(id);
+    minuteCount += viewingCount * ((title && getTotalRuntime(title)) ?? 0);
     if (stars !== null) {
       starSum += stars;
       ratedCount += 1;
     }
-    if (watchedOn !== null) {
-      const startDate = getMonthStart(watchedOn);
-      countByMonth.set(startDate, (countByMonth.get(startDate) ?? 0) + 1);
+    for (const { watchedOn } of viewings) {
+      if (watchedOn !== null && watchedOn >= monthStarts[0]!) {
+        const startDate = getMonthStart(watchedOn);
+        countByMonth.set(startDate, (countByMonth.get(startDate) ?? 0) + 1);
+      }
     }
-  });
+  }
   return {
-    titleCount: watched.size,
+    titleCount: entries.length,
     hourCount: Math.round(minuteCount / 60),
     averageStars: ratedCount > 0 ? starSum / ratedCount : null,
-    months: listRecentMonthStarts(today).map(startDate => ({
+    months: monthStarts.map(startDate => ({
       startDate,
       titleCount: countByMonth.get(startDate) ?? 0,
     })),

@@ -1,14 +1,19 @@
-import { buildTitle, buildWatchedEntry, TEST_TODAY } from '../../test/builders';
+import { buildTitle, TEST_TODAY } from '../../../test/builders';
+import {
+  buildTestLibrary,
+  buildWatchedChange,
+} from '../../../test/libraryChanges';
 import { computeJournalTotals } from './journalTotals';
 
 function computeTotals(entries, today = TEST_TODAY) {
   return computeJournalTotals(
-    new Map(
-      entries.map(({ title: _, ...fields }, index) => [
-        String(index),
-        buildWatchedEntry(fields),
-      ]),
-    ),
+    [
+      ...buildTestLibrary(
+        entries.map(({ title: _, ...fields }, index) =>
+          buildWatchedChange({ id: String(index) }, fields),
+        ),
+      ).watched.values(),
+    ],
     titleId => entries[titleId].title && buildTitle(entries[titleId].title),
     today,
   );

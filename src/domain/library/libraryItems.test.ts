@@ -1,9 +1,9 @@
+import { buildAccess, buildOffer, buildTitle } from '../../../test/builders';
 import {
-  buildAccess,
-  buildOffer,
-  buildTitle,
-  buildWatchedEntry,
-} from '../../test/builders';
+  buildTestLibrary,
+  buildWatchedChange,
+  buildWatchlistChange,
+} from '../../../test/libraryChanges';
 import { buildJournalItems, buildWatchlistItems } from './libraryItems';
 
 const TITLES = [
@@ -32,28 +32,29 @@ const TITLES = [
     availability: [buildOffer({ leavingOn: '2026-11-30' })],
   }),
 ];
-const WATCHLIST = new Map(
-  ['uncached', 'heat', 'elite', 'jaws'].map((titleId, index) => [
-    titleId,
-    { addedAt: -index, alertOn: false },
-  ]),
-);
-const WATCHED = new Map([
-  ['uncached', buildWatchedEntry({ stars: 3, note: 'With Nan' })],
-  ['heat', buildWatchedEntry({ watchedOn: '2025-11-02', stars: 5 })],
-  ['elite', buildWatchedEntry({ watchedOn: '2026-11-01' })],
-  ['jaws', buildWatchedEntry({ watchedOn: '2026-11-20', stars: 4 })],
+const [HEAT, ELITE, JAWS] = TITLES;
+const UNCACHED = { id: 'uncached', name: '' };
+const LIBRARY = buildTestLibrary([
+  ...[UNCACHED, ...TITLES].map((title, index) =>
+    buildWatchlistChange(title, -index),
+  ),
+  buildWatchedChange(UNCACHED, { stars: 3, note: 'With Nan' }),
+  buildWatchedChange(HEAT, { watchedOn: '2025-11-02', stars: 5 }),
+  buildWatchedChange(ELITE, { watchedOn: '2026-11-01' }),
+  buildWatchedChange(JAWS, { watchedOn: '2026-11-20', stars: 4 }),
 ]);
+const WATCHLIST = LIBRARY.watchlist;
+const WATCHED = LIBRARY.watched;
 
 function listItems(buildItems, list, query) {
-  return buildItems(list, {
+  return buildItems([...list.values()], {
     text: '',
     isPlayableOnly: false,
     sort: 'recent',
     access: buildAccess(),
     findTitle: titleId => TITLES.find(({ id }) => id === titleId),
     ...query,
-  }).map(item => item.titleId ?? item.label);
+  }).map(item => item.key);
 }
 
 describe('watchlist', () => {
@@ -78,6 +79,32 @@ describe('watchlist', () => {
     ['*[', []],
   ])('filters by the text "%s"', (text, expected) => {
     expect(listWatchlist({ text })).toEqual(expected);
+  });
+
+  function listNames(names, query) {
+    const changes = names.map(name => buildWatchlistChange({ id: name }));
+    return listItems(
+      buildWatchlistItems,
+      buildTestLibrary(changes).watchlist,
+      query,
+    );
+  }
+
+  test.each([
+    ['spiderman', 'Spider-Man'],
+    ['spider man', 'Spider-Man'],
+    ['fast and furious', 'Fast & Furious'],
+  ])('finds "%s"', (text, name) => {
+    expect(listNames(['Spider-Man', 'Fast & Furious'], { text })).toEqual([
+      name,
+    ]);
+  });
+
+  test('sorts a name without its article', () => {
+    expect(listNames(['Casablanca', 'The Batman'], { sort: 'name' })).toEqual([
+      'The Batman',
+      'Casablanca',
+    ]);
   });
 
   test('keeps only playable titles when asked', () => {
