@@ -33,7 +33,9 @@ def prepare_catalogue(settings: Settings, extra_paths: Sequence[Path]) -> bool:
     """Load the sample and the weather, follow the index, and return whether it is the sample."""
     try:
         with db.engine.begin() as connection:
-            is_sample = load_sample(connection, datetime.date.today(), extra_paths)
+            is_sample = load_sample(
+                connection, datetime.date.today(), settings.guide_directory, extra_paths
+            )
             if is_sample:
                 add_dev_provider(connection)
         if settings.metar_source:

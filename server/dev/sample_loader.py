@@ -20,13 +20,16 @@ def read_sample_lines(today: datetime.date, extra_paths: Sequence[Path]) -> Iter
 
 
 def load_sample(
-    connection: Connection, today: datetime.date, extra_paths: Sequence[Path] = ()
+    connection: Connection,
+    today: datetime.date,
+    guide_directory: Path,
+    extra_paths: Sequence[Path] = (),
 ) -> bool:
     """Load the sample dated relative to `today`, and return False if a real catalogue exists."""
     lock_catalogue(connection)
     state = get_catalogue_state(connection)
     if state.version > 0 and not state.is_sample:
         return False
-    options = ImportOptions(is_sample=True, today=today)
+    options = ImportOptions(is_sample=True, today=today, guide_directory=guide_directory)
     import_feed(connection, read_sample_lines(today, extra_paths), options)
     return True

@@ -4,13 +4,13 @@ import json
 from dev.app import create_dev_app
 from dev.sample_loader import load_sample
 from tests.builders import TODAY, build_title
-from tests.support import import_titles
+from tests.support import EMPTY_GUIDE_DIRECTORY, import_titles
 
 
 def reload_sample(engine, today=TODAY, extra_paths=()):
     import_titles(engine, [build_title("previous-sample")], is_sample=True)
     with engine.begin() as connection:
-        load_sample(connection, today, extra_paths)
+        load_sample(connection, today, EMPTY_GUIDE_DIRECTORY, extra_paths)
 
 
 def get_latest_arrival(client):
@@ -40,7 +40,7 @@ def test_keeps_a_real_catalogue(engine, client):
     import_titles(engine, [build_title("real")])
 
     with engine.begin() as connection:
-        load_sample(connection, TODAY)
+        load_sample(connection, TODAY, EMPTY_GUIDE_DIRECTORY)
 
     assert client.get("/api/v1/health").json["titleCount"] == 1
 

@@ -3,6 +3,7 @@
 from array import array
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 from numpy.typing import NDArray
@@ -32,13 +33,17 @@ class LabelColumn:
     """Any number of labels (genres, people, countries) per title."""
 
     labels: list[str]
-    code_by_label: dict[str, int]
     codes: IntArray
     """Every title's label codes in their original order, concatenated."""
     offsets: IntArray
     """The codes of title `i` are `codes[offsets[i]:offsets[i + 1]]`."""
     matrix: csc_array
     """Titles by label codes, with 1 where the title has the label."""
+
+    @cached_property
+    def code_by_label(self) -> dict[str, int]:
+        """Built on first use, since a column of people is large and rarely searched."""
+        return {label: code for code, label in enumerate(self.labels)}
 
     @property
     def title_counts(self) -> IntArray:
@@ -105,4 +110,4 @@ def build_label_column(labels_by_title: Iterable[Iterable[str | None]]) -> Label
         (np.ones(len(codes), dtype=np.float32), codes, offsets),
         shape=(len(offsets) - 1, len(code_by_label)),
     )
-    return LabelColumn(list(code_by_label), code_by_label, codes, offsets, matrix.tocsc())
+    return LabelColumn(list(code_by_label), codes, offsets, matrix.tocsc())
