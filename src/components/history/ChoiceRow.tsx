@@ -38,7 +38,7 @@ export function ChoiceRow({ planned, onChoose, onSearch }: ChoiceRowProps) {
           label={
             candidates.length > SHOWN_CANDIDATE_COUNT
               ? `All ${candidates.length}`
-              : 'Another?'
+              : 'Search'
           }
           accessibilityLabel={`More options for ${query.name}`}
           variant="link"

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import type { PlannedGroup } from '../../domain/history/importPlan';
+import { joinMeta } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -19,6 +20,14 @@ const MIN_WINDOW_WIDTH_FOR_COLUMNS = 300;
 interface GroupRowProps {
   planned: PlannedGroup;
   onSearch: () => void;
+}
+
+/** Names what differs from the row's own text. */
+function formatMatch({ group: { query }, reference }: PlannedGroup): string {
+  return joinMeta([
+    reference.name === query.name ? null : reference.name,
+    reference.year === query.year ? null : reference.year,
+  ]);
 }
 
 /** A matched or an unmatched group of the review. Either can be attached to a title by search. */
@@ -68,8 +77,7 @@ export function GroupRow({ planned, onSearch }: GroupRowProps) {
           align="right"
           style={styles.matchName}
         >
-          {reference.name}
-          {reference.year !== group.query.year && ` (${reference.year})`}
+          {formatMatch(planned)}
         </AppText>
         <Icon icon={CircleCheck} size={18} color="success" />
       </View>

@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   segment: { minWidth: 6, borderRadius: radii.full },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   total: { flexGrow: 1 },
-  halfTotal: { flexGrow: 1, minWidth: '45%' },
+  halfTotal: { flexGrow: 1, flexBasis: '45%' },
   count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -3,6 +3,7 @@ import type { PlannedGroup } from '../../domain/history/importPlan';
 import type { LastImport } from '../../domain/history/lastImport';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/history/limits';
 import type { RowGroup } from '../../domain/history/rowGroups';
+import { isSeparateViewing } from '../../domain/library/viewings';
 import type { SkipReason } from '../../types/history';
 import type { RecordType } from '../../types/records';
 import { joinMeta } from '../../utils/formatTitle';
@@ -111,13 +112,17 @@ export function describeEffect({
   }
   const countChanges = (type: RecordType): number =>
     visibleChanges.filter(change => change.type === type).length;
-  const viewingCount = countChanges('viewing');
+  const viewingCount = visibleChanges.filter(
+    change => change.type === 'viewing' && isSeparateViewing(change.value!),
+  ).length;
   const listCount = countChanges('listItem');
   const episode = visibleChanges.find(change => change.type === 'progress')
     ?.value?.episode;
   return joinMeta([
-    viewingCount === 1 ? 'Saves to your journal' : null,
-    viewingCount > 1 ? `Saves ${viewingCount} viewings` : null,
+    countChanges('viewing') &&
+      (viewingCount > 1
+        ? `Saves ${viewingCount} viewings`
+        : 'Saves to your journal'),
     episode && `Up to season ${episode.season}, episode ${episode.number}`,
     countChanges('watchlist') && 'Adds to your watchlist',
     listCount && `Adds to ${formatCount(listCount, 'list')}`,

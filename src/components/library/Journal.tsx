@@ -34,8 +34,9 @@ import { SortChip } from './SortChip';
 import { useLibraryEntries } from './useLibraryEntries';
 import { useLibraryFilter } from './useLibraryFilter';
 
+/** The least width at which a title without artwork shows its name. */
 const WALL_POSTER_WIDTH = 80;
-const MIN_WALL_COLUMN_COUNT = 4;
+const MIN_WALL_COLUMN_COUNT = 3;
 
 function useWallLayout(): { columnCount: number; posterWidth: number } {
   const rowWidth =

@@ -15,7 +15,7 @@ interface LibraryToolbarProps {
   filter: LibraryFilterControl;
   searchLabel: string;
   sortChip: ReactNode;
-  /** Stays in view while the chips scroll. */
+  /** Takes the place of the platform filter until search opens. */
   trailing?: ReactNode;
 }
 
@@ -29,6 +29,8 @@ export function LibraryToolbar({
     (text: string) => updateFilter({ text }),
     [updateFilter],
   );
+  const showsTrailing =
+    trailing !== undefined && !isSearchOpen && !isPlayableOnly;
   return (
     <View>
       {isSearchOpen && (
@@ -66,16 +68,18 @@ export function LibraryToolbar({
             </ScalePressable>
           )}
           {sortChip}
-          <FilterChip
-            role="checkbox"
-            aria-checked={isPlayableOnly}
-            label="On my platforms"
-            isSelected={isPlayableOnly}
-            leadingIcon={isPlayableOnly ? Check : undefined}
-            onPress={() => updateFilter({ isPlayableOnly: !isPlayableOnly })}
-          />
+          {!showsTrailing && (
+            <FilterChip
+              role="checkbox"
+              aria-checked={isPlayableOnly}
+              label="On my platforms"
+              isSelected={isPlayableOnly}
+              leadingIcon={isPlayableOnly ? Check : undefined}
+              onPress={() => updateFilter({ isPlayableOnly: !isPlayableOnly })}
+            />
+          )}
         </ScrollView>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {showsTrailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </View>
   );
