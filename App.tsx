@@ -4,7 +4,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { App } from './src/App';
-import { parseServerUrl } from './src/config/serverUrl';
+import { readReleaseSettings } from './src/config/releaseSettings';
 import { reloadOnTimeZoneChange } from './src/services/clock/reloadOnTimeZoneChange';
 import { createPhoneServices } from './src/services/createPhoneServices';
 import { defineBackgroundTask } from './src/store/session/backgroundTask';
@@ -12,7 +12,7 @@ import { createSessionManager } from './src/store/session/sessionManager';
 import { hasUnsavedInput } from './src/store/unsavedInput';
 
 const sessionManager = createSessionManager(
-  createPhoneServices(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)),
+  createPhoneServices(readReleaseSettings()),
 );
 defineBackgroundTask(sessionManager);
 reloadOnTimeZoneChange(hasUnsavedInput);

@@ -1,20 +1,18 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
 
 const { getTransformOptions } = require('./metro.transform');
 
+const { readReleaseSettings } = tsx.require('./src/config/releaseSettings.ts', __filename);
+
 // Gradle, Xcode and `npm run bundle` all build the release bundle through this
-// file. The dev entries use dev/metro.config.js.
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
-if (!URL.canParse(serverUrl) || !serverUrl.startsWith('https://')) {
-  throw new Error(
-    `A release build needs an https:// address in EXPO_PUBLIC_SERVER_URL, but it is "${serverUrl}".`,
-  );
-}
+// file, so an invalid setting fails the build. The dev entries use dev/metro.config.js.
+const releaseSettings = readReleaseSettings();
 
 const config = getDefaultConfig(__dirname);
 
-// Cached modules have the address inlined, and Expo keeps its cache when CI is set.
-config.cacheVersion = serverUrl;
+// Cached modules have the settings inlined, and Expo keeps its cache when CI is set.
+config.cacheVersion = JSON.stringify(releaseSettings);
 // The city table is TSV.
 config.resolver.assetExts.push('tsv');
 

@@ -10,8 +10,13 @@ import { runScript, waitForSuccess } from './support/processes';
 
 const MAX_BYTECODE_MB = 7;
 
-/** These bundles are checked and never installed, so a reserved address is enough. */
-const DEFAULT_SERVER_URL = 'https://nightreel.example';
+/** These bundles are checked and never installed, so a reserved domain is enough. */
+const EXAMPLE_SETTINGS = {
+  EXPO_PUBLIC_SERVER_URL: 'https://nightreel.example',
+  EXPO_PUBLIC_CONTACT_EMAIL: 'help@nightreel.example',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://nightreel.example/privacy',
+  EXPO_PUBLIC_TERMS_URL: 'https://nightreel.example/terms',
+};
 
 function getHermescPath(): string {
   const packageDirectory = path.dirname(
@@ -35,10 +40,9 @@ function exportBundle(platform: string, bundlePath: string): Promise<void> {
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${path.dirname(bundlePath)}`,
     ],
-    {
-      EXPO_PUBLIC_SERVER_URL:
-        process.env.EXPO_PUBLIC_SERVER_URL || DEFAULT_SERVER_URL,
-    },
+    Object.fromEntries(
+      Object.entries(EXAMPLE_SETTINGS).filter(([name]) => !process.env[name]),
+    ),
   );
   return waitForSuccess(child, `The ${platform} export`);
 }

@@ -10,6 +10,7 @@ import { createFakeHaptics } from './fakeHaptics';
 import { createFakeImageCache } from './fakeImageCache';
 import { createFakeLogger } from './fakeLogger';
 import { createFakeNotifier } from './fakeNotifier';
+import { FAKE_OPERATOR } from './fakeOperator';
 import { createFakeRecommendationSource } from './fakeRecommendationSource';
 import { createFakeSecureStorage } from './fakeSecureStorage';
 import { createFakeSyncStoreFactory } from './fakeSyncStoreFactory';
@@ -23,6 +24,7 @@ export function createFakeServices() {
   return {
     catalogueData,
     clock,
+    operator: FAKE_OPERATOR,
     assistant: createFakeAssistantService(catalogue),
     backgroundRefresh: createFakeBackgroundRefresh(),
     billing: createFakeBilling(clock),

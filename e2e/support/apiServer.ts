@@ -1,5 +1,8 @@
-import { readdirSync } from 'node:fs';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import getPort from 'get-port';
 
 import { ROOT_DIRECTORY } from '../../scripts/support/paths';
@@ -14,7 +17,26 @@ export interface RunningServer {
   stop(): Promise<unknown>;
 }
 
+/** Serves the METAR fixture gzipped, as the Aviation Weather Center does. */
+async function startMetarServer(): Promise<RunningServer> {
+  const body = gzipSync(
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'metars.csv')),
+  );
+  const port = await getPort();
+  const server = createServer((_request, response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'application/octet-stream' })
+      .end(body),
+  ).listen(port, HOST);
+  await once(server, 'listening');
+  return {
+    url: `http://${HOST}:${port}/metars.cache.csv.gz`,
+    stop: () => once(server.close(), 'close'),
+  };
+}
+
 export async function startApiServer(): Promise<RunningServer> {
+  const metarServer = await startMetarServer();
   const port = await getPort();
   const url = `http://${HOST}:${port}`;
   const fixtureArguments = readdirSync(FIXTURE_DIRECTORY)
@@ -28,11 +50,11 @@ export async function startApiServer(): Promise<RunningServer> {
     ['--temporary-database', ...fixtureArguments],
     {
       HOST,
-      METAR_SOURCE: path.join(FIXTURE_DIRECTORY, 'metars.csv'),
+      METAR_SOURCE: metarServer.url,
       PORT: String(port),
       RATELIMIT_ENABLED: 'false',
     },
   );
-  await waitForUrl(`${url}/api/v1/health`, child);
+  await waitForUrl(`${url}/api/v1/health`, child).finally(metarServer.stop);
   return { url, stop: () => stopProcess(child) };
 }

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createTestSession } from '../../test/createTestSession';
 import { launchApp } from '../../test/renderApp';
@@ -41,6 +42,27 @@ describe('the paywall', () => {
       expect(screen.queryByText(/days free/)).not.toBeOnTheScreen();
     },
   );
+
+  test('says how to cancel', async () => {
+    await openPaywall();
+
+    expect(
+      await screen.findByText(/cancel.*App Store subscriptions/),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Terms', 'Full terms of use', 'https://nightreel.example/terms'],
+    ['Privacy', 'Full privacy policy', 'https://nightreel.example/privacy'],
+    ['Terms', /^Contact us/, 'mailto:help@nightreel.example'],
+  ])('leads through %s to %s', async (page, row, expectedUrl) => {
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    await openPaywall();
+    await pressControl(page);
+    await pressControl(row);
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  });
 
   test('says that a purchase was refused', async () => {
     await openPaywall(billing => billing.setState('refused'));

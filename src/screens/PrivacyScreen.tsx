@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -8,8 +9,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
 
 import { AppText } from '../components/common/AppText';
+import { OperatorLinks } from '../components/settings/OperatorRows';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { TopicList, type Topic } from '../components/settings/TopicList';
+import { useServices } from '../store/session/useServices';
 
 const TOPICS: Topic[] = [
   {
@@ -49,6 +52,12 @@ const TOPICS: Topic[] = [
       'If you turn it on, your profile and lists go straight to your iCloud or WebDAV storage, never through us.',
   },
   {
+    icon: Archive,
+    title: 'Your phone’s backups',
+    message:
+      'An iPhone’s backup holds your lists, stars, notes, chats and digests, and erasing them here leaves older backups as they are. It never holds your profile or city. Android backups hold nothing of Nightreel.',
+  },
+  {
     icon: CreditCard,
     title: 'The store handles payment',
     message: 'We never see your card or your store account.',
@@ -61,12 +70,14 @@ const TOPICS: Topic[] = [
 ];
 
 export function PrivacyScreen() {
+  const { privacyUrl } = useServices().operator;
   return (
     <SettingsPage title="Privacy">
       <AppText variant="titleSmall" role="heading">
         No account. No ads.{'\n'}No trackers.
       </AppText>
       <TopicList topics={TOPICS} />
+      <OperatorLinks label="Full privacy policy" url={privacyUrl} />
     </SettingsPage>
   );
 }

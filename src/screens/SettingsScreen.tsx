@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Palette from 'lucide-react-native/icons/palette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,6 +17,7 @@ import { Wordmark } from '../components/common/Wordmark';
 import { DigestSettingsGroup } from '../components/digest/DigestSettingsGroup';
 import { HistorySettingsRows } from '../components/history/HistorySettingsRows';
 import { EraseDataRow } from '../components/settings/EraseDataRow';
+import { ContactRow } from '../components/settings/OperatorRows';
 import { ProfileCard } from '../components/settings/ProfileCard';
 import { WatchingSettingsGroup } from '../components/settings/WatchingSettingsGroup';
 import { SyncSettingsRow } from '../components/sync/SyncSettingsRow';
@@ -44,6 +46,12 @@ export function SettingsScreen() {
             label="Privacy"
             onPress={() => navigation.navigate('Privacy')}
           />
+          <SettingsRow
+            icon={FileText}
+            label="Terms"
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ContactRow />
           <SettingsRow
             icon={Palette}
             label="Credits"

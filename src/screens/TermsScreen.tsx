@@ -6,8 +6,10 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Tv from 'lucide-react-native/icons/tv';
 
 import { AppText } from '../components/common/AppText';
+import { OperatorLinks } from '../components/settings/OperatorRows';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { TopicList, type Topic } from '../components/settings/TopicList';
+import { useServices } from '../store/session/useServices';
 
 const TOPICS: Topic[] = [
   {
@@ -49,12 +51,14 @@ const TOPICS: Topic[] = [
 ];
 
 export function TermsScreen() {
+  const { termsUrl } = useServices().operator;
   return (
     <SettingsPage title="Terms">
       <AppText variant="titleSmall" role="heading">
         Premium, in plain words
       </AppText>
       <TopicList topics={TOPICS} />
+      <OperatorLinks label="Full terms of use" url={termsUrl} />
     </SettingsPage>
   );
 }

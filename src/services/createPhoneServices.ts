@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCountry } from 'react-native-localize';
 
+import type { ReleaseSettings } from '../config/releaseSettings';
 import { phoneBackgroundRefresh } from './backgroundRefresh/phoneBackgroundRefresh';
 import { createStoreBilling } from './billing/storeBilling';
 import { bundledCityDirectory } from './cities/bundledCityDirectory';
@@ -17,9 +18,13 @@ import { keychainSecureStorage } from './secureStorage/keychainSecureStorage';
 import type { Services } from './services';
 import { createPhoneSyncStoreFactory } from './sync/phoneSyncStoreFactory';
 
-export function createPhoneServices(serverUrl: string): Services {
+export function createPhoneServices({
+  serverUrl,
+  operator,
+}: ReleaseSettings): Services {
   return {
     ...createHttpServices(serverUrl, systemClock),
+    operator,
     deviceRegion: getCountry(),
     backgroundRefresh: phoneBackgroundRefresh,
     billing: createStoreBilling(systemClock),
@@ -30,7 +35,7 @@ export function createPhoneServices(serverUrl: string): Services {
     imageCache: phoneImageCache,
     logger: consoleLogger,
     nativeViews: phoneNativeViews,
-    notifier: createPhoneNotifier(),
+    notifier: createPhoneNotifier(AsyncStorage, consoleLogger),
     openDatabaseDriver: openExpoSqliteDriver,
     secureStorage: keychainSecureStorage,
     settingsStorage: AsyncStorage,

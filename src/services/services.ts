@@ -1,3 +1,4 @@
+import type { OperatorDetails } from '../config/releaseSettings';
 import type { AssistantService } from './assistant/assistantService';
 import type { BackgroundRefresh } from './backgroundRefresh/backgroundRefresh';
 import type { Billing } from './billing/billing';
@@ -24,6 +25,7 @@ export interface Services {
   serverUrl: string;
   /** The ISO 3166-1 code of the device's region. */
   deviceRegion: string;
+  operator: OperatorDetails;
   assistant: AssistantService;
   backgroundRefresh: BackgroundRefresh;
   billing: Billing;

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { getYearlySavingPercent } from '../../domain/billing/plans';
@@ -16,6 +16,8 @@ import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { PLAN_LABELS } from './planLabels';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
+
+const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'App Store';
 
 const PURCHASE_NOTICES: Partial<
   Record<PurchaseResult['status'], ComponentProps<typeof Notice>>
@@ -102,7 +104,8 @@ export function CheckoutForm({ checkout }: { checkout: Checkout }) {
         onPress={() => checkout.startPurchase(selectedPlan)}
       />
       <AppText variant="caption" color="textSecondary" align="center">
-        {trialPeriod ? `Then ${price}` : price}. Renews until you cancel.
+        {trialPeriod ? `Then ${price}` : price}. Renews until you cancel, which
+        you can do any time in your {STORE_NAME} subscriptions.
       </AppText>
     </View>
   );

@@ -13,14 +13,15 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 function describeRenewal(
-  { expiresAt, plan, willRenew }: Entitlement,
+  { expiresAt, purchasedAt, plan, willRenew }: Entitlement,
   trialEndsOn: string | null | undefined,
   today: string,
 ): string {
   if (trialEndsOn && today < trialEndsOn) {
     return `free trial ends ${formatShortDate(trialEndsOn, today)}`;
   }
-  if (expiresAt === null) {
+  // With `purchasedAt`, `expiresAt` is an estimate and is not shown.
+  if (expiresAt === null || purchasedAt) {
     return willRenew ? `renews ${plan}` : 'won’t renew';
   }
   const expiryDate = toCalendarDate(new Date(expiresAt));

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -23,6 +24,7 @@ interface AlertDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirming?: boolean;
+  /** Called once the dialog has closed, so it may remove the dialog's screen. */
   onConfirm: () => void;
   /** Also called by the Android back button. */
   onCancel: () => void;
@@ -43,21 +45,34 @@ export function AlertDialog({
   onCancel,
 }: AlertDialogProps) {
   const maxWidth = DIALOG_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const [isConfirmed, setIsConfirmed] = useState(false);
   useEffect(() => {
     if (visible) {
       blockRepeatPress();
+    } else {
+      setIsConfirmed(false);
     }
   }, [visible]);
 
+  // On iOS, a screen that is removed while it presents a modal can leave the app unresponsive.
+  function confirmDialog(): void {
+    setIsConfirmed(true);
+    // Android's dialog closes at once, and has no `onDismiss`.
+    if (Platform.OS === 'android') {
+      onConfirm();
+    }
+  }
+
   return (
     <Modal
-      visible={visible}
+      visible={visible && !isConfirmed}
       aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onCancel}
+      onDismiss={() => isConfirmed && onConfirm()}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -94,7 +109,7 @@ export function AlertDialog({
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
               isLoading={isConfirming}
-              onPress={() => onConfirm()}
+              onPress={confirmDialog}
               style={styles.button}
             />
           </View>

@@ -11,8 +11,9 @@ export const entitlementSchema = v.object({
   plan: v.nullable(planIdSchema),
   trialUsed: v.boolean(),
   willRenew: v.boolean(),
-  /** Null when inactive, and on Google Play, whose client has no expiry date. */
   expiresAt: v.nullable(instantSchema),
+  /** The sign-up time. Only Google Play sets it: its client has no expiry date, so `expiresAt` is an estimate. */
+  purchasedAt: v.optional(instantSchema),
   checkedAt: instantSchema,
 });
 

@@ -32,6 +32,7 @@ const MONTHLY_PRODUCT = {
 const SUBSCRIPTION = {
   productId: 'nightreel.premium.yearly',
   expiresAtMs: Date.parse('2027-03-03T10:00:00Z'),
+  purchasedAtMs: null,
   willRenew: true,
 };
 
@@ -97,13 +98,14 @@ describe('getEntitlement', () => {
     });
   });
 
-  test('invents no expiry for Google Play', async () => {
+  test('reports the purchase time and no expiry for Google Play', async () => {
     mockNativeModule.getActiveSubscriptions.mockResolvedValue([
-      { ...SUBSCRIPTION, expiresAtMs: null },
+      { ...SUBSCRIPTION, expiresAtMs: null, purchasedAtMs: TEST_NOW.getTime() },
     ]);
     expect(await billing.getEntitlement()).toMatchObject({
       active: true,
       expiresAt: null,
+      purchasedAt: TEST_NOW.toISOString(),
     });
   });
 

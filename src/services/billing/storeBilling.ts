@@ -11,6 +11,7 @@ import {
 } from '../../domain/billing/entitlement';
 import { parseTrialPeriod, type Plan } from '../../domain/billing/plans';
 import type { Clock } from '../clock/clock';
+import { isDeviceOnline } from '../network/connectivity';
 import type { Billing, BillingFailure } from './billing';
 
 /** The same identifiers are registered in App Store Connect and the Play Console. */
@@ -39,16 +40,23 @@ function buildPlan(id: PlanId, product: StoreProduct): Plan {
   };
 }
 
-async function getPlans(): Promise<Plan[]> {
-  const productIds = Object.values(PRODUCT_IDS);
-  const products = await NativeStoreBilling.getProducts(productIds);
-  const plans = PLAN_IDS.flatMap(id =>
+async function queryPlans(): Promise<Plan[]> {
+  const products = await NativeStoreBilling.getProducts(
+    Object.values(PRODUCT_IDS),
+  );
+  return PLAN_IDS.flatMap(id =>
     products
       .filter(product => product.productId === PRODUCT_IDS[id])
       .map(product => buildPlan(id, product)),
   );
+}
+
+async function getPlans(): Promise<Plan[]> {
+  const plans = await queryPlans();
   if (plans.length === 0) {
-    throw new Error(`The store lists none of ${productIds.join(', ')}`);
+    throw new Error(
+      `The store lists none of ${Object.values(PRODUCT_IDS).join(', ')}`,
+    );
   }
   return plans;
 }
@@ -74,7 +82,7 @@ async function findActiveEntitlement(now: Date): Promise<Entitlement | null> {
       ({ productId }) => productId === PRODUCT_IDS[plan],
     );
     if (subscription) {
-      const { expiresAtMs, willRenew } = subscription;
+      const { expiresAtMs, purchasedAtMs, willRenew } = subscription;
       return {
         active: true,
         plan,
@@ -82,6 +90,10 @@ async function findActiveEntitlement(now: Date): Promise<Entitlement | null> {
         willRenew,
         expiresAt:
           expiresAtMs === null ? null : new Date(expiresAtMs).toISOString(),
+        purchasedAt:
+          purchasedAtMs === null
+            ? undefined
+            : new Date(purchasedAtMs).toISOString(),
         checkedAt: now.toISOString(),
       };
     }
@@ -89,14 +101,27 @@ async function findActiveEntitlement(now: Date): Promise<Entitlement | null> {
   return null;
 }
 
+/**
+ * Offline, the stores answer from a cache that misses renewals and expiries.
+ * Play can also cache products, so the product query alone proves no connection.
+ */
+async function assertStoreIsReachable(): Promise<void> {
+  if (!(await isDeviceOnline())) {
+    throw Object.assign(
+      new Error('The store is unreachable: isConnected is false'),
+      { code: 'unreachable' },
+    );
+  }
+  await queryPlans();
+}
+
 export function createStoreBilling(clock: Clock): Billing {
   async function getEntitlement(): Promise<Entitlement> {
+    await assertStoreIsReachable();
     const activeEntitlement = await findActiveEntitlement(clock.getNow());
     if (activeEntitlement) {
       return activeEntitlement;
     }
-    // Offline, the stores answer from a cache that misses renewals. The product
-    // query needs the network, so it rejects then and the grace period applies.
     const plans = await getPlans();
     const trialUsed = plans.every(plan => plan.trialPeriod === null);
     return createInactiveEntitlement(trialUsed, clock.getNow());

@@ -9,6 +9,8 @@ import validateNotification from '@notifee/react-native/dist/validators/validate
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { Linking, Platform } from 'react-native';
 
+import { createFakeLogger } from '../../../dev/fakes/fakeLogger';
+import { createMemorySettingsStorage } from '../../../test/memorySettingsStorage';
 import { DAY_MS } from '../../constants/time';
 import { createPhoneNotifier } from './phoneNotifier';
 
@@ -68,7 +70,10 @@ beforeEach(() => {
   setSystemSettings();
   library.getTriggerNotificationIds.mockResolvedValue([]);
   library.getInitialNotification.mockResolvedValue(null);
-  notifier = createPhoneNotifier();
+  notifier = createPhoneNotifier(
+    createMemorySettingsStorage(),
+    createFakeLogger(),
+  );
 });
 
 describe('the schedule', () => {

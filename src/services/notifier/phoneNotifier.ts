@@ -20,7 +20,10 @@ import {
   type LocalNotification,
   type ScheduledNotification,
 } from '../../types/notification';
+import type { Logger } from '../logger/logger';
+import type { SettingsStorage } from '../settingsStorage/settingsStorage';
 import type { Notifier, NotifierPermissions } from './notifier';
+import { createPressRecorder } from './pressHistory';
 import { createPressQueue } from './pressQueue';
 
 /** The limit is 50 on Android and 64 on iOS. */
@@ -107,22 +110,30 @@ async function replaceSchedule(
 }
 
 /** Call it while the entry module loads: Notifee's background handler must exist before any render. */
-export function createPhoneNotifier(): Notifier {
+export function createPhoneNotifier(
+  storage: SettingsStorage,
+  logger: Logger,
+): Notifier {
   const pressQueue = createPressQueue();
-  // The press that launches the app arrives both as an event and as the initial notification.
-  const pressedIds = new Set<string | undefined>();
+  const recordPress = createPressRecorder(storage);
 
-  function handlePress(notification: Notification | undefined): void {
+  async function handlePress(notification?: Notification): Promise<void> {
     const target = v.safeParse(notificationTargetSchema, notification?.data);
-    if (target.success && !pressedIds.has(notification?.id)) {
-      pressedIds.add(notification?.id);
+    if (!target.success || !notification?.id) {
+      return;
+    }
+    const isFirstPress = await recordPress(notification.id).catch(error => {
+      logger.logError('recordPress', error);
+      return true;
+    });
+    if (isFirstPress) {
       pressQueue.publishPress(target.output);
     }
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
-      handlePress(detail.notification);
+      await handlePress(detail.notification);
     }
   }
 

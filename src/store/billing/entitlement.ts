@@ -4,13 +4,18 @@ import {
   type Entitlement,
   type PlanId,
 } from '../../domain/billing/entitlement';
+import { estimateExpiry } from '../../domain/billing/periodEnd';
 import { getTrialEndDate, type TrialPeriod } from '../../domain/billing/plans';
 import type {
   PurchaseResult,
   RestoreResult,
 } from '../../services/billing/billing';
+import { countDaysBetween, toCalendarDate } from '../../utils/calendarDate';
 import type { ViewerSession } from '../session/viewerSession';
 import { entitlementSetting, lastPurchaseSetting } from './billingSettings';
+
+/** Google Play cancels an unpaid purchase after three days, and neither store reports a declined one. */
+const MAX_PENDING_PURCHASE_MS = 3 * DAY_MS;
 
 /** Numbers the store's answers, so that a slow one never replaces a later one. */
 export interface BillingState {
@@ -26,6 +31,24 @@ function issueSequenceNumber(session: ViewerSession): number {
   return ++session.billing.lastIssued;
 }
 
+/** Google Play does not report a purchase's trial, so it is 0 unless the purchase was made on this device. */
+function getTrialDayCount(
+  { settings }: ViewerSession,
+  { purchasedAt }: Entitlement,
+): number {
+  const purchase = settings.getValue(lastPurchaseSetting);
+  if (!purchasedAt || !purchase?.trialEndsOn) {
+    return 0;
+  }
+  const offsetMs = Math.abs(Date.parse(purchasedAt) - purchase.startedAt);
+  return offsetMs < MAX_PENDING_PURCHASE_MS
+    ? countDaysBetween(
+        toCalendarDate(new Date(purchase.startedAt)),
+        purchase.trialEndsOn,
+      )
+    : 0;
+}
+
 async function saveEntitlement(
   session: ViewerSession,
   entitlement: Entitlement,
@@ -34,7 +57,10 @@ async function saveEntitlement(
   const sequenceNumbers = session.billing;
   if (sequenceNumber > sequenceNumbers.lastSaved) {
     sequenceNumbers.lastSaved = sequenceNumber;
-    await session.settings.setValue(entitlementSetting, entitlement);
+    await session.settings.setValue(
+      entitlementSetting,
+      estimateExpiry(entitlement, getTrialDayCount(session, entitlement)),
+    );
   }
 }
 
@@ -47,9 +73,6 @@ export function isPremiumActive({
     services.clock.getNow(),
   );
 }
-
-/** Google Play cancels an unpaid purchase after three days, and neither store reports a declined one. */
-const MAX_PENDING_PURCHASE_MS = 3 * DAY_MS;
 
 export function hasPendingPurchase({
   settings,
@@ -82,15 +105,15 @@ export async function purchasePlan(
 ): Promise<PurchaseResult> {
   const result = await session.services.billing.purchasePlan(planId);
   const now = session.services.clock.getNow();
-  if (result.status === 'purchased') {
-    await saveEntitlement(session, result.entitlement);
-  }
   if (result.status === 'purchased' || result.status === 'pending') {
     await session.settings.setValue(lastPurchaseSetting, {
       startedAt: now.getTime(),
       isPending: result.status === 'pending',
       trialEndsOn: trialPeriod && getTrialEndDate(trialPeriod, now),
     });
+  }
+  if (result.status === 'purchased') {
+    await saveEntitlement(session, result.entitlement);
   }
   return result;
 }

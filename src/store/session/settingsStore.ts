@@ -82,7 +82,8 @@ export async function loadSettingsStore(
     removeValues: selectedKeys =>
       mutex.runExclusive(async () => {
         const texts = new Map(state.getState());
-        const keys = selectedKeys ?? [...texts.keys()].filter(isViewerKey);
+        const keys =
+          selectedKeys ?? (await storage.getAllKeys()).filter(isViewerKey);
         await storage.multiRemove(keys);
         keys.forEach(key => texts.delete(key));
         state.setState(texts, true);

@@ -1,0 +1,3 @@
+import { testPhoneScenarios } from './phoneScenarios';
+
+testPhoneScenarios('ios');
