@@ -23,7 +23,6 @@ interface AlertDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isConfirming?: boolean;
   /** Called once the dialog has closed, so it may remove the dialog's screen. */
   onConfirm: () => void;
   /** Also called by the Android back button. */
@@ -40,7 +39,6 @@ export function AlertDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  isConfirming,
   onConfirm,
   onCancel,
 }: AlertDialogProps) {
@@ -108,7 +106,6 @@ export function AlertDialog({
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
-              isLoading={isConfirming}
               onPress={confirmDialog}
               style={styles.button}
             />

@@ -24,7 +24,8 @@ export function LastImportGroup({ onUndone }: { onUndone?: () => void }) {
         <SettingsGroup title="Your last import">
           <SettingsRow
             icon={Undo}
-            label="Undo import"
+            label={isPending ? 'Undoing…' : 'Undo import'}
+            disabled={isPending}
             description={joinMeta([
               `${formatCount(lastImport.titleCount, 'title')} from ${SOURCE_NAMES[lastImport.source]}`,
               formatShortDate(lastImport.importedOn, today),
@@ -41,13 +42,10 @@ export function LastImportGroup({ onUndone }: { onUndone?: () => void }) {
         message="What it added will be removed. Anything you’ve changed since will stay."
         confirmLabel="Undo"
         cancelLabel="Keep it"
-        isConfirming={isPending}
-        onConfirm={() =>
-          undoImport(undefined, {
-            onSuccess: () => onUndone?.(),
-            onSettled: () => setIsConfirming(false),
-          })
-        }
+        onConfirm={() => {
+          setIsConfirming(false);
+          undoImport(undefined, { onSuccess: () => onUndone?.() });
+        }}
         onCancel={() => setIsConfirming(false)}
       />
     </>

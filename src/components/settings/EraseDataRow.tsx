@@ -45,7 +45,8 @@ export function EraseDataRow() {
     <>
       <SettingsRow
         icon={Trash}
-        label="Erase my data"
+        label={isPending ? 'Erasing…' : 'Erase my data'}
+        disabled={isPending}
         isDestructive
         onPress={() => setIsDialogVisible(true)}
       />
@@ -57,10 +58,10 @@ export function EraseDataRow() {
         confirmLabel="Erase"
         cancelLabel="Keep it"
         isDestructive
-        isConfirming={isPending}
-        onConfirm={() =>
-          eraseData(undefined, { onError: () => setIsDialogVisible(false) })
-        }
+        onConfirm={() => {
+          setIsDialogVisible(false);
+          eraseData();
+        }}
         onCancel={() => setIsDialogVisible(false)}
       />
     </>
