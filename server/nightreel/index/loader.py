@@ -1,7 +1,9 @@
 """The real `CatalogueSource`: keeps this process's index in step with the catalogue version."""
 
+import ctypes
 import logging
 import operator
+import platform
 import threading
 import time
 from collections.abc import Callable
@@ -39,6 +41,12 @@ def load_index(engine: Engine, storage: IndexStorage) -> CatalogueIndex:
         return open_index(Path(directory), get_catalogue_state(connection))
 
 
+def release_free_memory() -> None:
+    """Return a replaced index's memory to the system. glibc would keep much of it."""
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL(None).malloc_trim(0)
+
+
 class IndexLoader:
     def __init__(
         self,
@@ -66,6 +74,7 @@ class IndexLoader:
                 state = get_catalogue_state(connection)
             if self._index is None or self._index.state != state:
                 self._index = self._run_load(partial(load_index, self._engine, self._storage))
+                release_free_memory()
             return self._index
 
     def poll_versions(self) -> NoReturn:

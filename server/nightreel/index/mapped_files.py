@@ -43,13 +43,15 @@ def write_mapped_file(path: Path, value: object) -> None:
 def read_mapped_file(path: Path, expected_type: type[Value]) -> Value:
     """The arrays are read-only, and remain valid after `path` is deleted."""
     with path.open("rb") as file:
-        remainder = memoryview(mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ))
-    parts = []
+        mapping = mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ)
+    remainder, parts = memoryview(mapping), []
     while remainder:
         end = ALIGNMENT_BYTES + int.from_bytes(remainder[:ALIGNMENT_BYTES], "little")
         parts.append(remainder[ALIGNMENT_BYTES:end])
         remainder = remainder[end + -end % ALIGNMENT_BYTES :]
     value = DataUnpickler(io.BytesIO(parts[0]), buffers=parts[1:]).load()
+    # The pickle's pages are not read again, and an array's are mapped again on use.
+    mapping.madvise(mmap.MADV_DONTNEED)
     if not isinstance(value, expected_type):
         raise pickle.UnpicklingError(f"{path.name} does not hold a {expected_type.__name__}.")
     return value
