@@ -42,17 +42,17 @@ export function useFilterOptions(): UseQueryResult<FilterOptions> {
   });
 }
 
-/** False once the server reports no title on any platform of the viewer's region. */
-export function useRegionHasOffers(): boolean {
+/** False once the server reports no title on any platform of the viewer's region, and `undefined` until it answers. */
+export function useRegionHasOffers(): boolean | undefined {
   const { catalogue } = useServices();
   const access = useViewerAccess();
   const platformIds =
     usePlatforms(access.region).data?.items.map(({ id }) => id) ?? [];
-  const { data } = useQuery({
+  const { data, isLoading } = useQuery({
     queryKey: ['region-offers', access.region, platformIds],
     meta: { sources: ['catalogue'] },
     queryFn: () => catalogue.browseTitles({}, { ...access, platformIds }, 1),
     enabled: platformIds.length > 0,
   });
-  return data?.totalCount !== 0;
+  return isLoading ? undefined : data?.totalCount !== 0;
 }

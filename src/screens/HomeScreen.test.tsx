@@ -93,7 +93,7 @@ test('leads a viewer without platforms to Platforms', async () => {
 });
 
 test('says so when there is nothing to suggest', async () => {
-  await renderApp({ titles: [] });
+  await renderApp({ titles: [alien], library: [buildWatchedChange(alien)] });
 
   expect(await screen.findByText('Nothing new to suggest')).toBeOnTheScreen();
 });
@@ -232,19 +232,22 @@ test('skips no title of page 2 after a dismissal under See all', async () => {
     buildTitle({ name: `Film ${index}` }),
   );
   const { session, services } = await renderApp({ titles });
-  const getRowPage = jest.spyOn(services.recommendations, 'getHomeRowPage');
+  const { getHomeRowPage } = services.recommendations;
+  const secondPages = [];
+  services.recommendations.getHomeRowPage = async (request, rowId, page) => {
+    const response = await getHomeRowPage(request, rowId, page);
+    if (page === 1) {
+      await session.library.applyChanges([buildDismissedChange(titles[0])]);
+    } else {
+      secondPages.push(response);
+    }
+    return response;
+  };
   await pressControl('button', 'See all: Top rated');
-  await screen.findByTestId('poster-grid');
-  await act(() =>
-    session.library.applyChanges([buildDismissedChange(titles[0])]),
-  );
 
-  await fireEventAsync(screen.getByTestId('poster-grid'), 'endReached');
+  await fireEventAsync(await screen.findByTestId('poster-grid'), 'endReached');
 
-  await waitFor(() => expect(getRowPage).toHaveBeenCalledTimes(2));
-  expect((await getRowPage.mock.results[1].value).items[0].name).toBe(
-    'Film 20',
-  );
+  await waitFor(() => expect(secondPages[0]?.items[0].name).toBe('Film 20'));
 });
 
 test('does not advise another platform in a region without offers', async () => {

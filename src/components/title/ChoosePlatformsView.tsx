@@ -15,7 +15,11 @@ export function ChoosePlatformsView() {
   };
 
   const hasPlatform = hasAnyPlatform(useViewerAccess());
-  if (!useRegionHasOffers()) {
+  const hasOffers = useRegionHasOffers();
+  if (hasPlatform && hasOffers === undefined) {
+    return null;
+  }
+  if (hasOffers === false) {
     return (
       <StateView
         illustration={Globe}

@@ -69,3 +69,18 @@ test('drops the offers of a title that has left the catalogue', async () => {
 
   expect(getOffers(session)).toEqual([]);
 });
+
+test('keeps a title’s details when a list’s copy is saved', async () => {
+  const { session } = await createTestSession();
+  await session.titleRepository.saveTitles(
+    [{ ...buildTitle(), descriptors: ['deep space'] }],
+    'GB',
+  );
+
+  await session.titleRepository.saveTitles([buildTitle({ rating: 9 })], 'GB');
+
+  expect(session.titleRepository.findTitle('alien')).toMatchObject({
+    rating: 9,
+    descriptors: ['deep space'],
+  });
+});

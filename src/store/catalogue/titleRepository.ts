@@ -63,10 +63,13 @@ export function createTitleRepository(
     region: string,
   ): Promise<void> {
     const fetchedAt = clock.getNow().getTime();
-    // A title taken from `state` keeps its original region and age.
+    // A title taken from `state` keeps its region and age. A list's copy lacks the
+    // fields that only the details route sends, so those are kept.
     const cachedTitles = titles.map(title => {
       const cached = state.getState().get(title.id);
-      return cached?.title === title ? cached : { title, region, fetchedAt };
+      return cached?.title === title
+        ? cached
+        : { title: { ...cached?.title, ...title }, region, fetchedAt };
     });
     if (cachedTitles.length > 0) {
       publishTitles(cachedTitles);
