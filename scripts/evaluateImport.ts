@@ -15,6 +15,7 @@ import { createApiClient } from '../src/services/http/client';
 import { matchRows } from '../src/store/history/matchRows';
 import type { History } from '../src/types/history';
 import { toCalendarDate } from '../src/utils/calendarDate';
+import { runScript } from './support/processes';
 
 const USAGE = 'Usage: npm run evaluate:import -- FILE SERVER_URL';
 /** Selects the offers that confirm a Netflix row. */
