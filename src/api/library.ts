@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { DAY_MS } from '../constants/time';
@@ -20,16 +21,14 @@ function countUnnamedTitles({
 /** Runs `relinkTitles` daily, after a catalogue update, and when unnamed records arrive. */
 export function useTitleRelinking(): void {
   const session = useSession();
-  const unnamedCount = useStore(session.library.state, countUnnamedTitles);
-  const hasRecords = useStore(
-    session.library.state,
-    () => session.library.getRecords().size > 0,
-  );
+  // Deferred, so that counting never delays a save.
+  const library = useDeferredValue(useStore(session.library.state));
+  const unnamedCount = useMemo(() => countUnnamedTitles(library), [library]);
   useQuery({
     ...getPersistedOptions('catalogue'),
     queryKey: ['relink-titles', unnamedCount],
     queryFn: () => relinkTitles(session).then(() => true),
-    enabled: hasRecords,
+    enabled: session.library.getRecords().size > 0,
     staleTime: DAY_MS,
   });
 }

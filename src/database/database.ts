@@ -3,6 +3,9 @@ import { Mutex } from 'async-mutex';
 import type { DatabaseDriver } from '../services/database/databaseDriver';
 import { MIGRATIONS } from './migrations';
 
+/** Until this runs, the log and the file can still hold deleted rows. */
+const EMPTY_LOG_SQL = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
 /** What a named query needs: the database, or one of its transactions. */
 export type SqlExecutor = Pick<DatabaseDriver, 'runStatement' | 'selectRows'>;
 
@@ -57,8 +60,9 @@ async function applyMigrations(transaction: DatabaseDriver): Promise<void> {
 
 export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
   // secure_delete overwrites deleted rows, so that erased notes leave the file.
+  // With a write-ahead log, a commit flushes one file once instead of two files three times.
   await driver.executeScript(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+    `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL; ${EMPTY_LOG_SQL}`,
   );
   const database = createDatabase(driver);
   await database.runTransaction(applyMigrations);
@@ -66,11 +70,11 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
 }
 
 /** Deletes every row of `tableNames`, by default of all tables, in one transaction. */
-export function clearTables(
+export async function clearTables(
   database: Database,
   tableNames?: readonly string[],
 ): Promise<void> {
-  return database.runTransaction(async transaction => {
+  await database.runTransaction(async transaction => {
     const tables = await transaction.selectRows<{ name: string }>(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     );
@@ -79,4 +83,5 @@ export function clearTables(
       await transaction.executeScript(`DELETE FROM "${name}"`);
     }
   });
+  await database.selectRows(EMPTY_LOG_SQL);
 }

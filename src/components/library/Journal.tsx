@@ -53,8 +53,8 @@ function useWallLayout(): { columnCount: number; posterWidth: number } {
 
 export function Journal() {
   const navigation = useNavigation();
-  // Deferred, so that a save on another screen, or the first rows, never wait for the whole journal.
-  const entries = useDeferredValue(useLibraryEntries(({ watched }) => watched));
+  const entries = useLibraryEntries(({ watched }) => watched);
+  // Deferred, so that the first rows do not wait for thousands of titles.
   const matched = useDeferredValue(
     useLibrary(({ watched }) => watched),
     EMPTY_LIBRARY.watched,

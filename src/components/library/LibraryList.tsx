@@ -1,5 +1,11 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -33,6 +39,8 @@ export function LibraryList<Entry extends { title: TitleReference }>({
   renderRow,
 }: LibraryListProps<Entry>) {
   const openRowRef = useRef<SwipeableRef>(null);
+  // The list lays out every item, so the first frame gets only the first page.
+  const isComplete = useDeferredValue(true, false);
   const { titleRepository, services } = useSession();
 
   // A child's effect runs first, so the top rows do not wait for thousands of titles to load.
@@ -76,7 +84,7 @@ export function LibraryList<Entry extends { title: TitleReference }>({
     <OpenRowContext value={openRowRef}>
       <FlashList
         testID="library-list"
-        data={items}
+        data={isComplete ? items : items.slice(0, FIRST_PAGE_ITEM_COUNT)}
         renderItem={renderItem}
         keyExtractor={({ type, key }) => `${type}/${key}`}
         getItemType={item => item.type}

@@ -57,7 +57,7 @@ export function RatingSheet({
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [noteOffset, setNoteOffset] = useState(0);
   const actions = useLibraryActions();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, getValues, setError, formState } = useForm({
     defaultValues: {
       stars: viewing?.stars ?? null,
       watchedOn: viewing ? viewing.watchedOn : today,
@@ -78,7 +78,8 @@ export function RatingSheet({
     }
   }
 
-  const saveEntry = handleSubmit(({ stars, watchedOn, note: text }) => {
+  function saveEntry() {
+    const { stars, watchedOn, note: text } = getValues();
     const note = text.trim() || null;
     return closeWhenSaved(
       subject.viewing
@@ -89,7 +90,7 @@ export function RatingSheet({
           })
         : actions.addViewing(subject.title, { stars, watchedOn, note }),
     );
-  });
+  }
 
   async function chooseTitle(chosenTitle: Title) {
     await closeWhenSaved(
@@ -151,7 +152,6 @@ export function RatingSheet({
             )}
             <Button
               label={viewing ? 'Save changes' : 'Save to journal'}
-              isLoading={formState.isSubmitting}
               onPress={() => saveEntry()}
             />
           </View>
