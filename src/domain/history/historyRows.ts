@@ -36,6 +36,10 @@ function readName({ name }: FileRow): string {
   return truncateText(name.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH);
 }
 
+function readImdbId({ imdbId = '' }: FileRow): string | undefined {
+  return IMDB_ID_PATTERN.exec(imdbId.toLowerCase())?.[0];
+}
+
 function readNote(text: string | null | undefined): string | null {
   return truncateText(text?.trim() ?? '', MAX_NOTE_LENGTH) || null;
 }
@@ -78,7 +82,7 @@ function readRow(
     text: string | undefined,
     parse: (text: string) => Value | null,
   ): Value | null {
-    const value = text ? parse(text) : null;
+    const value = text ? parse(text.normalize('NFKC')) : null;
     if (value === null && !NO_VALUE_PATTERN.test(text ?? '')) {
       unreadValues.push(truncateText(text!, MAX_NAME_LENGTH));
     }
@@ -91,8 +95,7 @@ function readRow(
   }
 
   const name = readName(row);
-  const idText = row.imdbId?.toLowerCase() ?? '';
-  const imdbId = IMDB_ID_PATTERN.test(idText) ? idText : undefined;
+  const imdbId = readImdbId(row);
   const year = readValue(row.year, parseYear) ?? undefined;
   const stars = readValue(row.rating, text => parseStars(text, source));
   const watchedOn = readValue(row.watchedAt, parseRowDate);
@@ -100,7 +103,7 @@ function readRow(
   // Letterboxd leaves the year blank for a film that has not been released.
   const isGuess = source === 'letterboxd' && year === undefined;
   return {
-    text: name || idText,
+    text: name || imdbId!,
     target: stars === null ? readTarget(target) : 'watched',
     lookups: [{ query: { name, year, imdbId, kind }, isGuess }],
     isEpisodeRating: row.kind === 'episode',
@@ -122,7 +125,7 @@ function findSkipReason(
     return 'other-profile';
   }
   // Netflix lists an episode of a withdrawn series as ": Episode 3".
-  const isUnnamed = !row.imdbId && /^\s*(:|$)/.test(row.name);
+  const isUnnamed = !readImdbId(row) && /^\s*(:|$)/.test(row.name);
   return row.skipReason ?? (isUnnamed ? 'unnamed' : undefined);
 }
 
@@ -135,7 +138,10 @@ export function readHistory(
   for (const row of fileRows) {
     const reason = findSkipReason(row, answers);
     if (reason) {
-      history.skippedRows.push({ text: readName(row), reason });
+      history.skippedRows.push({
+        text: readName(row) || (row.imdbId ?? ''),
+        reason,
+      });
     } else {
       history.rows.push(
         readRow(row, row.target ?? answers.target!, source, parseDate),
