@@ -51,7 +51,11 @@ export function createTitleRepository(
   }
 
   function publishTitles(cachedTitles: readonly CachedTitle[]): void {
-    if (cachedTitles.length > 0) {
+    if (
+      cachedTitles.some(
+        cached => cached !== state.getState().get(cached.title.id),
+      )
+    ) {
       const nextState = new Map(state.getState());
       cachedTitles.forEach(cached => nextState.set(cached.title.id, cached));
       state.setState(nextState, true);
