@@ -1,9 +1,11 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Home: undefined;
-  Browse: undefined;
+  /** `descriptor` replaces the filters and the search. */
+  Browse: { descriptor?: string } | undefined;
   Ask: undefined;
   Library: undefined;
   Settings: undefined;
@@ -49,6 +51,9 @@ export type RootStackParamList = {
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  BottomTabScreenProps<TabParamList, Name>;
 
 export type OnboardingScreenProps<Name extends keyof OnboardingParamList> =
   NativeStackScreenProps<OnboardingParamList, Name>;

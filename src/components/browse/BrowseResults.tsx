@@ -8,7 +8,7 @@ import { fonts, sizes, spacing } from '../../constants/theme';
 import { hasAnyPlatform } from '../../domain/catalogue/offers';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
-import type { BrowseFilters } from '../../types/catalogue';
+import type { BrowseSelection } from '../../types/browse';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { StateView } from '../common/StateView';
@@ -24,8 +24,8 @@ import {
 import { FilterSheet } from './FilterSheet';
 
 interface BrowseResultsProps {
-  filters: BrowseFilters;
-  onChangeFilters: (filters: BrowseFilters) => void;
+  filters: BrowseSelection;
+  onChangeFilters: (filters: BrowseSelection) => void;
 }
 
 export function BrowseResults({

@@ -3,14 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { BrowseFilters } from '../../types/catalogue';
+import type { BrowseSelection } from '../../types/browse';
 import { FilterChip } from '../common/FilterChip';
 import type { FilterDefinition, FilterName } from './filterDefinitions';
 
 interface FilterBarProps {
   definitions: FilterDefinition[];
-  filters: BrowseFilters;
-  onChange: (filters: BrowseFilters) => void;
+  filters: BrowseSelection;
+  onChange: (filters: BrowseSelection) => void;
   onOpenFilter: (name: FilterName) => void;
 }
 
@@ -29,6 +29,15 @@ export function FilterBar({
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
+      {filters.descriptor !== undefined && (
+        <FilterChip
+          label={filters.descriptor}
+          aria-label={`Remove filter: ${filters.descriptor}`}
+          isSelected
+          trailingIcon={X}
+          onPress={() => onChange({ ...filters, descriptor: undefined })}
+        />
+      )}
       {definitions.flatMap(({ name, choices }) =>
         choices
           .filter(({ value }) => value === filters[name])
