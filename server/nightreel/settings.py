@@ -1,8 +1,16 @@
 """Process settings, read from the environment or a `.env` file."""
 
 from pathlib import Path
+from typing import Self
 
-from pydantic import DirectoryPath, Field, SecretStr, ValidationError, field_validator
+from pydantic import (
+    DirectoryPath,
+    Field,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nightreel.api.errors import format_field_path
@@ -35,6 +43,14 @@ class Settings(BaseSettings):
     feed_max_upload_bytes: int = Field(default=256 * 1024**2, ge=1, le=2 * 1024**3)
     feed_max_expanded_characters: int = Field(default=1024**3, ge=1, le=2 * 1024**3)
 
+    # The operator's own OpenAI-compatible server. Without one, the built-in engine answers.
+    assistant_model_url: str | None = Field(default=None, pattern=r"^https?://")
+    assistant_model_name: str = ""
+    assistant_model_api_key: SecretStr = SecretStr("")
+    assistant_model_max_calls: int = Field(default=4, ge=1)
+    # The phone waits 8 seconds, and the engine needs the rest.
+    assistant_model_timeout_seconds: float = Field(default=6.5, gt=0, le=7)
+
     mail_server: str | None = None
     mail_port: int = Field(default=587, ge=1, le=65_535)
     mail_use_tls: bool = True
@@ -49,6 +65,12 @@ class Settings(BaseSettings):
         if not separator or scheme not in POSTGRESQL_SCHEMES:
             raise ValueError("The URL must start with postgresql://")
         return f"postgresql+psycopg://{address}"
+
+    @model_validator(mode="after")
+    def check_model_name(self) -> Self:
+        if self.assistant_model_url and not self.assistant_model_name:
+            raise ValueError("ASSISTANT_MODEL_URL needs ASSISTANT_MODEL_NAME")
+        return self
 
 
 def load_settings() -> Settings:

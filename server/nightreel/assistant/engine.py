@@ -1,107 +1,116 @@
-"""The assistant: parse the conversation, retrieve, rank, and compose the reply."""
+"""The built-in assistant: understand, constrain, rank and reply."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 
-from nightreel.assistant.composition.chat import (
-    compose_chat,
-    compose_unknown_person,
-    compose_unknown_title,
+from nightreel.assistant.conversation import Conversation
+from nightreel.assistant.replies.chat import compose_chat, compose_list_reply
+from nightreel.assistant.replies.draft import Draft, ReplyContext
+from nightreel.assistant.replies.guesses import compose_guesses
+from nightreel.assistant.replies.questions import compose_answer
+from nightreel.assistant.replies.suggestions import compose_suggestions
+from nightreel.assistant.schemas import AssistantCard, AssistantReply, AssistantRequest, ChatMessage
+from nightreel.assistant.state import ConversationState
+from nightreel.assistant.subjects import SubjectFinder
+from nightreel.assistant.turns import (
+    ChatTurn,
+    ListTurn,
+    QuestionTurn,
+    SceneTurn,
+    SuggestionTurn,
+    Turn,
 )
-from nightreel.assistant.composition.draft import Draft, ReplyContext, TitleDetails
-from nightreel.assistant.composition.facts import compose_fact
-from nightreel.assistant.composition.guesses import compose_guesses
-from nightreel.assistant.composition.opinions import compose_opinion
-from nightreel.assistant.composition.phrasebook import Phrasebook
-from nightreel.assistant.composition.suggestions import compose_shortfall, compose_suggestions
-from nightreel.assistant.parsing.conversation import parse_conversation
-from nightreel.assistant.ranking.guesses import rank_guesses
-from nightreel.assistant.ranking.suggestions import rank_suggestions
-from nightreel.assistant.retrieval.candidates import explain_shortfall, retrieve_candidates
-from nightreel.assistant.schemas import AssistantCard, AssistantReply, AssistantRequest
+from nightreel.assistant.understanding.reader import MessageReader
+from nightreel.assistant.understanding.reading import Reading
 from nightreel.catalogue.source import CatalogueSource
 from nightreel.recommendations.viewer import Viewer
 
-MAX_PROMPT_COUNT = 4
+# The earlier messages of a request without a state are read up to this many characters in all.
+MAX_REPLAYED_LENGTH = 3_000
 
 
-@dataclass(frozen=True)
-class Answer:
-    draft: Draft
-    subjects: Sequence[TitleDetails] = ()
-    suggestions: Sequence[TitleDetails] = ()
+def compose_draft(context: ReplyContext, turn: Turn) -> Draft:
+    match turn:
+        case SuggestionTurn():
+            return compose_suggestions(context, turn)
+        case SceneTurn():
+            return compose_guesses(context)
+        case QuestionTurn():
+            return compose_answer(context, turn)
+        case ListTurn():
+            return compose_list_reply(context, turn)
+        case ChatTurn():
+            return compose_chat(context, turn)
+
+
+def build_reply(draft: Draft, state: ConversationState) -> AssistantReply:
+    subject_titles = [subject.title for subject in draft.subjects if subject.title]
+    card_titles = [card.subject.title for card in draft.cards if card.subject.title]
+    return AssistantReply(
+        intent=draft.intent,
+        text=" ".join(filter(None, draft.sentences + draft.caveats)),
+        cards=[
+            AssistantCard(
+                title_id=card.subject.key, reason=card.reason, highlights=list(card.highlights)
+            )
+            for card in draft.cards
+        ],
+        subject_title_ids=[title.id for title in subject_titles],
+        follow_up_prompts=draft.prompts,
+        titles=list({title.id: title for title in subject_titles + card_titles}.values()),
+        state=state,
+        chips=draft.chips,
+        opinion=draft.opinion,
+        list_request=draft.list_request,
+    )
+
+
+def list_earlier_messages(request: AssistantRequest) -> list[ChatMessage]:
+    """Return the messages before the last, led by the original request if they lack it."""
+    is_included = any(message.text == request.original_request for message in request.messages)
+    original = [] if is_included else [ChatMessage(role="user", text=request.original_request)]
+    return original + request.messages[:-1]
 
 
 @dataclass(frozen=True)
 class AssistantEngine:
     catalogue: CatalogueSource
+    reader: MessageReader
 
     def get_reply(self, request: AssistantRequest) -> AssistantReply:
-        snapshot = self.catalogue.get_index()
-        seed = f"{request.context.date} {len(request.messages)} {request.messages[-1].text}"
-        replies = [message.text for message in request.messages if message.role == "assistant"]
-        context = ReplyContext(
-            viewer=Viewer(snapshot, request),
-            request=parse_conversation(request, snapshot),
-            phrases=Phrasebook(request.context, seed, replies[-1] if replies else ""),
+        context, turn = self.read_turn(request)
+        return build_reply(compose_draft(context, turn), context.state)
+
+    def read_turn(
+        self, request: AssistantRequest, reading: Reading | None = None
+    ) -> tuple[ReplyContext, Turn]:
+        """Apply the last message to the state, as `reading` or else as the classifiers read it."""
+        finder = SubjectFinder(Viewer(self.catalogue.get_index(), request))
+        conversation = self._restore_conversation(finder, request)
+        turn: Turn
+        if request.is_state_edited:
+            conversation.state.shown_title_ids = []
+            turn = SuggestionTurn(is_follow_up=True)
+        else:
+            reading = reading or self.reader.read_message(request.messages[-1].text)
+            turn = conversation.apply_reading(reading)
+        return ReplyContext(finder, conversation.state, len(request.messages)), turn
+
+    def _restore_conversation(
+        self, finder: SubjectFinder, request: AssistantRequest
+    ) -> Conversation:
+        if request.state:
+            conversation = Conversation(finder, request.state.model_copy())
+            conversation.resume_with_cards([item.card_title_ids for item in request.messages])
+            return conversation
+        conversation = Conversation(finder, ConversationState())
+        messages = list_earlier_messages(request)
+        lengths = [len(message.text) for message in messages if message.role == "user"]
+        max_length = (
+            MAX_REPLAYED_LENGTH // len(lengths) if sum(lengths) > MAX_REPLAYED_LENGTH else None
         )
-        answer = self._answer_request(context)
-        reason_by_index = answer.draft.reason_by_index
-        card_details = [
-            details for details in answer.suggestions if details.index in reason_by_index
-        ]
-        return AssistantReply(
-            intent=context.request.intent,
-            text=answer.draft.join_sentences(),
-            cards=[
-                AssistantCard(title_id=snapshot.titles.ids[index], reason=reason)
-                for index, reason in reason_by_index.items()
-            ],
-            subject_title_ids=[details.title.id for details in answer.subjects],
-            follow_up_prompts=answer.draft.prompts[:MAX_PROMPT_COUNT],
-            titles=[details.title for details in (*answer.subjects, *card_details)],
-        )
-
-    def _load_details(
-        self, context: ReplyContext, title_indices: Sequence[int]
-    ) -> list[TitleDetails]:
-        viewer = context.viewer
-        return [
-            TitleDetails(index, viewer.get_title(index), note.review, note.trivia)
-            for index in dict.fromkeys(title_indices)
-            for note in [viewer.catalogue.subjects.get_note(index)]
-        ]
-
-    def _answer_request(self, context: ReplyContext) -> Answer:
-        request, snapshot = context.request, context.viewer.catalogue
-        if request.intent == "chat":
-            return Answer(compose_chat(context))
-        if request.intent == "identify":
-            guesses = rank_guesses(snapshot, request)
-            subjects = self._load_details(context, guesses.title_indices)
-            return Answer(compose_guesses(context, subjects, guesses.confidence), subjects)
-        if request.unknown_person:
-            return Answer(compose_unknown_person(context))
-
-        subjects = self._load_details(context, request.subject_indices)
-        if request.intent != "recommend" and not subjects:
-            return Answer(compose_unknown_title(context, request.unknown_title or ""))
-        if request.intent == "opinion":
-            return Answer(compose_opinion(context, subjects), subjects)
-        if request.intent == "fact":
-            return Answer(compose_fact(context, subjects), subjects)
-        return self._suggest_titles(context, subjects)
-
-    def _suggest_titles(self, context: ReplyContext, seeds: list[TitleDetails]) -> Answer:
-        viewer, request = context.viewer, context.request
-        candidates = retrieve_candidates(viewer, request)
-        if not candidates.mask.any():
-            return Answer(
-                compose_shortfall(context, seeds, explain_shortfall(viewer, request, candidates)),
-                seeds,
-            )
-        ranking = rank_suggestions(viewer, request, candidates)
-        suggestions = self._load_details(context, ranking.title_indices)
-        return Answer(
-            compose_suggestions(context, seeds, suggestions, ranking.moment), seeds, suggestions
-        )
+        for message in messages:
+            if message.role == "user":
+                conversation.apply_reading(self.reader.read_message(message.text[:max_length]))
+            else:
+                conversation.record_cards(message.card_title_ids)
+        return conversation

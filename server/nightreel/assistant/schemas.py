@@ -5,7 +5,9 @@ from typing import Annotated, Literal
 from pydantic import Field, field_validator
 
 from nightreel.api.schemas import ApiModel, RecommendationRequest, TitleId
+from nightreel.assistant.state import ConversationState, Criterion
 from nightreel.catalogue.schemas import Title
+from nightreel.guide.schemas import Verdict
 
 MAX_MESSAGE_LENGTH = 5000
 MAX_MESSAGE_COUNT = 40
@@ -32,6 +34,14 @@ class AssistantRequest(RecommendationRequest):
         max_length=MAX_MESSAGE_COUNT,
         description="Oldest first. The last message is the one to answer.",
     )
+    state: ConversationState | None = Field(
+        default=None,
+        description="From the previous reply. Without it, the earlier messages are read again.",
+    )
+    is_state_edited: bool = Field(
+        default=False,
+        description="The viewer removed a chip from `state`, which is answered as it stands.",
+    )
 
     @field_validator("messages")
     @classmethod
@@ -44,6 +54,27 @@ class AssistantRequest(RecommendationRequest):
 class AssistantCard(ApiModel):
     title_id: str
     reason: str
+    highlights: list[str] = Field(
+        default_factory=list, description="The key words of `reason`, as they appear in it."
+    )
+
+
+class Opinion(ApiModel):
+    """The review of a subject title, to be shown in place of `text`, which says the same."""
+
+    title_id: str
+    verdict: Verdict
+    summary: str
+    strength: str
+    reservation: str
+    audience: str
+
+
+class ListRequest(ApiModel):
+    """A request about the viewer's own lists, which the phone answers in place of `text`."""
+
+    action: Literal["pick", "leaving", "continue", "save"]
+    title_ids: list[str] = Field(description="For `save`, the titles to add to the watchlist.")
 
 
 class AssistantReply(ApiModel):
@@ -55,3 +86,9 @@ class AssistantReply(ApiModel):
     )
     follow_up_prompts: list[str]
     titles: list[Title] = Field(description="Every card and subject title.")
+    state: ConversationState = Field(default_factory=ConversationState)
+    chips: list[Criterion] = Field(
+        default_factory=list, description="The criteria of `state` that this reply applied."
+    )
+    opinion: Opinion | None = None
+    list_request: ListRequest | None = None

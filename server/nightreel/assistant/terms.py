@@ -1,6 +1,7 @@
 """Stemmed terms, and how much each one says about a title when a viewer uses it."""
 
-from functools import cache
+from collections.abc import Sequence
+from functools import cache, lru_cache
 
 import Stemmer
 
@@ -10,14 +11,26 @@ from nightreel.catalogue.names import split_words
 WEIGHTS_FILE_NAME = "term_weights.tsv"
 # What the fit gives a term that occurs in no training description and in one plot.
 RARE_TERM_WEIGHT = 6.2
-MIN_COMMON_TERM_COUNT = 3
+# Words such as "the" and "movie" weigh less than this.
+MIN_CONTENT_TERM_WEIGHT = 0.25
+CACHED_KEY_COUNT = 4_096
 
 _STEMMER = Stemmer.Stemmer("english", 100_000)
 
 
+def stem_words(words: Sequence[str]) -> list[str]:
+    stems: list[str] = _STEMMER.stemWords(words)
+    return stems
+
+
 def extract_terms(text: str) -> list[str]:
-    terms: list[str] = _STEMMER.stemWords([word for word in split_words(text) if len(word) > 1])
-    return terms
+    return stem_words([word for word in split_words(text) if len(word) > 1])
+
+
+@lru_cache(CACHED_KEY_COUNT)
+def build_phrase_key(text: str) -> str:
+    """Return the comparable form of a phrase: "Dogs dying" gives "dog die"."""
+    return " ".join(stem_words(split_words(text)))
 
 
 @cache
@@ -31,12 +44,10 @@ def get_term_weight(term: str) -> float:
     return _load_statistics().get(term, (RARE_TERM_WEIGHT, 0))[0]
 
 
-def is_common_word(word: str) -> bool:
-    """Return whether `word` is everyday English, and so neither a misspelling nor a rare name."""
-    _, description_count = _load_statistics().get(_STEMMER.stemWord(word), (0, 0))
-    return description_count >= MIN_COMMON_TERM_COUNT
+def is_content_term(term: str) -> bool:
+    return get_term_weight(term) >= MIN_CONTENT_TERM_WEIGHT
 
 
-def is_dictionary_word(word: str) -> bool:
-    """Return whether `word` is known at all, however rare."""
-    return _STEMMER.stemWord(word) in _load_statistics()
+def count_descriptions(term: str) -> int:
+    """Return how many training descriptions use `term`, as a measure of everyday English."""
+    return _load_statistics().get(term, (0, 0))[1]

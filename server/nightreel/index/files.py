@@ -41,7 +41,7 @@ def write_title_files(
         directory / LIKENESS_FILE_NAME,
         build_likeness_index(records.subjects, subjects, titles.count),
     )
-    write_mapped_file(directory / ASSISTANT_FILE_NAME, build_assistant_index(titles, records))
+    write_mapped_file(directory / ASSISTANT_FILE_NAME, build_assistant_index(records))
 
 
 def write_offer_file(directory: Path, connection: Connection) -> None:

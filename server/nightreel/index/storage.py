@@ -23,7 +23,9 @@ FORMAT_LIBRARIES = ("numpy", "scipy", "tantivy")
 FORMAT_SOURCE_PATTERNS = (
     "index/*.py",
     "guide/*.*",
-    "assistant/**/*index*.py",
+    "assistant/*index.py",
+    "assistant/term*.py",
+    "assistant/data/term_weights.tsv",
     "catalogue/names.py",
     "catalogue/platforms.*",
     "catalogue/*schemas.py",

@@ -3,9 +3,11 @@
 from contextlib import contextmanager
 from dataclasses import dataclass
 
+from nightreel.assistant.state import PREFERENCE_TYPES
 from nightreel.bootstrap import build_services
 from nightreel.catalogue.platforms import list_platforms
 from nightreel.database import create_unpooled_engine
+from nightreel.guide.reader import NOTES_DIRECTORY
 from tests.builders import build_context
 from tests.support import create_migrated_database, import_titles, open_app
 
@@ -16,12 +18,18 @@ MESSAGE_WINDOW = 20
 
 
 @contextmanager
-def open_catalogue_client(titles):
-    """Yield a client of an application with a database of its own that holds `titles`."""
-    with create_migrated_database() as settings:
-        import_titles(create_unpooled_engine(settings.database_url), titles)
-        with open_app(settings, build_services(settings)) as app:
-            yield app.test_client()
+def create_catalogue(titles):
+    """Yield the settings of a new database that holds `titles`, joined to the shipped guide."""
+    with create_migrated_database(NOTES_DIRECTORY) as settings:
+        engine = create_unpooled_engine(settings.database_url)
+        import_titles(engine, titles, guide_directory=NOTES_DIRECTORY)
+        yield settings
+
+
+@contextmanager
+def open_client(settings):
+    with open_app(settings, build_services(settings)) as app:
+        yield app.test_client()
 
 
 def build_body(text, **fields):
@@ -55,6 +63,14 @@ class Reply:
         return self.body["followUpPrompts"]
 
     @property
+    def chips(self):
+        return self.body["chips"]
+
+    @property
+    def limit_chips(self):
+        return [chip for chip in self.chips if chip["type"] not in PREFERENCE_TYPES]
+
+    @property
     def card_ids(self):
         return [card["titleId"] for card in self.body["cards"]]
 
@@ -78,21 +94,30 @@ class Chat:
         self._excluded_title_ids = list(excluded_title_ids)
         self._context = build_context(**{"platformIds": US_PLATFORM_IDS, **context_fields})
         self._messages = []
+        self.state = None
 
-    def send_message(self, text):
+    def send_message(self, text, **fields):
         self._messages.append({"role": "user", "text": text, "cardTitleIds": []})
         body = build_body(
             self._messages[0]["text"],
             context=self._context,
             excludedTitleIds=self._excluded_title_ids,
             messages=self._messages[-MESSAGE_WINDOW:],
+            state=self.state,
+            **fields,
         )
         response = self._client.post(REPLIES_PATH, json=body)
         assert response.status_code == 200, response.text
         reply = Reply(response.json)
+        self.state = reply.body["state"]
         shown_ids = reply.card_ids[:SHOWN_CARD_COUNT]
         self._messages.append({"role": "assistant", "text": reply.text, "cardTitleIds": shown_ids})
         return reply
+
+    def remove_chip(self, label):
+        criteria = [item for item in self.state["criteria"] if item["label"] != label]
+        self.state = self.state | {"criteria": criteria}
+        return self.send_message(f"Drop “{label}”", isStateEdited=True)
 
     def send_messages(self, *texts):
         """Return the reply to the last of `texts`."""

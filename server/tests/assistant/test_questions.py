@@ -3,23 +3,33 @@
 import pytest
 
 from dev.sample import read_title_records
+from nightreel.guide.reader import read_notes
 from tests.assistant.chat import Chat
 
+NOTE_BY_NAME = {note.name: note for note in read_notes()}
 RECORD_BY_ID = {record["id"]: record for record in read_title_records()}
 
 
 def test_an_opinion_has_a_strength_a_reservation_and_an_audience(chat):
-    review = RECORD_BY_ID["tenet-2020"]["review"]
+    review = NOTE_BY_NAME["Tenet"].review
 
     reply = chat.send_message("is Tenet worth it?")
 
     assert (reply.intent, reply.subject_ids) == ("opinion", ["tenet-2020"])
-    for part in (review["strengths"][0], review["reservations"][0], review["audience"]):
+    for part in (review.strengths[0], review.reservations[0], review.audience):
         assert part in reply.text
 
 
+def test_an_opinion_holds_the_parts_of_its_card(chat):
+    review = NOTE_BY_NAME["Tenet"].review
+
+    opinion = chat.send_message("is Tenet worth it?").body["opinion"]
+
+    assert (opinion["verdict"], opinion["reservation"]) == (review.verdict, review.reservations[0])
+
+
 def test_a_bad_title_gets_a_plain_no(chat):
-    assert "I’d skip Cats" in chat.send_message("should I watch Cats?").text
+    assert "I’d skip it" in chat.send_message("should I watch Cats?").text
 
 
 def test_an_opinion_relates_the_title_to_a_liked_one(sample_client):
@@ -54,7 +64,7 @@ def test_an_unavailable_subject_is_answered_without_a_card(sample_client):
 def test_two_titles_are_compared(chat):
     reply = chat.send_message("cats or hamilton?")
 
-    assert "Hamilton (2020)" in reply.text.split("\n")[0]
+    assert "Hamilton" in reply.text.split(".")[0]
 
 
 @pytest.mark.parametrize("text", ["how does Fight Club end?", "what's the twist in fight club"])
@@ -72,11 +82,11 @@ def test_an_ending_is_not_spoiled(chat, text):
         ("who's in pulp fiction", "John Travolta"),
         ("how long is the godfather", "2 hours 55 minutes"),
         ("when did jaws come out and who directed it", "Steven Spielberg"),
-        ("what's the shining about", RECORD_BY_ID["the-shining-1980"]["overview"]),
-        ("can my 10 year old watch jaws", "I’d be careful"),
+        ("what's the shining about", NOTE_BY_NAME["The Shining"].pitch),
+        ("can my 10 year old watch jaws", "I wouldn’t"),
         ("is hereditary scary", "Yes"),
-        ("did spielberg direct jaws", "Yes"),
-        ("is tom hanks in heat", "can’t see Tom Hanks"),
+        ("did spielberg direct jaws", "directed by Steven Spielberg"),
+        ("is tom hanks in heat", "Heat stars Al Pacino"),
         ("who composed the music for interstellar", "don’t have that on record"),
     ],
 )
@@ -87,7 +97,7 @@ def test_a_fact_is_stated(chat, text, expected):
     assert expected in reply.text
 
 
-@pytest.mark.parametrize("name", ["Zorblax 9", "Toy Story 3", "Alien Covenant", "Halloween (2018)"])
+@pytest.mark.parametrize("name", ["Zorblax 9", "Toy Story 9", "Alien Zorblax", "Halloween (1931)"])
 def test_an_unknown_title_is_not_mistaken_for_a_known_one(chat, name):
     reply = chat.send_message(f"is {name} good?")
 

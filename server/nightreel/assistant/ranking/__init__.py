@@ -1,1 +1,1 @@
-"""Stage 3: orders the retrieved titles."""
+"""Orders the titles that pass the limits, and the guesses for a scene."""

@@ -1,89 +1,94 @@
 """Ranks titles against a remembered scene."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Literal
 
 import numpy as np
 
-from nightreel.assistant.request import Group, LabelField, Request
+from nightreel.assistant.limits import build_criterion_mask
+from nightreel.assistant.state import ConversationState, Criterion
 from nightreel.index.arrays import FloatArray
-from nightreel.index.catalogue_index import CatalogueIndex
+from nightreel.index.titles import TitleTable
 from nightreel.recommendations.selection import select_top
+from nightreel.recommendations.viewer import Viewer
 
 MAX_GUESS_COUNT = 3
+MAX_LOG_VOTE_COUNT = 9.0
+# The total term weight at which a description counts as half brief and half detailed.
+HALF_BRIEF_TERM_WEIGHT = 25.0
+MIN_CONFIDENT_MARGIN = 2.0
 # Coefficients of a log-linear model of which title is meant, tuned on the development scenes.
-TEXT_WEIGHT = 2.9
-YEAR_DISTANCE_WEIGHT = 0.8
-GENRE_WEIGHT = 1.4
-KIND_WEIGHT = 0.9
-PERSON_WEIGHT = 3.0
-FAME_WEIGHT = 0.5
-MAX_FAME = 9.0
-# The lead of the first guess over the second.
-MIN_CERTAIN_MARGIN = 4.0
-MIN_LIKELY_MARGIN = 1.5
-MIN_CERTAIN_COVERAGE = 0.6
-MIN_LIKELY_COVERAGE = 0.4
-MAX_RUNNER_UP_GAP = 5.0
-
-Confidence = Literal["certain", "likely", "unsure"]
+# A brief description is usually of a famous moment, so its features have weights of their own.
+WEIGHT_BY_FEATURE = {
+    "full_text": 3.0,
+    "coverage": 4.0,
+    "note": -0.7,
+    "year_distance": -0.9,
+    "genre": 2.0,
+    "kind": 0.9,
+    "person": 2.0,
+    "is_film": 1.9,
+    "log_votes": 0.6,
+    "popularity": -2.3,
+    "brief_full_text": -0.8,
+    "brief_note": 1.4,
+    "brief_best_scene": 2.7,
+    "brief_popularity": 5.8,
+}
 
 
 @dataclass(frozen=True)
 class Guesses:
     title_indices: list[int]
-    confidence: Confidence
+    is_confident: bool
 
 
-def _score_years(snapshot: CatalogueIndex, request: Request) -> FloatArray:
-    """Penalise titles outside the years mentioned. Memory is vague, so none is ruled out."""
-    bounds = [item.any_of[0] for item in request.select_criteria("era")]
-    years = snapshot.titles.years
-    first_year = min((bound.at_least.get("years", 0) for bound in bounds), default=0)
-    last_year = max((bound.at_most.get("years", np.inf) for bound in bounds), default=np.inf)
-    distances = np.maximum(np.maximum(first_year - years, years - last_year), 0)
-    return np.asarray(-np.log1p(distances), dtype=np.float32)
+def compute_year_distances(titles: TitleTable, eras: list[Criterion]) -> FloatArray:
+    first_year = min((era.minimum or 0 for era in eras), default=0)
+    last_year = max((era.maximum or np.inf for era in eras), default=np.inf)
+    distances = np.maximum(np.maximum(first_year - titles.years, titles.years - last_year), 0)
+    return np.asarray(np.log1p(distances), dtype=np.float32)
 
 
-def _list_labels(request: Request, group: Group, *field_names: LabelField) -> list[str]:
-    criteria = request.select_criteria(group)
-    return [label for item in criteria for name in field_names for label in item.list_labels(name)]
+def compute_scene_features(viewer: Viewer, state: ConversationState) -> dict[str, FloatArray]:
+    """Memory is vague, so no hint rules a title out."""
+    titles, index = viewer.titles, viewer.catalogue.assistant
+    description = state.scene_description or ""
+    match = index.scenes.match_description(description)
+    features = {
+        "full_text": match.full_text,
+        "coverage": match.full_text_coverage**2,
+        "note": match.note,
+        "best_scene": match.best_scene,
+        "year_distance": compute_year_distances(
+            titles, [hint for hint in state.scene_hints if hint.type == "era"]
+        ),
+        "is_film": titles.kinds.count_matches(["movie"]),
+        "log_votes": np.minimum(np.log1p(titles.vote_counts, dtype=np.float32), MAX_LOG_VOTE_COUNT),
+        "popularity": titles.popularity,
+    }
+    for hint_type in ("genre", "kind", "person"):
+        features[hint_type] = np.zeros(titles.count, dtype=np.float32)
+        for hint in {
+            hint.value: hint for hint in state.scene_hints if hint.type == hint_type
+        }.values():
+            features[hint_type] += build_criterion_mask(viewer, hint)
+    brevity = np.float32(1 / (1 + (match.total_weight / HALF_BRIEF_TERM_WEIGHT) ** 2))
+    for name in ("full_text", "note", "best_scene", "popularity"):
+        features[f"brief_{name}"] = brevity * features[name]
+    return features
 
 
-def _score_hints(snapshot: CatalogueIndex, request: Request) -> FloatArray:
-    people = _list_labels(request, "person", "cast", "directors")
-    # Most half-remembered titles are films, whether or not the description says so.
-    kinds = _list_labels(request, "kind", "kinds")
-    kind_matches = snapshot.titles.kinds.count_matches(kinds) + snapshot.titles.kinds.count_matches(
-        ["movie", *kinds]
-    )
-    scores = (
-        PERSON_WEIGHT
-        * (snapshot.titles.cast.build_mask(people) | snapshot.titles.directors.build_mask(people))
-        + YEAR_DISTANCE_WEIGHT * _score_years(snapshot, request)
-        + GENRE_WEIGHT
-        * snapshot.titles.genres.count_matches(_list_labels(request, "genre", "genres"))
-        + KIND_WEIGHT * kind_matches
-        + FAME_WEIGHT * np.minimum(np.log1p(snapshot.titles.vote_counts), MAX_FAME)
-    )
-    return np.asarray(scores, dtype=np.float32)
-
-
-def rank_guesses(snapshot: CatalogueIndex, request: Request) -> Guesses:
-    matches = snapshot.assistant.texts.match_text(request.description)
-    scores = TEXT_WEIGHT * matches.scores + _score_hints(snapshot, request)
-    is_candidate = (matches.scores > 0) & ~snapshot.titles.build_mask(
-        list(request.rejected_indices)
-    )
-    title_indices = select_top(scores, is_candidate, MAX_GUESS_COUNT)
-    if not title_indices:
-        return Guesses([], "unsure")
-    best, *others = title_indices
-    margin = scores[best] - scores[others[0]] if others else MIN_CERTAIN_MARGIN
-    if margin < MIN_LIKELY_MARGIN or matches.coverage[best] < MIN_LIKELY_COVERAGE:
-        return Guesses(title_indices, "unsure")
-    plausible = [
-        index for index in title_indices if scores[best] - scores[index] <= MAX_RUNNER_UP_GAP
-    ]
-    is_certain = margin >= MIN_CERTAIN_MARGIN and matches.coverage[best] >= MIN_CERTAIN_COVERAGE
-    return Guesses(plausible, "certain" if is_certain else "likely")
+def rank_guesses(
+    viewer: Viewer, state: ConversationState, proposed_indices: Sequence[int]
+) -> Guesses:
+    titles = viewer.titles
+    features = compute_scene_features(viewer, state)
+    scores = np.sum([weight * features[name] for name, weight in WEIGHT_BY_FEATURE.items()], axis=0)
+    is_rejected = titles.build_mask(titles.find_indices(state.shown_title_ids))
+    is_candidate = ~is_rejected & ~viewer.is_excluded
+    ranked = select_top(scores, is_candidate & (features["full_text"] > 0), MAX_GUESS_COUNT)
+    proposed = [index for index in proposed_indices if is_candidate[index]]
+    title_indices = list(dict.fromkeys(proposed + ranked))[:MAX_GUESS_COUNT]
+    margins = -np.diff(scores[title_indices])
+    return Guesses(title_indices, is_confident=bool((margins[:1] >= MIN_CONFIDENT_MARGIN).all()))

@@ -1,126 +1,140 @@
-"""Orders the candidates of a request for suggestions."""
+"""Orders the titles that pass a request's limits."""
 
+import json
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 
 import numpy as np
 
-from nightreel.assistant.parsing.vocabulary import get_criterion
-from nightreel.assistant.ranking.moment import Moment, find_moment
-from nightreel.assistant.request import Criterion, Group, Request
-from nightreel.assistant.retrieval.candidates import Candidates
-from nightreel.assistant.retrieval.grading import grade_criterion
+from nightreel.assistant.limits import WEEKEND_MINUTES
+from nightreel.assistant.phrase_index import parse_phrase
+from nightreel.assistant.ranking.features import MAX_SEED_COUNT, Pool, build_pool
+from nightreel.assistant.ranking.occasions import find_occasion
+from nightreel.assistant.ranking.preferences import list_unwanted_phrases, list_wanted_phrases
+from nightreel.assistant.resources import read_text
 from nightreel.assistant.schemas import MAX_CARD_COUNT
-from nightreel.assistant.themes import THEMES
-from nightreel.index.arrays import FloatArray
-from nightreel.recommendations.selection import add_noise, select_top, select_varied
-from nightreel.recommendations.viewer import Viewer
+from nightreel.assistant.state import ConversationState
+from nightreel.assistant.subjects import SubjectFinder
+from nightreel.index.arrays import BoolArray, FloatArray
+from nightreel.index.titles import TitleTable
+from nightreel.recommendations.selection import add_noise
 
-# Viewer scores span about 1. A series known to fit the time always precedes one that only may.
-GRADE_WEIGHT_BY_GROUP: dict[Group, float] = {
-    "runtime": 4.0,
-    "era": 1.5,
-    "topic": 0.6,
-    "origin": 0.6,
-    "acclaim": 0.6,
-    "occasion": 0.5,
-}
-DEFAULT_GRADE_WEIGHT = 0.35
-GENRE_FOCUS_WEIGHT = 0.3
-RELEVANCE_WEIGHT = 0.7
-FILM_WEIGHT = 0.25
-OUT_OF_SEASON_WEIGHT = 0.2
-FESTIVE_MONTHS = (11, 12)
-FAMILY_WEIGHT = 0.08
-MOMENT_WEIGHT = 0.08
-SPECIFIC_TASTE_SHARE = 0.5
-TASTE_WEIGHT_WITH_SEED = 0.1
-# Enough to vary close calls from day to day.
-NOISE_AMPLITUDE = 0.04
+WEIGHTS_FILE_NAME = "ranking_weights.json"
+# The requests on which the weights are fitted have no viewer, so these are set by hand. Like the
+# fitted scores, they are log odds.
+TASTE_WEIGHT = 3.0
+OPEN_REQUEST_WEIGHT = 8.0
+OPEN_REQUEST_NOISE = 1.0
+OCCASION_WEIGHT = 2.0
+UNWANTED_PHRASE_WEIGHT = 8.0
+DISLIKED_TITLE_WEIGHT = 3.0
+AWKWARD_CONTENT_WEIGHT = 2.5
+# People answer long requests with better-known titles. On a short request, fit comes first.
+LONG_REQUEST_POPULARITY_WEIGHT = 5.0
+SHORT_WORD_COUNT = 10
+LONG_WORD_COUNT = 25
+KNOWN_TOTAL_WEIGHT = 100.0
+SAME_FRANCHISE_PENALTY = 2.5
+SAME_DECADE_PENALTY = 0.15
+SAME_POPULARITY_PENALTY = 0.1
+POPULARITY_BAND_COUNT = 6
+SHORTLIST_SIZE = 40
+MIN_MATCH_STRENGTH = 0.2
+CHECKED_CARD_COUNT = 3
 
 
 @dataclass(frozen=True)
 class Ranking:
     title_indices: list[int]
-    moment: Moment | None = None
-    """Set when the moment changed the first title."""
+    unmatched_phrases: list[str]
+    """The viewer's phrases that none of the first titles matches."""
+    occasion_remark: str | None
 
 
-def _is_open_request(request: Request) -> bool:
-    film = get_criterion("film")
-    return all(item.group in ("runtime", "platform") or item == film for item in request.criteria)
+@cache
+def load_weights() -> dict[str, float]:
+    weights: dict[str, float] = json.loads(read_text(WEIGHTS_FILE_NAME))
+    return weights
 
 
-def _score_base(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
-    snapshot = viewer.catalogue
-    if request.subjects:
-        scores = np.mean(
-            [
-                snapshot.likeness.score_subject(index) + 0.2 * snapshot.titles.quality
-                for index in request.subject_indices
-            ],
-            axis=0,
-        )
-        return np.asarray(scores + TASTE_WEIGHT_WITH_SEED * viewer.scores, dtype=np.float32)
-    # Taste settles an open question. A specific one is better served by the best of its kind.
-    taste_share = 1 if _is_open_request(request) else SPECIFIC_TASTE_SHARE
-    if request.avoids_taste:
-        taste_share = -1
-    scores = taste_share * viewer.scores + (1 - taste_share) * snapshot.titles.quality
-    if not request.select_criteria("audience"):
-        scores -= FAMILY_WEIGHT * snapshot.titles.genres.build_mask(["family"])
-    scores += FILM_WEIGHT * snapshot.titles.kinds.build_mask(["movie"])
-    return add_noise(scores.astype(np.float32), NOISE_AMPLITUDE, viewer.today)
+def score_aversions(finder: SubjectFinder, state: ConversationState) -> FloatArray:
+    catalogue, titles = finder.viewer.catalogue, finder.viewer.titles
+    penalties = np.zeros(titles.count, dtype=np.float32)
+    for phrase in list_unwanted_phrases(state):
+        match = catalogue.assistant.phrases.match_phrase(phrase)
+        penalties += UNWANTED_PHRASE_WEIGHT * (match.strength + match.meaning / 2)
+    disliked = state.select_criteria("title", is_negated=True)[:MAX_SEED_COUNT]
+    for subject in finder.find_by_keys(criterion.value for criterion in disliked):
+        penalties += DISLIKED_TITLE_WEIGHT * catalogue.likeness.score_descriptors(subject.index)
+    if any(company.value == "parents" for company in state.select_criteria("company")):
+        for scale in ("sex", "gore"):
+            levels = np.nan_to_num(titles.advisory_levels[scale], nan=2)
+            penalties += AWKWARD_CONTENT_WEIGHT * np.maximum(levels - 1, 0)
+    return penalties
 
 
-def _score_genre_focus(viewer: Viewer, request: Request) -> FloatArray:
-    """Return the share of each title's genres that were asked for: a comedy that is mainly one."""
-    genres = viewer.titles.genres
-    labels = [
-        label
-        for item in request.select_criteria("genre", "mood")
-        for label in item.list_labels("genres")
+def select_mixed(titles: TitleTable, pool: Pool, scores: FloatArray) -> list[int]:
+    """Take the best title in turn, after penalising those that resemble the ones already taken."""
+    positions = np.argsort(-scores, kind="stable")[:SHORTLIST_SIZE]
+    indices, scores = pool.title_indices[positions], scores[positions].copy()
+    franchises = np.array(
+        [titles.franchises.get_first_label(index) or str(index) for index in indices]
+    )
+    groups = (
+        (franchises, SAME_FRANCHISE_PENALTY),
+        (titles.years[indices] // 10, SAME_DECADE_PENALTY),
+        (np.floor(titles.popularity[indices] * POPULARITY_BAND_COUNT), SAME_POPULARITY_PENALTY),
+    )
+    selected = []
+    for _ in range(min(MAX_CARD_COUNT, len(indices))):
+        best = int(scores.argmax())
+        selected.append(int(indices[best]))
+        scores[best] = -np.inf
+        for values, penalty in groups:
+            scores -= penalty * (values == values[best])
+    return selected
+
+
+def rank_suggestions(
+    finder: SubjectFinder,
+    state: ConversationState,
+    candidates: BoolArray,
+    proposed_indices: Sequence[int],
+) -> Ranking:
+    viewer, titles = finder.viewer, finder.viewer.titles
+    wanted = list_wanted_phrases(state)
+    seeds = finder.find_by_keys(criterion.value for criterion in state.select_criteria("title"))
+    is_open = not seeds and not any(item.text for item in wanted)
+    taste_weight = OPEN_REQUEST_WEIGHT if is_open else TASTE_WEIGHT * bool(viewer.liked_indices)
+    adjustments = taste_weight * viewer.scores - score_aversions(finder, state)
+    base_scores = viewer.scores
+    if state.select_criteria("weekend"):
+        bonus = KNOWN_TOTAL_WEIGHT * (titles.total_runtimes <= WEEKEND_MINUTES).astype(np.float32)
+        adjustments, base_scores = adjustments + bonus, base_scores + bonus
+    pool = build_pool(viewer.catalogue, wanted, seeds, candidates, base_scores)
+    scores = adjustments[pool.title_indices]
+    for name, values in pool.features.items():
+        scores += load_weights()[name] * values
+
+    detail = np.interp(state.word_count, (SHORT_WORD_COUNT, LONG_WORD_COUNT), (0, 1))
+    scores += detail * LONG_REQUEST_POPULARITY_WEIGHT * pool.features["popularity"]
+
+    remark = None
+    if is_open:
+        scores = add_noise(scores, OPEN_REQUEST_NOISE, viewer.today)
+    if is_open and not wanted and (occasion := find_occasion(viewer.context)):
+        match = viewer.catalogue.assistant.phrases.match_phrase(parse_phrase(occasion.phrase))
+        first_position = scores.argmax()
+        scores += OCCASION_WEIGHT * match.strength[pool.title_indices]
+        if scores.argmax() != first_position:
+            remark = occasion.remark.format(weekday=viewer.context.weekday.title())
+
+    proposed = [index for index in proposed_indices if candidates[index]]
+    indices = list(dict.fromkeys(proposed + select_mixed(titles, pool, scores)))[:MAX_CARD_COUNT]
+    unmatched_phrases = [
+        item.text
+        for item, strengths in zip(wanted, pool.strengths, strict=True)
+        if item.text and strengths[indices[:CHECKED_CARD_COUNT]].max() < MIN_MATCH_STRENGTH
     ]
-    return np.asarray(
-        genres.count_matches(labels) / np.maximum(np.diff(genres.offsets), 2), dtype=np.float32
-    )
-
-
-def _score_relevance(viewer: Viewer, request: Request, candidates: Candidates) -> FloatArray:
-    """Return how central the requested subjects are to each title's text, from 0 to 1."""
-    topics = request.select_criteria("topic")
-    theme_ids = [label for item in topics for label in item.list_labels("stated_themes")]
-    own_words = " ".join(item.any_of[0].words for item in topics)
-    theme_words = " ".join(term for theme_id in theme_ids for term in THEMES[theme_id].terms)
-    texts = viewer.catalogue.assistant.texts
-    all_scores = [texts.match_text(words).scores for words in (own_words, theme_words or own_words)]
-    shares = [scores / max(scores[candidates.mask].max(), 1) for scores in all_scores]
-    return np.asarray(np.mean(shares, axis=0), dtype=np.float32)
-
-
-def rank_suggestions(viewer: Viewer, request: Request, candidates: Candidates) -> Ranking:
-    """`candidates` must hold at least one title."""
-    scores = _score_base(viewer, request, candidates)
-    scores += GENRE_FOCUS_WEIGHT * _score_genre_focus(viewer, request)
-    scores += RELEVANCE_WEIGHT * _score_relevance(viewer, request, candidates)
-    if viewer.context.date.month not in FESTIVE_MONTHS:
-        scores -= OUT_OF_SEASON_WEIGHT * viewer.catalogue.assistant.stated_themes.build_mask(
-            ["christmas"]
-        )
-    for clause in candidates.clauses:
-        scores += (
-            GRADE_WEIGHT_BY_GROUP.get(clause.criteria[0].group, DEFAULT_GRADE_WEIGHT)
-            * clause.grades
-        )
-    if request.subjects:
-        return Ranking(select_top(scores, candidates.mask, MAX_CARD_COUNT))
-
-    moment = (
-        find_moment(viewer.context)
-        if _is_open_request(request) and not request.is_follow_up
-        else None
-    )
-    usual_first = select_top(scores, candidates.mask, 1)
-    if moment:
-        scores += MOMENT_WEIGHT * grade_criterion(viewer, Criterion("occasion", "", moment.any_of))
-    title_indices = select_varied(viewer.catalogue, scores, candidates.mask, MAX_CARD_COUNT)
-    return Ranking(title_indices, moment if title_indices[:1] != usual_first else None)
+    return Ranking(indices, [] if proposed else unmatched_phrases, remark)

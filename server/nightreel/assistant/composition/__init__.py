@@ -1,1 +1,0 @@
-"""Stage 4: words the reply. It never reads `plot` or `keywords`."""

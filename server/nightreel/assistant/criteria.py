@@ -1,0 +1,248 @@
+"""Turns the spans of a message into criteria."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+
+from nightreel.assistant.lexicon import (
+    AVAILABILITY_CHANGES,
+    COMPANY,
+    CONTENT_TOPICS,
+    GENRES,
+    KINDS,
+    ORIGINS,
+    PLATFORMS,
+)
+from nightreel.assistant.state import Criterion, CriterionType
+from nightreel.assistant.terms import extract_terms
+from nightreel.assistant.understanding.ages import parse_age
+from nightreel.assistant.understanding.durations import Duration, parse_duration
+from nightreel.assistant.understanding.eras import Era, YearReference, parse_era
+from nightreel.assistant.understanding.reading import Span
+from nightreel.prose import capitalise_first
+
+MILD_LEVEL = 1
+# A wrong limit spoils a whole reply. Those that protect the viewer apply however doubtful.
+DOUBTED_LABELS = frozenset({"genre", "kind", "origin", "platform", "era", "person"})
+SERIES = Criterion(type="kind", label="Series", value="series")
+TYPE_BY_SCOPE: dict[str, CriterionType] = {"total": "total_runtime", "seasons": "seasons"}
+
+
+def format_duration(minutes: int) -> str:
+    """Return "95 minutes", "2 hours" or "2 hours 35 minutes"."""
+    hours, remainder = divmod(minutes, 60)
+    if hours < 2:
+        return "1 minute" if minutes == 1 else f"{minutes} minutes"
+    return f"{hours} hours {format_duration(remainder)}" if remainder else f"{hours} hours"
+
+
+def format_season_count(count: int) -> str:
+    return "1 season" if count == 1 else f"{count} seasons"
+
+
+def describe_duration(duration: Duration) -> str:
+    format_value = format_season_count if duration.scope == "seasons" else format_duration
+    minimum, maximum = duration.minimum, duration.maximum
+    if minimum and maximum:
+        return f"{minimum} to {maximum} minutes"
+    if maximum is None:
+        return f"At least {format_value(minimum or 0)}"
+    bound = f"Under {format_value(maximum + 1)}" if duration.is_strict else None
+    suffix = {"episode": " an episode", "total": " in all"}.get(duration.scope, "")
+    return (bound or f"Up to {format_value(maximum)}") + suffix
+
+
+def describe_era(era: Era) -> str:
+    first_year, last_year = era.first_year, era.last_year
+    if first_year is None:
+        return f"Before {(last_year or 0) + 1}"
+    if last_year is None:
+        return f"{first_year} onwards"
+    if first_year % 10 == 0 and last_year == first_year + 9:
+        return f"{first_year}s"
+    return str(first_year) if first_year == last_year else f"{first_year} to {last_year}"
+
+
+def build_quality(text: str) -> Criterion:
+    return Criterion(type="quality", label=capitalise_first(text), value=text.lower())
+
+
+def build_person(name: str) -> Criterion:
+    return Criterion(type="person", label=name, value=name)
+
+
+def build_genre(genre_ids: str) -> Criterion:
+    entry = GENRES.entry_by_id.get(genre_ids)
+    label = entry.name if entry else genre_ids
+    return Criterion(type="genre", label=capitalise_first(label), value=genre_ids)
+
+
+def read_genre(text: str) -> list[Criterion]:
+    """A subgenre such as "folk horror" is its genre, and a quality too."""
+    entry = GENRES.find_entry(text)
+    if entry is None:
+        return [build_quality(text)]
+    is_subgenre = len(extract_terms(text)) > 1 and not GENRES.find_exact_entry(text)
+    return [build_genre(entry.id), *([build_quality(text)] if is_subgenre else [])]
+
+
+def read_kind(text: str) -> list[Criterion]:
+    entry = KINDS.find_entry(text)
+    if entry is None:
+        return [build_quality(text)]
+    kind = Criterion(type="kind", label=capitalise_first(entry.name), value=entry.kind or entry.id)
+    genres = [build_genre(entry.genre)] if entry.genre else []
+    return [kind, *genres, *([build_quality(entry.id)] if entry.kind else [])]
+
+
+def read_origin(text: str) -> list[Criterion]:
+    entry = ORIGINS.find_entry(text)
+    if entry is None:
+        return [build_quality(text)]
+    return [Criterion(type="origin", label=entry.name, value=entry.id)]
+
+
+def read_platform(text: str) -> list[Criterion]:
+    entry = None if text.isdigit() else PLATFORMS.find_entry(text)
+    return [Criterion(type="platform", label=f"On {entry.name}", value=entry.id)] if entry else []
+
+
+def read_age(text: str) -> list[Criterion]:
+    age = parse_age(text)
+    return [] if age is None else [Criterion(type="age", label=f"Suits age {age}", maximum=age)]
+
+
+def read_company(text: str) -> list[Criterion]:
+    entry = COMPANY.find_entry(text)
+    return [Criterion(type="company", label=entry.name, value=entry.id)] if entry else []
+
+
+def read_wanted_phrase(text: str) -> list[Criterion]:
+    if change := AVAILABILITY_CHANGES.find_exact_entry(text):
+        return [Criterion.model_validate({"type": change.id, "label": change.name})]
+    return [build_quality(text)]
+
+
+def negate_criterion(criterion: Criterion, word: str = "No") -> Criterion:
+    is_name = criterion.type in ("person", "origin", "platform")
+    label = criterion.label if is_name else criterion.label.lower()
+    word = "Not" if criterion.type in ("origin", "platform") else word
+    return criterion.model_copy(update={"label": f"{word} {label}", "is_negated": True})
+
+
+def build_content_limit(topic_id: str, label: str) -> Criterion:
+    return Criterion(
+        type="content", label=label, value=topic_id, maximum=MILD_LEVEL, is_negated=True
+    )
+
+
+def join_kind_spans(spans: list[Span]) -> list[Span]:
+    """Make one span of "documentary film" or "TV show", which each name one kind."""
+    joined: list[Span] = []
+    for span in spans:
+        if joined and span.follows_span and span.label == joined[-1].label == "kind":
+            joined[-1] = replace(joined[-1], text=f"{joined[-1].text} {span.text}")
+        else:
+            joined.append(span)
+    return joined
+
+
+@dataclass(frozen=True)
+class CriteriaBuilder:
+    find_person: Callable[[str], str | None]
+    current_year: int
+    latest_year: int
+    typical_minutes: int | None = None
+    typical_year: int | None = None
+    """The median runtime and year of the titles on show."""
+    maximum_minutes: int | None = None
+    """The active limit, which a vague one does not loosen."""
+    min_probability: float = 0
+    """A span of `DOUBTED_LABELS` below it sets no limit."""
+
+    def build_criteria(self, spans: list[Span]) -> list[Criterion]:
+        criteria: list[Criterion] = []
+        for span in join_kind_spans(spans):
+            is_doubtful = span.label in DOUBTED_LABELS and span.probability < self.min_probability
+            found = [] if is_doubtful else self._read_span(span)
+            if is_doubtful and span.label in ("genre", "origin"):
+                found = [build_quality(span.text)]
+            is_compound = span.follows_span and criteria and found and span.label == "genre"
+            if is_compound and criteria[-1].type == found[0].type == "genre":
+                # "A crime comedy" needs both genres, where "crime or comedy" needs either.
+                found[0] = build_genre(f"{criteria.pop().value} {found[0].value}")
+            criteria += found
+        return criteria
+
+    def _read_span(self, span: Span) -> list[Criterion]:
+        match span.label:
+            case "time":
+                return self._read_time(span)
+            case "era":
+                return self._read_era(span)
+            case "person":
+                name = self.find_person(span.text)
+                return [build_person(name)] if name else []
+            case "avoid":
+                return [self._read_unwanted_phrase(span.text)]
+            case "less":
+                topic = CONTENT_TOPICS.find_exact_entry(span.text)
+                if topic and topic.scales:
+                    return [build_content_limit(topic.id, f"Less {span.text.lower()}")]
+                return [negate_criterion(build_quality(span.text), "Less")]
+            case "low":
+                return [Criterion(type="quality", label="Comforting", value="comforting")]
+        read_text = READER_BY_LABEL.get(span.label)
+        return read_text(span.text) if read_text else []
+
+    def _read_time(self, span: Span) -> list[Criterion]:
+        duration = parse_duration(span.text, span.prefix, self.typical_minutes)
+        if duration.scope == "weekend":
+            return [Criterion(type="weekend", label="Done in a weekend")]
+        is_looser = self.maximum_minutes and (duration.maximum or 0) > self.maximum_minutes
+        if duration.is_vague and is_looser and duration.scope != "total":
+            return []
+        limit = Criterion(
+            type=TYPE_BY_SCOPE.get(duration.scope, "runtime"),
+            label=describe_duration(duration),
+            minimum=duration.minimum,
+            maximum=duration.maximum,
+        )
+        return [limit, SERIES] if duration.scope in ("episode", "seasons") else [limit]
+
+    def _read_era(self, span: Span) -> list[Criterion]:
+        era = parse_era(
+            span.text,
+            span.prefix,
+            YearReference(self.current_year, self.latest_year, self.typical_year),
+        )
+        if era is None:
+            return [build_quality(span.text)]
+        label = describe_era(era)
+        return [Criterion(type="era", label=label, minimum=era.first_year, maximum=era.last_year)]
+
+    def _read_unwanted_phrase(self, text: str) -> Criterion:
+        for section, read_text in (
+            (GENRES, read_genre),
+            (KINDS, read_kind),
+            (ORIGINS, read_origin),
+            (PLATFORMS, read_platform),
+        ):
+            if section.find_exact_entry(text):
+                return negate_criterion(read_text(text)[0])
+        if topic := CONTENT_TOPICS.find_entry(text):
+            return build_content_limit(topic.id, f"No {topic.name}")
+        is_full_name = len(text.split()) > 1 or text[0].isupper()
+        if is_full_name and (name := self.find_person(text)):
+            return negate_criterion(build_person(name))
+        return negate_criterion(build_quality(text))
+
+
+READER_BY_LABEL: dict[str, Callable[[str], list[Criterion]]] = {
+    "genre": read_genre,
+    "kind": read_kind,
+    "origin": read_origin,
+    "platform": read_platform,
+    "age": read_age,
+    "company": read_company,
+    "want": read_wanted_phrase,
+}

@@ -1,1 +1,0 @@
-"""Stage 1: turns a conversation into a typed `Request`."""

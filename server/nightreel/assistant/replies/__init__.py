@@ -1,0 +1,1 @@
+"""Words each reply. Nothing here reads a plot, a keyword, a scene or a spoiler descriptor."""

@@ -1,1 +1,0 @@
-"""Stage 2: finds the titles that satisfy a request."""

@@ -1,0 +1,115 @@
+"""BM25 over what happens in each title: its whole text, and the guide's scenes one by one."""
+
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+import numpy as np
+
+from nightreel.assistant.lexicon import SYNONYMS
+from nightreel.assistant.term_matrix import TermMatrix, build_term_matrix
+from nightreel.assistant.terms import extract_terms, get_term_weight
+from nightreel.index.arrays import FloatArray, IntArray
+from nightreel.index.records import TitleRecord
+
+BM25_K1 = 1.2
+BM25_B = 0.85
+BM25_K3 = 2.0
+INDEXED_CAST_COUNT = 6
+
+
+@dataclass(frozen=True)
+class SceneMatch:
+    """Scores for each title, on a scale that grows with the square root of the query's length."""
+
+    full_text: FloatArray
+    full_text_coverage: FloatArray
+    note: FloatArray
+    best_scene: FloatArray
+    total_weight: float
+
+    @property
+    def coverage(self) -> float:
+        """The share of the description's weight that the closest scene holds."""
+        return float(self.best_scene.max(initial=0) / self.total_weight**0.5)
+
+
+@dataclass(frozen=True)
+class SceneIndex:
+    full_texts: TermMatrix
+    notes: TermMatrix
+    """Whether the title's pitch, scenes or descriptors have the term."""
+    scenes: TermMatrix
+    title_index_by_scene: IntArray
+
+    def match_description(self, description: str) -> SceneMatch:
+        counts = Counter(extract_terms(description))
+        counts.update(list_implied_terms(description) - counts.keys())
+        total_weight = max(sum(map(get_term_weight, counts)), 1)
+        factors = {
+            term: get_term_weight(term)
+            * count
+            * (BM25_K3 + 1)
+            / (count + BM25_K3)
+            / total_weight**0.5
+            for term, count in counts.items()
+            if get_term_weight(term) > 0
+        }
+        scene_scores = self.scenes.compute_sum(factors)
+        best_scene = np.zeros(self.full_texts.row_count, dtype=np.float32)
+        np.maximum.at(best_scene, self.title_index_by_scene, scene_scores)
+        return SceneMatch(
+            self.full_texts.compute_sum(factors),
+            self.full_texts.compute_presence(factors) / np.float32(total_weight**0.5),
+            self.notes.compute_sum(factors),
+            best_scene,
+            total_weight,
+        )
+
+
+def list_implied_terms(description: str) -> set[str]:
+    """Return the guide's terms for two-word phrases: "same day" implies "time loop", say."""
+    keys = map(" ".join, pairwise(extract_terms(description)))
+    synonyms = filter(None, map(SYNONYMS.entry_by_key.get, keys))
+    return {term for synonym in synonyms for term in extract_terms(synonym.id)}
+
+
+def list_scenes(record: TitleRecord) -> list[str]:
+    return [record.note.pitch, *record.note.scenes] if record.note else []
+
+
+def list_note_texts(record: TitleRecord) -> list[str]:
+    note = record.note
+    return [*list_scenes(record), *note.descriptors, *note.spoiler_descriptors] if note else []
+
+
+def count_terms(record: TitleRecord) -> Counter[str]:
+    people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
+    texts = [record.name, record.overview, record.plot, *record.keywords, *people]
+    return Counter(extract_terms(" ".join(filter(None, texts + list_note_texts(record)))))
+
+
+def build_presence_matrix(texts: Iterable[str]) -> TermMatrix:
+    return build_term_matrix(dict.fromkeys(extract_terms(text), 1) for text in texts)
+
+
+def build_bm25_matrix(records: Sequence[TitleRecord]) -> TermMatrix:
+    matrix = build_term_matrix(map(count_terms, records))
+    counts = matrix.weights
+    lengths = counts.sum(axis=1)
+    # Weighted by length, so that titles without a plot do not make every plot look long.
+    mean_length = max((lengths**2).sum() / max(lengths.sum(), 1), 1)
+    norms = BM25_K1 * (1 - BM25_B + BM25_B * lengths / mean_length)
+    counts.data *= (BM25_K1 + 1) / (counts.data + norms[counts.indices])
+    return matrix
+
+
+def build_scene_index(records: Sequence[TitleRecord]) -> SceneIndex:
+    scenes = [(index, text) for index, record in enumerate(records) for text in list_scenes(record)]
+    return SceneIndex(
+        full_texts=build_bm25_matrix(records),
+        notes=build_presence_matrix(" ".join(list_note_texts(record)) for record in records),
+        scenes=build_presence_matrix(text for _, text in scenes),
+        title_index_by_scene=np.array([index for index, _ in scenes], dtype=np.int32),
+    )

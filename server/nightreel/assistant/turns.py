@@ -1,0 +1,59 @@
+"""What the last message asks for. Each type has one handler in `replies`."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from typing import Literal
+
+from nightreel.assistant.state import Criterion
+from nightreel.assistant.subjects import Subject
+from nightreel.assistant.understanding.reading import MessageIntent
+
+QuestionIntent = Literal[
+    "opinion", "content", "director", "cast", "runtime", "year", "rating", "language", "awards",
+    "trivia", "premise", "where", "ending", "why", "other_fact",
+]  # fmt: skip
+
+
+@dataclass(frozen=True)
+class SuggestionTurn:
+    """The request itself is in the state's criteria."""
+
+    is_follow_up: bool = False
+    is_repeat: bool = False
+    is_viewer_low: bool = False
+    named_subjects: Sequence[Subject] = ()
+    unknown_names: Sequence[str] = ()
+
+
+@dataclass(frozen=True)
+class SceneTurn:
+    """The clues are in the state's scene description."""
+
+
+@dataclass(frozen=True)
+class QuestionTurn:
+    intent: QuestionIntent
+    subjects: Sequence[Subject]
+    unknown_names: Sequence[str]
+    liked_subjects: Sequence[Subject]
+    topics: Sequence[str]
+    """The content or qualities asked about."""
+    audience: Sequence[Criterion]
+    visible_keys: Collection[str]
+    """The subjects that were already on show, and so need no second card."""
+
+
+@dataclass(frozen=True)
+class ListTurn:
+    intent: MessageIntent
+    subjects: Sequence[Subject] = ()
+    unknown_names: Sequence[str] = ()
+
+
+@dataclass(frozen=True)
+class ChatTurn:
+    intent: MessageIntent
+    was_recalling: bool = False
+
+
+Turn = SuggestionTurn | SceneTurn | QuestionTurn | ListTurn | ChatTurn

@@ -1,0 +1,1 @@
+"""Reads a message into an intent and labelled spans. It needs no catalogue."""
