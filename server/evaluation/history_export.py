@@ -87,9 +87,9 @@ def build_row(title: dict[str, Any], generator: random.Random) -> ExportRow:
         differences.append("other year")
         year += generator.choice([-1, 1])
     imdb_id = title.get("imdbId") if generator.random() < IMDB_ID_SHARE else None
-    return ExportRow(
-        title["id"], TitleQuery(name=name, year=year, imdb_id=imdb_id), tuple(differences)
-    )
+    is_series = title["kind"] == "series" or bool(title.get("seasons"))
+    query = TitleQuery(name=name, year=year, imdb_id=imdb_id, kind="series" if is_series else "film")
+    return ExportRow(title["id"], query, tuple(differences))
 
 
 def generate_export(titles: list[dict[str, Any]], row_count: int, seed: int) -> list[ExportRow]:

@@ -84,12 +84,13 @@ def match_equal_name(name: str, year: int | None, namesakes: list[Title]) -> Tit
             is_series(title) or (title.vote_count or 0) >= MIN_WELL_KNOWN_VOTE_COUNT
             for title in same_article
         )
-        return build_match(namesakes, is_confident=bool(same_article) and is_likely)
+        return build_match(same_article or namesakes, is_confident=bool(same_article) and is_likely)
     if exact := filter_by_year(same_article, year, 0):
         return build_match(exact, is_confident=True)
     close_year = filter_by_year(namesakes, year, MAX_SUGGESTED_YEAR_GAP)
     # A name that the catalogue already has twice is likely to have further bearers.
-    is_adjacent = namesakes == filter_by_year(namesakes, year, MAX_CONFIDENT_YEAR_GAP)
+    max_gap = MAX_CONFIDENT_YEAR_GAP if same_article else 0
+    is_adjacent = namesakes == filter_by_year(namesakes, year, max_gap)
     return build_match(close_year, is_confident=is_distinctive(name) and is_adjacent)
 
 

@@ -136,6 +136,7 @@ def test_lists_every_namesake_when_the_year_is_blank(client):
         ("Homecoming", 2018, "homecoming"),
         ("Homecoming", None, "homecoming"),
         ("Matrix", 1999, "matrix"),
+        ("The Interstellar", 2015, "interstellar"),
         ("Haus des Geldes", None, "money-heist"),
         ("Star Wars: Episode VIII: The Last Jedi", None, "last-jedi"),
         ("Intersteller", None, "interstellar"),

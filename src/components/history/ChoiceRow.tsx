@@ -7,7 +7,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { isEpisodic } from '../../domain/catalogue/titleLength';
-import type { PlannedGroup } from '../../domain/history/importPlan';
+import type { PlannedGroup } from '../../domain/history/groupPlan';
 import type { Title } from '../../types/catalogue';
 import { joinMeta, KIND_LABELS } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';

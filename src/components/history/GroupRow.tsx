@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import type { PlannedGroup } from '../../domain/history/importPlan';
+import type { PlannedGroup } from '../../domain/history/groupPlan';
 import { joinMeta } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

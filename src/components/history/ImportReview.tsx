@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useApplyImport } from '../../api/history';
 import { spacing } from '../../constants/theme';
-import type { Choices } from '../../domain/history/importPlan';
+import type { Choices } from '../../domain/history/groupPlan';
+import { reviseGroups } from '../../domain/history/importPlan';
 import type { RowGroup } from '../../domain/history/rowGroups';
 import { planImport } from '../../store/history/importWrites';
 import { useSession } from '../../store/session/useSession';
@@ -42,10 +43,19 @@ export function ImportReview({
   );
   const [sheet, setSheet] = useState<{ group: RowGroup; isOpen: boolean }>();
   // Neither a sync nor the import's own write reshuffles the rows on screen.
-  const plan = useMemo(
-    () => planImport(session, { history, groups, choices }),
-    [session, history, groups, choices],
+  const [firstPlan] = useState(() =>
+    planImport(session, { history, groups, choices }),
   );
+  // Planning thousands of rows is slow, so a choice plans only the chosen groups again.
+  const plan = useMemo(() => {
+    const chosenGroups = groups.filter(({ key }) => choices.has(key));
+    const revision = planImport(session, {
+      history,
+      groups: chosenGroups,
+      choices,
+    });
+    return reviseGroups(history, firstPlan, revision.groups);
+  }, [session, history, groups, firstPlan, choices]);
   const { rowCounts } = plan;
   const openSection =
     requestedSection && rowCounts[requestedSection] > 0

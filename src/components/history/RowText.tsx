@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { PlannedGroup } from '../../domain/history/importPlan';
+import type { PlannedGroup } from '../../domain/history/groupPlan';
 import { useToday } from '../../store/session/useToday';
 import { formatShortDate } from '../../utils/calendarDate';
 import { joinMeta } from '../../utils/formatTitle';

@@ -1,5 +1,5 @@
+import type { PlannedGroup } from '../../domain/history/groupPlan';
 import type { FileProblem } from '../../domain/history/historyFileError';
-import type { PlannedGroup } from '../../domain/history/importPlan';
 import type { LastImport } from '../../domain/history/lastImport';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/history/limits';
 import type { RowGroup } from '../../domain/history/rowGroups';

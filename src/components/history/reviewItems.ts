@@ -1,5 +1,9 @@
 import type { ColorName } from '../../constants/theme';
-import type { ImportPlan, PlannedGroup } from '../../domain/history/importPlan';
+import type { PlannedGroup } from '../../domain/history/groupPlan';
+import type {
+  ImportPlan,
+  ImportSummary,
+} from '../../domain/history/importPlan';
 import type { History, SkippedRow } from '../../types/history';
 
 export type SectionName = keyof ImportPlan['rowCounts'];
@@ -29,7 +33,7 @@ export type ReviewItem =
 function listRows(
   section: SectionName,
   history: History,
-  plan: ImportPlan,
+  plan: ImportSummary,
 ): ReviewRow[] {
   return section === 'skipped'
     ? history.skippedRows.map(row => ({ type: 'skipped', row }))
@@ -44,7 +48,7 @@ function listRows(
 /** Lists the first rows of every section, or all the rows of `openSection`. */
 export function buildReviewItems(
   history: History,
-  plan: ImportPlan,
+  plan: ImportSummary,
   openSection: SectionName | null,
 ): ReviewItem[] {
   const sections = openSection

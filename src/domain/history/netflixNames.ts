@@ -10,6 +10,8 @@ const LIMITED_SERIES_PATTERN =
 /** "Part II" and "Stranger Things 4" can name a season, but also a film's sequel. */
 const NUMBERED_PATTERN =
   /(?:^|\s)(\d{1,2})\.?(?:\s|$)|^(?:part|parte|partie|teil|volume|book) ([ivx]{1,4})$/i;
+/** An episode of a first season, which Netflix may list without the season. */
+const CHAPTER_PATTERN = /^(chapter|chapitre|cap[ií]tulo|kapitel|capitolo) \S+$/i;
 const EPISODE_PATTERN =
   /(?:^|\()(?:[eé]pisod(?:e|io)|episódio|folge|aflevering) (\d{1,4})(?:\)$|$)/i;
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x'.split(' ');
@@ -65,7 +67,8 @@ function readName(name: string, prefixNameCount: number): NameReading {
       episode: readEpisode(segments[seasonIndex]),
     };
   }
-  const numberedIndex = findSeasonIndex(NUMBERED_PATTERN);
+  const numberedIndex = findSeasonIndex(NUMBERED_PATTERN, CHAPTER_PATTERN);
+  const marker = segments[numberedIndex] ?? '';
   const seriesLength = numberedIndex > 0 ? numberedIndex : segments.length - 1;
   // A lone "Black Mirror: Bandersnatch" may be a film that the catalogue lacks.
   const isGuess =
@@ -78,7 +81,7 @@ function readName(name: string, prefixNameCount: number): NameReading {
         ? [buildLookup(segments.slice(0, 1), 'series', true)]
         : []),
     ],
-    episode: readEpisode(segments[numberedIndex]),
+    episode: readEpisode(CHAPTER_PATTERN.test(marker) ? '' : marker),
   };
 }
 

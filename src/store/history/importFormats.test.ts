@@ -176,6 +176,8 @@ describe('Netflix', () => {
     ['Temporada 3: Episodio 4', 3, 4],
     ['Limited Series: Snow', 1, 1],
     ['Part II: Chapter 1: Snow', 2, 1],
+    ['Chapter Five: Snow', 1, 1],
+    ['Chapter 5: Snow', 1, 1],
     ['Episode 2', 1, 2],
   ])(
     'takes "Fargo: %s" as progress in the series, with no question',
