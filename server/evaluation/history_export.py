@@ -88,7 +88,9 @@ def build_row(title: dict[str, Any], generator: random.Random) -> ExportRow:
         year += generator.choice([-1, 1])
     imdb_id = title.get("imdbId") if generator.random() < IMDB_ID_SHARE else None
     is_series = title["kind"] == "series" or bool(title.get("seasons"))
-    query = TitleQuery(name=name, year=year, imdb_id=imdb_id, kind="series" if is_series else "film")
+    query = TitleQuery(
+        name=name, year=year, imdb_id=imdb_id, kind="series" if is_series else "film"
+    )
     return ExportRow(title["id"], query, tuple(differences))
 
 

@@ -37,7 +37,7 @@ const TOPICS: Topic[] = [
     icon: FileUp,
     title: 'When you import your history',
     message:
-      'The file is read on your phone. Only names, years and ids go to our server for matching, never ratings, dates or notes.',
+      'The file is read on your phone. Only names, years, kinds and ids go to our server for matching, never ratings, dates or notes.',
   },
   {
     icon: MapPin,

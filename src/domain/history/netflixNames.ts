@@ -11,7 +11,8 @@ const LIMITED_SERIES_PATTERN =
 const NUMBERED_PATTERN =
   /(?:^|\s)(\d{1,2})\.?(?:\s|$)|^(?:part|parte|partie|teil|volume|book) ([ivx]{1,4})$/i;
 /** An episode of a first season, which Netflix may list without the season. */
-const CHAPTER_PATTERN = /^(chapter|chapitre|cap[ií]tulo|kapitel|capitolo) \S+$/i;
+const CHAPTER_PATTERN =
+  /^(chapter|chapitre|cap[ií]tulo|kapitel|capitolo) \S+$/i;
 const EPISODE_PATTERN =
   /(?:^|\()(?:[eé]pisod(?:e|io)|episódio|folge|aflevering) (\d{1,4})(?:\)$|$)/i;
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x'.split(' ');
