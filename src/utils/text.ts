@@ -36,3 +36,13 @@ export function formatCount(
 ): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns "A", "A and B" or "A, B and C". */
+export function joinWords(
+  words: readonly string[],
+  conjunction: 'and' | 'or' = 'and',
+): string {
+  return words.length > 1
+    ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`
+    : words.join('');
+}

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 export interface PickedDocument {
   name: string;
   /** `null` when the file has more than the requested `maxByteCount`. */
@@ -16,6 +18,10 @@ export interface DocumentService {
   pickDocument(maxByteCount: number): Promise<PickedDocument | null>;
   /** Opens the share sheet. Also resolves when it is dismissed. */
   shareDocument(textDocument: TextDocument): Promise<void>;
+  /** Opens the share sheet with a message. Also resolves when it is dismissed. */
+  shareText(text: string): Promise<void>;
+  /** As `shareDocument`, with a PNG file of `view`, which must set `collapsable={false}`. */
+  shareViewImage(view: View, fileName: string): Promise<void>;
   /** Deletes any shared file that is still in the cache. */
   deleteSharedFiles(): void;
 }

@@ -2,6 +2,7 @@ import { errorCodes, pick } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
 
 import { createPhoneDocumentService } from './phoneDocumentService';
 
@@ -21,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => {
   };
 });
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const BACKUP = { name: 'a.json', mimeType: 'application/json', text: '"é"' };
 
@@ -98,6 +100,29 @@ describe('sharing', () => {
     await createPhoneDocumentService().shareDocument(BACKUP);
 
     expect(sharedTexts).toEqual([BACKUP.text]);
+    expect(listCache()).toEqual([]);
+  });
+
+  test('hands a message to the share sheet', async () => {
+    await createPhoneDocumentService().shareText('Alien (1979)');
+
+    expect(Share.open).toHaveBeenLastCalledWith({
+      message: 'Alien (1979)',
+      failOnCancel: false,
+    });
+  });
+
+  test('hands the decoded image of a view to the share sheet', async () => {
+    const sharedFiles: unknown[] = [];
+    jest.mocked(captureRef).mockResolvedValue(btoa('PNG'));
+    jest.mocked(Share.open).mockImplementationOnce(async ({ url, type }) => {
+      sharedFiles.push([type, await new File(url!).text()]);
+      return { success: true, message: '' };
+    });
+
+    await createPhoneDocumentService().shareViewImage({} as never, 'year.png');
+
+    expect(sharedFiles).toEqual([['image/png', 'PNG']]);
     expect(listCache()).toEqual([]);
   });
 

@@ -6,13 +6,10 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
 
 import { MINUTE_MS } from '../../constants/time';
-import type {
-  DocumentService,
-  PickedDocument,
-  TextDocument,
-} from './documentService';
+import type { DocumentService, PickedDocument } from './documentService';
 
 /** Android reports a share when an app is chosen, before that app reads the file. */
 const ANDROID_DELETE_DELAY_MS = 10 * MINUTE_MS;
@@ -47,16 +44,16 @@ export function createPhoneDocumentService(): DocumentService {
     }
   }
 
-  async function shareDocument({
-    name,
-    mimeType,
-    text,
-  }: TextDocument): Promise<void> {
+  async function shareFile(
+    name: string,
+    mimeType: string,
+    writeContent: (file: File) => void,
+  ): Promise<void> {
     clearTimeout(deleteTimer);
     try {
       const file = new File(getShareDirectory(), name);
       file.create({ intermediates: true, overwrite: true });
-      file.write(text);
+      writeContent(file);
       await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
     } finally {
       if (Platform.OS === 'android') {
@@ -72,7 +69,21 @@ export function createPhoneDocumentService(): DocumentService {
 
   return {
     deleteSharedFiles,
-    shareDocument,
+    shareDocument: ({ name, mimeType, text }) =>
+      shareFile(name, mimeType, file => file.write(text)),
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
+    async shareViewImage(view, fileName) {
+      // A `tmpfile` result would lie outside the directory that `deleteSharedFiles` clears.
+      const base64 = await captureRef(view, {
+        format: 'png',
+        result: 'base64',
+      });
+      await shareFile(fileName, 'image/png', file =>
+        file.write(base64, { encoding: 'base64' }),
+      );
+    },
     async pickDocument(maxByteCount) {
       try {
         return await readDocument(maxByteCount);
