@@ -93,7 +93,7 @@ test('unverifiable titles are dropped silently, after exactly one re-ask', async
   ).toBe(2);
 });
 
-test('a question about a watched title gets an answer and a link, but no card', async ({
+test('an opinion of a watched title has no Watch button', async ({
   device,
   page,
 }) => {
@@ -101,8 +101,57 @@ test('a question about a watched title gets an answer and a link, but no card', 
 
   const reply = await askAssistant(page, 'is Tenet worth it?');
 
-  await expect(reply.getByTestId('title-row')).toContainText('You’ve seen it');
-  expect(await getCardNames(reply)).not.toContain('Tenet');
+  await expect(
+    reply.getByText('You’ve seen it', { exact: true }),
+  ).toBeVisible();
+  await expect(reply.getByRole('button', { name: /^Watch on/ })).toHaveCount(0);
+});
+
+test('a removed chip lifts its limit and keeps the others', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  await askAssistant(page, 'a horror film from the 1970s');
+
+  await pressButton(page, 'Drop 1970s');
+
+  const reply = page.getByTestId('assistant-message').nth(1);
+  await expect(
+    reply.getByRole('button', { name: 'Drop Horror' }),
+  ).toBeVisible();
+  await expect(getButton(page, 'Drop 1970s')).toHaveCount(0);
+  expect(await getCardNames(reply)).toHaveLength(3);
+});
+
+test('a pick comes from the watchlist and respects a content limit', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device, {
+    watchlist: [{ titleId: 'alien-1979' }, { titleId: 'paddington-2-2017' }],
+  });
+
+  const reply = await askAssistant(
+    page,
+    'pick something from my watchlist, no gore',
+  );
+
+  expect(await getCardNames(reply)).toEqual(['Paddington 2']);
+});
+
+test('“save the second one” adds that card to the watchlist', async ({
+  device,
+  page,
+}) => {
+  await openAskAsSubscriber(device);
+  const [, secondName] = await getCardNames(
+    await askAssistant(page, 'a comedy'),
+  );
+
+  await askAssistant(page, 'add the second one to my watchlist');
+
+  await expect(getButton(page, `Saved: ${secondName}`)).toBeVisible();
 });
 
 test('Retry answers a message that timed out', async ({ device, page }) => {

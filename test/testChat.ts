@@ -1,6 +1,7 @@
 import { getCachedWeatherSummary, getWeatherQuery } from '../src/api/weather';
 import { selectConversation } from '../src/database/conversations';
 import {
+  createRemovalMessage,
   createViewerMessage,
   sendMessage,
   startConversation,
@@ -15,6 +16,26 @@ export const TITLES = ['Alien', 'Heat', 'Jaws', 'Rocky', 'Fargo'].map(name =>
 
 export function buildCards(...titleIds) {
   return titleIds.map(titleId => ({ titleId, reason: 'A reason.' }));
+}
+
+export const UNDER_TWO_HOURS = {
+  type: 'runtime',
+  label: 'Under 2 hours',
+  maximum: 119,
+};
+export const HORROR = { type: 'genre', label: 'Horror', value: 'horror' };
+
+/** The fields of a reply that understood `criteria`. */
+export function buildUnderstanding(...criteria) {
+  return { state: { criteria }, chips: criteria };
+}
+
+export function buildListReply(action, fields = {}) {
+  return {
+    intent: 'chat',
+    cards: [],
+    listRequest: { action, titleIds: [], ...fields },
+  };
 }
 
 export async function createChat(options) {
@@ -46,6 +67,15 @@ export async function createChat(options) {
           getCachedWeatherSummary(session),
         );
       }
+      return (await chat.waitForMessages()).at(-1);
+    },
+    async removeCriterion(criterion) {
+      await sendMessage(
+        session,
+        chat.id,
+        createRemovalMessage(session, criterion),
+        null,
+      );
       return (await chat.waitForMessages()).at(-1);
     },
     async loadWeather() {

@@ -38,6 +38,7 @@ export function createFakeAssistantService(
   async function buildCannedReply({
     context: { region, platformIds, bundleRoute = false, date },
     messages,
+    state = null,
   }: AssistantRequest): Promise<AssistantReply> {
     const access = { region, platformIds, bundleRoute, date };
     const { items } = await catalogue.browseTitles({}, access, 1);
@@ -56,6 +57,8 @@ export function createFakeAssistantService(
       subjectTitleIds: [],
       followUpPrompts: ['More like these', 'Something shorter'],
       titles,
+      state: state ?? { criteria: [] },
+      chips: state?.criteria ?? [],
     };
   }
 

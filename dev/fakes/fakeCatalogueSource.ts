@@ -18,6 +18,15 @@ import {
   getRegionTitles,
   type FakeCatalogueData,
 } from './fakeCatalogueData';
+import type { TitleDetails } from '../../src/types/catalogue';
+
+const EMPTY_DETAILS = {
+  descriptors: [],
+  advisories: null,
+  awards: [],
+  franchise: null,
+  franchiseTitles: [],
+};
 
 function getDecade(title: Title): number {
   return title.year - (title.year % 10);
@@ -51,14 +60,17 @@ function getDistinctValues<Value>(values: Value[]): Value[] {
 export function createFakeCatalogueSource(
   data: FakeCatalogueData,
 ): CatalogueSource {
-  async function getTitle(titleId: string, region: string): Promise<Title> {
+  async function getTitle(
+    titleId: string,
+    region: string,
+  ): Promise<TitleDetails> {
     const title = getRegionTitles(data, region).find(
       ({ id }) => id === titleId,
     );
     if (!title) {
       throw new ApiError(404);
     }
-    return title;
+    return { ...EMPTY_DETAILS, ...title };
   }
 
   function getAccessibleTitles(access: ViewerAccess): Title[] {

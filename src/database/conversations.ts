@@ -57,7 +57,7 @@ export async function selectConversationSummaries(
        original_request AS originalRequest,
        (SELECT max(created_at) FROM messages WHERE conversation_id = conversations.id) AS updatedAt,
        (SELECT json_group_array(DISTINCT node.atom)
-        FROM messages, json_tree(messages.content) AS node
+        FROM messages, json_tree(json_remove(messages.content, '$.state', '$.chips')) AS node
         WHERE conversation_id = conversations.id
           AND (node.key = 'titleId' OR node.path = '$.subjectTitleIds')
           AND node.atom NOT IN (SELECT value FROM json_each(skipped_title_ids))) AS titleIds
@@ -93,6 +93,17 @@ export async function insertConversation(
   for (const message of messages) {
     await appendMessage(transaction, id, message);
   }
+}
+
+export function updateOriginalRequest(
+  executor: SqlExecutor,
+  conversationId: string,
+  originalRequest: string,
+): Promise<void> {
+  return executor.runStatement(
+    'UPDATE conversations SET original_request = ? WHERE id = ?',
+    [originalRequest, conversationId],
+  );
 }
 
 export function insertSkippedTitle(

@@ -5,7 +5,7 @@ import { useStoredConversation } from '../api/assistant';
 import { useSession } from '../store/session/useSession';
 import type { Conversation } from '../types/conversation';
 
-interface ConversationState {
+interface ConversationResult {
   /** Undefined while it loads, and null when it no longer exists. */
   conversation: Conversation | null | undefined;
   isSending: boolean;
@@ -14,7 +14,7 @@ interface ConversationState {
 }
 
 /** Returns the stored conversation, in which a message that awaits its reply is `sending`. */
-export function useConversation(conversationId: string): ConversationState {
+export function useConversation(conversationId: string): ConversationResult {
   const session = useSession();
   const { data, isError, refetch } = useStoredConversation(conversationId);
   const sendingId = useStore(

@@ -5,15 +5,20 @@ import {
   removeConversation,
   skipTitle,
 } from '../store/assistant/conversationEdits';
-import { createViewerMessage, sendMessage } from '../store/assistant/messaging';
+import {
+  createRemovalMessage,
+  createViewerMessage,
+  sendMessage,
+} from '../store/assistant/messaging';
 import { useSession } from '../store/session/useSession';
 import type { ViewerSession } from '../store/session/viewerSession';
 import { offerUndo, reportSaveFailure } from '../store/toast';
-import type { Message } from '../types/conversation';
+import type { Criterion, Message } from '../types/conversation';
 
 /** Each action resolves to whether it was saved, and shows an error toast when it was not. */
 export interface ConversationActions {
   sendText(text: string): Promise<boolean>;
+  removeCriterion(criterion: Criterion): Promise<boolean>;
   retryMessage(message: Message): Promise<boolean>;
   skipTitle(titleId: string): Promise<boolean>;
   removeConversation(): Promise<boolean>;
@@ -23,22 +28,18 @@ function createConversationActions(
   session: ViewerSession,
   id: string,
 ): ConversationActions {
+  function submitMessage(message: Message): Promise<boolean> {
+    return reportSaveFailure(
+      session,
+      sendMessage(session, id, message, getCachedWeatherSummary(session)),
+    );
+  }
+
   return {
-    sendText: text =>
-      reportSaveFailure(
-        session,
-        sendMessage(
-          session,
-          id,
-          createViewerMessage(session, text),
-          getCachedWeatherSummary(session),
-        ),
-      ),
-    retryMessage: message =>
-      reportSaveFailure(
-        session,
-        sendMessage(session, id, message, getCachedWeatherSummary(session)),
-      ),
+    sendText: text => submitMessage(createViewerMessage(session, text)),
+    removeCriterion: criterion =>
+      submitMessage(createRemovalMessage(session, criterion)),
+    retryMessage: submitMessage,
     skipTitle: titleId =>
       offerUndo(
         session,

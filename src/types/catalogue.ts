@@ -3,6 +3,7 @@ import type { components, paths } from '../services/http/schema';
 type Schemas = components['schemas'];
 type BrowseQuery = paths['/api/v1/titles']['get']['parameters']['query'];
 
+export type Advisories = Schemas['Advisories'];
 export type Availability = Schemas['Availability'];
 export type BrowsePage = Schemas['BrowsePage'];
 export type Bundle = Schemas['Bundle'];
@@ -15,6 +16,7 @@ export type RecommendationRequest = Schemas['RecommendationRequest'];
 export type Region = Schemas['Region'];
 export type Suggestion = Schemas['Suggestion'];
 export type Title = Schemas['Title'];
+export type TitleDetails = Schemas['TitleDetails'];
 export type TitleKind = Title['kind'];
 export type TitlePage = Schemas['TitlePage'];
 export type ViewerContext = Schemas['ViewerContext'];

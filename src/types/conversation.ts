@@ -2,17 +2,31 @@ import type { components } from '../services/http/schema';
 
 export type AssistantReply = components['schemas']['AssistantReply'];
 export type AssistantRequest = components['schemas']['AssistantRequest'];
+export type ConversationState = components['schemas']['ConversationState'];
+export type Criterion = components['schemas']['Criterion'];
+export type ListRequest = components['schemas']['ListRequest'];
+export type Opinion = components['schemas']['Opinion'];
 export type ReplyCard = AssistantReply['cards'][number];
 
 export const MAX_MESSAGE_LENGTH = 5000;
 
-/** What a message displays. The lists are empty in a viewer's message. */
+/** What a message displays. The lists are empty in a viewer's message, and release 1.0 stored no optional field. */
 export interface MessageContent {
   text: string;
   cards: ReplyCard[];
   /** The titles asked about, which get a link when they have no card. */
   subjectTitleIds: string[];
   followUpPrompts: string[];
+  intent?: AssistantReply['intent'];
+  /** Sent back with the next message. */
+  state?: ConversationState;
+  /** The criteria of `state` that the reply applied. */
+  chips?: Criterion[];
+  opinion?: Opinion | null;
+  /** Set when the phone answered from the viewer's own lists. */
+  listRequest?: ListRequest | null;
+  /** In a viewer's message, the criterion whose chip was tapped. */
+  removedCriterion?: Criterion;
 }
 
 export interface Message extends MessageContent {
@@ -29,6 +43,7 @@ export interface Message extends MessageContent {
 
 export interface Conversation {
   id: string;
+  /** The first message that was not small talk, or else the first. It names the conversation. */
   originalRequest: string;
   skippedTitleIds: string[];
   /** Oldest first. */

@@ -2,57 +2,61 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useVerifyTitle } from '../../hooks/useVerifyTitle';
+import type { ShownReply } from '../../domain/assistant/shownReply';
 import type { Title } from '../../types/catalogue';
-import type { Message } from '../../types/conversation';
+import type { Criterion, Message } from '../../types/conversation';
 import { AppText } from '../common/AppText';
 import { Collapsible } from '../common/Collapsible';
 import { LogoMark } from '../common/LogoMark';
+import { ConstraintChip } from './ConstraintChip';
+import { OpinionCard } from './OpinionCard';
 import { SubjectLink } from './SubjectLink';
 import { SuggestionCard } from './SuggestionCard';
 
 interface AssistantMessageProps {
   message: Message;
+  shownReply: ShownReply;
   findTitle: (titleId: string) => Title | undefined;
-  skippedTitleIds: readonly string[];
   onSkip: (titleId: string) => void;
+  /** Without it, the chips are inert. */
+  onRemoveCriterion?: (criterion: Criterion) => void;
 }
 
-/** Verifies its stored cards again, so that one leaves when it is watched, skipped or withdrawn. */
 export function AssistantMessage({
   message,
+  shownReply,
   findTitle,
-  skippedTitleIds,
   onSkip,
+  onRemoveCriterion,
 }: AssistantMessageProps) {
-  const verifyTitle = useVerifyTitle(skippedTitleIds);
-  const { cards, subjectTitleIds } = message;
+  const { cards, subjectTitleIds, opinion, chips = [] } = message;
+  const { cardIds, linkIds, isExhausted } = shownReply;
+  const opinionTitle = opinion && findTitle(opinion.titleId);
   // Subjects come first, so that a best guess leads whether it has a card or a link.
   const titles = [
     ...new Set([...subjectTitleIds, ...cards.map(card => card.titleId)]),
-  ].flatMap(id => findTitle(id) ?? []);
+  ]
+    .filter(id => id !== opinionTitle?.id)
+    .flatMap(id => findTitle(id) ?? []);
+  const hasChips =
+    chips.length > 0 && (!isExhausted || onRemoveCriterion !== undefined);
 
   function renderTitle(title: Title) {
     const card = cards.find(({ titleId }) => titleId === title.id);
-    const isCardShown = card !== undefined && verifyTitle(title);
-    const isLinkShown =
-      !isCardShown &&
-      subjectTitleIds.includes(title.id) &&
-      !skippedTitleIds.includes(title.id);
     return (
       <Fragment key={title.id}>
         {card && (
-          <Collapsible isCollapsed={!isCardShown}>
+          <Collapsible isCollapsed={!cardIds.includes(title.id)}>
             <View style={styles.attachment}>
               <SuggestionCard
                 title={title}
-                reason={card.reason}
+                card={card}
                 onSkip={() => onSkip(title.id)}
               />
             </View>
           </Collapsible>
         )}
-        {isLinkShown && (
+        {linkIds.includes(title.id) && (
           <View style={styles.attachment}>
             <SubjectLink title={title} />
           </View>
@@ -63,12 +67,33 @@ export function AssistantMessage({
 
   return (
     <View testID="assistant-message">
-      <View style={styles.reply}>
-        <LogoMark />
-        <AppText color="textBody" selectable style={styles.text}>
-          {message.text}
-        </AppText>
-      </View>
+      {opinion && opinionTitle ? (
+        <OpinionCard
+          title={opinionTitle}
+          opinion={opinion}
+          isVerified={cardIds.includes(opinionTitle.id)}
+        />
+      ) : (
+        <View style={styles.reply}>
+          <LogoMark />
+          <View style={styles.content}>
+            <AppText color="textBody" selectable>
+              {shownReply.text}
+            </AppText>
+            {hasChips && (
+              <View style={styles.chips}>
+                {chips.map(criterion => (
+                  <ConstraintChip
+                    key={`${criterion.type}/${criterion.label}`}
+                    criterion={criterion}
+                    onRemove={onRemoveCriterion}
+                  />
+                ))}
+              </View>
+            )}
+          </View>
+        </View>
+      )}
       {titles.map(renderTitle)}
     </View>
   );
@@ -76,6 +101,12 @@ export function AssistantMessage({
 
 const styles = StyleSheet.create({
   reply: { flexDirection: 'row', gap: spacing.gridGap },
-  text: { flex: 1 },
+  content: { flex: 1, gap: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   attachment: { paddingTop: spacing.md },
 });

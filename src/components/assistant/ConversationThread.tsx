@@ -1,18 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { useConversation } from '../../hooks/useConversation';
 import { useConversationActions } from '../../hooks/useConversationActions';
 import { draftsSetting } from '../../store/assistant/assistantSettings';
 import { saveDraft } from '../../store/assistant/conversationEdits';
 import { useSession } from '../../store/session/useSession';
 import type { Message } from '../../types/conversation';
-import { FilterChip } from '../common/FilterChip';
 import { StateView } from '../common/StateView';
-import { ToastClearance } from '../common/ToastClearance';
 import { ChatLayout } from './ChatLayout';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageComposer } from './MessageComposer';
@@ -89,25 +86,6 @@ export function ConversationThread({
           isSending={isSending}
           actions={actions}
         />
-        {lastMessage && lastMessage.followUpPrompts.length > 0 && (
-          <ToastClearance>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-              style={styles.followUps}
-              contentContainerStyle={styles.followUpsContent}
-            >
-              {lastMessage.followUpPrompts.map(prompt => (
-                <FilterChip
-                  key={prompt}
-                  label={prompt}
-                  onPress={() => actions.sendText(prompt)}
-                />
-              ))}
-            </ScrollView>
-          </ToastClearance>
-        )}
         <MessageComposer
           placeholder="Reply…"
           initialText={draftRef.current}
@@ -119,8 +97,3 @@ export function ConversationThread({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  followUps: { flexGrow: 0, flexShrink: 0, marginTop: spacing.xs },
-  followUpsContent: { gap: spacing.sm, paddingHorizontal: spacing.chatGutter },
-});

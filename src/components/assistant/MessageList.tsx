@@ -7,20 +7,19 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCachedTitles } from '../../api/titles';
 import { spacing } from '../../constants/theme';
-import { DAY_MS } from '../../constants/time';
-import { getReferencedTitleIds } from '../../domain/assistant/conversationList';
+import { findLatestReply } from '../../domain/assistant/assistantRequest';
 import type { ConversationActions } from '../../hooks/useConversationActions';
+import { useShownReplies } from '../../hooks/useShownReplies';
 import type { Conversation, Message } from '../../types/conversation';
 import { Button } from '../common/Button';
 import { AssistantMessage } from './AssistantMessage';
+import { FollowUpPrompts } from './FollowUpPrompts';
 import { ReplyingIndicator } from './ReplyingIndicator';
 import { ViewerMessage } from './ViewerMessage';
 
 /** A long conversation opens with its last turns only, so that it renders at once. */
 const TURNS_PER_PAGE = 6;
-const MAX_AVAILABILITY_AGE_MS = DAY_MS;
 
 interface Turn {
   request: Message;
@@ -49,10 +48,9 @@ export function MessageList({
   const [hiddenTurnCount, setHiddenTurnCount] = useState(
     Math.max(0, turns.length - TURNS_PER_PAGE),
   );
-  const { findTitle } = useCachedTitles(
-    getReferencedTitleIds(conversation),
-    MAX_AVAILABILITY_AGE_MS,
-  );
+  const { findTitle, verifyReply } = useShownReplies(conversation);
+  const latestReply = findLatestReply(conversation);
+  const lastMessage = conversation.messages.at(-1);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledStateRef = useRef<string>(undefined);
@@ -71,46 +69,57 @@ export function MessageList({
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-    >
-      {hiddenTurnCount > 0 && (
-        <Button
-          label="Show earlier messages"
-          variant="link"
-          size="compact"
-          onPress={() =>
-            setHiddenTurnCount(Math.max(0, hiddenTurnCount - TURNS_PER_PAGE))
-          }
-        />
-      )}
-      {turns.slice(hiddenTurnCount).map(turn => (
-        <View
-          key={turn.request.id}
-          onLayout={event => handleTurnLayout(turn, event)}
-          style={styles.turn}
-        >
-          <ViewerMessage
-            message={turn.request}
-            isRetryDisabled={isSending}
-            onRetry={() => actions.retryMessage(turn.request)}
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
+        {hiddenTurnCount > 0 && (
+          <Button
+            label="Show earlier messages"
+            variant="link"
+            size="compact"
+            onPress={() =>
+              setHiddenTurnCount(Math.max(0, hiddenTurnCount - TURNS_PER_PAGE))
+            }
           />
-          {turn.request.status === 'sending' && <ReplyingIndicator />}
-          {turn.reply && (
-            <AssistantMessage
-              message={turn.reply}
-              findTitle={findTitle}
-              skippedTitleIds={conversation.skippedTitleIds}
-              onSkip={actions.skipTitle}
+        )}
+        {turns.slice(hiddenTurnCount).map(turn => (
+          <View
+            key={turn.request.id}
+            onLayout={event => handleTurnLayout(turn, event)}
+            style={styles.turn}
+          >
+            <ViewerMessage
+              message={turn.request}
+              isRetryDisabled={isSending}
+              onRetry={() => actions.retryMessage(turn.request)}
             />
-          )}
-        </View>
-      ))}
-    </ScrollView>
+            {turn.request.status === 'sending' && <ReplyingIndicator />}
+            {turn.reply && (
+              <AssistantMessage
+                message={turn.reply}
+                findTitle={findTitle}
+                shownReply={verifyReply(turn.reply)}
+                onSkip={actions.skipTitle}
+                onRemoveCriterion={
+                  turn.reply === latestReply && latestReply.state && !isSending
+                    ? actions.removeCriterion
+                    : undefined
+                }
+              />
+            )}
+          </View>
+        ))}
+      </ScrollView>
+      <FollowUpPrompts
+        prompts={lastMessage ? verifyReply(lastMessage).followUpPrompts : []}
+        onSelect={actions.sendText}
+      />
+    </>
   );
 }
 

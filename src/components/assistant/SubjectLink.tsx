@@ -10,6 +10,18 @@ import { PlatformLine } from '../title/PlatformLine';
 import { TitleMeta } from '../title/TitleMeta';
 import { TitleRow } from '../title/TitleRow';
 
+/** "You’ve seen it", or else where `title` streams. */
+export function SubjectStatus({ title }: { title: Title }) {
+  const isWatched = useLibrary(library => library.watched.has(title.id));
+  return isWatched ? (
+    <AppText variant="caption" color="accentText">
+      You’ve seen it
+    </AppText>
+  ) : (
+    <PlatformLine title={title} />
+  );
+}
+
 /** Links to a title that was asked about but cannot be suggested, and says why. */
 export function SubjectLink({ title }: { title: Title }) {
   const isWatched = useLibrary(library => library.watched.has(title.id));
@@ -24,13 +36,7 @@ export function SubjectLink({ title }: { title: Title }) {
         style={styles.row}
       >
         <TitleMeta title={title} />
-        {isWatched ? (
-          <AppText variant="caption" color="accentText">
-            You’ve seen it
-          </AppText>
-        ) : (
-          <PlatformLine title={title} />
-        )}
+        <SubjectStatus title={title} />
       </TitleRow>
     </Card>
   );

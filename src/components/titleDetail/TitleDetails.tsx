@@ -19,7 +19,7 @@ import { WatchButton } from '../title/WatchButton';
 import { LibraryButtons } from './LibraryButtons';
 import { NotInterestedButton } from './NotInterestedButton';
 import { OfferChips } from './OfferChips';
-import { OpinionCard } from './OpinionCard';
+import { AskOpinionCard } from './AskOpinionCard';
 import { SimilarTitles } from './SimilarTitles';
 import { Synopsis } from './Synopsis';
 import { TitleFacts } from './TitleFacts';
@@ -82,7 +82,7 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
               <OfferChips offers={offers} />
             </View>
           )}
-          <OpinionCard title={title} />
+          <AskOpinionCard title={title} />
           <TitleFacts title={title} />
           <NotInterestedButton title={title} />
         </View>

@@ -6,7 +6,7 @@ import type {
 } from '../../types/conversation';
 import { excludeTitles } from './assistantRequest';
 
-const MAX_SHOWN_CARDS = 3;
+export const MAX_SHOWN_CARDS = 3;
 
 /** Intents whose subject is the answer, and not the seed of other suggestions. */
 const SUBJECT_INTENTS: AssistantReply['intent'][] = [
@@ -15,21 +15,18 @@ const SUBJECT_INTENTS: AssistantReply['intent'][] = [
   'fact',
 ];
 
-interface VerifiedReply {
+export interface VerifiedReply {
   content: MessageContent;
   /** The titles that `content` refers to. */
   titles: Title[];
 }
 
-const NOTHING_FOUND_REPLY: VerifiedReply = {
-  content: {
-    text: 'I found nothing fitting on your platforms. Loosen the brief a little and I’ll look again.',
-    cards: [],
-    subjectTitleIds: [],
-    followUpPrompts: [],
-  },
-  titles: [],
-};
+const NOTHING_FOUND_TEXT =
+  'I found nothing fitting on your platforms. Loosen the brief a little and I’ll look again.';
+
+export function createTextContent(text: string): MessageContent {
+  return { text, cards: [], subjectTitleIds: [], followUpPrompts: [] };
+}
 
 function verifyReply(
   reply: AssistantReply,
@@ -43,7 +40,10 @@ function verifyReply(
       return title !== undefined && isVerified(title);
     })
     .slice(0, MAX_SHOWN_CARDS);
-  const subjectTitleIds = SUBJECT_INTENTS.includes(reply.intent)
+  const hasSubjects =
+    SUBJECT_INTENTS.includes(reply.intent) ||
+    reply.listRequest?.action === 'save';
+  const subjectTitleIds = hasSubjects
     ? reply.subjectTitleIds.filter(id => titlesById.has(id))
     : [];
   const usedIds = [...cards.map(card => card.titleId), ...subjectTitleIds];
@@ -53,9 +53,21 @@ function verifyReply(
       cards,
       subjectTitleIds,
       followUpPrompts: reply.followUpPrompts,
+      intent: reply.intent,
+      state: reply.state,
+      chips: reply.chips,
+      opinion: reply.opinion,
+      listRequest: reply.listRequest,
     },
     titles: reply.titles.filter(title => usedIds.includes(title.id)),
   };
+}
+
+function hasOnlyDroppedCards(
+  reply: AssistantReply,
+  { titles }: VerifiedReply,
+): boolean {
+  return reply.cards.length > 0 && titles.length === 0;
 }
 
 /**
@@ -69,13 +81,31 @@ export async function getVerifiedReply(
 ): Promise<VerifiedReply> {
   const reply = await getReply(request);
   const verifiedReply = verifyReply(reply, isVerified);
-  if (reply.cards.length === 0 || verifiedReply.titles.length > 0) {
+  if (!hasOnlyDroppedCards(reply, verifiedReply)) {
     return verifiedReply;
   }
   const droppedTitleIds = reply.cards.map(card => card.titleId);
-  const secondReply = verifyReply(
-    await getReply(excludeTitles(request, droppedTitleIds)),
-    isVerified,
+  const secondReply = await getReply(excludeTitles(request, droppedTitleIds));
+  const verifiedSecondReply = verifyReply(secondReply, isVerified);
+  if (!hasOnlyDroppedCards(secondReply, verifiedSecondReply)) {
+    return verifiedSecondReply;
+  }
+  return {
+    content: {
+      ...verifiedSecondReply.content,
+      text: NOTHING_FOUND_TEXT,
+      followUpPrompts: [],
+    },
+    titles: [],
+  };
+}
+
+/** True for a viewer's message, and for the reply to a greeting or anything else that asks for nothing. */
+export function isSmallTalk(message: MessageContent): boolean {
+  const { intent = 'chat', cards, subjectTitleIds, listRequest } = message;
+  return (
+    intent === 'chat' &&
+    !listRequest &&
+    cards.length + subjectTitleIds.length === 0
   );
-  return secondReply.titles.length > 0 ? secondReply : NOTHING_FOUND_REPLY;
 }

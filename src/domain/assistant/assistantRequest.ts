@@ -5,6 +5,7 @@ import type {
   Message,
 } from '../../types/conversation';
 import { MAX_EXCLUDED_TITLE_IDS } from '../profile/viewerContext';
+import { removeStateCriterion } from './criteria';
 
 const MAX_SENT_MESSAGES = 20;
 
@@ -14,7 +15,7 @@ interface AssistantRequestInput {
   weather: string | null;
   /** Its last message is the one to answer. */
   conversation: Conversation;
-  isTitleShown: (titleId: string) => boolean;
+  getShownCardIds: (message: Message) => string[];
 }
 
 /** Adds `titleIds` to the request's exclusions. The newest ids survive the cap. */
@@ -39,12 +40,33 @@ function getSentMessages(messages: Message[]): Message[] {
     .slice(-MAX_SENT_MESSAGES);
 }
 
+export function findLatestReply({
+  messages,
+}: Conversation): Message | undefined {
+  return messages.filter(({ role }) => role === 'assistant').at(-1);
+}
+
+/** Without a stored state, the server reads the earlier messages again. */
+function getStateFields(
+  conversation: Conversation,
+): Pick<AssistantRequest, 'state' | 'isStateEdited'> {
+  const state = findLatestReply(conversation)?.state;
+  const removedCriterion = conversation.messages.at(-1)?.removedCriterion;
+  if (state && removedCriterion) {
+    return {
+      state: removeStateCriterion(state, removedCriterion),
+      isStateEdited: true,
+    };
+  }
+  return state ? { state } : {};
+}
+
 export function buildAssistantRequest({
   viewer,
   firstName,
   weather,
   conversation,
-  isTitleShown,
+  getShownCardIds,
 }: AssistantRequestInput): AssistantRequest {
   const request: AssistantRequest = {
     context: {
@@ -53,15 +75,14 @@ export function buildAssistantRequest({
       ...(weather ? { weather } : {}),
     },
     originalRequest: conversation.originalRequest,
-    messages: getSentMessages(conversation.messages).map(
-      ({ role, text, cards }) => ({
-        role,
-        text,
-        // "The second one" refers to the cards that are still on screen.
-        cardTitleIds: cards.map(card => card.titleId).filter(isTitleShown),
-      }),
-    ),
+    messages: getSentMessages(conversation.messages).map(message => ({
+      role: message.role,
+      text: message.text,
+      // "The second one" refers to the cards that are still on screen.
+      cardTitleIds: getShownCardIds(message),
+    })),
     excludedTitleIds: viewer.excludedTitleIds,
+    ...getStateFields(conversation),
   };
   return excludeTitles(request, conversation.skippedTitleIds);
 }

@@ -21,15 +21,41 @@ import { HistoryFileError } from './historyFileError';
 const FORMAT_NAME = 'nightreel-backup';
 const FORMAT_VERSION = 2;
 
+/** A reply's `state` and `chips` are not restored: the server derives them from the messages. */
 const messageSchema = v.object({
   id: v.string(),
   role: v.picklist(['user', 'assistant']),
   status: v.picklist(['done', 'failed']),
   createdAt: v.pipe(v.number(), v.safeInteger()),
   text: v.string(),
-  cards: v.array(v.object({ titleId: titleIdSchema, reason: v.string() })),
+  cards: v.array(
+    v.object({
+      titleId: titleIdSchema,
+      reason: v.string(),
+      highlights: v.optional(v.array(v.string())),
+    }),
+  ),
   subjectTitleIds: v.array(titleIdSchema),
   followUpPrompts: v.array(v.string()),
+  intent: v.optional(
+    v.picklist(['recommend', 'similar', 'opinion', 'identify', 'fact', 'chat']),
+  ),
+  opinion: v.nullish(
+    v.object({
+      titleId: titleIdSchema,
+      verdict: v.picklist(['must-see', 'worth-it', 'mixed', 'skip']),
+      summary: v.string(),
+      strength: v.string(),
+      reservation: v.string(),
+      audience: v.string(),
+    }),
+  ),
+  listRequest: v.nullish(
+    v.object({
+      action: v.picklist(['pick', 'leaving', 'continue', 'save']),
+      titleIds: v.array(titleIdSchema),
+    }),
+  ),
 });
 
 const conversationSchema = v.object({

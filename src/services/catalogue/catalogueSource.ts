@@ -6,6 +6,7 @@ import type {
   PlatformList,
   Region,
   Title,
+  TitleDetails,
   TitlePage,
   ViewerAccess,
 } from '../../types/catalogue';
@@ -26,7 +27,7 @@ export interface CatalogueSource {
     access: ViewerAccess,
     page: number,
   ): Promise<BrowsePage>;
-  getTitle(titleId: string, region: string): Promise<Title>;
+  getTitle(titleId: string, region: string): Promise<TitleDetails>;
   /** Accepts any number of ids, and omits the unknown ones. */
   getTitlesByIds(titleIds: readonly string[], region: string): Promise<Title[]>;
   /** Returns one match for each query, in order. */

@@ -4,21 +4,33 @@ import {
   appendMessage,
   insertConversation,
   selectConversation,
+  updateOriginalRequest,
 } from '../../database/conversations';
-import { getVerifiedReply } from '../../domain/assistant/assistantReply';
+import {
+  createTextContent,
+  getVerifiedReply,
+  isSmallTalk,
+  type VerifiedReply,
+} from '../../domain/assistant/assistantReply';
 import { buildAssistantRequest } from '../../domain/assistant/assistantRequest';
 import { getReferencedTitleIds } from '../../domain/assistant/conversationList';
+import { getShownReply } from '../../domain/assistant/shownReply';
 import { verifyTitle } from '../../domain/recommendations/verification';
-import type { Title } from '../../types/catalogue';
-import type { Message, MessageContent } from '../../types/conversation';
-import {
-  getProfile,
-  getRecommendationRequest,
-  getVerificationCriteria,
-} from '../profile/viewer';
+import type {
+  Conversation,
+  Criterion,
+  Message,
+  MessageContent,
+} from '../../types/conversation';
+import { getProfile, getRecommendationRequest } from '../profile/viewer';
 import { invalidateSource } from '../session/queryClient';
 import type { ViewerSession } from '../session/viewerSession';
 import { hasSentMessageSetting } from './assistantSettings';
+import {
+  answerListRequest,
+  buildEditedPick,
+  getCardCriteria,
+} from './listRequests';
 
 function createMessage(
   session: ViewerSession,
@@ -38,12 +50,40 @@ export function createViewerMessage(
   session: ViewerSession,
   text: string,
 ): Message {
-  return createMessage(session, 'user', {
-    text,
-    cards: [],
-    subjectTitleIds: [],
-    followUpPrompts: [],
+  return createMessage(session, 'user', createTextContent(text));
+}
+
+export function createRemovalMessage(
+  session: ViewerSession,
+  removedCriterion: Criterion,
+): Message {
+  return {
+    ...createViewerMessage(session, `Drop “${removedCriterion.label}”`),
+    removedCriterion,
+  };
+}
+
+async function fetchReply(
+  session: ViewerSession,
+  conversation: Conversation,
+  weather: string | null,
+): Promise<VerifiedReply> {
+  const { services, titleRepository } = session;
+  await titleRepository.loadTitles(getReferencedTitleIds(conversation));
+  const criteria = getCardCriteria(session, conversation);
+  const request = buildAssistantRequest({
+    viewer: getRecommendationRequest(session),
+    firstName: getProfile(session).firstName,
+    weather,
+    conversation,
+    getShownCardIds: message =>
+      getShownReply(message, titleRepository.findTitle, criteria).cardIds,
   });
+  return getVerifiedReply(
+    request,
+    body => services.assistant.getReply(body),
+    title => verifyTitle(title, getCardCriteria(session, conversation)),
+  );
 }
 
 async function storeReply(
@@ -52,45 +92,37 @@ async function storeReply(
   message: Message,
   weather: string | null,
 ): Promise<void> {
-  const { database, services, titleRepository } = session;
+  const { database, titleRepository } = session;
   const conversation = await selectConversation(database, conversationId);
   if (!conversation) {
     return;
   }
-  await titleRepository.loadTitles(getReferencedTitleIds(conversation));
-  const { firstName, region } = getProfile(session);
-  const isVerified = (title: Title): boolean =>
-    verifyTitle(title, {
-      ...getVerificationCriteria(session),
-      skippedTitleIds: conversation.skippedTitleIds,
-    });
-  const request = buildAssistantRequest({
-    viewer: getRecommendationRequest(session),
-    firstName,
-    weather,
-    conversation,
-    isTitleShown(titleId) {
-      const title = titleRepository.findTitle(titleId);
-      return title !== undefined && isVerified(title);
-    },
-  });
-  const { content, titles } = await getVerifiedReply(
-    request,
-    body => services.assistant.getReply(body),
-    isVerified,
-  );
+  const { region } = getProfile(session);
+  const verifiedReply =
+    buildEditedPick(conversation) ??
+    (await fetchReply(session, conversation, weather));
   // The conversation can be deleted during the request.
   if (!(await selectConversation(database, conversationId))) {
     return;
   }
+  const { content, titles } = await answerListRequest(
+    session,
+    conversation,
+    verifiedReply,
+  );
   await titleRepository.saveTitles(titles, region);
   const reply = createMessage(session, 'assistant', content);
+  const isFirstRequest =
+    !isSmallTalk(reply) && conversation.messages.every(isSmallTalk);
   await database.runTransaction(async transaction => {
     await appendMessage(transaction, conversationId, {
       ...message,
       status: 'done',
     });
     await appendMessage(transaction, conversationId, reply);
+    if (isFirstRequest) {
+      await updateOriginalRequest(transaction, conversationId, message.text);
+    }
   });
 }
 

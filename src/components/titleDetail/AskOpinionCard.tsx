@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { LogoMark } from '../common/LogoMark';
 
 /** Starts a conversation that asks for the assistant's opinion of `title`. */
-export function OpinionCard({ title }: { title: Title }) {
+export function AskOpinionCard({ title }: { title: Title }) {
   const navigation = useNavigation();
   const prompt = `Is ${title.name} (${title.year}) worth my evening?`;
 
