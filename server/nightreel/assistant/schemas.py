@@ -5,9 +5,10 @@ from typing import Annotated, Literal
 from pydantic import Field, field_validator
 
 from nightreel.api.schemas import ApiModel, RecommendationRequest, TitleId
+from nightreel.assistant.lexicon import ContentScale
 from nightreel.assistant.state import ConversationState, Criterion
 from nightreel.catalogue.schemas import Title
-from nightreel.guide.schemas import Verdict
+from nightreel.guide.schemas import ContentNotice, Verdict
 
 MAX_MESSAGE_LENGTH = 5000
 MAX_MESSAGE_COUNT = 40
@@ -70,11 +71,34 @@ class Opinion(ApiModel):
     audience: str
 
 
+class ContentTopicDefinition(ApiModel):
+    """The advisories that a `content` criterion with the value `id` limits."""
+
+    id: str
+    scales: list[ContentScale]
+    notices: list[ContentNotice]
+
+
+class OriginDefinition(ApiModel):
+    """What an `origin` criterion with the value `id` matches."""
+
+    id: str
+    languages: list[str]
+    countries: list[str] = Field(description="For a title or an origin without a language.")
+    is_complement: bool
+
+
 class ListRequest(ApiModel):
     """A request about the viewer's own lists, which the phone answers in place of `text`."""
 
     action: Literal["pick", "leaving", "continue", "save"]
     title_ids: list[str] = Field(description="For `save`, the titles to add to the watchlist.")
+    content_topics: list[ContentTopicDefinition] = Field(
+        default_factory=list, description="For `pick`, those that `chips` name."
+    )
+    origins: list[OriginDefinition] = Field(
+        default_factory=list, description="For `pick`, those that `chips` name."
+    )
 
 
 class AssistantReply(ApiModel):
