@@ -26,6 +26,23 @@ export interface FakeAssistantService extends AssistantService {
 
 const MAX_CARDS = 8;
 const UNVERIFIABLE_TITLE_IDS = ['unknown-title-1', 'unknown-title-2'];
+const CRITERION_DEFAULTS = {
+  value: '',
+  minimum: null,
+  maximum: null,
+  isNegated: false,
+};
+const EMPTY_STATE: AssistantReply['state'] = {
+  criteria: [],
+  wordCount: 0,
+  sceneDescription: null,
+  sceneHints: [],
+  focusKeys: [],
+  lastQuestion: null,
+  shownTitleIds: [],
+  namedTitleIds: [],
+  relaxableType: null,
+};
 
 /** Suggests the first titles of `catalogue`, leaving the journal and skips to the phone's check. */
 export function createFakeAssistantService(
@@ -38,7 +55,7 @@ export function createFakeAssistantService(
   async function buildCannedReply({
     context: { region, platformIds, bundleRoute = false, date },
     messages,
-    state = null,
+    state,
   }: AssistantRequest): Promise<AssistantReply> {
     const access = { region, platformIds, bundleRoute, date };
     const { items } = await catalogue.browseTitles({}, access, 1);
@@ -50,15 +67,25 @@ export function createFakeAssistantService(
       mode === 'unverifiable'
         ? UNVERIFIABLE_TITLE_IDS
         : titles.map(title => title.id);
+    const criteria = (state?.criteria ?? []).map(criterion => ({
+      ...CRITERION_DEFAULTS,
+      ...criterion,
+    }));
     return {
       intent: 'recommend',
       text: 'Here is what I would put on tonight.',
-      cards: titleIds.map(titleId => ({ titleId, reason: 'A safe bet.' })),
+      cards: titleIds.map(titleId => ({
+        titleId,
+        reason: 'A safe bet.',
+        highlights: ['safe bet'],
+      })),
       subjectTitleIds: [],
       followUpPrompts: ['More like these', 'Something shorter'],
       titles,
-      state: state ?? { criteria: [] },
-      chips: state?.criteria ?? [],
+      state: { ...EMPTY_STATE, criteria },
+      chips: criteria,
+      opinion: null,
+      listRequest: null,
     };
   }
 

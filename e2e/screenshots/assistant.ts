@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { ViewerSeed } from '../../dev/seedViewer';
 import { DAY_MS } from '../../src/constants/time';
+import type { AssistantReply } from '../../src/types/conversation';
 import { TEST_CITY } from '../../test/builders';
 import {
   askAssistant,
@@ -59,12 +60,25 @@ test('ask: what was understood', async ({ device, page }) => {
 
 test('ask: opinions', async ({ device, page }) => {
   await openAskAsSubscriber(device, VIEWER);
-  await askAssistant(page, 'Is Dune worth it?');
+  await askAssistant(page, 'Is Knives Out worth it?');
   await captureScreen(page, 'ask-opinion');
+  await getButton(page, /^Watch on/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ask-opinion-end');
 
-  await page.route('**/artwork/**', route => route.abort());
+  await page.route('**/assistant/replies', async route => {
+    const response = await route.fetch();
+    const json: AssistantReply = await response.json();
+    json.titles = json.titles.map(title => ({
+      ...title,
+      posterUrl: null,
+      backdropUrl: null,
+    }));
+    await route.fulfill({ response, json });
+  });
   await askAssistant(page, 'Is Parasite any good?');
-  await captureScreen(page, 'ask-opinion-watched-without-artwork');
+  await captureScreen(page, 'ask-opinion-without-artwork');
+  await getButton(page, 'Watched: Parasite').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ask-opinion-watched');
 });
 
 test('ask: the viewer’s lists', async ({ device, page }) => {

@@ -1,12 +1,23 @@
 import type { components } from '../services/http/schema';
 
+/** For the fields that a stored or restored message may lack. */
+type WithOptional<Value, Key extends keyof Value> = Omit<Value, Key> &
+  Partial<Pick<Value, Key>>;
+
 export type AssistantReply = components['schemas']['AssistantReply'];
 export type AssistantRequest = components['schemas']['AssistantRequest'];
-export type ConversationState = components['schemas']['ConversationState'];
-export type Criterion = components['schemas']['Criterion'];
-export type ListRequest = components['schemas']['ListRequest'];
+export type ConversationState =
+  components['schemas']['ConversationState-Input'];
+export type Criterion = components['schemas']['Criterion-Input'];
+export type ListRequest = WithOptional<
+  components['schemas']['ListRequest'],
+  'contentTopics' | 'origins'
+>;
 export type Opinion = components['schemas']['Opinion'];
-export type ReplyCard = AssistantReply['cards'][number];
+export type ReplyCard = WithOptional<
+  AssistantReply['cards'][number],
+  'highlights'
+>;
 
 export const MAX_MESSAGE_LENGTH = 5000;
 

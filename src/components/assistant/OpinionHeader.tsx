@@ -18,6 +18,8 @@ import { Backdrop } from '../title/Backdrop';
 import { TitleMeta } from '../title/TitleMeta';
 
 const HEIGHT = 212;
+/** The artwork's subject is above its centre, so the excess is cropped at the bottom. */
+const ARTWORK_HEIGHT = 280;
 const SCRIM_COLORS = [
   `${colors.surface}00`,
   `${colors.surface}d9`,
@@ -69,7 +71,7 @@ export function OpinionHeader({ title, verdict }: OpinionHeaderProps) {
     >
       <Backdrop
         title={title}
-        height={HEIGHT}
+        height={ARTWORK_HEIGHT}
         scrim="bottom"
         bottomScrimHeight={0}
         style={styles.backdrop}
@@ -100,7 +102,11 @@ export function OpinionHeader({ title, verdict }: OpinionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: HEIGHT, justifyContent: 'space-between' },
+  header: {
+    overflow: 'hidden',
+    minHeight: HEIGHT,
+    justifyContent: 'space-between',
+  },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   badges: {
     flexDirection: 'row',

@@ -17,8 +17,6 @@ import {
 
 /** Bounds the requests for details that one reply makes. */
 export const MAX_ADVISORY_LOOKUP_COUNT = 24;
-/** Words match on this many letters, so that "funny" finds "funnier". */
-const STEM_LENGTH = 5;
 const MIN_WORD_LENGTH = 3;
 
 export interface WatchlistPickInput extends LimitContext {
@@ -34,7 +32,7 @@ function extractStems(text: string): string[] {
   return normalizeText(text)
     .split(' ')
     .filter(word => word.length >= MIN_WORD_LENGTH)
-    .map(word => word.slice(0, STEM_LENGTH));
+    .map(word => word.replace(/s$/, ''));
 }
 
 function findMatchedQualities(
@@ -87,12 +85,12 @@ function buildCard(
 ): ReplyCard {
   const labels = findMatchedQualities(title, criteria)
     .filter(({ isNegated }) => !isNegated)
-    .map(({ label }) => label.toLowerCase());
+    .map(({ label }) => label);
   const leavingOn = getImminentLeavingDate(title, access);
   const leavingText =
     leavingOn && `Leaves ${formatShortDate(leavingOn, access.date)}`;
   const sentences = [
-    labels.length > 0 && `You asked for ${labels.join(' and ')}.`,
+    ...labels.map(label => `${label}.`),
     title.pitch ?? describeMerit(title),
     leavingText && `${leavingText}.`,
   ];

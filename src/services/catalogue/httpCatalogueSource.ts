@@ -1,3 +1,4 @@
+import type { TitleDetails } from '../../types/catalogue';
 import type { Title } from '../../types/catalogue';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { sendRequest, type ApiClient } from '../http/client';
@@ -7,7 +8,7 @@ import type { CatalogueSource } from './catalogueSource';
 const TITLE_BATCH_SIZE = 100;
 
 export function createHttpCatalogueSource(client: ApiClient): CatalogueSource {
-  function getTitle(titleId: string, region: string): Promise<Title> {
+  function getTitle(titleId: string, region: string): Promise<TitleDetails> {
     return sendRequest(signal =>
       client.GET('/api/v1/titles/{titleId}', {
         params: { path: { titleId }, query: { region } },
