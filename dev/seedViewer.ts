@@ -1,11 +1,16 @@
 import { toTitleReference } from '../src/domain/library/titleReference';
 import { BLANK_VIEWING } from '../src/domain/library/viewings';
 import { citySetting } from '../src/store/profile/profileSettings';
-import { updateProfile } from '../src/store/profile/viewer';
+import { getToday, updateProfile } from '../src/store/profile/viewer';
 import type { ViewerSession } from '../src/store/session/viewerSession';
 import type { City } from '../src/types/city';
 import type { ViewingFields } from '../src/types/library';
-import type { LibraryChange, Profile } from '../src/types/records';
+import type {
+  Episode,
+  LibraryChange,
+  Profile,
+  RecordValue,
+} from '../src/types/records';
 
 /** Each list starts with its most recently added title. */
 export interface ViewerSeed {
@@ -15,6 +20,10 @@ export interface ViewerSeed {
   /** A title may have several viewings. */
   watched?: ({ titleId: string } & Partial<ViewingFields>)[];
   dismissed?: { titleId: string }[];
+  /** `watchedOn` defaults to today. */
+  progress?: ({ titleId: string; episode: Episode } & Partial<
+    RecordValue<'progress'>
+  >)[];
 }
 
 const SEED_PROFILE = {
@@ -24,9 +33,11 @@ const SEED_PROFILE = {
 };
 
 function buildLibraryChanges(
-  { titleRepository, services }: ViewerSession,
-  { watchlist = [], watched = [], dismissed = [] }: ViewerSeed,
+  session: ViewerSession,
+  { watchlist = [], watched = [], dismissed = [], progress = [] }: ViewerSeed,
 ): LibraryChange[] {
+  const { titleRepository, services } = session;
+
   function buildValue(titleId: string, index: number) {
     const title = titleRepository.findTitle(titleId);
     return {
@@ -48,6 +59,17 @@ function buildLibraryChanges(
       id: `seed-${index}`,
       value: { ...buildValue(titleId, index), ...BLANK_VIEWING, ...fields },
     })),
+    ...progress.map(({ titleId, ...fields }, index) => ({
+      type: 'progress' as const,
+      id: titleId,
+      value: {
+        ...buildValue(titleId, index),
+        seasonLengths: {},
+        watchedOn: getToday(session),
+        alertOn: false,
+        ...fields,
+      },
+    })),
     ...dismissed.map(({ titleId }, index) => ({
       type: 'dismissed' as const,
       id: titleId,
@@ -62,9 +84,11 @@ export async function seedViewer(
   seed: ViewerSeed,
 ): Promise<void> {
   const profile = { ...SEED_PROFILE, ...seed.profile };
-  const { watchlist = [], watched = [], dismissed = [] } = seed;
+  const { watchlist = [], watched = [], dismissed = [], progress = [] } = seed;
   await session.titleRepository.refreshTitles(
-    [...watchlist, ...watched, ...dismissed].map(({ titleId }) => titleId),
+    [...watchlist, ...watched, ...dismissed, ...progress].map(
+      ({ titleId }) => titleId,
+    ),
     profile.region,
   );
   await session.library.applyChanges(buildLibraryChanges(session, seed));

@@ -59,10 +59,14 @@ export function buildProgressChange(
   title: TestTitle,
   episode: Episode = { season: 1, number: 1 },
   watchedOn: string | null = null,
+  {
+    seasonLengths = {},
+    alertOn = false,
+  }: Partial<RecordValue<'progress'>> = {},
 ): LibraryChange {
   return {
     type: 'progress',
-    ...buildTitleRecord(title, { episode, watchedOn }),
+    ...buildTitleRecord(title, { episode, seasonLengths, watchedOn, alertOn }),
   };
 }
 

@@ -33,6 +33,7 @@ export const colors = {
   posterEdge: 'rgba(255,255,255,0.1)',
   posterInitial: 'rgba(255,255,255,0.09)',
   inactiveIndicator: 'rgba(255,255,255,0.35)',
+  barTrack: 'rgba(255,255,255,0.2)',
   artworkOverlay: 'rgba(0,0,0,0.6)',
   translucentControl: 'rgba(36,36,39,0.7)',
   moon: '#ffe9c7',

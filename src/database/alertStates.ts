@@ -9,7 +9,10 @@ export async function selectAlertStates(
     access_key: string;
     is_available: number;
     is_warned: number;
-  }>('SELECT title_id, access_key, is_available, is_warned FROM alert_states');
+    season_count: number | null;
+  }>(
+    'SELECT title_id, access_key, is_available, is_warned, season_count FROM alert_states',
+  );
   return new Map(
     rows.map(row => [
       row.title_id,
@@ -18,6 +21,7 @@ export async function selectAlertStates(
         accessKey: row.access_key,
         isAvailable: row.is_available === 1,
         isWarned: row.is_warned === 1,
+        seasonCount: row.season_count,
       },
     ]),
   );
@@ -31,8 +35,9 @@ export function replaceAlertStates(
   return database.runTransaction(async transaction => {
     await transaction.runStatement('DELETE FROM alert_states');
     await transaction.runStatement(
-      `INSERT INTO alert_states (title_id, access_key, is_available, is_warned)
-       SELECT value ->> 'titleId', value ->> 'accessKey', value ->> 'isAvailable', value ->> 'isWarned'
+      `INSERT INTO alert_states (title_id, access_key, is_available, is_warned, season_count)
+       SELECT value ->> 'titleId', value ->> 'accessKey', value ->> 'isAvailable', value ->> 'isWarned',
+         value ->> 'seasonCount'
        FROM json_each(?)`,
       [JSON.stringify(states)],
     );

@@ -1,3 +1,4 @@
+import { isAlertOn } from '../domain/alerts/alerts';
 import type { Title } from '../types/catalogue';
 import { useLibrary } from './useLibrary';
 import { useLibraryActions } from './useLibraryActions';
@@ -10,9 +11,7 @@ interface AlertToggle {
 }
 
 export function useAlertToggle(title: Title): AlertToggle {
-  const isOn = useLibrary(
-    library => library.watchlist.get(title.id)?.alertOn ?? false,
-  );
+  const isOn = useLibrary(library => isAlertOn(library, title.id));
   const { setAlert } = useLibraryActions();
   const { requestPermission } = useNotificationPermission();
   return {

@@ -1,8 +1,7 @@
+import { listAlertTitleIds } from '../domain/alerts/alerts';
 import { useLibrary } from './useLibrary';
 
-/** True when any watchlist title has `alertOn` set. */
+/** True when any title's alert is on. */
 export function useHasAlerts(): boolean {
-  return useLibrary(({ watchlist }) =>
-    [...watchlist.values()].some(item => item.alertOn),
-  );
+  return useLibrary(library => listAlertTitleIds(library).length > 0);
 }

@@ -74,7 +74,10 @@ const valueSchemas = {
     ...titleEntries,
     /** The last episode watched. `number` is 0 before a season's first episode. */
     episode: v.object({ season: countSchema, number: countSchema }),
+    /** Episode counts by season number, as the viewer or an import gave them. The catalogue's take precedence. */
+    seasonLengths: v.optional(v.record(v.string(), countSchema), {}),
     watchedOn: v.nullable(calendarDateSchema),
+    alertOn: v.optional(v.boolean(), false),
   }),
   list: v.object({
     name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_LIST_NAME_LENGTH)),

@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 
+import { isEpisodic } from '../../domain/catalogue/titleLength';
 import { useAlertToggle } from '../../hooks/useAlertToggle';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import type { Title } from '../../types/catalogue';
@@ -24,7 +25,7 @@ export function AlertBell({ title }: { title: Title }) {
         role="switch"
         aria-checked={isOn}
         accessibilityLabel={`Alerts for ${title.name}`}
-        accessibilityHint="Tells you when it arrives on your platforms or leaves"
+        accessibilityHint={`Tells you when it ${isEpisodic(title) ? 'has a new season, ' : ''}arrives on your platforms or leaves`}
         icon={isOn ? BellRing : Bell}
         variant={isOn ? 'tinted' : 'filled'}
         iconColor={isOn ? 'accentText' : 'textTertiary'}

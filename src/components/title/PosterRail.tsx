@@ -1,10 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import type { Title } from '../../types/catalogue';
@@ -16,13 +12,20 @@ interface PosterRailProps {
   heading: string;
   titles: readonly Title[];
   onSeeAll?: () => void;
+  /** Replaces the default `PosterCard`. */
+  renderCard?: (title: Title) => ReactElement;
 }
 
-function renderCard({ item }: ListRenderItemInfo<Title>) {
-  return <PosterCard title={item} />;
+function renderPosterCard(title: Title): ReactElement {
+  return <PosterCard title={title} />;
 }
 
-export function PosterRail({ heading, titles, onSeeAll }: PosterRailProps) {
+export function PosterRail({
+  heading,
+  titles,
+  onSeeAll,
+  renderCard = renderPosterCard,
+}: PosterRailProps) {
   return (
     <View testID="poster-rail" style={styles.rail}>
       <View style={styles.header}>
@@ -47,7 +50,7 @@ export function PosterRail({ heading, titles, onSeeAll }: PosterRailProps) {
       <FlatList
         horizontal
         data={titles}
-        renderItem={renderCard}
+        renderItem={({ item }) => renderCard(item)}
         initialNumToRender={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}

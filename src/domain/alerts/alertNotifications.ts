@@ -2,17 +2,19 @@ import type { Platform } from '../../types/catalogue';
 import type { LocalNotification } from '../../types/notification';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { formatLeavingDate } from '../catalogue/availabilityWindow';
+import { getSeasonCount } from '../series/seriesStatus';
 import type { Alert } from './alerts';
 
 /** Beyond this, the last notification sums up the rest. */
 const MAX_NOTIFICATION_COUNT = 5;
-const KIND_ORDER: Alert['kind'][] = ['leaving', 'arrived', 'left'];
+const KIND_ORDER: Alert['kind'][] = ['leaving', 'newSeason', 'arrived', 'left'];
 
 function describeAlert(
-  { kind, title: { name }, platformId, leavingOn }: Alert,
+  { kind, title, platformId, leavingOn }: Alert,
   platforms: readonly Platform[],
   today: string,
 ): Pick<LocalNotification, 'title' | 'body'> {
+  const { name } = title;
   const platformName =
     platforms.find(({ id }) => id === platformId)?.name ?? 'your platforms';
   const lastDay = leavingOn && formatLeavingDate(leavingOn, today);
@@ -28,6 +30,11 @@ function describeAlert(
       return {
         title: `${name} is leaving soon`,
         body: `Its last day on ${platformName} is ${lastDay}.`,
+      };
+    case 'newSeason':
+      return {
+        title: `${name} has a new season`,
+        body: `Season ${getSeasonCount(title)} is out. The series is ${platformId ? `on ${platformName}` : 'not on your platforms yet'}.`,
       };
     case 'left':
       return {

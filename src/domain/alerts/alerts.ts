@@ -1,7 +1,9 @@
 import type { Title, ViewerAccess } from '../../types/catalogue';
+import type { Library } from '../../types/library';
 import { countDaysBetween } from '../../utils/calendarDate';
 import { getImminentLeavingDate } from '../catalogue/availabilityWindow';
 import { getPlayableOffers, hasPlayableOffer } from '../catalogue/offers';
+import { getSeasonCount } from '../series/seriesStatus';
 
 const WARNING_DAY_COUNT = 7;
 
@@ -13,10 +15,12 @@ export interface AlertState {
   isAvailable: boolean;
   /** True once the viewer knows that the title is about to leave. */
   isWarned: boolean;
+  /** The highest season count seen, or `null` while there has been none. */
+  seasonCount: number | null;
 }
 
 export interface Alert {
-  kind: 'arrived' | 'leaving' | 'left';
+  kind: 'arrived' | 'leaving' | 'left' | 'newSeason';
   title: Title;
   platformId: string | null;
   /** The title's last day, if that is within `WARNING_DAY_COUNT`. */
@@ -28,6 +32,22 @@ type AccessTuple = [
   platformIds: string[],
   bundleRoute: boolean,
 ];
+
+export function isAlertOn(
+  { watchlist, progress }: Library,
+  titleId: string,
+): boolean {
+  return [watchlist, progress].some(entries => entries.get(titleId)?.alertOn);
+}
+
+/** Returns the ids of the watchlist titles and the followed series whose alert is on. */
+export function listAlertTitleIds(library: Library): string[] {
+  const titleIds = new Set([
+    ...library.watchlist.keys(),
+    ...library.progress.keys(),
+  ]);
+  return [...titleIds].filter(titleId => isAlertOn(library, titleId));
+}
 
 function getAccessKey(access: ViewerAccess): string {
   return JSON.stringify([
@@ -50,6 +70,7 @@ function getCurrentState(title: Title, access: ViewerAccess): AlertState {
     accessKey: getAccessKey(access),
     isAvailable: hasPlayableOffer(title, access),
     isWarned: getWarningDate(title, access) !== null,
+    seasonCount: getSeasonCount(title),
   };
 }
 
@@ -81,10 +102,12 @@ export function getBaselineState(
     region === access.region &&
     previous.isAvailable === current.isAvailable &&
     previous.isWarned === current.isWarned;
-  return isUnaffected ? { ...stored, accessKey: current.accessKey } : current;
+  return isUnaffected
+    ? { ...stored, accessKey: current.accessKey }
+    : { ...current, seasonCount: stored.seasonCount };
 }
 
-function getAlertKind(
+function getAvailabilityKind(
   baseline: AlertState,
   state: AlertState,
 ): Alert['kind'] | null {
@@ -94,14 +117,26 @@ function getAlertKind(
   return state.isWarned && !baseline.isWarned ? 'leaving' : null;
 }
 
-/** Compares the fresh offers of `title` with `stored`, and returns the state to store next. */
+/** Compares the fresh offers and seasons of `title` with `stored`, and returns the state to store next. */
 export function evaluateAlert(
   stored: AlertState | undefined,
   title: Title,
   access: ViewerAccess,
 ): { state: AlertState; alert: Alert | null } {
-  const state = getCurrentState(title, access);
-  const kind = getAlertKind(getBaselineState(stored, title, access), state);
+  const baseline = getBaselineState(stored, title, access);
+  const current = getCurrentState(title, access);
+  const availabilityKind = getAvailabilityKind(baseline, current);
+  const hasNewSeason =
+    (current.seasonCount ?? 0) > (baseline.seasonCount ?? Infinity);
+  // A title raises one alert a check. A departure goes first, and the season waits for the next check.
+  const isDeparture =
+    availabilityKind === 'leaving' || availabilityKind === 'left';
+  const kind = hasNewSeason && !isDeparture ? 'newSeason' : availabilityKind;
+  const seasonCount =
+    kind === 'newSeason'
+      ? current.seasonCount
+      : (baseline.seasonCount ?? current.seasonCount);
+  const state = { ...current, seasonCount };
   const leavingOn = getWarningDate(title, access);
   const platformId = getPlayableOffers(title, access)[0]?.platformId ?? null;
   return { state, alert: kind && { kind, title, platformId, leavingOn } };

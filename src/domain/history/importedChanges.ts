@@ -100,11 +100,17 @@ function buildSeriesChanges(
   context: GroupContext,
 ): LibraryChange[] {
   const { source, group, title, reference, addedAt } = context;
-  const { episode, watchedOn, isComplete } = computeProgress(rows, title);
+  const { isComplete, watchedOn, ...position } = computeProgress(rows, title);
   const progress: LibraryChange = {
     type: 'progress',
     id: getTitleKey(reference),
-    value: { title: reference, addedAt, episode, watchedOn },
+    value: {
+      title: reference,
+      addedAt,
+      ...position,
+      watchedOn,
+      alertOn: false,
+    },
   };
   const viewings = buildViewings([{ ...rows[0]!, watchedOn }], context).map(
     viewing => ({ ...viewing, id: `${source}/${group.key}/complete` }),

@@ -77,6 +77,35 @@ export function buildNewViewingChanges(
   ];
 }
 
+/** Saves a series' position. Starting a series takes it off the watchlist, with its alert. */
+export function buildProgressChanges(
+  { progress, watchlist }: Library,
+  value: Omit<RecordValue<'progress'>, 'alertOn'>,
+): LibraryChange[] {
+  const titleKey = getTitleKey(value.title);
+  const entry = progress.get(titleKey);
+  const item = watchlist.get(titleKey);
+  const alertOn = (entry ?? item)?.alertOn ?? false;
+  return [
+    ...buildTitleChanges('progress', entry, { ...value, alertOn }),
+    ...(entry ? [] : buildDeletions(item)),
+  ];
+}
+
+/** Sets the alert of a title's progress and watchlist entries. A title with neither joins the watchlist. */
+export function buildAlertChanges(
+  { progress, watchlist }: Library,
+  value: RecordValue<'watchlist'>,
+): LibraryChange[] {
+  const titleKey = getTitleKey(value.title);
+  const entry = progress.get(titleKey);
+  const item = watchlist.get(titleKey);
+  return [
+    ...buildUpdates(entry, { alertOn: value.alertOn }),
+    ...(item || !entry ? buildTitleChanges('watchlist', item, value) : []),
+  ];
+}
+
 function buildViewingDeletions(ids: readonly string[]): LibraryChange[] {
   return ids.map(id => ({ type: 'viewing', id, value: null }));
 }

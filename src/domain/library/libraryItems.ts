@@ -167,7 +167,7 @@ function filterEntries<Entry extends ListedEntry>(
   );
 }
 
-function toRows<Entry extends ListedEntry>(
+export function toRows<Entry extends ListedEntry>(
   entries: Entry[],
   columnCount = 1,
 ): LibraryItem<Entry>[] {

@@ -7,6 +7,7 @@ import { buildAlertNotifications } from '../../domain/alerts/alertNotifications'
 import {
   evaluateAlert,
   getBaselineState,
+  listAlertTitleIds,
   type Alert,
 } from '../../domain/alerts/alerts';
 import type { Title } from '../../types/catalogue';
@@ -18,9 +19,7 @@ import { alertsCheckedAtSetting } from './alertSettings';
 const CHECK_INTERVAL_MS = 12 * HOUR_MS;
 
 function getAlertTitleIds({ library }: ViewerSession): string[] {
-  return [...library.state.getState().watchlist]
-    .filter(([, item]) => item.alertOn)
-    .map(([titleId]) => titleId);
+  return listAlertTitleIds(library.state.getState());
 }
 
 /** Returns the cached title, if its offers are those of the viewer's region. */
@@ -86,7 +85,7 @@ async function showAlerts(
   }
 }
 
-/** Notifies of changed availability, at most every 12 hours. A failed check changes nothing and does not count. */
+/** Notifies of changed availability and new seasons, at most every 12 hours. A failed check changes nothing and does not count. */
 export function checkAlerts(session: ViewerSession): Promise<void> {
   const { database, services, settings, titleRepository } = session;
   return session.alertMutex.runExclusive(async () => {

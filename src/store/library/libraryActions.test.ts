@@ -8,6 +8,7 @@ import {
   buildWatchedChange,
   buildWatchlistChange,
 } from '../../../test/libraryChanges';
+import { START_POSITION } from '../../domain/series/seriesStatus';
 import { createLibraryActions } from './libraryActions';
 import { createListActions } from './listActions';
 
@@ -116,12 +117,38 @@ test('progress holds the last episode and its date', async () => {
     buildProgressChange(alien),
   ]);
 
-  await setProgress(alien, { season: 2, number: 5 });
+  await setProgress(
+    alien,
+    { episode: { season: 2, number: 5 }, seasonLengths: {} },
+    'Saved',
+  );
 
   expect(getLibrary().progress.get(alien.id)).toMatchObject({
     episode: { season: 2, number: 5 },
     watchedOn: TEST_TODAY,
   });
+});
+
+test('starting a series takes it off the watchlist and keeps its alert', async () => {
+  const { setProgress, getLibrary } = await createViewer([
+    buildWatchlistChange(alien, 1, true),
+  ]);
+
+  await setProgress(alien, START_POSITION, 'Saved');
+
+  expect(getLibrary().watchlist.size).toBe(0);
+  expect(getLibrary().progress.get(alien.id).alertOn).toBe(true);
+});
+
+test('the alert of a series in progress does not put it on the watchlist', async () => {
+  const { setAlert, getLibrary } = await createViewer([
+    buildProgressChange(alien),
+  ]);
+
+  await setAlert(alien, true);
+
+  expect(getLibrary().watchlist.size).toBe(0);
+  expect(getLibrary().progress.get(alien.id).alertOn).toBe(true);
 });
 
 describe('lists', () => {

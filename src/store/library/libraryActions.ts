@@ -2,15 +2,18 @@ import { randomUUID } from 'expo-crypto';
 
 import { getCollections } from '../../domain/library/library';
 import {
+  buildAlertChanges,
   buildAttachment,
   buildDeletions,
   buildNewViewingChanges,
+  buildProgressChanges,
   buildTitleChanges,
   buildViewingEdit,
   buildViewingMove,
   buildViewingRemoval,
 } from '../../domain/library/libraryChanges';
 import { toTitleReference } from '../../domain/library/titleReference';
+import type { SeriesPosition } from '../../domain/series/seriesStatus';
 import type { Title } from '../../types/catalogue';
 import type {
   Library,
@@ -18,11 +21,7 @@ import type {
   Viewing,
   ViewingFields,
 } from '../../types/library';
-import type {
-  Episode,
-  LibraryChange,
-  TitleReference,
-} from '../../types/records';
+import type { LibraryChange, TitleReference } from '../../types/records';
 import { getToday } from '../profile/viewer';
 import type { ViewerSession } from '../session/viewerSession';
 import { createLibraryWriter } from './libraryWriter';
@@ -31,7 +30,7 @@ import { createLibraryWriter } from './libraryWriter';
 export interface LibraryActions {
   addToWatchlist(title: Title): Promise<boolean>;
   removeFromWatchlist(titleKey: string): Promise<boolean>;
-  /** Also adds `title` to the watchlist if it is absent. */
+  /** Also adds `title` to the watchlist unless it is there or has progress. */
   setAlert(title: Title, alertOn: boolean): Promise<boolean>;
   /** Logs a first viewing or a rewatch, which takes `title` off the watchlist. */
   addViewing(title: Title, fields: Partial<ViewingFields>): Promise<boolean>;
@@ -46,11 +45,11 @@ export interface LibraryActions {
   /** Moves a viewing that an import matched wrongly. */
   moveViewing(viewing: Viewing, title: Title): Promise<boolean>;
   attachTitle(titleKey: string, title: Title): Promise<boolean>;
-  /** Records `episode` as the last one watched, today. */
+  /** Records `position.episode` as the last one watched, today. */
   setProgress(
     title: Title,
-    episode: Episode,
-    message?: string,
+    position: SeriesPosition,
+    message: string,
   ): Promise<boolean>;
   removeProgress(titleKey: string): Promise<boolean>;
   dismissTitle(title: Title): Promise<boolean>;
@@ -77,20 +76,6 @@ export function createLibraryActions(session: ViewerSession): LibraryActions {
     });
   }
 
-  function saveWatchlistItem(
-    message: string,
-    title: Title,
-    alertOn?: boolean,
-  ): Promise<boolean> {
-    return writeTitle(message, title, ({ watchlist }, value) => {
-      const item = watchlist.get(title.id);
-      return buildTitleChanges('watchlist', item, {
-        ...value,
-        alertOn: alertOn ?? item?.alertOn ?? false,
-      });
-    });
-  }
-
   function removeEntry(
     message: string,
     collection: keyof TitleCollections,
@@ -108,11 +93,19 @@ export function createLibraryActions(session: ViewerSession): LibraryActions {
 
   return {
     addToWatchlist: title =>
-      saveWatchlistItem('Added to your watchlist', title),
+      writeTitle('Added to your watchlist', title, ({ watchlist }, value) => {
+        const item = watchlist.get(title.id);
+        return buildTitleChanges('watchlist', item, {
+          ...value,
+          alertOn: item?.alertOn ?? false,
+        });
+      }),
     removeFromWatchlist: titleKey =>
       removeEntry('Removed from your watchlist', 'watchlist', titleKey),
     setAlert: (title, alertOn) =>
-      saveWatchlistItem(alertOn ? 'Alert on' : 'Alert off', title, alertOn),
+      writeTitle(alertOn ? 'Alert on' : 'Alert off', title, (library, value) =>
+        buildAlertChanges(library, { ...value, alertOn }),
+      ),
     addViewing: (title, fields) =>
       writeTitle(
         session.library.state.getState().watchlist.has(title.id)
@@ -148,11 +141,12 @@ export function createLibraryActions(session: ViewerSession): LibraryActions {
       writeTitle(`Matched to ${title.name}`, title, (library, value) =>
         buildAttachment(library, titleKey, value.title),
       ),
-    setProgress: (title, episode, message = 'Progress saved') =>
-      writeTitle(message, title, ({ progress }, value) =>
-        buildTitleChanges('progress', progress.get(title.id), {
+    setProgress: (title, { episode, seasonLengths }, message) =>
+      writeTitle(message, title, (library, value) =>
+        buildProgressChanges(library, {
           ...value,
           episode,
+          seasonLengths,
           watchedOn: getToday(session),
         }),
       ),

@@ -47,7 +47,10 @@ export function startNotificationScheduler(session: ViewerSession): () => void {
     session.permissions.subscribe(runRefresh),
     session.settings.state.subscribe(handleSettingsChange),
     session.library.state.subscribe((next, previous) => {
-      if (next.watchlist !== previous.watchlist) {
+      if (
+        next.watchlist !== previous.watchlist ||
+        next.progress !== previous.progress
+      ) {
         updateAlertBaselines(session).catch(error =>
           logger.logError('updateAlertBaselines', error),
         );

@@ -121,10 +121,11 @@ test('progress, lists, prices and regional platforms sync', async () => {
     monthlyPrices: { netflix: 12.99 },
     regionSelections: { US: { platformIds: ['hulu'], bundleRoute: false } },
   };
-  await actions.setProgress(buildTitle({ name: 'Dark' }), {
-    season: 2,
-    number: 3,
-  });
+  await actions.setProgress(
+    buildTitle({ name: 'Dark' }),
+    { episode: { season: 2, number: 3 }, seasonLengths: { 1: 10 } },
+    'Saved',
+  );
   await actions.createList('Sundays', buildTitle());
   await updateProfile(deviceA.session, () => preferences);
   await syncInOrder(deviceA);
