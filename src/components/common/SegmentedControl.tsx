@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
@@ -8,23 +9,27 @@ import {
   spacing,
 } from '../../constants/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 
-interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
   accessibilityLabel: string;
+  /** Marks the selected option with a tick. */
+  hasTick?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const SEGMENT_INSET = 3;
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number | undefined>({
   options,
   value,
   onChange,
   accessibilityLabel,
+  hasTick = false,
   style,
 }: SegmentedControlProps<Value>) {
   return (
@@ -37,14 +42,18 @@ export function SegmentedControl<Value extends string>({
         const isSelected = option.value === value;
         return (
           <ScalePressable
-            key={option.value}
+            key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
+              {hasTick && isSelected && (
+                <Icon icon={Check} size={14} color="accentText" />
+              )}
               <AppText
+                style={styles.label}
                 variant="label"
                 align="center"
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -76,9 +85,13 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accentSelected },
 });

@@ -6,14 +6,16 @@ import {
   type BundledPosterName,
 } from '../../assets/bundledPosters';
 import { colors, gradients, sizes } from '../../constants/theme';
+import type { Title } from '../../types/catalogue';
 import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Image } from '../common/Image';
+import { Poster } from './Poster';
 import { PosterFrame } from './PosterFrame';
 
 interface PosterStackProps {
-  /** An icon on blank cards, or the left, centre and right posters. */
-  content: LucideIcon | BundledPosterName[];
+  /** An icon on blank cards, or the left, centre and right posters. `undefined` is a blank card. */
+  content: LucideIcon | (BundledPosterName | Title | undefined)[];
   /** The width of the centre poster. */
   width?: number;
 }
@@ -30,7 +32,7 @@ export function PosterStack({ content, width = 108 }: PosterStackProps) {
     <View aria-hidden style={[styles.stack, { width, height }]}>
       {SIDES.map(side => {
         const isCenter = side === 0;
-        const posterName = Array.isArray(content) && content[side + 1];
+        const poster = Array.isArray(content) && content[side + 1];
         const transform = [
           { translateX: side * width * 0.68 },
           { translateY: isCenter ? 0 : height * 0.06 },
@@ -43,7 +45,12 @@ export function PosterStack({ content, width = 108 }: PosterStackProps) {
             width={width}
             style={[styles.poster, { transform }]}
           >
-            {posterName && <Image source={bundledPosters[posterName]} />}
+            {typeof poster === 'string' && (
+              <Image source={bundledPosters[poster]} />
+            )}
+            {typeof poster === 'object' && (
+              <Poster title={poster} width={width} />
+            )}
             {!isCenter && <View style={styles.dim} />}
             {isCenter && !Array.isArray(content) && (
               <Gradient colors={gradients.iconCard} style={styles.iconCard}>
