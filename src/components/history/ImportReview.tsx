@@ -78,6 +78,8 @@ export function ImportReview({
   return (
     <>
       <FlashList
+        // Another section starts at the top.
+        key={openSection}
         testID="import-review"
         data={items}
         getItemType={item => item.type}

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.gutter - spacing.xs,
   },
-  headingText: { flex: 1 },
+  headingText: { flex: 1, paddingVertical: spacing.xs },
   row: {
     gap: 2,
     marginHorizontal: spacing.gutter,

@@ -40,10 +40,14 @@ export function findCertainMatch(
     match,
     watchedOn,
   );
+  // Netflix and TV Time give no years. Elsewhere a blank year means an unreleased title.
+  const mayLackYear =
+    record.type === 'progress' ||
+    (record.type === 'viewing' && record.value?.source === 'netflix');
   const isSameTitle =
     (reference.imdbId !== null && reference.imdbId === matchedTitle?.imdbId) ||
     (reference.year === null
-      ? watchedOn !== null
+      ? mayLackYear
       : reference.year === matchedTitle?.year);
   return isSameTitle && matchedTitle?.id !== reference.rejectedId
     ? matchedTitle

@@ -192,6 +192,18 @@ describe('an unmatched row', () => {
     expect(getLibrary().watched.get(gallivant.id).stars).toBe(4.5);
   });
 
+  test('is not matched automatically without a year', async () => {
+    const { session, getLibrary } = await createImporter();
+    await importFile(
+      session,
+      UNMATCHED_REVIEW_CSV.replace('Gallivant,1996', 'Jaws,'),
+    );
+
+    await relinkTitles(session);
+
+    expect(getLibrary().watched.size).toBe(0);
+  });
+
   test('is never matched to a title that the viewer rejected', async () => {
     const { session, services, getLibrary } = await createImporter();
     services.catalogueData.titles = [gallivant];

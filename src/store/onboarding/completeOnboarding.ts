@@ -24,7 +24,7 @@ export async function completeOnboarding(
   // A like counts as imported, so it never outranks a rating from the cloud or a file.
   const changes = likedTitles.map((title): LibraryChange => ({
     type: 'viewing',
-    id: title.id,
+    id: `onboarding/${title.id}`,
     value: {
       title: toTitleReference(title),
       addedAt,
