@@ -2,12 +2,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type LibrarySegment = 'watchlist' | 'watching' | 'watched' | 'lists';
+
 export type TabParamList = {
   Home: undefined;
   /** `descriptor` replaces the filters and the search. */
   Browse: { descriptor?: string } | undefined;
   Ask: undefined;
-  Library: undefined;
+  Library: { segment?: LibrarySegment } | undefined;
   Settings: undefined;
 };
 
@@ -28,6 +30,10 @@ export type RootStackParamList = {
   Onboarding: NavigatorScreenParams<OnboardingParamList> | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TitleDetail: { titleId: string };
+  Person: { name: string };
+  List: { listId: string };
+  /** `null` is all time. */
+  Year: { year: number | null };
   HomeRow: { rowId: string; heading: string };
   Tonight: undefined;
   MovieNight: undefined;
