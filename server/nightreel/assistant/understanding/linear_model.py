@@ -11,18 +11,28 @@ TRANSITION_PREFIX = "previous="
 UNKNOWN_FEATURE_ROW = 0
 
 
+def read_weights(path: Path) -> tuple[list[str], str, NDArray[np.float32]]:
+    """Return the labels, the JSON list of the features, and a row of zeros plus one per feature.
+
+    The features are one string because the parsed keys would keep all the parser's memory in use.
+    """
+    weights_by_feature: dict[str, dict[str, float]] = json.loads(path.read_bytes())
+    labels = sorted({label for row in weights_by_feature.values() for label in row})
+    column_by_label = {label: column for column, label in enumerate(labels)}
+    weights = np.zeros((len(weights_by_feature) + 1, len(labels)), np.float32)
+    for row, weight_by_label in enumerate(weights_by_feature.values(), start=1):
+        for label, weight in weight_by_label.items():
+            weights[row, column_by_label[label]] = weight
+    return labels, json.dumps(list(weights_by_feature)), weights
+
+
 class LinearModel:
     """Reads a JSON object of each feature's weight for each label."""
 
     def __init__(self, path: Path) -> None:
-        weights_by_feature: dict[str, dict[str, float]] = json.loads(path.read_bytes())
-        self.labels = sorted({label for row in weights_by_feature.values() for label in row})
-        column_by_label = {label: column for column, label in enumerate(self.labels)}
-        self._row_by_feature = {name: row for row, name in enumerate(weights_by_feature, start=1)}
-        self._weights = np.zeros((len(weights_by_feature) + 1, len(self.labels)), np.float32)
-        for row, weight_by_label in enumerate(weights_by_feature.values(), start=1):
-            for label, weight in weight_by_label.items():
-                self._weights[row, column_by_label[label]] = weight
+        self.labels, features_json, self._weights = read_weights(path)
+        features: list[str] = json.loads(features_json)
+        self._row_by_feature = {name: row for row, name in enumerate(features, start=1)}
         transitions = self._get_weights([TRANSITION_PREFIX + label for label in self.labels])
         self._transition_odds = np.exp(transitions, dtype=np.float64)
 
