@@ -1,3 +1,4 @@
+import { buildNewList } from '../src/domain/library/listChanges';
 import { toTitleReference } from '../src/domain/library/titleReference';
 import { BLANK_VIEWING } from '../src/domain/library/viewings';
 import { citySetting } from '../src/store/profile/profileSettings';
@@ -20,6 +21,7 @@ export interface ViewerSeed {
   /** A title may have several viewings. */
   watched?: ({ titleId: string } & Partial<ViewingFields>)[];
   dismissed?: { titleId: string }[];
+  lists?: { name: string; titleIds: string[] }[];
   /** `watchedOn` defaults to today. */
   progress?: ({ titleId: string; episode: Episode } & Partial<
     RecordValue<'progress'>
@@ -34,7 +36,13 @@ const SEED_PROFILE = {
 
 function buildLibraryChanges(
   session: ViewerSession,
-  { watchlist = [], watched = [], dismissed = [], progress = [] }: ViewerSeed,
+  {
+    watchlist = [],
+    watched = [],
+    dismissed = [],
+    progress = [],
+    lists = [],
+  }: ViewerSeed,
 ): LibraryChange[] {
   const { titleRepository, services } = session;
 
@@ -70,6 +78,18 @@ function buildLibraryChanges(
         ...fields,
       },
     })),
+    ...lists.flatMap(({ name, titleIds }, position) =>
+      buildNewList(
+        {
+          id: `seed-${position}`,
+          name,
+          addedAt: services.clock.getNow().getTime(),
+          position,
+          note: null,
+        },
+        titleIds.map((titleId, index) => buildValue(titleId, index).title),
+      ),
+    ),
     ...dismissed.map(({ titleId }, index) => ({
       type: 'dismissed' as const,
       id: titleId,
@@ -84,11 +104,17 @@ export async function seedViewer(
   seed: ViewerSeed,
 ): Promise<void> {
   const profile = { ...SEED_PROFILE, ...seed.profile };
-  const { watchlist = [], watched = [], dismissed = [], progress = [] } = seed;
+  const {
+    watchlist = [],
+    watched = [],
+    dismissed = [],
+    progress = [],
+    lists = [],
+  } = seed;
   await session.titleRepository.refreshTitles(
-    [...watchlist, ...watched, ...dismissed, ...progress].map(
-      ({ titleId }) => titleId,
-    ),
+    [...watchlist, ...watched, ...dismissed, ...progress]
+      .map(({ titleId }) => titleId)
+      .concat(lists.flatMap(({ titleIds }) => titleIds)),
     profile.region,
   );
   await session.library.applyChanges(buildLibraryChanges(session, seed));

@@ -1,4 +1,5 @@
 import { buildLibrary } from '../src/domain/library/library';
+import { buildNewList } from '../src/domain/library/listChanges';
 import { getTitleKey } from '../src/domain/library/titleReference';
 import { BLANK_VIEWING } from '../src/domain/library/viewings';
 import type { Library } from '../src/types/library';
@@ -72,6 +73,17 @@ export function buildProgressChange(
 
 export function buildDismissedChange(title: TestTitle): LibraryChange {
   return { type: 'dismissed', ...buildTitleRecord(title, {}) };
+}
+
+/** The list's id is its name. */
+export function buildListChanges(
+  name: string,
+  titles: readonly TestTitle[],
+): LibraryChange[] {
+  return buildNewList(
+    { id: name, name, addedAt: 1, position: 1, note: null },
+    titles.map(buildReference),
+  );
 }
 
 export function buildRecord(

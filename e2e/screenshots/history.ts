@@ -8,12 +8,7 @@ import {
   WATCHED_CSV,
 } from '../../test/history/historyFiles';
 import { captureScreen } from '../support/captureScreen';
-import {
-  getButton,
-  goBack,
-  pressButton,
-  waitForRepeatWindow,
-} from '../support/controls';
+import { goBack, pressButton, waitForRepeatWindow } from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import {
@@ -35,25 +30,6 @@ const ARCHIVE = buildZip({
 2024-03-11,Rocky,next year,
 `,
 });
-
-const WATCHLIST = [
-  'whiplash-2014',
-  'jaws-1975',
-  'black-swan-2010',
-  'severance-2022',
-  'ali-wong-baby-cobra-2016',
-  'hamilton-2020',
-  'dune-2021',
-  'arrival-2016',
-  'coco-2017',
-  'dark-2017',
-  'chungking-express-1994',
-  'bicycle-thieves-1948',
-  'baby-reindeer-2024',
-  'anatomy-of-a-fall-2023',
-].map(titleId => ({ titleId }));
-
-const PLATFORM_VALUE_ROW = 'Which platforms earn their price';
 
 test('import', async ({ device, page }) => {
   await device.openApp({
@@ -145,42 +121,4 @@ test('backup', async ({ device, page }) => {
   await chooseFile(page, 'backup.json', backup);
   await expect(page.getByText('In this backup')).toBeVisible();
   await captureScreen(page, 'history-backup');
-});
-
-test('platform value', async ({ device, page }) => {
-  const platformIds = ['netflix', 'prime-video', 'disney-plus', 'bbc-iplayer'];
-  await device.openApp({
-    viewer: { profile: { platformIds }, watchlist: WATCHLIST },
-    path: '/settings',
-  });
-  await pressButton(page, PLATFORM_VALUE_ROW);
-  await expect(page.getByText('From your watchlist').first()).toBeVisible();
-  await captureScreen(page, 'platform-value');
-  await page.getByText(/^The bright part/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'platform-value-scrolled');
-});
-
-test('platform value without a watchlist', async ({ device, page }) => {
-  await device.openApp({ viewer: {}, path: '/settings' });
-  await pressButton(page, PLATFORM_VALUE_ROW);
-  await expect(page.getByText('Start with a watchlist')).toBeVisible();
-  await captureScreen(page, 'platform-value-empty');
-});
-
-test('platform value without titles', async ({ device, page }) => {
-  await device.openApp({ viewer: { watchlist: WATCHLIST }, path: '/settings' });
-  await page.evaluate(async () => {
-    const { database, titleRepository } =
-      await window.nightreelDev.loadSession();
-    await database.runStatement('DELETE FROM titles');
-    titleRepository.clearState();
-  });
-  await setNetworkState(page, 'offline');
-  await pressButton(page, PLATFORM_VALUE_ROW);
-  await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'platform-value-error');
-
-  await holdRequests(page, '**/titles/batch*');
-  await setNetworkState(page, 'online');
-  await captureScreen(page, 'platform-value-loading');
 });

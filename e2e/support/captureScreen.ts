@@ -34,6 +34,15 @@ function resetClippedViewOffsets(): void {
   }
 }
 
+export function getScreenshotPath(name: string): string {
+  return path.join(
+    BUILD_DIRECTORY,
+    'screenshots',
+    test.info().project.name,
+    `${name}.png`,
+  );
+}
+
 /**
  * Saves build/screenshots/<profile>/<name>.png. Fails the test on a serious axe
  * finding, a control under 44 points or horizontal overflow.
@@ -44,14 +53,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   );
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.evaluate(resetClippedViewOffsets);
-  await page.screenshot({
-    path: path.join(
-      BUILD_DIRECTORY,
-      'screenshots',
-      test.info().project.name,
-      `${name}.png`,
-    ),
-  });
+  await page.screenshot({ path: getScreenshotPath(name) });
   expect
     .soft(await findSeriousViolations(page), `axe findings on ${name}`)
     .toEqual([]);

@@ -54,3 +54,13 @@ export function seedLargeJournal(
     );
   }, entryCount);
 }
+
+/** Leaves the library's records without their cached titles, as a first sync does. */
+export function clearTitleCache(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const { database, titleRepository } =
+      await window.nightreelDev.loadSession();
+    await database.runStatement('DELETE FROM titles');
+    titleRepository.state.setState(new Map(), true);
+  });
+}

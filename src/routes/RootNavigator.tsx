@@ -9,6 +9,7 @@ import { DigestHistoryScreen } from '../screens/DigestHistoryScreen';
 import { DigestScreen } from '../screens/DigestScreen';
 import { HomeRowScreen } from '../screens/HomeRowScreen';
 import { ImportHistoryScreen } from '../screens/ImportHistoryScreen';
+import { ListScreen } from '../screens/ListScreen';
 import { MovieNightScreen } from '../screens/MovieNightScreen';
 import { NotInterestedScreen } from '../screens/NotInterestedScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -19,6 +20,7 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import { TermsScreen } from '../screens/TermsScreen';
 import { TitleDetailScreen } from '../screens/TitleDetailScreen';
 import { TonightScreen } from '../screens/TonightScreen';
+import { YearScreen } from '../screens/YearScreen';
 import { useIsOnboarded } from '../store/profile/useIsOnboarded';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -90,6 +92,8 @@ export function RootNavigator() {
             name="PlatformValue"
             getComponent={() => PlatformValueScreen}
           />
+          <Stack.Screen name="List" getComponent={() => ListScreen} />
+          <Stack.Screen name="Year" getComponent={() => YearScreen} />
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
         </>

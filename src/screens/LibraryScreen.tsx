@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
@@ -6,41 +7,43 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { Journal } from '../components/library/Journal';
 import { Watchlist } from '../components/library/Watchlist';
+import { Lists } from '../components/lists/Lists';
+import { Watching } from '../components/series/Watching';
 import { SyncStatusButton } from '../components/sync/SyncStatusButton';
 import { spacing } from '../constants/theme';
-import { countEntries } from '../domain/library/library';
-import { useLibrary } from '../hooks/useLibrary';
-import { joinMeta } from '../utils/formatTitle';
-import { formatNumber } from '../utils/text';
+import type { LibrarySegment, TabParamList } from '../routes/types';
 
-function formatTabLabel(name: string, titleCount: number): string {
-  return joinMeta([name, titleCount && formatNumber(titleCount)]);
-}
+const SEGMENTS: {
+  value: LibrarySegment;
+  label: string;
+  Content: ComponentType;
+}[] = [
+  { value: 'watchlist', label: 'Watchlist', Content: Watchlist },
+  { value: 'watching', label: 'Watching', Content: Watching },
+  { value: 'watched', label: 'Watched', Content: Journal },
+  { value: 'lists', label: 'Lists', Content: Lists },
+];
 
-export function LibraryScreen() {
-  const [list, setList] = useState<'watchlist' | 'watched'>('watchlist');
-  const watchlistCount = useLibrary(library =>
-    countEntries(library, 'watchlist'),
-  );
-  const watchedCount = useLibrary(library => countEntries(library, 'watched'));
+export function LibraryScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Library'>) {
+  // A deep link can hold any text.
+  const { value, Content } =
+    SEGMENTS.find(segment => segment.value === route.params?.segment) ??
+    SEGMENTS[0]!;
 
   return (
     <Screen edges={['top']}>
       <ScreenHeader title="Library" action={<SyncStatusButton />} />
       <SegmentedControl
-        accessibilityLabel="Your lists"
-        options={[
-          {
-            value: 'watchlist',
-            label: formatTabLabel('Watchlist', watchlistCount),
-          },
-          { value: 'watched', label: formatTabLabel('Watched', watchedCount) },
-        ]}
-        value={list}
-        onChange={setList}
+        accessibilityLabel="Your library"
+        options={SEGMENTS}
+        value={value}
+        onChange={segment => navigation.setParams({ segment })}
         style={styles.tabs}
       />
-      {list === 'watchlist' ? <Watchlist /> : <Journal />}
+      <Content />
     </Screen>
   );
 }

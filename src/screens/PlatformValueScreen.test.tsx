@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
@@ -17,8 +17,8 @@ async function openPlatformValue({ isReachable, isNetflixFree = false }) {
   });
   services.catalogueData.platforms.items[0].isFree = isNetflixFree;
   services.catalogueData.isReachable = isReachable;
-  await launchApp(services, 'settings');
-  await pressControl('button', 'Which platforms earn their price');
+  await launchApp(services, 'library?segment=lists');
+  await pressControl('button', /Which platforms earn their price/);
 }
 
 test('names the platform that holds nothing and the one that unlocks the most', async () => {
@@ -42,4 +42,30 @@ test('does not advise pausing a free platform', async () => {
 
   await screen.findByText('Prime Video would unlock the most');
   expect(screen.queryByText(/^Paying for/)).toBeNull();
+});
+
+async function enterNetflixPrice(text) {
+  await openPlatformValue({ isReachable: true });
+  await pressControl('button', 'Netflix: Add its price');
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Price a month'),
+    text,
+  );
+  await pressControl('button', 'Save price');
+}
+
+test('says what pausing a priced platform would save', async () => {
+  await enterNetflixPrice('12.99');
+
+  expect(
+    await screen.findByText('Pausing would save you £12.99 a month.'),
+  ).toBeOnTheScreen();
+});
+
+test('refuses a price that is not a number', async () => {
+  await enterNetflixPrice('a tenner');
+
+  expect(
+    await screen.findByText('Enter a price such as 10.99.'),
+  ).toBeOnTheScreen();
 });

@@ -1,9 +1,6 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePlatforms } from '../api/platforms';
-import { useCachedTitles } from '../api/titles';
 import { ErrorView } from '../components/common/ErrorView';
 import { LoadingView } from '../components/common/LoadingView';
 import { OfflineBanner } from '../components/common/OfflineBanner';
@@ -13,53 +10,20 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { Skeleton } from '../components/common/Skeleton';
 import { StateView } from '../components/common/StateView';
 import { PlatformValueReport } from '../components/platformValue/PlatformValueReport';
+import { usePlatformValue } from '../components/platformValue/usePlatformValue';
 import { radii, spacing } from '../constants/theme';
-import { computePlatformValue } from '../domain/platformValue/platformValue';
-import { useLibrary } from '../hooks/useLibrary';
-import { AVAILABILITY_MAX_AGE_MS } from '../hooks/useListTitles';
 import type { RootScreenProps } from '../routes/types';
-import { useViewerAccess } from '../store/profile/useViewerAccess';
 
 const SKELETON_HEIGHTS = [116, 76, 76, 76, 76];
 
 export function PlatformValueScreen({
   navigation,
 }: RootScreenProps<'PlatformValue'>) {
-  const access = useViewerAccess();
-  const watchlist = useLibrary(library => library.watchlist);
-  const titleIds = useMemo(() => [...watchlist.keys()], [watchlist]);
-  const titlesQuery = useCachedTitles(titleIds, AVAILABILITY_MAX_AGE_MS);
-  const platformsQuery = usePlatforms(access.region);
-  const { cachedTitles } = titlesQuery;
-  const platformList = platformsQuery.data;
-  const isError = titlesQuery.isError || platformsQuery.isError;
-  const isLoaded = !titlesQuery.isPending && !titlesQuery.isError;
-
-  const value = useMemo(() => {
-    const titles = titleIds
-      .flatMap(id => cachedTitles.get(id) ?? [])
-      .filter(({ region }) => region === access.region)
-      .map(({ title }) => title);
-    // A partial watchlist could advise pausing a platform that holds the rest.
-    if (!platformList || !(isLoaded || titles.length === titleIds.length)) {
-      return null;
-    }
-    const { items, bundle } = platformList;
-    return computePlatformValue(
-      titles,
-      items,
-      bundle?.platformIds ?? [],
-      access,
-    );
-  }, [access, cachedTitles, isLoaded, platformList, titleIds]);
-
-  function refetchQueries(): void {
-    titlesQuery.refetch();
-    void platformsQuery.refetch();
-  }
+  const { value, watchlistCount, platformList, isError, refetch } =
+    usePlatformValue();
 
   function renderContent() {
-    if (titleIds.length === 0) {
+    if (watchlistCount === 0) {
       return (
         <StateView
           illustration={ChartBar}
@@ -79,17 +43,17 @@ export function PlatformValueScreen({
     if (value) {
       return (
         <ScrollContent>
-          {isError && <OfflineBanner onRetry={refetchQueries} />}
+          {isError && <OfflineBanner onRetry={refetch} />}
           <PlatformValueReport
             value={value}
-            watchlistCount={titleIds.length}
+            watchlistCount={watchlistCount}
             bundleName={platformList?.bundle?.name}
           />
         </ScrollContent>
       );
     }
     return isError ? (
-      <ErrorView onRetry={refetchQueries} />
+      <ErrorView onRetry={refetch} />
     ) : (
       <LoadingView label="Checking your platforms" style={styles.skeleton}>
         {SKELETON_HEIGHTS.map((height, index) => (

@@ -128,9 +128,12 @@ export const profileSchema = v.object({
       v.object({ platformIds: v.array(v.string()), bundleRoute: v.boolean() }),
     ),
   ),
-  /** By platform id, in the currency of `region`. */
+  /** By region code, then by platform id, in that region's currency. */
   monthlyPrices: v.optional(
-    v.record(v.string(), v.pipe(v.number(), v.finite(), v.minValue(0))),
+    v.record(
+      v.string(),
+      v.record(v.string(), v.pipe(v.number(), v.finite(), v.minValue(0))),
+    ),
   ),
   createdAt: timestampSchema,
 });

@@ -1,5 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import {
   colors,
@@ -23,6 +29,8 @@ interface SegmentedControlProps<Value> {
 }
 
 const SEGMENT_INSET = 3;
+/** The narrowest window, at normal text size, in which four options share a row. */
+const MIN_FOUR_OPTION_WIDTH = 320;
 
 export function SegmentedControl<Value extends string | number | undefined>({
   options,
@@ -32,6 +40,11 @@ export function SegmentedControl<Value extends string | number | undefined>({
   hasTick = false,
   style,
 }: SegmentedControlProps<Value>) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns =
+    options.length === 4 &&
+    width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FOUR_OPTION_WIDTH;
+
   return (
     <View
       role="tablist"
@@ -46,7 +59,7 @@ export function SegmentedControl<Value extends string | number | undefined>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {hasTick && isSelected && (
@@ -79,17 +92,19 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '25%',
+    minWidth: '20%',
     minHeight: sizes.touchTarget,
     padding: SEGMENT_INSET,
   },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
   label: { flexShrink: 1 },

@@ -4,7 +4,6 @@ import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { computeJournalTotals } from '../../domain/library/journalTotals';
 import { EMPTY_LIBRARY } from '../../domain/library/library';
 import {
   buildJournalItems,
@@ -23,9 +22,9 @@ import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { useSetting } from '../../store/session/useSetting';
 import type { WatchedEntry } from '../../types/library';
 import { StateView } from '../common/StateView';
+import { YearSummaryCard } from '../year/YearSummaryCard';
 import { JournalPoster } from './JournalPoster';
 import { JournalRow } from './JournalRow';
-import { JournalTotalsCard } from './JournalTotalsCard';
 import { LayoutToggle } from './LayoutToggle';
 import { LibraryList } from './LibraryList';
 import { LibraryToolbar } from './LibraryToolbar';
@@ -89,10 +88,6 @@ export function Journal() {
       columnCount,
     ],
   );
-  const totals = useMemo(
-    () => computeJournalTotals(entries, findTitle, access.date),
-    [entries, findTitle, access.date],
-  );
 
   function renderRow(rowEntries: WatchedEntry[]) {
     return isWall ? (
@@ -131,7 +126,7 @@ export function Journal() {
       emptyView={<NoMatchesView filter={filter} />}
       header={
         <>
-          {!filter.isSearchOpen && <JournalTotalsCard totals={totals} />}
+          {!filter.isSearchOpen && <YearSummaryCard findTitle={findTitle} />}
           <LibraryToolbar
             filter={filter}
             searchLabel="Search titles and notes"

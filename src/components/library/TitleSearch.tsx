@@ -17,7 +17,7 @@ const CREDIT_COUNT = 2;
 const SKELETON_ROW_COUNT = 3;
 
 interface TitleSearchProps {
-  /** Searched for until the viewer types. */
+  /** Searched for until the viewer types. It may be empty. */
   name: string;
   /** Shown in place of the results for `name`. */
   candidates?: readonly Title[];
@@ -49,7 +49,7 @@ function ResultRow({ title, onPress }: { title: Title; onPress: () => void }) {
   );
 }
 
-/** The content of a sheet in which the viewer says which title an imported row means. */
+/** The content of a sheet in which the viewer picks a title from the catalogue. */
 export function TitleSearch({
   name,
   candidates = [],
@@ -81,6 +81,13 @@ export function TitleSearch({
           onPress={() => onChoose(title)}
         />
       ));
+    }
+    if (searchText.trim() === '') {
+      return (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          Type the name of a film or series.
+        </AppText>
+      );
     }
     return search.isFetching ? (
       <View style={styles.skeleton}>

@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { PlatformShare } from '../../domain/platformValue/platformValue';
+import {
+  isPaidDirectly,
+  type PlatformShare,
+} from '../../domain/platformValue/platformValue';
 import { joinMeta } from '../../utils/formatTitle';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { PlatformBadge } from '../title/PlatformBadge';
 import { formatTotals } from './formatTotals';
+import { PriceButton } from './PriceButton';
 
 interface PlatformBarProps {
   share: PlatformShare;
@@ -30,41 +34,48 @@ export function PlatformBar({ share, maxCount, bundleName }: PlatformBarProps) {
   const { platform, route, held, exclusive } = share;
   const heldCount = held.titles.length;
   const exclusiveCount = exclusive.titles.length;
+  const isPaid = isPaidDirectly(share);
   const isOwned = route !== 'none';
 
   return (
-    <View accessible testID="platform-bar" style={styles.row}>
+    <View
+      testID="platform-bar"
+      style={[styles.row, isPaid && styles.rowWithPrice]}
+    >
       <PlatformBadge platform={platform} size={28} />
       <View style={styles.body}>
-        <View style={styles.line}>
-          <AppText variant="subheading">{platform.name}</AppText>
-          {heldCount > 0 && (
-            <AppText variant="caption" color="textBody">
-              {formatTotals(held)}
-            </AppText>
-          )}
+        <View accessible style={styles.chart}>
+          <View style={styles.line}>
+            <AppText variant="subheading">{platform.name}</AppText>
+            {heldCount > 0 && (
+              <AppText variant="caption" color="textBody">
+                {formatTotals(held)}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.track}>
+            <View
+              style={[
+                isOwned ? styles.ownedExclusive : styles.otherExclusive,
+                { flexGrow: exclusiveCount },
+              ]}
+            />
+            <View
+              style={[
+                isOwned ? styles.ownedShared : styles.otherShared,
+                { flexGrow: heldCount - exclusiveCount },
+              ]}
+            />
+            <View style={{ flexGrow: maxCount - heldCount }} />
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {joinMeta([
+              describeExclusives(share),
+              route === 'bundle' ? `via ${bundleName}` : null,
+            ])}
+          </AppText>
         </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              isOwned ? styles.ownedExclusive : styles.otherExclusive,
-              { flexGrow: exclusiveCount },
-            ]}
-          />
-          <View
-            style={[
-              isOwned ? styles.ownedShared : styles.otherShared,
-              { flexGrow: heldCount - exclusiveCount },
-            ]}
-          />
-          <View style={{ flexGrow: maxCount - heldCount }} />
-        </View>
-        <AppText variant="caption" color="textSecondary">
-          {joinMeta([
-            describeExclusives(share),
-            route === 'bundle' ? `via ${bundleName}` : null,
-          ])}
-        </AppText>
+        {isPaid && <PriceButton share={share} />}
       </View>
     </View>
   );
@@ -72,7 +83,9 @@ export function PlatformBar({ share, maxCount, bundleName }: PlatformBarProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: 14 },
-  body: { flex: 1, gap: 6 },
+  rowWithPrice: { paddingBottom: 0 },
+  body: { flex: 1 },
+  chart: { gap: 6 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,12 +2,19 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type {
-  PlatformShare,
-  PlatformValue,
+import {
+  isPaidDirectly,
+  type PlatformShare,
+  type PlatformValue,
 } from '../../domain/platformValue/platformValue';
+import {
+  formatPrice,
+  getMonthlyPrices,
+  sumPrices,
+} from '../../domain/platformValue/prices';
+import { useProfile } from '../../hooks/useProfile';
 import { joinMeta } from '../../utils/formatTitle';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount, formatNumber, joinWords } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -22,12 +29,6 @@ interface PlatformValueReportProps {
   bundleName?: string;
 }
 
-function joinNames(names: string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
-    : names.join('');
-}
-
 export function PlatformValueReport({
   value: { playable, owned, others, unused, bestAddition },
   watchlistCount,
@@ -36,6 +37,16 @@ export function PlatformValueReport({
   const shares = [...owned, ...others];
   const maxCount = Math.max(1, ...shares.map(({ held }) => held.titles.length));
   const hours = formatHours(playable);
+  const profile = useProfile();
+  const prices = getMonthlyPrices(profile);
+  const totalPrice = sumPrices(
+    owned.filter(isPaidDirectly).map(({ platform }) => platform),
+    prices,
+  );
+  const unusedPrice = sumPrices(unused, prices);
+  const pauseAdvice = unused.every(({ id }) => prices[id])
+    ? `Pausing would save you ${formatPrice(unusedPrice, profile.region)} a month.`
+    : `Paying for ${unused.length === 1 ? 'it' : 'them'}? This could be the month to pause.`;
 
   function renderChart(title: string, chartShares: PlatformShare[]) {
     return (
@@ -67,13 +78,19 @@ export function PlatformValueReport({
         <AppText color="textSecondary">
           {joinMeta(['Ready to play', hours])}
         </AppText>
+        {totalPrice > 0 && (
+          <AppText color="textSecondary">
+            Your prices come to {formatPrice(totalPrice, profile.region)} a
+            month
+          </AppText>
+        )}
       </Card>
       {renderChart('Platforms you have', owned)}
       {unused.length > 0 && (
         <Notice
           icon={CirclePause}
-          title={`Nothing on ${joinNames(unused.map(({ name }) => name))}`}
-          message={`Paying for ${unused.length === 1 ? 'it' : 'them'}? This could be the month to pause.`}
+          title={`Nothing on ${joinWords(unused.map(({ name }) => name))}`}
+          message={pauseAdvice}
         />
       )}
       {bestAddition && <BestAdditionNotice share={bestAddition} />}

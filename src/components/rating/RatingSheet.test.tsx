@@ -51,6 +51,18 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
+test('records the platform that the viewer chooses', async () => {
+  const { getEntry } = await renderSheet();
+
+  await pressControl('button', /^Platform/);
+  await pressControl('button', 'Netflix');
+  await pressControl('button', 'Save to journal');
+
+  await waitFor(() =>
+    expect(getEntry()?.viewings[0].platformId).toBe('netflix'),
+  );
+});
+
 test('saves the stars, the trimmed note and today’s date', async () => {
   const { getEntry, onClose } = await renderSheet();
 

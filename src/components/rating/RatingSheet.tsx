@@ -21,6 +21,7 @@ import { ReferencePoster } from '../library/ReferencePoster';
 import { TitleSearch } from '../library/TitleSearch';
 import { Poster } from '../title/Poster';
 import { DiscardPrompt } from './DiscardPrompt';
+import { PlatformField } from './PlatformField';
 import { StarPicker } from './StarPicker';
 import { ViewingChips } from './ViewingChips';
 import { WatchedDateField } from './WatchedDateField';
@@ -61,6 +62,7 @@ export function RatingSheet({
     defaultValues: {
       stars: viewing?.stars ?? null,
       watchedOn: viewing ? viewing.watchedOn : today,
+      platformId: viewing?.platformId ?? null,
       note: viewing?.note ?? '',
     },
   });
@@ -79,16 +81,22 @@ export function RatingSheet({
   }
 
   function saveEntry() {
-    const { stars, watchedOn, note: text } = getValues();
+    const { stars, watchedOn, platformId, note: text } = getValues();
     const note = text.trim() || null;
     return closeWhenSaved(
       subject.viewing
         ? actions.editViewing(subject.viewing, {
             ...(dirtyFields.stars && { stars }),
             ...(dirtyFields.watchedOn && { watchedOn }),
+            ...(dirtyFields.platformId && { platformId }),
             ...(dirtyFields.note && { note }),
           })
-        : actions.addViewing(subject.title, { stars, watchedOn, note }),
+        : actions.addViewing(subject.title, {
+            stars,
+            watchedOn,
+            platformId,
+            note,
+          }),
     );
   }
 
@@ -173,6 +181,13 @@ export function RatingSheet({
         name="watchedOn"
         render={({ field }) => (
           <WatchedDateField value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="platformId"
+        render={({ field }) => (
+          <PlatformField value={field.value} onChange={field.onChange} />
         )}
       />
       <View onLayout={event => setNoteOffset(event.nativeEvent.layout.y)}>

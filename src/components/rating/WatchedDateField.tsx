@@ -1,9 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
 import { useToday } from '../../store/session/useToday';
 import {
   addDays,
@@ -11,11 +9,9 @@ import {
   parseCalendarDate,
   toCalendarDate,
 } from '../../utils/calendarDate';
-import { AppText } from '../common/AppText';
 import { DateTimePicker } from '../common/DateTimePicker';
 import { FilterChip } from '../common/FilterChip';
-import { Icon } from '../common/Icon';
-import { ScalePressable } from '../common/ScalePressable';
+import { ExpandableField } from './ExpandableField';
 
 interface WatchedDateFieldProps {
   /** A calendar date, or `null` when the viewer does not remember it. */
@@ -42,31 +38,20 @@ export function WatchedDateField({ value, onChange }: WatchedDateFieldProps) {
     { label: UNKNOWN_DATE_LABEL, date: null },
   ];
 
-  function toggleOptions() {
-    Keyboard.dismiss();
-    setMode(mode === 'closed' ? 'presets' : 'closed');
-  }
-
   function selectPreset(date: string | null) {
     onChange(date);
     setMode('closed');
   }
 
   return (
-    <View style={styles.field}>
-      <ScalePressable
-        aria-expanded={mode !== 'closed'}
-        onPress={toggleOptions}
-        style={styles.summary}
-      >
-        <Icon icon={Calendar} size={18} color="textSecondary" />
-        <AppText style={styles.label}>Watched on</AppText>
-        <AppText variant="label" color="accentText">
-          {formatWatchedDate(value, today)}
-        </AppText>
-      </ScalePressable>
-      {mode !== 'closed' && (
-        <View style={styles.presets}>
+    <ExpandableField
+      icon={Calendar}
+      label="Watched on"
+      value={formatWatchedDate(value, today)}
+      isExpanded={mode !== 'closed'}
+      onToggle={() => setMode(mode === 'closed' ? 'presets' : 'closed')}
+      chips={
+        <>
           {presets.map(({ label, date }) => (
             <FilterChip
               key={label}
@@ -84,8 +69,9 @@ export function WatchedDateField({ value, onChange }: WatchedDateFieldProps) {
             leadingIcon={Calendar}
             onPress={() => setMode('picker')}
           />
-        </View>
-      )}
+        </>
+      }
+    >
       {mode === 'picker' && (
         <DateTimePicker
           mode="date"
@@ -96,30 +82,6 @@ export function WatchedDateField({ value, onChange }: WatchedDateFieldProps) {
           onClose={() => setMode('closed')}
         />
       )}
-    </View>
+    </ExpandableField>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    backgroundColor: colors.controlBackground,
-  },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.gridGap,
-    paddingHorizontal: 14,
-    paddingVertical: 13,
-  },
-  label: { flexGrow: 1 },
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -95,11 +94,6 @@ export function WatchingSettingsGroup() {
           label="City for weather"
           value={city?.name ?? 'Not set'}
           onPress={() => navigation.navigate('City')}
-        />
-        <SettingsRow
-          icon={ChartBar}
-          label="Which platforms earn their price"
-          onPress={() => navigation.navigate('PlatformValue')}
         />
         <SettingsRow
           icon={EyeOff}

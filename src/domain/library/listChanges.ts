@@ -67,18 +67,48 @@ export function findListItem(
   return items.find(item => getTitleKey(item.title) === titleKey);
 }
 
+function buildListItemChange(
+  listId: string,
+  title: TitleReference,
+  addedAt: number,
+  position: number,
+): LibraryChange {
+  return {
+    type: 'listItem',
+    id: getListItemId(listId, getTitleKey(title)),
+    value: { title, addedAt, listId, position, note: null },
+  };
+}
+
 /** Appends `title`, unless `list` has it. */
 export function buildListAddition(
   list: Pick<TitleList, 'id' | 'items'>,
   title: TitleReference,
   addedAt: number,
 ): LibraryChange[] {
-  const titleKey = getTitleKey(title);
-  const position = getNextPosition(list.items);
-  const value = { title, addedAt, listId: list.id, position, note: null };
-  return findListItem(list, titleKey)
+  return findListItem(list, getTitleKey(title))
     ? []
-    : [{ type: 'listItem', id: getListItemId(list.id, titleKey), value }];
+    : [
+        buildListItemChange(
+          list.id,
+          title,
+          addedAt,
+          getNextPosition(list.items),
+        ),
+      ];
+}
+
+/** Creates `list` with `titles` in it, in order. */
+export function buildNewList(
+  list: Omit<TitleList, 'items'>,
+  titles: readonly TitleReference[],
+): LibraryChange[] {
+  return [
+    ...buildListUpdate(list),
+    ...titles.map((title, index) =>
+      buildListItemChange(list.id, title, list.addedAt, index + 1),
+    ),
+  ];
 }
 
 export function buildListItemMove(

@@ -79,3 +79,15 @@ test('does not count one episode as the length of a series', () => {
     hasUnknownLength: true,
   });
 });
+
+test('does not name a platform that has a series in progress', () => {
+  const { unused } = computePlatformValue(
+    [buildTitleOn('hulu')],
+    PLATFORMS,
+    [],
+    buildAccess(),
+    [buildTitleOn('netflix')],
+  );
+
+  expect(unused).toEqual([]);
+});

@@ -29,10 +29,18 @@ export interface PlatformValue {
   owned: PlatformShare[];
   /** The other platforms that hold a title, by decreasing count of titles unlocked. */
   others: PlatformShare[];
-  /** The viewer's own paid subscriptions that hold nothing. */
+  /** The viewer's own paid subscriptions that hold nothing, not even a series in progress. */
   unused: Platform[];
   /** The platform that would unlock the most, if any unlocks a title. */
   bestAddition: PlatformShare | null;
+}
+
+/** True for a subscription that the viewer could pause. */
+export function isPaidDirectly({
+  platform,
+  route,
+}: Pick<PlatformShare, 'platform' | 'route'>): boolean {
+  return route === 'direct' && !platform.isFree;
 }
 
 function computeTotals(titles: Title[]): TitleTotals {
@@ -59,6 +67,7 @@ export function computePlatformValue(
   platforms: readonly Platform[],
   bundlePlatformIds: readonly string[],
   access: ViewerAccess,
+  seriesInProgress: readonly Title[] = [],
 ): PlatformValue {
   function getRoute({ id }: Platform): PlatformShare['route'] {
     if (access.platformIds.includes(id)) {
@@ -91,6 +100,9 @@ export function computePlatformValue(
     };
   }
 
+  const activePlatformIds = seriesInProgress
+    .flatMap(title => getPlayableOffers(title, access))
+    .map(({ platformId }) => platformId);
   const shares = platforms
     .map(buildShare)
     .sort((first, second) => compareTotals(first.held, second.held));
@@ -107,7 +119,9 @@ export function computePlatformValue(
     unused: owned
       .filter(
         ({ platform, route, held }) =>
-          route === 'direct' && !platform.isFree && !held.titles.length,
+          isPaidDirectly({ platform, route }) &&
+          held.titles.length === 0 &&
+          !activePlatformIds.includes(platform.id),
       )
       .map(({ platform }) => platform),
     bestAddition: others[0]?.exclusive.titles.length ? others[0] : null,

@@ -7,6 +7,7 @@ import {
   buildListItemMove,
   buildListMove,
   buildListUpdate,
+  buildNewList,
   findListItem,
   getNextPosition,
 } from '../../domain/library/listChanges';
@@ -69,14 +70,11 @@ export function createListActions(session: ViewerSession): ListActions {
             addedAt,
             position: getNextPosition(lists),
             note: null,
-            items: [],
           };
-          return [
-            ...buildListUpdate(list),
-            ...(firstTitle
-              ? buildListAddition(list, toTitleReference(firstTitle), addedAt)
-              : []),
-          ];
+          return buildNewList(
+            list,
+            firstTitle ? [toTitleReference(firstTitle)] : [],
+          );
         },
       }),
     renameList: (listId, name) =>

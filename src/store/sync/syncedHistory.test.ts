@@ -118,7 +118,7 @@ test('progress, lists, prices and regional platforms sync', async () => {
     ...createListActions(deviceA.session),
   };
   const preferences = {
-    monthlyPrices: { netflix: 12.99 },
+    monthlyPrices: { GB: { netflix: 12.99 } },
     regionSelections: { US: { platformIds: ['hulu'], bundleRoute: false } },
   };
   await actions.setProgress(

@@ -1,0 +1,211 @@
+import { expect } from '@playwright/test';
+
+import {
+  getButton,
+  goBack,
+  openTab,
+  pressButton,
+  waitForRepeatWindow,
+} from './support/controls';
+import { setNetworkState } from './support/fakes';
+import { test } from './support/fixtures';
+import { exportFile } from './support/history';
+import { getTitleRow, openWatchedTab, saveRating } from './support/library';
+import {
+  LISTS_PATH,
+  openLists,
+  openPlatformValue,
+  readSharedFile,
+} from './support/lists';
+import { eraseAllData, restoreFromCloud, turnOnSync } from './support/sync';
+
+const LISTS = [
+  { name: 'Lights off', titleIds: ['alien-1979', 'jaws-1975', 'dune-2021'] },
+  { name: 'Date night', titleIds: [] },
+];
+
+async function saveText(page, label, text, buttonName) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForRepeatWindow(page);
+}
+
+test('a list is created offline from a title’s page, and survives a restart', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
+  await expect(getButton(page, 'Add to a list')).toBeVisible();
+  await setNetworkState(page, 'offline');
+  await pressButton(page, 'Add to a list');
+  await saveText(page, 'List name', 'Big screen', 'Create list');
+  await expect(getButton(page, 'Add to a list, in 1 list')).toBeVisible();
+
+  await device.restartApp({
+    beforeRender: () => setNetworkState(page, 'offline'),
+  });
+  await openLists(page);
+  await pressButton(page, 'Big screen, 1 title, 1 on your platforms');
+  await expect(getTitleRow(page, 'Dune')).toBeVisible();
+});
+
+test('a title’s page adds it to one list and removes it from another', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: { lists: LISTS }, path: '/titles/dune-2021' });
+  await pressButton(page, /^Add to a list/);
+  await page.getByRole('checkbox', { name: 'Date night' }).dblclick();
+  await page.getByRole('checkbox', { name: 'Lights off' }).click();
+  await pressButton(page, 'Done');
+  await goBack(page);
+  await openLists(page);
+
+  await expect(page.getByTestId('list-card')).toContainText([
+    'Lights off2 titles',
+    'Date night1 title',
+  ]);
+});
+
+test('lists are reordered, renamed and deleted, with Undo', async ({
+  device,
+  page,
+}) => {
+  const cards = page.getByTestId('list-card');
+  await device.openApp({ viewer: { lists: LISTS }, path: LISTS_PATH });
+  await pressButton(page, 'Reorder lists');
+  await pressButton(page, 'Move Date night up');
+  await pressButton(page, 'Done');
+  await expect(cards).toContainText(['Date night', 'Lights off']);
+
+  await pressButton(page, /^Lights off/);
+  await pressButton(page, 'List options');
+  await pressButton(page, 'Rename');
+  await saveText(page, 'List name', 'Monsters', 'Save name');
+  await pressButton(page, 'List options');
+  await pressButton(page, 'Delete list');
+  await expect(cards).toHaveCount(1);
+
+  await waitForRepeatWindow(page);
+  await pressButton(page, 'Undo');
+  await expect(cards).toContainText(['Date night', 'Monsters3 titles']);
+});
+
+test('a list’s titles are added, moved and removed on its screen', async ({
+  device,
+  page,
+}) => {
+  const rows = page.getByTestId('list-screen').getByTestId('title-row');
+  await device.openApp({ viewer: { lists: LISTS }, path: LISTS_PATH });
+  await pressButton(page, /^Lights off/);
+  await pressButton(page, 'Add a title');
+  await page.getByRole('searchbox').fill('heat');
+  await pressButton(page, /^Heat · 1995/);
+  await pressButton(page, 'Options for Jaws');
+  await pressButton(page, 'Remove from list');
+  await pressButton(page, 'Options for Heat');
+  await pressButton(page, 'Move to top');
+  await expect(rows).toHaveCount(3);
+
+  const text = String(await readSharedFile(page, 'Share list'));
+  expect(text).toMatch(
+    /^Lights off\n\n1\. Heat \(1995\).*\n2\. Alien \(1979\).*\n3\. Dune \(2021\) · Watch on /,
+  );
+});
+
+test('lists and prices reach a second device, are exported, and are erased', async ({
+  device,
+  page,
+  secondDevice,
+}) => {
+  await device.openApp({
+    viewer: { lists: LISTS, watchlist: [{ titleId: 'dune-2021' }] },
+  });
+  await openPlatformValue(page);
+  await pressButton(page, 'Netflix: Add its price');
+  await saveText(page, 'Price a month', '12,99', 'Save price');
+  await expect(
+    page.getByText('Your prices come to £12.99 a month'),
+  ).toBeVisible();
+  await goBack(page);
+  await turnOnSync(page);
+  await goBack(page);
+
+  await secondDevice.openApp();
+  await restoreFromCloud(secondDevice.page);
+  await openPlatformValue(secondDevice.page);
+  await expect(
+    getButton(secondDevice.page, /^Netflix: £12\.99 a month/),
+  ).toBeVisible();
+  await goBack(secondDevice.page);
+  await expect(
+    getButton(secondDevice.page, /^Lights off, 3 titles/),
+  ).toBeVisible();
+
+  expect(await exportFile(page, /^Export a spreadsheet/)).toContain(
+    'Lights off',
+  );
+  expect(await exportFile(page, /^Export a backup/)).toMatch(
+    /12\.99.*Lights off/s,
+  );
+  await eraseAllData(page);
+  await device.openApp({ viewer: {}, path: LISTS_PATH });
+  await expect(page.getByText('A list for every mood')).toBeVisible();
+});
+
+test('a title is shared as text with where to watch', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
+
+  expect(String(await readSharedFile(page, 'Share'))).toMatch(
+    /^Dune \(2021\)\n.*Watch on .*\nhttps:/s,
+  );
+});
+
+test('Your year charts only the platforms that were chosen, and is shared as an image', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({
+    viewer: { watchlist: [{ titleId: 'dune-2021' }, { titleId: 'jaws-1975' }] },
+    path: '/library',
+  });
+  for (const [name, platformName] of [
+    ['Dune', 'Netflix'],
+    ['Jaws', 'Not set, selected'],
+  ]) {
+    await getTitleRow(page, name).click();
+    await pressButton(page, 'Mark watched');
+    await pressButton(page, /^Platform/);
+    await pressButton(page, platformName);
+    await saveRating(page, 4);
+    await goBack(page);
+  }
+  await openWatchedTab(page);
+  await pressButton(page, 'Your year, 2 titles · 5 hours');
+  await expect(page.getByTestId('platforms-chart')).toHaveText(
+    /^Platforms.?Netflix1$/,
+  );
+
+  const image = await readSharedFile(page, 'Share your year');
+  expect(image.toString('latin1', 1, 4)).toBe('PNG');
+  expect(image.readUInt32BE(16)).toBe(page.viewportSize().width);
+});
+
+test('the Library has a segment for series in progress', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({
+    viewer: {
+      progress: [{ titleId: 'dark-2017', episode: { season: 1, number: 2 } }],
+    },
+    path: '/library',
+  });
+  await openTab(page, 'Watching');
+
+  await expect(getTitleRow(page, 'Dark')).toBeVisible();
+});

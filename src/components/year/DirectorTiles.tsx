@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { fonts, radii, spacing } from '../../constants/theme';
+import type { YearSummary } from '../../domain/year/yearSummary';
+import { scaleLayoutHeight } from '../../utils/scaleLayoutHeight';
+import { formatCount } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Backdrop } from '../title/Backdrop';
+
+const TILE_HEIGHT = 104;
+/** At normal text size. */
+const MIN_TILE_WIDTH = 84;
+
+export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const height = scaleLayoutHeight(TILE_HEIGHT, fontScale);
+
+  return (
+    <View style={styles.section}>
+      <AppText variant="overline" color="textSecondary" role="heading">
+        Top directors
+      </AppText>
+      <View style={styles.tiles}>
+        {directors.map(({ key: name, count, title }) => (
+          <Card
+            key={name}
+            accessibilityLabel={`${name}, ${formatCount(count, 'title')}`}
+            onPress={() => navigation.navigate('Person', { name })}
+            style={[
+              styles.tile,
+              { height, flexBasis: MIN_TILE_WIDTH * fontScale },
+            ]}
+          >
+            <Backdrop
+              title={title}
+              height={height}
+              scrim="bottom"
+              bottomScrimHeight={height * 0.85}
+              style={styles.artwork}
+            />
+            <AppText
+              variant="captionSmall"
+              numberOfLines={2}
+              style={styles.name}
+            >
+              {name}
+            </AppText>
+            <AppText variant="captionSmall" color="textBody">
+              {count}
+            </AppText>
+          </Card>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.poster,
+  },
+  artwork: { position: 'absolute', top: 0, left: 0, right: 0 },
+  name: { flex: 1, fontFamily: fonts.semiBold },
+});
