@@ -20,7 +20,10 @@ import {
 import { eraseAllData, restoreFromCloud, turnOnSync } from './support/sync';
 
 const LISTS = [
-  { name: 'Lights off', titleIds: ['alien-1979', 'jaws-1975', 'dune-2021'] },
+  {
+    name: 'Lights off',
+    titleIds: ['alien-1979', 'jaws-1975', 'paddington-2-2017'],
+  },
   { name: 'Date night', titleIds: [] },
 ];
 
@@ -35,7 +38,7 @@ test('a list is created offline from a title’s page, and survives a restart', 
   device,
   page,
 }) => {
-  await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
+  await device.openApp({ viewer: {}, path: '/titles/paddington-2-2017' });
   await expect(getButton(page, 'Add to a list')).toBeVisible();
   await setNetworkState(page, 'offline');
   await pressButton(page, 'Add to a list');
@@ -47,14 +50,17 @@ test('a list is created offline from a title’s page, and survives a restart', 
   });
   await openLists(page);
   await pressButton(page, 'Big screen, 1 title, 1 on your platforms');
-  await expect(getTitleRow(page, 'Dune')).toBeVisible();
+  await expect(getTitleRow(page, 'Paddington 2')).toBeVisible();
 });
 
 test('a title’s page adds it to one list and removes it from another', async ({
   device,
   page,
 }) => {
-  await device.openApp({ viewer: { lists: LISTS }, path: '/titles/dune-2021' });
+  await device.openApp({
+    viewer: { lists: LISTS },
+    path: '/titles/paddington-2-2017',
+  });
   await pressButton(page, /^Add to a list/);
   await page.getByRole('checkbox', { name: 'Date night' }).dblclick();
   await page.getByRole('checkbox', { name: 'Lights off' }).click();
@@ -110,7 +116,7 @@ test('a list’s titles are added, moved and removed on its screen', async ({
 
   const text = String(await readSharedFile(page, 'Share list'));
   expect(text).toMatch(
-    /^Lights off\n\n1\. Heat \(1995\).*\n2\. Alien \(1979\).*\n3\. Dune \(2021\) · Watch on /,
+    /^Lights off\n\n1\. Heat \(1995\).*\n2\. Alien \(1979\).*\n3\. Paddington 2 \(2017\) · Watch on /,
   );
 });
 
@@ -120,7 +126,7 @@ test('lists and prices reach a second device, are exported, and are erased', asy
   secondDevice,
 }) => {
   await device.openApp({
-    viewer: { lists: LISTS, watchlist: [{ titleId: 'dune-2021' }] },
+    viewer: { lists: LISTS, watchlist: [{ titleId: 'paddington-2-2017' }] },
   });
   await openPlatformValue(page);
   await pressButton(page, 'Netflix: Add its price');
@@ -158,10 +164,10 @@ test('a title is shared as text with where to watch', async ({
   device,
   page,
 }) => {
-  await device.openApp({ viewer: {}, path: '/titles/dune-2021' });
+  await device.openApp({ viewer: {}, path: '/titles/paddington-2-2017' });
 
   expect(String(await readSharedFile(page, 'Share'))).toMatch(
-    /^Dune \(2021\)\n.*Watch on .*\nhttps:/s,
+    /^Paddington 2 \(2017\)\n.*Watch on .*\nhttps:/s,
   );
 });
 
@@ -170,11 +176,13 @@ test('Your year charts only the platforms that were chosen, and is shared as an 
   page,
 }) => {
   await device.openApp({
-    viewer: { watchlist: [{ titleId: 'dune-2021' }, { titleId: 'jaws-1975' }] },
+    viewer: {
+      watchlist: [{ titleId: 'paddington-2-2017' }, { titleId: 'jaws-1975' }],
+    },
     path: '/library',
   });
   for (const [name, platformName] of [
-    ['Dune', 'Netflix'],
+    ['Paddington 2', 'Netflix'],
     ['Jaws', 'Not set, selected'],
   ]) {
     await getTitleRow(page, name).click();
@@ -185,7 +193,7 @@ test('Your year charts only the platforms that were chosen, and is shared as an 
     await goBack(page);
   }
   await openWatchedTab(page);
-  await pressButton(page, 'Your year, 2 titles · 5 hours');
+  await pressButton(page, 'Your year, 2 titles · 4 hours');
   await expect(page.getByTestId('platforms-chart')).toHaveText(
     /^Platforms.?Netflix1$/,
   );

@@ -66,7 +66,7 @@ test('lists', async ({ device, page }) => {
     viewer: {
       lists: LISTS,
       watched: WATCHED.slice(1, 2),
-      watchlist: [{ titleId: 'dune-2021' }],
+      watchlist: [{ titleId: 'coco-2017' }],
     },
     path: LISTS_PATH,
   });

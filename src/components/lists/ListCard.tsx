@@ -21,7 +21,7 @@ interface ListCardProps {
 
 const MAX_POSTER_WIDTH = 72;
 /** The widest front poster, as a share of the card, whose stack stays inside it. */
-const POSTER_WIDTH_RATIO = 0.39;
+const POSTER_WIDTH_RATIO = 0.38;
 
 export function ListCard({
   list,

@@ -95,7 +95,7 @@ export function Lists() {
             <StateView
               illustration={ListVideo}
               title="A list for every mood"
-              message="Rainy Sundays, date night, films to show a friend. We’ll count what’s on your platforms."
+              message="Rainy Sundays, date night, films for a friend. See what’s on your platforms."
               action={{
                 label: 'New list',
                 icon: Plus,

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { usePlatforms } from '../../api/platforms';
 import { useCachedTitles } from '../../api/titles';
+import { getListTitleIds } from '../../domain/lists/listAvailability';
 import {
   computePlatformValue,
   type PlatformValue,
@@ -26,9 +27,16 @@ export function usePlatformValue(): PlatformValueResult {
   const watchlist = useLibrary(library => library.watchlist);
   const progress = useLibrary(library => library.progress);
   const watched = useLibrary(library => library.watched);
+  const lists = useLibrary(library => library.lists);
   const titleIds = useMemo(
-    () => [...new Set([...watchlist.keys(), ...progress.keys()])],
-    [watchlist, progress],
+    () => [
+      ...new Set([
+        ...watchlist.keys(),
+        ...progress.keys(),
+        ...getListTitleIds(lists),
+      ]),
+    ],
+    [watchlist, progress, lists],
   );
   const titlesQuery = useCachedTitles(titleIds, AVAILABILITY_MAX_AGE_MS);
   const platformsQuery = usePlatforms(access.region);
@@ -44,16 +52,17 @@ export function usePlatformValue(): PlatformValueResult {
     if (!platformList || !(isLoaded || titles.length === titleIds.length)) {
       return null;
     }
-    const seriesInProgress = titles.filter(title => {
+    const pendingTitles = titles.filter(title => {
       const entry = progress.get(title.id);
-      return entry && isInProgress(entry, title, watched.has(title.id));
+      const isWatched = watched.has(title.id);
+      return entry ? isInProgress(entry, title, isWatched) : !isWatched;
     });
     return computePlatformValue(
       titles.filter(({ id }) => watchlist.has(id)),
       platformList.items,
       platformList.bundle?.platformIds ?? [],
       access,
-      seriesInProgress,
+      pendingTitles,
     );
   }, [
     access,

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Backdrop } from '../title/Backdrop';
 
-const TILE_HEIGHT = 104;
+const TILE_HEIGHT = 96;
 /** At normal text size. */
 const MIN_TILE_WIDTH = 84;
 

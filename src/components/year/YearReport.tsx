@@ -31,7 +31,7 @@ import {
   getMonthNameAt,
 } from './yearText';
 
-export const YEAR_COLLAGE_HEIGHT = 270;
+export const YEAR_COLLAGE_HEIGHT = 230;
 const RANKING_ROW_COUNT = 3;
 
 interface YearReportProps {
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
   report: { backgroundColor: colors.background },
   content: {
     gap: spacing.gridGap,
-    marginTop: -80,
+    marginTop: -44,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xl,
   },

@@ -80,7 +80,7 @@ test('does not count one episode as the length of a series', () => {
   });
 });
 
-test('does not name a platform that has a series in progress', () => {
+test('does not name a platform that has a pending title', () => {
   const { unused } = computePlatformValue(
     [buildTitleOn('hulu')],
     PLATFORMS,

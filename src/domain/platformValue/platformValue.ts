@@ -29,7 +29,7 @@ export interface PlatformValue {
   owned: PlatformShare[];
   /** The other platforms that hold a title, by decreasing count of titles unlocked. */
   others: PlatformShare[];
-  /** The viewer's own paid subscriptions that hold nothing, not even a series in progress. */
+  /** The viewer's own paid subscriptions that hold no watchlist title and no pending one. */
   unused: Platform[];
   /** The platform that would unlock the most, if any unlocks a title. */
   bestAddition: PlatformShare | null;
@@ -62,12 +62,13 @@ function compareTotals(first: TitleTotals, second: TitleTotals): number {
   );
 }
 
+/** `pendingTitles` are the others that the viewer means to watch: series in progress, and unseen titles of their lists. */
 export function computePlatformValue(
   watchlistTitles: readonly Title[],
   platforms: readonly Platform[],
   bundlePlatformIds: readonly string[],
   access: ViewerAccess,
-  seriesInProgress: readonly Title[] = [],
+  pendingTitles: readonly Title[] = [],
 ): PlatformValue {
   function getRoute({ id }: Platform): PlatformShare['route'] {
     if (access.platformIds.includes(id)) {
@@ -100,7 +101,7 @@ export function computePlatformValue(
     };
   }
 
-  const activePlatformIds = seriesInProgress
+  const activePlatformIds = pendingTitles
     .flatMap(title => getPlayableOffers(title, access))
     .map(({ platformId }) => platformId);
   const shares = platforms
