@@ -1,7 +1,7 @@
 """Measure the guide through HTTP: `python -m evaluation.guide SERVER_URL [SEEDS_FILE]`.
 
 Each line of the seeds file holds a title and its expected matches, all as "Name Year":
-`Heat 1995: Thief 1981; Collateral 2004`.
+`Heat 1995 => Thief 1981; Collateral 2004`.
 """
 
 import argparse
@@ -20,7 +20,7 @@ from nightreel.guide.reader import read_notes
 
 COVERED_TITLE_COUNT = 5_000
 SIMILAR_TITLE_COUNT = 10
-SEED_PATTERN = re.compile(r"(?P<seed>.+? \d{4}): (?P<matches>.+)")
+SEED_PATTERN = re.compile(r"(?P<seed>.+) => (?P<matches>.+)")
 
 
 def fetch_json(client: httpx.Client, path: str, **query: str | int) -> dict[str, Any]:
