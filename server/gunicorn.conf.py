@@ -9,9 +9,6 @@ from typing import cast
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
-# Workers are the unit of parallelism, so BLAS threads would only compete with them.
-os.environ.setdefault("OPENBLAS_NUM_THREADS", "1")
-
 # Socket.IO connections stay open and would exhaust the threads of a threaded worker.
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
