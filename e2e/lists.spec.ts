@@ -53,7 +53,7 @@ test('a list is created offline from a title’s page, and survives a restart', 
   await expect(getTitleRow(page, 'Paddington 2')).toBeVisible();
 });
 
-test('a title’s page adds it to one list and removes it from another', async ({
+test('a title’s page adds it to a list, removes it from another and starts a third', async ({
   device,
   page,
 }) => {
@@ -64,13 +64,15 @@ test('a title’s page adds it to one list and removes it from another', async (
   await pressButton(page, /^Add to a list/);
   await page.getByRole('checkbox', { name: 'Date night' }).dblclick();
   await page.getByRole('checkbox', { name: 'Lights off' }).click();
-  await pressButton(page, 'Done');
+  await pressButton(page, 'New list');
+  await saveText(page, 'List name', 'Bears', 'Create list');
   await goBack(page);
   await openLists(page);
 
   await expect(page.getByTestId('list-card')).toContainText([
     'Lights off2 titles',
     'Date night1 title',
+    'Bears1 title',
   ]);
 });
 
@@ -131,9 +133,7 @@ test('lists and prices reach a second device, are exported, and are erased', asy
   await openPlatformValue(page);
   await pressButton(page, 'Netflix: Add its price');
   await saveText(page, 'Price a month', '12,99', 'Save price');
-  await expect(
-    page.getByText('Your prices come to £12.99 a month'),
-  ).toBeVisible();
+  await expect(page.getByText('Your prices: £12.99 a month')).toBeVisible();
   await goBack(page);
   await turnOnSync(page);
   await goBack(page);

@@ -114,8 +114,11 @@ export function Sheet({
   const scrollRef = useRevealOffset(isOpen ? revealOffset : 0);
   // The scrim remounts, and loses a press, if its component's identity changes.
   const onCloseRef = useRef(onClose);
+  // The modal calls the `onDismiss` of the render before `dismiss`, in which `visible` was true.
+  const isVisibleRef = useRef(visible);
   useEffect(() => {
     onCloseRef.current = onClose;
+    isVisibleRef.current = visible;
   });
   const renderScrim = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -157,8 +160,8 @@ export function Sheet({
       onChange={index => setIsOpen(index === 0)}
       onDismiss={() => {
         setIsOpen(false);
-        if (visible) {
-          onClose();
+        if (isVisibleRef.current) {
+          onCloseRef.current();
         }
       }}
       backdropComponent={renderScrim}
