@@ -109,12 +109,23 @@ test('your year', async ({ device, page }) => {
   await captureScreen(page, 'year-card');
   await page.getByTestId('year-summary').click();
   await captureScreen(page, 'year');
+  await pressButton(page, /^Change year/);
+  await captureScreen(page, 'year-picker');
+  await pressButton(page, 'All time');
+  await captureScreen(page, 'year-all-time');
   await page.getByText(/^Platforms count only/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'year-scrolled');
 
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Share your year');
+  await pressButton(page, 'Share your viewing');
   await (await download).saveAs(getScreenshotPath('year-shared-image'));
+});
+
+test('rating platform', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/titles/coco-2017' });
+  await pressButton(page, 'Mark watched');
+  await pressButton(page, /^Platform/);
+  await captureScreen(page, 'rating-platform');
 });
 
 test('lists and your year without titles', async ({ device, page }) => {

@@ -25,9 +25,12 @@ export function seedLargeJournal(
   return page.evaluate(async count => {
     const { services, library, titleRepository } =
       await window.nightreelDev.loadSession();
-    const template = await services.catalogue.getTitle('alien-1979', 'GB');
+    const [template] = await services.catalogue.getTitlesByIds(
+      ['alien-1979'],
+      'GB',
+    );
     const titles = Array.from({ length: count }, (_, index) => ({
-      ...template,
+      ...template!,
       id: `film-${index + 1}`,
       name: `Film ${index + 1}`,
     }));

@@ -144,5 +144,9 @@ export function YearScreen({ route, navigation }: RootScreenProps<'Year'>) {
 
 const styles = StyleSheet.create({
   footnote: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
-  banner: { zIndex: 1, marginHorizontal: spacing.gutter },
+  banner: {
+    zIndex: 1,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.gutter,
+  },
 });

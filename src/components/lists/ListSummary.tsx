@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   name: { maxWidth: '100%', marginTop: spacing.md },

@@ -80,8 +80,7 @@ export function PlatformValueReport({
         </AppText>
         {totalPrice > 0 && (
           <AppText color="textSecondary">
-            Your prices come to {formatPrice(totalPrice, profile.region)} a
-            month
+            Your prices: {formatPrice(totalPrice, profile.region)} a month
           </AppText>
         )}
       </Card>

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fonts, sizes } from '../../constants/theme';
+import { fonts, sizes, spacing } from '../../constants/theme';
 import type { PlatformShare } from '../../domain/platformValue/platformValue';
 import {
   buildPriceUpdate,
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1, fontFamily: fonts.semiBold },
 });

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatforms } from '../../api/platforms';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, gradients, radii, spacing } from '../../constants/theme';
 import {
   getCalendarYear,
   type SummaryYear,
@@ -13,6 +13,7 @@ import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import { useToday } from '../../store/session/useToday';
 import { formatGenre } from '../../utils/formatTitle';
 import { AppText } from '../common/AppText';
+import { Gradient } from '../common/Gradient';
 import { LoadingView } from '../common/LoadingView';
 import { LogoMark } from '../common/LogoMark';
 import { Skeleton } from '../common/Skeleton';
@@ -31,7 +32,7 @@ import {
   getMonthNameAt,
 } from './yearText';
 
-export const YEAR_COLLAGE_HEIGHT = 230;
+export const YEAR_COLLAGE_HEIGHT = 250;
 const RANKING_ROW_COUNT = 3;
 
 interface YearReportProps {
@@ -91,6 +92,7 @@ export function YearReport({ summary, isLoading, ref }: YearReportProps) {
         )}
       />
       <View style={styles.content}>
+        <Gradient colors={gradients.fadeToBackground} style={styles.fade} />
         <YearHeading year={summary.year} />
         <YearFigures summary={summary} />
         <View style={styles.cards}>
@@ -158,10 +160,12 @@ const styles = StyleSheet.create({
   report: { backgroundColor: colors.background },
   content: {
     gap: spacing.gridGap,
-    marginTop: -44,
+    marginTop: -56,
+    backgroundColor: colors.background,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xl,
   },
+  fade: { position: 'absolute', top: -55, left: 0, right: 0, height: 56 },
   heading: { gap: spacing.xs },
   overline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
