@@ -38,7 +38,7 @@ export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
               title={title}
               height={height}
               scrim="bottom"
-              bottomScrimHeight={height * 0.85}
+              bottomScrimHeight={height}
               style={styles.artwork}
             />
             <AppText
