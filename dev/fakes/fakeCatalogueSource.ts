@@ -9,6 +9,7 @@ import type {
   BrowseFilters,
   RuntimeBand,
   Title,
+  TitleDetails,
   ViewerAccess,
 } from '../../src/types/catalogue';
 import { normalizeText } from '../../src/utils/text';
@@ -18,7 +19,7 @@ import {
   getRegionTitles,
   type FakeCatalogueData,
 } from './fakeCatalogueData';
-import type { TitleDetails } from '../../src/types/catalogue';
+import { listPeople, MAX_PEOPLE_COUNT } from './fakePeople';
 
 const EMPTY_DETAILS = {
   descriptors: [],
@@ -82,10 +83,29 @@ export function createFakeCatalogueSource(
   return {
     getTitle,
     async searchTitles(text, region, page) {
-      const titles = getRegionTitles(data, region).filter(title =>
-        normalizeText(title.name).includes(normalizeText(text)),
+      const titles = getRegionTitles(data, region);
+      const hasText = (name: string) =>
+        normalizeText(name).includes(normalizeText(text));
+      const people =
+        page === 1
+          ? listPeople(titles).filter(({ name }) => hasText(name))
+          : [];
+      return {
+        ...getPage(
+          titles.filter(({ name }) => hasText(name)),
+          page,
+        ),
+        people: people.slice(0, MAX_PEOPLE_COUNT),
+      };
+    },
+    async getPerson(name, region) {
+      const person = listPeople(getRegionTitles(data, region)).find(
+        candidate => candidate.name === name,
       );
-      return getPage(titles, page);
+      if (!person) {
+        throw new ApiError(404);
+      }
+      return person;
     },
     async browseTitles(filters, access, page) {
       const titles = getAccessibleTitles(access).filter(title =>

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '../store/session/useServices';
-import type { TitlePage } from '../types/catalogue';
+import type { SearchPage } from '../types/catalogue';
 import { PAGINATION_OPTIONS } from './pagination';
 
 export const MAX_SEARCH_TEXT_LENGTH = 200;
@@ -15,7 +15,7 @@ export const MAX_SEARCH_TEXT_LENGTH = 200;
 export function useSearchTitles(
   text: string,
   region: string,
-): UseInfiniteQueryResult<InfiniteData<TitlePage>> {
+): UseInfiniteQueryResult<InfiniteData<SearchPage>> {
   const { catalogue } = useServices();
   const searchText = text.trim();
   return useInfiniteQuery({

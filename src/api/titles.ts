@@ -6,7 +6,7 @@ import { hasAnyPlatform } from '../domain/catalogue/offers';
 import type { CachedTitles } from '../store/catalogue/titleRepository';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { useSession } from '../store/session/useSession';
-import type { Title, TitlePage } from '../types/catalogue';
+import type { Title, TitlePage, TitleWithDetails } from '../types/catalogue';
 
 /** Returns a title that the repository has loaded. It sends no request. */
 export function useCachedTitle(titleId: string | undefined): Title | undefined {
@@ -17,7 +17,7 @@ export function useCachedTitle(titleId: string | undefined): Title | undefined {
 
 interface TitleResult {
   /** A stored title appears here before the response, and stays if the request fails. */
-  title: Title | undefined;
+  title: TitleWithDetails | undefined;
   error: Error | null;
   refetch: () => void;
 }

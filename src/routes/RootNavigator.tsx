@@ -13,6 +13,7 @@ import { ListScreen } from '../screens/ListScreen';
 import { MovieNightScreen } from '../screens/MovieNightScreen';
 import { NotInterestedScreen } from '../screens/NotInterestedScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PersonScreen } from '../screens/PersonScreen';
 import { PlatformsScreen } from '../screens/PlatformsScreen';
 import { PlatformValueScreen } from '../screens/PlatformValueScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
@@ -51,6 +52,7 @@ export function RootNavigator() {
             name="TitleDetail"
             getComponent={() => TitleDetailScreen}
           />
+          <Stack.Screen name="Person" getComponent={() => PersonScreen} />
           <Stack.Screen name="HomeRow" getComponent={() => HomeRowScreen} />
           <Stack.Screen
             name="Tonight"

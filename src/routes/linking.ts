@@ -18,6 +18,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
         },
       },
       TitleDetail: 'titles/:titleId',
+      Person: 'people/:name',
       Tonight: 'tonight',
       MovieNight: 'movie-night',
       Digest: 'digest/:date?',

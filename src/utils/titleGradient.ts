@@ -25,3 +25,12 @@ export function getTitleGradient(
     colors.background,
   ];
 }
+
+/** Multiplies each channel of `color`, which is "#rrggbb", by `brightness`. */
+export function darkenColor(color: string, brightness: number): string {
+  return color.replace(/[\da-f]{2}/gi, channel =>
+    Math.round(parseInt(channel, 16) * brightness)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+}

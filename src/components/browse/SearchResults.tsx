@@ -5,7 +5,7 @@ import {
 } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   getPagedTitles,
@@ -13,16 +13,27 @@ import {
   type PagedTitlesQuery,
 } from '../../api/pagination';
 import { useSearchTitles } from '../../api/search';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
-import type { Title } from '../../types/catalogue';
+import type { Person, Title } from '../../types/catalogue';
 import { RetryRow } from '../common/RetryRow';
 import { StateView } from '../common/StateView';
+import { PersonRow } from '../person/PersonRow';
 import { TitleRow } from '../title/TitleRow';
 import { TitleRowsSkeleton } from '../title/TitleRowsSkeleton';
 
 function renderRow({ item }: ListRenderItemInfo<Title>) {
   return <TitleRow title={item} />;
+}
+
+function renderPeople(people: readonly Person[]): ReactElement | undefined {
+  return people.length === 0 ? undefined : (
+    <View style={styles.people}>
+      {people.map(person => (
+        <PersonRow key={person.name} person={person} />
+      ))}
+    </View>
+  );
 }
 
 function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
@@ -43,6 +54,7 @@ function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
 export function SearchResults({ text }: { text: string }) {
   const query = useSearchTitles(text, useViewerAccess().region);
   const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
+  const people = query.data?.pages[0]?.people ?? [];
   const listRef = useRef<FlashListRef<Title>>(null);
 
   useEffect(() => {
@@ -58,7 +70,7 @@ export function SearchResults({ text }: { text: string }) {
       />
     );
   }
-  if (titles.length === 0) {
+  if (titles.length === 0 && people.length === 0) {
     return query.isPending || query.isPlaceholderData ? (
       <TitleRowsSkeleton />
     ) : (
@@ -81,11 +93,18 @@ export function SearchResults({ text }: { text: string }) {
       onEndReachedThreshold={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={renderPeople(people)}
       ListFooterComponent={renderFooter(query)}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  people: {
+    marginBottom: spacing.xs,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   retryRow: { marginHorizontal: spacing.gutter, marginVertical: spacing.md },
 });

@@ -21,6 +21,8 @@ interface OverlayHeaderProps {
   opaqueOffset: number;
   /** Appears with the background. */
   title?: string;
+  /** The number of icon buttons at the end. With more than one, `title` is left-aligned. */
+  actionCount?: number;
   children: ReactNode;
 }
 
@@ -31,9 +33,12 @@ export function OverlayHeader({
   scrollOffset,
   opaqueOffset,
   title,
+  actionCount = 1,
   children,
 }: OverlayHeaderProps) {
   const insets = useSafeAreaInsets();
+  const paddingRight =
+    spacing.lg + actionCount * (sizes.touchTarget + spacing.sm);
   const fadeRange = [Math.max(0, opaqueOffset - FADE_DISTANCE), opaqueOffset];
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp'),
@@ -42,10 +47,10 @@ export function OverlayHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Animated.View aria-hidden style={[styles.background, fadeStyle]}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, { paddingRight }]}>
           <AppText
             variant="subheading"
-            align="center"
+            align={actionCount > 1 ? 'left' : 'center'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             numberOfLines={1}
           >
@@ -69,6 +74,6 @@ const styles = StyleSheet.create({
   titleLine: {
     justifyContent: 'center',
     height: sizes.headerHeight,
-    paddingHorizontal: sizes.touchTarget + spacing.xxl,
+    paddingLeft: sizes.touchTarget + spacing.xxl,
   },
 });

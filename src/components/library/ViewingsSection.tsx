@@ -12,6 +12,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { SectionHeading } from '../common/SectionHeading';
 import { Stars } from '../common/Stars';
 import { formatStars, formatViewingDate } from './viewingText';
 
@@ -79,10 +80,7 @@ export function ViewingsSection({ title }: { title: Title }) {
   const firstIndex = viewings.findLastIndex(isSeparateViewing);
   return (
     <View>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading">
-          Your viewings
-        </AppText>
+      <SectionHeading heading="Your viewings">
         <Button
           label="Log a rewatch"
           icon={Repeat2}
@@ -90,7 +88,7 @@ export function ViewingsSection({ title }: { title: Title }) {
           size="compact"
           onPress={() => logViewing(title)}
         />
-      </View>
+      </SectionHeading>
       <View style={styles.cards}>
         {viewings.map((viewing, index) => (
           <ViewingCard
@@ -105,12 +103,6 @@ export function ViewingsSection({ title }: { title: Title }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
   card: {
     flexGrow: 1,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import {
@@ -21,6 +22,7 @@ function renderCard(title: Title) {
 
 /** Home's rail of recently touched series. Renders nothing when there is none. */
 export function ContinueWatchingRail() {
+  const navigation = useNavigation();
   const progress = useLibrary(library => library.progress);
   const watched = useLibrary(library => library.watched);
   const today = useToday();
@@ -42,6 +44,12 @@ export function ContinueWatchingRail() {
         heading="Continue watching"
         titles={titles}
         renderCard={renderCard}
+        onSeeAll={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Library',
+            params: { segment: 'watching' },
+          })
+        }
       />
     )
   );

@@ -13,7 +13,7 @@ import { PosterCard } from './PosterCard';
 
 interface PosterGridProps extends Pick<
   FlashListProps<Title>,
-  'onEndReached' | 'testID'
+  'onEndReached' | 'onScroll' | 'testID'
 > {
   titles: readonly Title[];
   header?: ReactElement;

@@ -11,6 +11,8 @@ import { PosterCard } from './PosterCard';
 interface PosterRailProps {
   heading: string;
   titles: readonly Title[];
+  /** Ends the heading's line, such as "4 films". */
+  countLabel?: string;
   onSeeAll?: () => void;
   /** Replaces the default `PosterCard`. */
   renderCard?: (title: Title) => ReactElement;
@@ -23,6 +25,7 @@ function renderPosterCard(title: Title): ReactElement {
 export function PosterRail({
   heading,
   titles,
+  countLabel,
   onSeeAll,
   renderCard = renderPosterCard,
 }: PosterRailProps) {
@@ -37,6 +40,11 @@ export function PosterRail({
         >
           {heading}
         </AppText>
+        {countLabel !== undefined && (
+          <AppText variant="caption" color="textSecondary" style={styles.count}>
+            {countLabel}
+          </AppText>
+        )}
         {onSeeAll && (
           <IconButton
             icon={ChevronRight}
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   heading: { flex: 1, paddingVertical: spacing.sm },
+  count: { paddingHorizontal: spacing.md },
   cards: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

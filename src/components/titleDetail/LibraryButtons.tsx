@@ -1,29 +1,70 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Eye from 'lucide-react-native/icons/eye';
-import { StyleSheet, View } from 'react-native';
+import Star from 'lucide-react-native/icons/star';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { getTrailerUrl } from '../../domain/catalogue/trailerUrl';
+import { getSeasonCount } from '../../domain/series/seriesStatus';
+import { useIsInProgress } from '../../hooks/useIsInProgress';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useRatingSheet } from '../../hooks/useRatingSheet';
+import { useRateTitle } from '../../hooks/useRateTitle';
+import { showToast } from '../../store/toast';
 import type { Title } from '../../types/catalogue';
-import { Button } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 import { WatchlistButton } from '../title/WatchlistButton';
 
+function getRatingButton(
+  isWatched: boolean,
+  isPartway: boolean,
+): Pick<ButtonProps, 'label' | 'icon'> {
+  if (isPartway) {
+    return { label: isWatched ? 'Your rating' : 'Rate it so far', icon: Star };
+  }
+  return isWatched
+    ? { label: 'Watched', icon: CircleCheck }
+    : { label: 'Mark watched', icon: Eye };
+}
+
+async function openTrailer(title: Title): Promise<void> {
+  try {
+    await Linking.openURL(getTrailerUrl(title));
+  } catch {
+    showToast({ tone: 'error', message: 'Couldn’t open the trailer.' });
+  }
+}
+
 export function LibraryButtons({ title }: { title: Title }) {
-  const viewing = useLibrary(
-    ({ watched }) => watched.get(title.id)?.viewings[0],
-  );
-  const { logViewing, openViewing } = useRatingSheet();
+  const isWatched = useLibrary(({ watched }) => watched.has(title.id));
+  const isStarted = useIsInProgress(title);
+  const rateTitle = useRateTitle(title);
 
   return (
     <View style={styles.row}>
-      <WatchlistButton title={title} size="compact" style={styles.button} />
+      {!isStarted && (
+        <WatchlistButton title={title} size="compact" style={styles.button} />
+      )}
       <Button
-        label={viewing ? 'Watched' : 'Mark watched'}
-        icon={viewing ? CircleCheck : Eye}
-        variant={viewing ? 'tinted' : 'secondary'}
+        // Without a season count, a viewing is what ends the series.
+        {...getRatingButton(
+          isWatched,
+          isStarted && getSeasonCount(title) !== null,
+        )}
+        variant={isWatched ? 'tinted' : 'secondary'}
         size="compact"
-        onPress={() => (viewing ? openViewing(viewing) : logViewing(title))}
+        onPress={rateTitle}
+        style={styles.button}
+      />
+      <Button
+        label="Trailer"
+        accessibilityHint={
+          title.trailerUrl ? undefined : 'Searches YouTube for it'
+        }
+        icon={Clapperboard}
+        variant="secondary"
+        size="compact"
+        onPress={() => openTrailer(title)}
         style={styles.button}
       />
     </View>
@@ -32,5 +73,5 @@ export function LibraryButtons({ title }: { title: Title }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
-  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -5,18 +5,27 @@ import { useSimilarTitles } from '../../api/titles';
 import { spacing } from '../../constants/theme';
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
 import { isNotFoundError } from '../../services/http/client';
+import type { TitleWithDetails } from '../../types/catalogue';
 import { LoadingView } from '../common/LoadingView';
 import { RetryRow } from '../common/RetryRow';
 import { PosterRail } from '../title/PosterRail';
 import { PosterRailSkeleton } from '../title/PosterRailSkeleton';
 
-export function SimilarTitles({ titleId }: { titleId: string }) {
-  const { data, error, isLoading, isLoadingError, refetch } =
-    useSimilarTitles(titleId);
+/** Leaves out the franchise's titles, which have their own rail. */
+export function SimilarTitles({ title }: { title: TitleWithDetails }) {
+  const { franchiseTitles } = title;
+  const { data, error, isLoading, isLoadingError, refetch } = useSimilarTitles(
+    title.id,
+  );
   const verifyTitle = useVerifyTitle();
   const titles = useMemo(
-    () => data?.items.filter(verifyTitle) ?? [],
-    [data, verifyTitle],
+    () =>
+      data?.items.filter(
+        item =>
+          verifyTitle(item) &&
+          !franchiseTitles?.some(({ id }) => id === item.id),
+      ) ?? [],
+    [data, verifyTitle, franchiseTitles],
   );
 
   if (isLoading) {

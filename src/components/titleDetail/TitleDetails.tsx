@@ -8,31 +8,38 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { getPlatformOffers } from '../../domain/catalogue/titleOffers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
-import type { Title } from '../../types/catalogue';
-import { AppText } from '../common/AppText';
+import type { TitleWithDetails } from '../../types/catalogue';
 import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { ViewingsSection } from '../library/ViewingsSection';
 import { Backdrop } from '../title/Backdrop';
-import { WatchButton } from '../title/WatchButton';
-import { LibraryButtons } from './LibraryButtons';
-import { NotInterestedButton } from './NotInterestedButton';
-import { OfferChips } from './OfferChips';
+import { PosterRail } from '../title/PosterRail';
 import { AskOpinionCard } from './AskOpinionCard';
+import { ContentAdvisories } from './ContentAdvisories';
+import { DescriptorChips } from './DescriptorChips';
+import { OfferChips } from './OfferChips';
+import { PeopleRow } from './PeopleRow';
+import { PitchCard } from './PitchCard';
 import { SimilarTitles } from './SimilarTitles';
 import { Synopsis } from './Synopsis';
+import { TitleActions } from './TitleActions';
 import { TitleFacts } from './TitleFacts';
+import {
+  TITLE_HEADER_ACTION_COUNT,
+  TitleHeaderActions,
+} from './TitleHeaderActions';
 import { TitleSummary } from './TitleSummary';
-import { UnavailableNotice } from './UnavailableNotice';
 import { SUMMARY_OVERLAP, useBackdropHeight } from './useBackdropHeight';
 
 interface TitleDetailsProps {
-  title: Title;
+  title: TitleWithDetails;
   onBack: () => void;
 }
 
 export function TitleDetails({ title, onBack }: TitleDetailsProps) {
+  const { descriptors = [], franchiseTitles = [] } = title;
   const insets = useSafeAreaInsets();
   const offers = getPlatformOffers(title, useViewerAccess());
   const isPlayable = offers.some(offer => offer.isPlayable);
@@ -48,8 +55,13 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
         scrollOffset={scrollOffset}
         opaqueOffset={backdropHeight - SUMMARY_OVERLAP - insets.top}
         title={title.name}
+        actionCount={TITLE_HEADER_ACTION_COUNT}
       >
-        <ScreenHeader onBack={onBack} buttonVariant="overlay" />
+        <ScreenHeader
+          onBack={onBack}
+          buttonVariant="overlay"
+          action={<TitleHeaderActions title={title} />}
+        />
       </OverlayHeader>
       <Animated.ScrollView
         onScroll={trackScroll}
@@ -64,29 +76,38 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
         />
         <View style={styles.body}>
           <TitleSummary title={title} />
-          <View style={styles.group}>
-            {isPlayable ? (
-              <WatchButton title={title} />
-            ) : (
-              <UnavailableNotice title={title} offers={offers} />
-            )}
-            <LibraryButtons title={title} />
-          </View>
+          <TitleActions title={title} offers={offers} />
+          {(Boolean(title.pitch) || descriptors.length > 0) && (
+            <View style={styles.pitch}>
+              <PitchCard title={title} />
+              <DescriptorChips descriptors={descriptors} />
+            </View>
+          )}
+          {title.advisories && (
+            <ContentAdvisories
+              advisories={title.advisories}
+              minAge={title.minAge}
+            />
+          )}
+          <PeopleRow title={title} />
           <ViewingsSection title={title} />
           {title.overview !== null && <Synopsis text={title.overview} />}
           {isPlayable && (
-            <View style={styles.group}>
-              <AppText variant="subheading" role="heading">
-                Where to watch
-              </AppText>
+            <View>
+              <SectionHeading heading="Where to watch" />
               <OfferChips offers={offers} />
             </View>
           )}
           <AskOpinionCard title={title} />
           <TitleFacts title={title} />
-          <NotInterestedButton title={title} />
         </View>
-        <SimilarTitles titleId={title.id} />
+        {franchiseTitles.length > 0 && (
+          <PosterRail
+            heading="In the same franchise"
+            titles={franchiseTitles}
+          />
+        )}
+        <SimilarTitles title={title} />
       </Animated.ScrollView>
     </Screen>
   );
@@ -99,5 +120,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
-  group: { gap: spacing.gridGap },
+  pitch: { gap: 6 },
 });

@@ -12,18 +12,10 @@ function formatSeriesLength(title: Title): string {
   ]);
 }
 
-/** The people and other details that the catalogue has for `title`. */
+/** A series' length and the original name, where the catalogue has them. */
 export function TitleFacts({ title }: { title: Title }) {
   const isSeries = title.kind === 'series';
   const facts = [
-    {
-      label: isSeries ? 'Made by' : 'Directed by',
-      value: title.directors.join(', '),
-    },
-    {
-      label: title.kind === 'documentary' ? 'Featuring' : 'Starring',
-      value: title.cast.join(', '),
-    },
     { label: 'Length', value: isSeries && formatSeriesLength(title) },
     {
       label: 'Original title',

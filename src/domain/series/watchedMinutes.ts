@@ -9,10 +9,17 @@ function isInYear(date: string | null, year: number | undefined): boolean {
 
 /** A season that was skipped over, and whose length is unknown, adds nothing. */
 function getTickedMinutes(title: Title, position: SeriesPosition): number {
-  const { watchedCount, totalCount } = getSeriesStatus(title, position);
-  return title.totalRuntimeMin && totalCount
-    ? (title.totalRuntimeMin * watchedCount) / totalCount
-    : (title.runtimeMin ?? 0) * watchedCount;
+  const { runtimeMin, totalRuntimeMin } = title;
+  const { nextEpisode, watchedCount, totalCount } = getSeriesStatus(
+    title,
+    position,
+  );
+  if (totalRuntimeMin && totalCount) {
+    return (totalRuntimeMin * watchedCount) / totalCount;
+  }
+  return totalRuntimeMin && !nextEpisode
+    ? totalRuntimeMin
+    : (runtimeMin ?? 0) * watchedCount;
 }
 
 /**

@@ -3,8 +3,10 @@ import type {
   BrowseFilters,
   BrowsePage,
   FilterOptions,
+  PersonDetails,
   PlatformList,
   Region,
+  SearchPage,
   Title,
   TitleDetails,
   TitlePage,
@@ -21,7 +23,7 @@ export interface CatalogueSource {
     region: string,
     page: number,
     signal?: AbortSignal,
-  ): Promise<TitlePage>;
+  ): Promise<SearchPage>;
   browseTitles(
     filters: BrowseFilters,
     access: ViewerAccess,
@@ -37,6 +39,8 @@ export interface CatalogueSource {
     signal?: AbortSignal,
   ): Promise<TitleMatch[]>;
   getSimilarTitles(titleId: string, access: ViewerAccess): Promise<TitlePage>;
+  /** Rejects with a 404 `ApiError` if no title credits `name`. */
+  getPerson(name: string, region: string): Promise<PersonDetails>;
   getAvailability(titleId: string, region: string): Promise<Availability[]>;
   getPlatforms(region: string): Promise<PlatformList>;
   getRegions(): Promise<Region[]>;

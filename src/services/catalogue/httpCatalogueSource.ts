@@ -66,6 +66,13 @@ export function createHttpCatalogueSource(client: ApiClient): CatalogueSource {
           signal,
         }),
       ),
+    getPerson: (name, region) =>
+      sendRequest(signal =>
+        client.GET('/api/v1/people', {
+          params: { query: { name, region } },
+          signal,
+        }),
+      ),
     async getAvailability(titleId, region) {
       return (await getTitle(titleId, region)).availability;
     },
