@@ -6,14 +6,26 @@ import sys
 from contextlib import suppress
 from typing import cast
 
+from dotenv import dotenv_values
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
+
+# As in `Settings`, the environment overrides `.env`, and an empty value is absent.
+variables = {
+    name: value for name, value in [*dotenv_values(".env").items(), *os.environ.items()] if value
+}
+if "PORT" in variables:
+    bind = f"0.0.0.0:{variables['PORT']}"
+
 # Socket.IO connections stay open and would exhaust the threads of a threaded worker.
 worker_class = "gevent"
-workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+workers = variables.get("WEB_CONCURRENCY", "2")
 worker_connections = 10_000
 keepalive = 75
+# A batch of ids can exceed the highest limit, 8,190 bytes. With none, the fast parser's is 1 MiB.
+limit_request_line = 0
+http_parser = "fast"
 # Open sockets never finish, so a stopping worker always waits this long.
 graceful_timeout = 10
 # Its default path is shared by every gunicorn of the user, and nothing here uses it.

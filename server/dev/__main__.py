@@ -18,7 +18,7 @@ from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, create_temporary_database, migrate_database
 from dev.provider import add_dev_provider
 from dev.sample_loader import load_sample
-from nightreel.catalogue.feed_reader import FeedError
+from nightreel.catalogue.feed_problems import FeedError
 from nightreel.database import db, explain_database_errors
 from nightreel.live_updates.announcer import get_announcer
 from nightreel.services import get_services

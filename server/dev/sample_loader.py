@@ -30,6 +30,6 @@ def load_sample(
     state = get_catalogue_state(connection)
     if state.version > 0 and not state.is_sample:
         return False
-    options = ImportOptions(is_sample=True, today=today, guide_directory=guide_directory)
-    import_feed(connection, read_sample_lines(today, extra_paths), options)
+    options = ImportOptions(is_sample=True, today=today)
+    import_feed(connection, read_sample_lines(today, extra_paths), options, guide_directory)
     return True

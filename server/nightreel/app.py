@@ -18,6 +18,7 @@ from nightreel.feeds.routes import blueprint as feeds_blueprint
 from nightreel.history.routes import blueprint as history_blueprint
 from nightreel.production.logs import register_request_log
 from nightreel.production.rate_limits import register_rate_limits
+from nightreel.production.request_limits import register_request_limits
 from nightreel.production.responses import register_response_encoding
 from nightreel.recommendations.routes import blueprint as recommendations_blueprint
 from nightreel.services import EXTENSION_NAME, Services
@@ -57,6 +58,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     if settings.access_log_enabled:
         register_request_log(app)
     register_rate_limits(app, settings)
+    register_request_limits(app)
     register_response_encoding(app)
     register_authentication(app)
     register_mail(app, settings)

@@ -8,10 +8,8 @@ from celery import Celery
 
 from nightreel.app import create_app
 from nightreel.bootstrap import build_services
-from nightreel.database import db
 from nightreel.feeds.import_queue import IMPORT_TASK_NAME
-from nightreel.feeds.imports import list_waiting_provider_ids
-from nightreel.feeds.jobs import run_provider_imports
+from nightreel.feeds.jobs import run_queued_imports
 from nightreel.feeds.reports import send_due_reports
 from nightreel.settings import load_settings, require_settings
 from nightreel.weather.errors import WeatherLoadError
@@ -42,20 +40,10 @@ app.conf.update(
 
 
 @app.task(name=IMPORT_TASK_NAME)
-def import_feeds(provider_id: str) -> None:
+def import_feeds() -> None:
+    """Beat runs this too, for the work left by a dead worker, a lost message or a mail outage."""
     with flask_app.app_context():
-        run_provider_imports(provider_id)
-        send_due_reports(services.mailer)
-
-
-@app.task
-def resume_imports() -> None:
-    """Pick up the work left by a dead worker, a lost message or a mail outage."""
-    with flask_app.app_context():
-        with db.engine.connect() as connection:
-            provider_ids = list_waiting_provider_ids(connection)
-        for provider_id in provider_ids:
-            import_feeds.delay(provider_id)
+        run_queued_imports()
         send_due_reports(services.mailer)
 
 
@@ -81,6 +69,6 @@ def build_schedule_entry(task_name: str, interval: datetime.timedelta) -> dict[s
 
 
 app.conf.beat_schedule = {
-    "resume-imports": build_schedule_entry(resume_imports.name, RESUME_INTERVAL),
+    "resume-imports": build_schedule_entry(import_feeds.name, RESUME_INTERVAL),
     "refresh-weather": build_schedule_entry(refresh_weather_table.name, WEATHER_INTERVAL),
 }

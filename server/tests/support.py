@@ -41,11 +41,7 @@ def create_migrated_database(guide_directory=EMPTY_GUIDE_DIRECTORY):
         yield settings
 
 
-def import_titles(engine, titles, **options):
+def import_titles(engine, titles, guide_directory=EMPTY_GUIDE_DIRECTORY, **options):
+    options = ImportOptions(**{"today": TODAY, "allow_mass_removal": True, **options})
     with engine.begin() as connection:
-        lines = map(json.dumps, titles)
-        return import_feed(
-            connection,
-            lines,
-            ImportOptions(**{"today": TODAY, "guide_directory": EMPTY_GUIDE_DIRECTORY, **options}),
-        )
+        return import_feed(connection, map(json.dumps, titles), options, guide_directory)

@@ -3,14 +3,14 @@
 import click
 from flask_mail import Message
 
-from nightreel.feeds.jobs import run_provider_imports
+from nightreel.feeds.jobs import run_queued_imports
 from nightreel.feeds.reports import send_due_reports
 from nightreel.services import get_services
 
 
 class InlineImportQueue:
-    def enqueue_imports(self, provider_id: str) -> None:
-        run_provider_imports(provider_id)
+    def enqueue_imports(self) -> None:
+        run_queued_imports()
         send_due_reports(get_services().mailer)
 
 

@@ -1,9 +1,14 @@
 """The feed format: one `FeedTitle` per line."""
 
-from typing import Annotated, Literal, Self
+import datetime
+import re
+from collections.abc import Collection
+from typing import Annotated, Literal, get_args
 
+from babel import Locale
 from pydantic import (
     AfterValidator,
+    BeforeValidator,
     ConfigDict,
     Field,
     StringConstraints,
@@ -11,23 +16,76 @@ from pydantic import (
     field_validator,
     model_validator,
 )
-from pydantic_core import PydanticCustomError
 
-from nightreel.api.schemas import ApiModel, CalendarDate, LanguageCode, RegionCode, Slug, TitleId
+from nightreel.api.schemas import ApiModel, CalendarDate, LanguageCode, TitleId
 from nightreel.catalogue.platforms import PLATFORMS_BY_ID
 from nightreel.catalogue.schemas import OfferType, TitleKind
+from nightreel.guide.schemas import Mood, Verdict
 
+Genre = Literal[
+    "action", "adventure", "animation", "biography", "comedy", "crime", "documentary", "drama",
+    "family", "fantasy", "history", "horror", "music", "musical", "mystery", "reality", "romance",
+    "sci-fi", "sport", "thriller", "war", "western",
+]  # fmt: skip
+
+# CLDR also names continents, by number, and these groups and placeholders.
+NON_COUNTRY_CODES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
+REGION_CODES = set(filter(str.isalpha, Locale("en").territories)) - NON_COUNTRY_CODES
+FORMER_COUNTRY_CODES = {"AN", "CS", "DD", "SU", "YU"}
+OFFER_TYPES = get_args(OfferType)
+DATE_PATTERN = re.compile(r"([0-9]{4}-[0-9]{2}-[0-9]{2})([T ][0-9]{2}:[0-9]{2}.*)?")
+# The authority excludes "@" and "\\", with which a URL appears to name another host.
+URL_TAIL = r"[^\s\x00/?#@\\]+([/?#][^\s\x00]*)?"
+
+
+def normalize_slug(value: object) -> object:
+    """Read "Prime Video" as "prime-video"."""
+    return "-".join(value.lower().split()) if isinstance(value, str) else value
+
+
+def normalize_code(value: object) -> object:
+    return value.strip().upper() if isinstance(value, str) else value
+
+
+def parse_date(value: object) -> datetime.date:
+    """Read a timestamp as its date in its own time zone."""
+    if match := DATE_PATTERN.fullmatch(str(value).strip()):
+        return datetime.date.fromisoformat(match[1])
+    raise ValueError("value is not an ISO 8601 date")
+
+
+def reject_boolean(value: object) -> object:
+    if isinstance(value, bool):
+        raise ValueError("value is a boolean")
+    return value
+
+
+def require_member(members: Collection[str]) -> AfterValidator:
+    def check_member(value: str) -> str:
+        if value not in members:
+            raise ValueError("value is not in members")
+        return value
+
+    return AfterValidator(check_member)
+
+
+AsSlug = BeforeValidator(normalize_slug)
+AsCode = BeforeValidator(normalize_code)
+NotBoolean = BeforeValidator(reject_boolean)
+FeedDate = Annotated[CalendarDate, BeforeValidator(parse_date)]
+Country = Annotated[str, require_member(REGION_CODES | FORMER_COUNTRY_CODES), AsCode]
 # PostgreSQL cannot store NUL in text.
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, StringConstraints(min_length=1, max_length=300)]
 Paragraph = Annotated[Text, StringConstraints(max_length=10_000)]
 Url = Annotated[Text, StringConstraints(max_length=2_000)]
-WebUrl = Annotated[str, StringConstraints(pattern=r"^https://[^\s\x00]+$", max_length=2_000)]
+WebUrl = Annotated[str, StringConstraints(pattern=rf"^https://{URL_TAIL}$", max_length=2_000)]
 ImageUrl = Annotated[
-    str, StringConstraints(pattern=r"^(https://|/[^/\s\x00])[^\s\x00]*$", max_length=2_000)
+    str,
+    StringConstraints(pattern=rf"^(https://{URL_TAIL}|/[^/\\\s\x00][^\s\x00]*)$", max_length=2_000),
 ]
-Count = Annotated[int, Field(ge=0, le=1_000_000_000)]
-PositiveCount = Annotated[int, Field(ge=1, le=10_000_000)]
+Count = Annotated[int, Field(ge=0, le=1_000_000_000), NotBoolean]
+PositiveCount = Annotated[int, Field(ge=1, le=10_000_000), NotBoolean]
 
 
 def drop_blank_strings(values: list[str]) -> list[str]:
@@ -56,7 +114,7 @@ class FeedModel(ApiModel):
 class Review(FeedModel):
     """A spoiler-free opinion."""
 
-    verdict: Literal["must-see", "worth-it", "mixed", "skip"]
+    verdict: Annotated[Verdict, AsSlug]
     summary: Paragraph | None = None
     strengths: list[Paragraph] = Field(default_factory=list, max_length=20)
     reservations: list[Paragraph] = Field(default_factory=list, max_length=20)
@@ -64,45 +122,39 @@ class Review(FeedModel):
 
 
 class FeedOffer(FeedModel):
-    platform_id: Slug
-    region: RegionCode
-    offer_type: OfferType = "subscription"
+    platform_id: Annotated[str, require_member(PLATFORMS_BY_ID), AsSlug]
+    region: Annotated[str, require_member(REGION_CODES), AsCode]
+    offer_type: Annotated[OfferType, AsSlug] = "subscription"
     url: WebUrl | None = None
     deep_link_url: Url | None = None
-    added_on: CalendarDate | None = None
-    leaving_on: CalendarDate | None = None
-
-    @field_validator("platform_id")
-    @classmethod
-    def check_platform_exists(cls, platform_id: str) -> str:
-        if platform_id not in PLATFORMS_BY_ID:
-            raise PydanticCustomError(
-                "unknown_platform", "Unknown platform '{id}'", {"id": platform_id}
-            )
-        return platform_id
+    leaving_on: FeedDate | None = None
+    added_on: FeedDate | None = None
 
     @field_validator("deep_link_url")
     @classmethod
-    def check_deep_link_scheme(cls, deep_link_url: str, info: ValidationInfo) -> str:
+    def check_deep_link(cls, deep_link_url: str, info: ValidationInfo) -> str:
         platform = PLATFORMS_BY_ID.get(info.data.get("platform_id", ""))
-        schemes = {"https", platform.deep_link_scheme if platform else None}
-        if deep_link_url.partition("://")[0] not in schemes:
-            raise PydanticCustomError(
-                "foreign_scheme", "The scheme must be https or the platform's deepLinkScheme"
-            )
-        return deep_link_url
+        scheme, _, tail = deep_link_url.partition("://")
+        is_web_url = scheme == "https" and re.fullmatch(URL_TAIL, tail)
+        if is_web_url or (platform and scheme == platform.deep_link_scheme):
+            return deep_link_url
+        raise ValueError("deep_link_url has a foreign scheme or an invalid authority")
 
-    @model_validator(mode="after")
-    def check_date_order(self) -> Self:
-        if self.added_on and self.leaving_on and self.leaving_on < self.added_on:
-            raise PydanticCustomError("date_order", "leavingOn is before addedOn")
-        return self
+    @field_validator("added_on")
+    @classmethod
+    def check_date_order(cls, added_on: datetime.date, info: ValidationInfo) -> datetime.date:
+        if added_on > (info.data.get("leaving_on") or datetime.date.max):
+            raise ValueError("added_on is after leaving_on")
+        return added_on
+
+    def has_expired(self, today: datetime.date) -> bool:
+        return self.leaving_on is not None and self.leaving_on < today
 
 
 class FeedTitle(FeedModel):
-    id: TitleId
-    kind: TitleKind
-    name: Name
+    id: TitleId = Field(coerce_numbers_to_str=True)
+    kind: Annotated[TitleKind, AsSlug]
+    name: Name = Field(coerce_numbers_to_str=True)
     year: int = Field(ge=1800, le=2999)
     original_name: Name | None = None
     alternative_names: Names = Field(default_factory=list)
@@ -111,19 +163,19 @@ class FeedTitle(FeedModel):
     backdrop_url: ImageUrl | None = None
     trailer_url: WebUrl | None = None
     tint_color: Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")] | None = None
-    rating: Annotated[float, Field(ge=0, le=10)] | None = None
+    rating: Annotated[float, Field(ge=0, le=10), NotBoolean] | None = None
     vote_count: Count | None = None
     runtime_min: PositiveCount | None = None
     total_runtime_min: PositiveCount | None = None
     seasons: PositiveCount | None = None
     episode_counts: list[PositiveCount] = Field(default_factory=list, max_length=200)
-    language: LanguageCode | None = None
+    language: Annotated[LanguageCode, AsSlug] | None = None
     overview: Paragraph | None = None
     age_rating: Name | None = None
-    release_date: CalendarDate | None = None
-    genres: list[Slug] = Field(default_factory=list, max_length=50)
-    moods: list[Slug] = Field(default_factory=list, max_length=50)
-    countries: list[RegionCode] = Field(default_factory=list, max_length=100)
+    release_date: FeedDate | None = None
+    genres: list[Annotated[Genre, AsSlug]] = Field(default_factory=list, max_length=50)
+    moods: list[Annotated[Mood, AsSlug]] = Field(default_factory=list, max_length=50)
+    countries: list[Country] = Field(default_factory=list, max_length=100)
     directors: Names = Field(default_factory=list)
     cast: Names = Field(default_factory=list)
     review: Review | None = None
@@ -131,15 +183,3 @@ class FeedTitle(FeedModel):
     keywords: Names = Field(default_factory=list)
     plot: Annotated[Text, StringConstraints(max_length=200_000)] | None = None
     availability: list[FeedOffer] = Field(default_factory=list, max_length=2_000)
-
-    @field_validator("availability")
-    @classmethod
-    def drop_repeated_offers(cls, offers: list[FeedOffer]) -> list[FeedOffer]:
-        offers_by_key: dict[tuple[str, str, str], FeedOffer] = {}
-        for offer in offers:
-            key = (offer.platform_id, offer.region, offer.offer_type)
-            if offers_by_key.setdefault(key, offer) != offer:
-                raise PydanticCustomError(
-                    "conflicting_offers", "Two different offers for {key}", {"key": ", ".join(key)}
-                )
-        return list(offers_by_key.values())

@@ -1,34 +1,35 @@
-"""Imports a feed. The command line, provider uploads and the sample all use `import_feed`."""
+"""Imports a feed. The command line, provider uploads and the sample all use `apply_feed`."""
 
 import datetime
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from pathlib import Path
 
-from sqlalchemy import ColumnElement, Connection, TableClause, delete, func, select
+from sqlalchemy import Connection, delete, func, select
 
-from nightreel.catalogue import merging
-from nightreel.catalogue.feed_reader import build_feed_error, parse_feed
-from nightreel.catalogue.models import OfferRow, TitleRow
-from nightreel.catalogue.platforms import PLATFORMS_BY_ID
-from nightreel.catalogue.staging import feed_offers, feed_titles, stage_feed
+from nightreel.catalogue.feed_parser import FeedParser
+from nightreel.catalogue.feed_problems import FeedWarning, build_feed_error
+from nightreel.catalogue.linking import RecordKey
+from nightreel.catalogue.merging import merge_titles, read_records
+from nightreel.catalogue.models import OPERATOR_SOURCE_ID, PlatformSourceRow, TitleRow
+from nightreel.catalogue.offer_merging import merge_offers, set_provider_platforms
+from nightreel.catalogue.staging import delete_records, store_records
 from nightreel.catalogue.state import get_catalogue_state, increment_version, lock_catalogue
-from nightreel.database import Base
 from nightreel.guide.reader import NOTES_DIRECTORY
-from nightreel.index.storage import IndexStorage
+from nightreel.index.storage import IndexStorage, invalidate_index, invalidate_offer_index
 
 
 @dataclass(frozen=True)
 class ImportOptions:
-    # None is the operator, whose import replaces the sample and leaves providers' offers alone.
+    # None is the operator, whose import replaces the sample.
     provider_id: str | None = None
-    # The platforms on which the feed may list offers. A provider's feed is their full snapshot.
-    platform_ids: Collection[str] = frozenset(PLATFORMS_BY_ID)
-    # Lets a provider's feed end more than half of the offers on its platforms.
+    # The provider's platforms, of which its feed is the full snapshot.
+    platform_ids: Collection[str] = ()
+    # Lets a feed end more than half of its source's offers, or of the operator's titles.
     allow_mass_removal: bool = False
+    is_dry_run: bool = False
     is_sample: bool = False
     today: datetime.date = field(default_factory=datetime.date.today)
-    guide_directory: Path = NOTES_DIRECTORY
 
     @property
     def is_operator(self) -> bool:
@@ -43,58 +44,100 @@ class ImportReport:
     offer_count: int
     added_offer_count: int
     ended_offer_count: int
+    skipped_line_count: int
+    warnings: list[FeedWarning]
 
 
-def count_rows(
-    connection: Connection, source: type[Base] | TableClause, *conditions: ColumnElement[bool]
-) -> int:
-    statement = select(func.count()).select_from(source).where(*conditions)
-    return connection.execute(statement).scalar_one()
+def count_titles(connection: Connection) -> int:
+    return connection.execute(select(func.count()).select_from(TitleRow)).scalar_one()
 
 
-def end_missing_offers(connection: Connection, options: ImportOptions) -> int:
-    if options.is_operator:
-        return merging.delete_missing_offers(connection, OfferRow.provider_id.is_(None))
-    scope = OfferRow.platform_id.in_(options.platform_ids)
-    previous_count = count_rows(connection, OfferRow, scope)
-    ended_count = merging.delete_missing_offers(connection, scope)
+def check_removal(noun: str, ended_count: int, previous_count: int, options: ImportOptions) -> None:
     if ended_count > previous_count / 2 and not options.allow_mass_removal:
-        raise build_feed_error(
-            f"The feed would end {ended_count:,} of the provider's {previous_count:,} offers. "
-            "If that is intended, send it again with allowMassRemoval."
+        owner, flag = (
+            ("operator", "--allow-mass-removal")
+            if options.is_operator
+            else ("provider", "allowMassRemoval")
         )
-    return ended_count
+        raise build_feed_error(
+            f"The feed would end {ended_count:,} of the {owner}'s {previous_count:,} {noun}. "
+            f"If that is intended, send it again with {flag}."
+        )
 
 
-def import_feed(
+def merge_feed(
     connection: Connection, lines: Iterable[str], options: ImportOptions
 ) -> ImportReport:
-    """Merge a feed into the catalogue inside the caller's transaction.
-
-    Readers see nothing until the caller commits. On `FeedError` the caller must roll back.
-    """
-    stage_feed(connection, parse_feed(lines, options.platform_ids), options.provider_id)
-    lock_catalogue(connection)
+    source_id = options.provider_id or OPERATOR_SOURCE_ID
     was_sample = get_catalogue_state(connection).is_sample
-    if was_sample and options.is_operator:
+    if not options.is_operator:
+        set_provider_platforms(connection, source_id, options.platform_ids)
+    elif was_sample:
         connection.execute(delete(TitleRow))
+        connection.execute(delete(PlatformSourceRow))
+    previous_title_count = count_titles(connection)
+    previous_records = read_records(connection)
 
-    previous_title_count = count_rows(connection, TitleRow)
-    previous_offer_count = count_rows(connection, OfferRow)
-    merging.adopt_existing_ids(connection)
-    merging.merge_titles(connection)
-    merging.date_new_offers(connection, options.provider_id, options.today)
-    ended_offer_count = end_missing_offers(connection, options)
-    merging.merge_offers(connection)
-    kept_offer_count = previous_offer_count - ended_offer_count
-    IndexStorage(options.guide_directory).replace_index(connection)
+    parser = FeedParser(None if options.is_operator else options.platform_ids, options.today)
+    unlisted_ids = store_records(connection, source_id, parser.parse_lines(lines))
+    deleted_ids = unlisted_ids - parser.skipped_ids
+    delete_records(connection, source_id, deleted_ids)
+    deleted_keys = {RecordKey(source_id, record_id) for record_id in deleted_ids}
+    titles = merge_titles(connection, previous_records, deleted_keys)
+    offers = merge_offers(connection, source_id, options.today)
 
+    title_ids = {
+        title_id
+        for title_id, group in titles.groups_by_id.items()
+        for record in group
+        if record.key.source_id == source_id
+    }
+    check_removal("offers", offers.ended_count, offers.previous_count, options)
+    if options.is_operator:
+        previous_ids = {r.title_id for r in previous_records.values() if r.key[0] == source_id}
+        check_removal("titles", len(previous_ids - title_ids), len(previous_ids), options)
+
+    if titles.changed_count:
+        invalidate_index(connection)
+    else:
+        invalidate_offer_index(connection)
     is_sample = options.is_sample if options.is_operator else was_sample
     return ImportReport(
         catalogue_version=increment_version(connection, is_sample=is_sample),
-        title_count=count_rows(connection, feed_titles),
-        added_title_count=count_rows(connection, TitleRow) - previous_title_count,
-        offer_count=count_rows(connection, feed_offers),
-        added_offer_count=count_rows(connection, OfferRow) - kept_offer_count,
-        ended_offer_count=ended_offer_count,
+        title_count=len(title_ids),
+        added_title_count=count_titles(connection) - previous_title_count,
+        offer_count=offers.current_count,
+        added_offer_count=offers.added_count,
+        ended_offer_count=offers.ended_count,
+        skipped_line_count=parser.skipped_line_count,
+        warnings=parser.warning_log.list_warnings(),
     )
+
+
+def apply_feed(
+    connection: Connection, lines: Iterable[str], options: ImportOptions
+) -> ImportReport:
+    """Merge a feed inside the caller's transaction. A `FeedError` or a dry run changes nothing.
+
+    The caller runs `IndexStorage.ensure_index` before it commits, once for any number of feeds.
+    """
+    lock_catalogue(connection)
+    with connection.begin_nested() as savepoint:
+        report = merge_feed(connection, lines, options)
+        if not options.is_dry_run:
+            return report
+        savepoint.rollback()
+    return replace(report, catalogue_version=get_catalogue_state(connection).version)
+
+
+def import_feed(
+    connection: Connection,
+    lines: Iterable[str],
+    options: ImportOptions,
+    guide_directory: Path = NOTES_DIRECTORY,
+) -> ImportReport:
+    """Merge and index one feed. Readers see nothing until the caller commits."""
+    report = apply_feed(connection, lines, options)
+    if not options.is_dry_run:
+        IndexStorage(guide_directory).ensure_index(connection)
+    return report

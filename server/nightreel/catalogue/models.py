@@ -3,7 +3,7 @@
 import datetime
 from typing import Annotated, Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, Integer, LargeBinary, Text
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Integer, LargeBinary, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,18 +12,19 @@ from nightreel.database import Base
 TextArray = Annotated[list[str], mapped_column(ARRAY(Text))]
 
 
-class TitleRow(Base):
-    __tablename__ = "titles"
+# The `source_id` of the operator's feed. No provider's id has a colon.
+OPERATOR_SOURCE_ID = ":operator"
 
-    id: Mapped[str] = mapped_column(primary_key=True)
-    # The provider that created the title and may update it. NULL is the operator's own import.
-    provider_id: Mapped[str | None]
+
+class TitleFacts:
+    """The columns that a source states and a title derives."""
+
     kind: Mapped[str]
     name: Mapped[str]
     year: Mapped[int]
     original_name: Mapped[str | None]
     alternative_names: Mapped[TextArray]
-    imdb_id: Mapped[str | None] = mapped_column(index=True)
+    imdb_id: Mapped[str | None]
     poster_url: Mapped[str | None]
     backdrop_url: Mapped[str | None]
     trailer_url: Mapped[str | None]
@@ -51,21 +52,76 @@ class TitleRow(Base):
     plot: Mapped[str | None]
 
 
-class OfferRow(Base):
+FACT_NAMES = tuple(TitleFacts.__annotations__)
+
+
+class OfferFacts:
+    region: Mapped[str] = mapped_column(primary_key=True)
+    platform_id: Mapped[str] = mapped_column(primary_key=True)
+    offer_type: Mapped[str] = mapped_column(primary_key=True)
+    url: Mapped[str | None]
+    deep_link_url: Mapped[str | None]
+    added_on: Mapped[datetime.date | None]
+    leaving_on: Mapped[datetime.date | None]
+
+
+class TitleRow(TitleFacts, Base):
+    """Derived from its source records. Without any, it keeps its last values."""
+
+    __tablename__ = "titles"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+
+
+class OfferRow(OfferFacts, Base):
+    """Derived from the offers of the source that supplies the platform."""
+
     __tablename__ = "offers"
 
     title_id: Mapped[str] = mapped_column(
         ForeignKey("titles.id", ondelete="CASCADE"), primary_key=True
     )
-    region: Mapped[str] = mapped_column(primary_key=True)
+    source_id: Mapped[str]
+    # False where `added_on` is the day of the import that first listed the offer.
+    is_added_on_stated: Mapped[bool]
+
+
+class SourceRecordRow(TitleFacts, Base):
+    """One line of a source's last feed."""
+
+    __tablename__ = "source_records"
+
+    source_id: Mapped[str] = mapped_column(primary_key=True)
+    record_id: Mapped[str] = mapped_column(primary_key=True)
+    # NULL only during an import.
+    title_id: Mapped[str | None] = mapped_column(
+        ForeignKey("titles.id", ondelete="CASCADE"), index=True
+    )
+    # A hash of the facts and offers, by which an import skips unchanged lines.
+    digest: Mapped[bytes]
+
+
+class SourceOfferRow(OfferFacts, Base):
+    __tablename__ = "source_offers"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["source_id", "record_id"],
+            ["source_records.source_id", "source_records.record_id"],
+            ondelete="CASCADE",
+        ),
+    )
+
+    source_id: Mapped[str] = mapped_column(primary_key=True)
+    record_id: Mapped[str] = mapped_column(primary_key=True)
+
+
+class PlatformSourceRow(Base):
+    """A platform whose provider has sent a feed. The operator supplies all other platforms."""
+
+    __tablename__ = "platform_sources"
+
     platform_id: Mapped[str] = mapped_column(primary_key=True)
-    offer_type: Mapped[str] = mapped_column(primary_key=True)
-    # The provider whose feed last listed the offer. NULL is the operator's own import.
-    provider_id: Mapped[str | None]
-    url: Mapped[str | None]
-    deep_link_url: Mapped[str | None]
-    added_on: Mapped[datetime.date | None]
-    leaving_on: Mapped[datetime.date | None]
+    source_id: Mapped[str]
 
 
 class CatalogueStateRow(Base):

@@ -1,37 +1,34 @@
-"""Copies a feed into temporary tables that last until the end of the transaction."""
+"""Stores a source's feed as its records, replacing its previous feed."""
 
-from collections.abc import Iterable, Iterator, Sequence
+import hashlib
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from itertools import islice
 from typing import cast
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import Connection, TableClause, column, table, text
+from sqlalchemy import ColumnElement, Connection, TableClause, Text, any_, delete, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import InstrumentedAttribute
 
 from nightreel.catalogue.feed_schemas import FeedTitle
-from nightreel.catalogue.models import OfferRow, TitleRow
+from nightreel.catalogue.models import SourceOfferRow, SourceRecordRow
+from nightreel.database import Base
 
 BATCH_SIZE = 1_000
 
-feed_titles = table("feed_titles", *(column(c.name, c.type) for c in TitleRow.__table__.columns))
-feed_offers = table("feed_offers", *(column(c.name, c.type) for c in OfferRow.__table__.columns))
-
-Record = dict[str, object]
+Row = Mapping[str, object]
 
 
-def build_title_record(title: FeedTitle, provider_id: str | None) -> Record:
-    review = title.review.model_dump_json() if title.review else None
-    return {**vars(title), "provider_id": provider_id, "review": review}
+def is_any_of(
+    column: InstrumentedAttribute[str | None], values: Iterable[str]
+) -> ColumnElement[bool]:
+    """Like `in_`, but with one parameter, since a statement holds at most 65,535."""
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
-def build_offer_records(titles: Sequence[FeedTitle], provider_id: str | None) -> Iterator[Record]:
-    for title in titles:
-        for offer in title.availability:
-            yield {**vars(offer), "provider_id": provider_id, "title_id": title.id}
-
-
-def copy_records(connection: Connection, target: TableClause, records: Iterable[Record]) -> None:
-    """Write `records` with COPY, which SQLAlchemy does not expose."""
+def copy_rows(connection: Connection, target: TableClause, rows: Iterable[Row]) -> None:
+    """Write `rows` with COPY, which SQLAlchemy does not expose."""
     names = target.columns.keys()
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(target.name),
@@ -39,18 +36,52 @@ def copy_records(connection: Connection, target: TableClause, records: Iterable[
     )
     driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
     with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for record in records:
-            copy.write_row([record[name] for name in names])
+        for row in rows:
+            copy.write_row([row[name] for name in names])
 
 
-def stage_feed(
-    connection: Connection, titles: Iterator[FeedTitle], provider_id: str | None
-) -> None:
-    connection.execute(text("CREATE TEMPORARY TABLE feed_titles (LIKE titles) ON COMMIT DROP"))
-    connection.execute(text("CREATE TEMPORARY TABLE feed_offers (LIKE offers) ON COMMIT DROP"))
-    while batch := list(islice(titles, BATCH_SIZE)):
-        title_records = (build_title_record(title, provider_id) for title in batch)
-        copy_records(connection, feed_titles, title_records)
-        copy_records(connection, feed_offers, build_offer_records(batch, provider_id))
-    # Autovacuum skips temporary tables, so the planner has no statistics for them otherwise.
-    connection.execute(text("ANALYZE feed_titles (id, imdb_id), feed_offers"))
+def compute_digest(title: FeedTitle) -> bytes:
+    return hashlib.sha256(title.model_dump_json().encode()).digest()
+
+
+def delete_records(connection: Connection, source_id: str, record_ids: Collection[str]) -> None:
+    connection.execute(
+        delete(SourceRecordRow).where(
+            SourceRecordRow.source_id == source_id, is_any_of(SourceRecordRow.record_id, record_ids)
+        )
+    )
+
+
+def insert_records(connection: Connection, source_id: str, titles: Sequence[FeedTitle]) -> None:
+    record_rows: list[Row] = []
+    offer_rows: list[Row] = []
+    for title in titles:
+        key = {"source_id": source_id, "record_id": title.id}
+        review = title.review.model_dump_json() if title.review else None
+        derived_values = {"review": review, "title_id": None, "digest": compute_digest(title)}
+        record_rows.append(vars(title) | key | derived_values)
+        offer_rows.extend(vars(offer) | key for offer in title.availability)
+    copy_rows(connection, Base.metadata.tables[SourceRecordRow.__tablename__], record_rows)
+    copy_rows(connection, Base.metadata.tables[SourceOfferRow.__tablename__], offer_rows)
+
+
+def store_records(connection: Connection, source_id: str, titles: Iterable[FeedTitle]) -> set[str]:
+    """Write the new and changed records, with a NULL `title_id`.
+
+    Return the ids of the source's stored records that `titles` lacks.
+    """
+    statement = select(SourceRecordRow.record_id, SourceRecordRow.digest)
+    rows = connection.execute(statement.where(SourceRecordRow.source_id == source_id))
+    unlisted_digests = {row.record_id: row.digest for row in rows}
+
+    def filter_changed_titles() -> Iterator[FeedTitle]:
+        for title in titles:
+            digest = unlisted_digests.pop(title.id, None)
+            if digest is None or digest != compute_digest(title):
+                yield title
+
+    changed_titles = filter_changed_titles()
+    while batch := list(islice(changed_titles, BATCH_SIZE)):
+        delete_records(connection, source_id, [title.id for title in batch])
+        insert_records(connection, source_id, batch)
+    return set(unlisted_digests)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from sqlalchemy import Connection, func, select, update
 
 from nightreel.catalogue.models import CatalogueStateRow
+from nightreel.database import extend_timeout
 
 # An arbitrary key, unique among this database's advisory locks.
 WRITE_LOCK_KEY = 1
@@ -24,6 +25,7 @@ def get_catalogue_state(connection: Connection) -> CatalogueState:
 
 def lock_catalogue(connection: Connection) -> None:
     """Wait for other writers. The lock ends with the transaction and never blocks readers."""
+    extend_timeout(connection)
     connection.execute(select(func.pg_advisory_xact_lock(WRITE_LOCK_KEY)))
 
 

@@ -13,8 +13,8 @@ logger = logging.getLogger(__name__)
 
 
 class ImportQueue(Protocol):
-    def enqueue_imports(self, provider_id: str) -> None:
-        """Request a run of the provider's stored imports."""
+    def enqueue_imports(self) -> None:
+        """Request a run of the stored imports."""
 
 
 class CeleryImportQueue:
@@ -29,14 +29,12 @@ class CeleryImportQueue:
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
         }
 
-    def enqueue_imports(self, provider_id: str) -> None:
+    def enqueue_imports(self) -> None:
         if self._redis_url is None:
             logger.error("REDIS_URL is not set. The import waits for Celery beat.")
             return
         try:
             with self._celery.connection_for_write() as connection:
-                self._celery.send_task(
-                    IMPORT_TASK_NAME, [provider_id], connection=connection, retry=False
-                )
+                self._celery.send_task(IMPORT_TASK_NAME, connection=connection, retry=False)
         except OperationalError:
             logger.error("Redis is unavailable. The import waits for Celery beat.")

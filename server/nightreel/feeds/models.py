@@ -39,6 +39,7 @@ class ImportRow(Base):
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     provider_id: Mapped[str] = mapped_column(ForeignKey("providers.id"), index=True)
     allow_mass_removal: Mapped[bool]
+    is_dry_run: Mapped[bool]
     # An `ImportStatus`.
     status: Mapped[str]
     attempt_count: Mapped[int]
@@ -46,7 +47,7 @@ class ImportRow(Base):
     finished_at: Mapped[Timestamp | None] = mapped_column(index=True)
     mailed_at: Mapped[Timestamp | None]
     # A serialised `ImportSummary`.
-    summary: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
+    summary: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     # Serialised `ImportProblem`s.
     problems: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
 

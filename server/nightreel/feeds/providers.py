@@ -5,9 +5,11 @@ import secrets
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Connection, func, insert, select, text, update
+from sqlalchemy import ColumnElement, Connection, delete, func, insert, select, update
 from sqlalchemy.dialects import postgresql
 
+from nightreel.catalogue.models import PlatformSourceRow
+from nightreel.catalogue.state import lock_catalogue
 from nightreel.feeds.models import ProviderRow, TokenRow
 
 TOKEN_PREFIX = "nrp_"
@@ -42,7 +44,7 @@ def get_provider(connection: Connection, provider_id: str) -> Provider:
 
 def save_provider(connection: Connection, provider: Provider) -> None:
     """Insert or update `provider`. A platform has one provider, as a feed is its full snapshot."""
-    connection.execute(text("LOCK TABLE providers IN SHARE ROW EXCLUSIVE MODE"))
+    lock_catalogue(connection)
     for other_provider in list_providers(connection, ProviderRow.id != provider.id):
         if shared_ids := sorted(set(provider.platform_ids) & set(other_provider.platform_ids)):
             raise ProviderError(
@@ -51,6 +53,13 @@ def save_provider(connection: Connection, provider: Provider) -> None:
     values = {"email": provider.email, "platform_ids": sorted(set(provider.platform_ids))}
     statement = postgresql.insert(ProviderRow).values(id=provider.id, **values)
     connection.execute(statement.on_conflict_do_update(index_elements=["id"], set_=values))
+    # From the next import, the operator's offers apply on the platforms that the provider lost.
+    connection.execute(
+        delete(PlatformSourceRow).where(
+            PlatformSourceRow.source_id == provider.id,
+            PlatformSourceRow.platform_id.not_in(provider.platform_ids),
+        )
+    )
 
 
 def hash_token(token: str) -> str:

@@ -5,9 +5,10 @@ import logging
 import uuid
 
 from flask_mail import Message
+from pydantic import TypeAdapter
 from sqlalchemy import Connection, and_, func, select, update
 
-from nightreel.catalogue.feed_reader import MAX_PROBLEM_COUNT, FeedProblem
+from nightreel.catalogue.feed_problems import FeedProblem, FeedWarning, format_warnings
 from nightreel.database import db
 from nightreel.feeds.mailer import Mailer
 from nightreel.feeds.models import ImportRow
@@ -15,6 +16,7 @@ from nightreel.feeds.providers import get_provider
 from nightreel.feeds.schemas import FeedImport
 
 RETRY_PERIOD = datetime.timedelta(days=1)
+WARNING_LIST = TypeAdapter(list[FeedWarning])
 
 is_report_due = and_(
     ImportRow.mailed_at.is_(None), ImportRow.finished_at > func.now() - RETRY_PERIOD
@@ -25,16 +27,17 @@ logger = logging.getLogger(__name__)
 
 def describe_result(feed_import: FeedImport) -> list[str]:
     if summary := feed_import.summary:
+        warnings = WARNING_LIST.validate_python(summary.model_dump(by_alias=False)["warnings"])
         return [
+            *(["This was a dry run. The catalogue is unchanged.", ""] * feed_import.is_dry_run),
             f"Titles: {summary.title_count:,} ({summary.added_title_count:,} new)",
             f"Offers: {summary.offer_count:,} ({summary.added_offer_count:,} new, "
             f"{summary.ended_offer_count:,} ended)",
             f"Catalogue version: {summary.catalogue_version}",
+            *(["", "Warnings:", *format_warnings(warnings)] if warnings else []),
         ]
     lines = ["The catalogue is unchanged.", ""]
     lines.extend(str(FeedProblem(**dict(problem))) for problem in feed_import.problems)
-    if len(feed_import.problems) == MAX_PROBLEM_COUNT:
-        lines.extend(["", f"Checking stopped after {MAX_PROBLEM_COUNT} problems."])
     return lines
 
 
@@ -52,7 +55,7 @@ def send_report(connection: Connection, mailer: Mailer, import_id: uuid.UUID) ->
         return
     mailer.send_message(
         Message(
-            subject=f"Nightreel feed import {row.status}",
+            subject=f"Nightreel feed {'dry run' if row.is_dry_run else 'import'} {row.status}",
             recipients=[get_provider(connection, row.provider_id).email],
             body=format_report(FeedImport.model_validate(row)),
         )

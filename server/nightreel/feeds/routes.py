@@ -9,7 +9,7 @@ from nightreel.api.errors import ApiError
 from nightreel.api.operations import api_operation
 from nightreel.database import db
 from nightreel.feeds.authentication import require_provider
-from nightreel.feeds.imports import find_import, insert_import, list_unfinished_import_ids
+from nightreel.feeds.imports import count_unfinished_imports, find_import, insert_import
 from nightreel.feeds.schemas import FeedImport, UploadQuery
 from nightreel.feeds.uploads import FILE_FIELD, receive_upload, store_upload
 from nightreel.services import get_services
@@ -32,7 +32,7 @@ blueprint = Blueprint("feeds", __name__)
 
 def _check_backlog(provider_id: str) -> None:
     with db.engine.connect() as connection:
-        import_count = len(list_unfinished_import_ids(connection, provider_id))
+        import_count = count_unfinished_imports(connection, provider_id)
     if import_count >= MAX_UNFINISHED_IMPORT_COUNT:
         message = f"{import_count} earlier uploads are waiting. Send this one when they finish."
         raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "too_many_imports", message)
@@ -59,11 +59,9 @@ def upload_feed(query: UploadQuery) -> FeedImport:
     _check_backlog(provider.id)
     limits = current_app.config["FEED_UPLOAD_LIMITS"]
     with receive_upload(request, limits) as file, db.engine.begin() as connection:
-        import_id = insert_import(
-            connection, provider.id, allow_mass_removal=query.allow_mass_removal
-        )
+        import_id = insert_import(connection, provider.id, query)
         store_upload(connection, import_id, file)
-    get_services().import_queue.enqueue_imports(provider.id)
+    get_services().import_queue.enqueue_imports()
     return _get_import(provider.id, import_id)
 
 

@@ -4,15 +4,33 @@ import datetime
 import uuid
 from typing import Literal
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, Field
 
 from nightreel.api.schemas import ApiModel
+from nightreel.catalogue.feed_problems import WarningKind
 
 ImportStatus = Literal["queued", "running", "succeeded", "refused", "failed"]
 
 
 class UploadQuery(ApiModel):
+    # A misspelt `dryRun` must not import the feed.
+    model_config = ConfigDict(extra="forbid")
+
     allow_mass_removal: bool = False
+    dry_run: bool = Field(default=False, description="Report the result and change nothing.")
+
+
+class ImportProblem(ApiModel):
+    message: str
+    line_number: int | None
+    field: str | None
+
+
+class ImportWarningGroup(ApiModel):
+    kind: WarningKind
+    field: str | None
+    count: int
+    examples: list[ImportProblem]
 
 
 class ImportSummary(ApiModel):
@@ -22,12 +40,8 @@ class ImportSummary(ApiModel):
     offer_count: int
     added_offer_count: int
     ended_offer_count: int
-
-
-class ImportProblem(ApiModel):
-    message: str
-    line_number: int | None
-    field: str | None
+    skipped_line_count: int = 0
+    warnings: list[ImportWarningGroup] = Field(default_factory=list)
 
 
 class FeedImport(ApiModel):
@@ -35,6 +49,7 @@ class FeedImport(ApiModel):
 
     id: uuid.UUID
     status: ImportStatus
+    is_dry_run: bool
     created_at: datetime.datetime
     finished_at: datetime.datetime | None
     summary: ImportSummary | None

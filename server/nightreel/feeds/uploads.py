@@ -16,7 +16,8 @@ from sqlalchemy import Connection, delete, insert, select
 from werkzeug.exceptions import ClientDisconnected
 
 from nightreel.api.errors import ApiError
-from nightreel.catalogue.feed_reader import FeedError, FeedLimits, read_lines
+from nightreel.catalogue.feed_problems import FeedError
+from nightreel.catalogue.feed_reader import FeedLimits, read_lines
 from nightreel.feeds.models import UploadChunkRow
 
 FILE_FIELD = "feed"

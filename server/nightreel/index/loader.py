@@ -7,27 +7,45 @@ import platform
 import threading
 import time
 from collections.abc import Callable
+from dataclasses import dataclass, replace
 from functools import partial
+from http import HTTPStatus
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NoReturn
 
 from sqlalchemy import Engine
 
+from nightreel.api.errors import ApiError
 from nightreel.catalogue.state import get_catalogue_state
 from nightreel.index.catalogue_index import CatalogueIndex
-from nightreel.index.files import open_index
+from nightreel.index.files import OFFERS_FILE_NAME, open_index
+from nightreel.index.mapped_files import read_mapped_file
+from nightreel.index.offers import OfferIndex
 from nightreel.index.storage import IndexStorage
+from nightreel.production.logs import describe_error
 
 RETRY_DELAY_SECONDS = 2
+# How long a request waits for another caller's load, while the process has no index.
+FIRST_LOAD_TIMEOUT_SECONDS = 5
 
-LoadRunner = Callable[[Callable[[], CatalogueIndex]], CatalogueIndex]
+
+@dataclass(frozen=True)
+class LoadedIndex:
+    catalogue: CatalogueIndex
+    build_id: bytes | None
+
+
+LoadRunner = Callable[[Callable[[], LoadedIndex]], LoadedIndex]
 """Calls its argument, in any thread, and returns the result."""
 
 logger = logging.getLogger(__name__)
 
 
-def load_index(engine: Engine, storage: IndexStorage) -> CatalogueIndex:
+def load_index(
+    engine: Engine, storage: IndexStorage, previous: LoadedIndex | None = None
+) -> LoadedIndex:
+    """Keep the title parts of `previous` if only the offers have changed since."""
     with engine.begin() as connection:
         storage.ensure_index(connection)
     # tantivy's file watcher can create a lock file while the directory is being deleted.
@@ -37,8 +55,13 @@ def load_index(engine: Engine, storage: IndexStorage) -> CatalogueIndex:
     ):
         # One snapshot for the version and all chunks, in case an import commits meanwhile.
         connection.execution_options(isolation_level="REPEATABLE READ")
+        state, build_id = get_catalogue_state(connection), storage.get_build_id(connection)
+        if previous and previous.build_id == build_id:
+            storage.download_offers(connection, Path(directory))
+            offers = read_mapped_file(Path(directory, OFFERS_FILE_NAME), OfferIndex)
+            return LoadedIndex(replace(previous.catalogue, state=state, offers=offers), build_id)
         storage.download_index(connection, Path(directory))
-        return open_index(Path(directory), get_catalogue_state(connection))
+        return LoadedIndex(open_index(Path(directory), state), build_id)
 
 
 def release_free_memory() -> None:
@@ -59,23 +82,36 @@ class IndexLoader:
         self._storage = storage
         self._run_load = run_load
         self._check_interval_seconds = check_interval_seconds
-        self._index: CatalogueIndex | None = None
+        self._loaded: LoadedIndex | None = None
         self._lock = threading.Lock()
 
     def get_index(self) -> CatalogueIndex:
-        if self._index is None or self._check_interval_seconds == 0:
+        if self._check_interval_seconds == 0:
             return self.refresh_index()
-        return self._index
+        if self._loaded:
+            return self._loaded.catalogue
+        if not self._lock.acquire(timeout=FIRST_LOAD_TIMEOUT_SECONDS):
+            message = "The catalogue is not loaded yet. Try again shortly."
+            raise ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "catalogue_unavailable", message)
+        try:
+            return self._load_stored_version()
+        finally:
+            self._lock.release()
 
     def refresh_index(self) -> CatalogueIndex:
         """Load the stored version if it is new. On an error, the previous one stays in use."""
         with self._lock:
-            with self._engine.connect() as connection:
-                state = get_catalogue_state(connection)
-            if self._index is None or self._index.state != state:
-                self._index = self._run_load(partial(load_index, self._engine, self._storage))
-                release_free_memory()
-            return self._index
+            return self._load_stored_version()
+
+    def _load_stored_version(self) -> CatalogueIndex:
+        with self._engine.connect() as connection:
+            state = get_catalogue_state(connection)
+        if self._loaded is None or self._loaded.catalogue.state != state:
+            self._loaded = self._run_load(
+                partial(load_index, self._engine, self._storage, self._loaded)
+            )
+            release_free_memory()
+        return self._loaded.catalogue
 
     def poll_versions(self) -> NoReturn:
         while True:
@@ -84,5 +120,5 @@ class IndexLoader:
                 time.sleep(self._check_interval_seconds or RETRY_DELAY_SECONDS)
             # Any error that ended this loop would leave the process on an old version.
             except Exception as error:
-                logger.error("The catalogue index was not refreshed (%s).", type(error).__name__)
+                logger.error("The catalogue index was not refreshed (%s).", describe_error(error))
                 time.sleep(RETRY_DELAY_SECONDS)

@@ -5,19 +5,22 @@ process gets a consistent copy without rebuilding it or sharing a disk.
 """
 
 import hashlib
+import uuid
 from importlib.metadata import version
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from sqlalchemy import Connection, delete, exists, insert, select
+from sqlalchemy import ColumnElement, Connection, delete, exists, insert, select
 
 from nightreel.catalogue.models import IndexChunkRow
 from nightreel.catalogue.state import lock_catalogue
 from nightreel.guide.reader import list_note_files, read_notes
-from nightreel.index.files import write_offer_file, write_title_files
+from nightreel.index.files import OFFERS_FILE_NAME, write_offer_file, write_title_files
 from nightreel.index.records import read_title_records
 
 CHUNK_BYTES = 1024 * 1024
+# Identifies one build of the title files, which several versions of the offers may share.
+BUILD_ID_FILE_NAME = "build.id"
 PACKAGE_DIRECTORY = Path(__file__).parents[1]
 FORMAT_LIBRARIES = ("numpy", "scipy", "tantivy")
 FORMAT_SOURCE_PATTERNS = (
@@ -43,6 +46,16 @@ def compute_index_format(guide_directory: Path) -> str:
     return digest.hexdigest()
 
 
+def invalidate_index(connection: Connection) -> None:
+    """The caller holds the catalogue lock, and runs `ensure_index` before it commits."""
+    connection.execute(delete(IndexChunkRow))
+
+
+def invalidate_offer_index(connection: Connection) -> None:
+    """Like `invalidate_index`, for an import that changed no title."""
+    connection.execute(delete(IndexChunkRow).filter_by(file_name=OFFERS_FILE_NAME))
+
+
 class IndexStorage:
     """Reads and writes the index of this release's code and of the guide in `guide_directory`."""
 
@@ -51,37 +64,47 @@ class IndexStorage:
         self._format = compute_index_format(guide_directory)
         self._has_own_format = IndexChunkRow.index_format == self._format
 
-    def replace_index(self, connection: Connection) -> None:
-        """Index the catalogue tables. The caller holds the catalogue lock."""
-        connection.execute(delete(IndexChunkRow))
-        self._store_index(connection)
-
     def ensure_index(self, connection: Connection) -> None:
-        """Build the index if there was no import yet, or the last one ran another release."""
-        has_index = select(exists().where(self._has_own_format))
-        if not connection.scalar(has_index):
-            lock_catalogue(connection)
-            if not connection.scalar(has_index):
-                self._store_index(connection)
+        """Build the parts that an import invalidated, or that only another release has stored."""
+        if self._has_file(connection, OFFERS_FILE_NAME):
+            return
+        lock_catalogue(connection)
+        with TemporaryDirectory() as directory_name:
+            directory = Path(directory_name)
+            if not self._has_file(connection, BUILD_ID_FILE_NAME):
+                notes = read_notes(self._guide_directory)
+                write_title_files(directory, read_title_records(connection), notes)
+                (directory / BUILD_ID_FILE_NAME).write_bytes(uuid.uuid4().bytes)
+            if not self._has_file(connection, OFFERS_FILE_NAME):
+                write_offer_file(directory, connection)
+            for path in directory.iterdir():
+                self._upload_file(connection, path)
+
+    def get_build_id(self, connection: Connection) -> bytes | None:
+        statement = select(IndexChunkRow.content).filter_by(file_name=BUILD_ID_FILE_NAME)
+        return connection.scalar(statement.where(self._has_own_format))
 
     def download_index(self, connection: Connection, directory: Path) -> None:
+        self._download_files(connection, directory)
+
+    def download_offers(self, connection: Connection, directory: Path) -> None:
+        self._download_files(connection, directory, IndexChunkRow.file_name == OFFERS_FILE_NAME)
+
+    def _has_file(self, connection: Connection, file_name: str) -> bool:
+        has_file = exists().where(self._has_own_format, IndexChunkRow.file_name == file_name)
+        return bool(connection.scalar(select(has_file)))
+
+    def _download_files(
+        self, connection: Connection, directory: Path, *conditions: ColumnElement[bool]
+    ) -> None:
         statement = (
             select(IndexChunkRow.file_name, IndexChunkRow.content)
-            .where(self._has_own_format)
+            .where(self._has_own_format, *conditions)
             .order_by(IndexChunkRow.file_name, IndexChunkRow.file_offset)
         )
         for chunk in connection.execute(statement.execution_options(yield_per=1)):
             with (directory / chunk.file_name).open("ab") as file:
                 file.write(chunk.content)
-
-    def _store_index(self, connection: Connection) -> None:
-        with TemporaryDirectory() as directory_name:
-            directory = Path(directory_name)
-            notes = read_notes(self._guide_directory)
-            write_title_files(directory, read_title_records(connection), notes)
-            write_offer_file(directory, connection)
-            for path in directory.iterdir():
-                self._upload_file(connection, path)
 
     def _upload_file(self, connection: Connection, path: Path) -> None:
         statement = insert(IndexChunkRow).values(index_format=self._format, file_name=path.name)

@@ -13,6 +13,7 @@ from flask_socketio import SocketIO, emit
 
 from nightreel.database import db
 from nightreel.live_updates import served_versions
+from nightreel.production.logs import describe_error
 from nightreel.services import get_index
 
 EXTENSION_NAME = "nightreel.announcer"
@@ -67,7 +68,7 @@ class VersionAnnouncer:
             # Any error that ended this loop would silence the process for good.
             except Exception as error:
                 if not is_failing:
-                    logger.error("Catalogue announcements are paused (%s).", type(error).__name__)
+                    logger.error("Catalogue announcements are paused (%s).", describe_error(error))
                 is_failing = True
             self._socketio.sleep(POLL_INTERVAL_SECONDS)
 

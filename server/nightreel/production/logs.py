@@ -1,6 +1,7 @@
 """Logs without bodies, query strings, title ids or client addresses."""
 
 import logging
+import os
 import sys
 import time
 import traceback
@@ -13,10 +14,16 @@ START_TIME_KEY = "nightreel.start_time"
 REQUEST_MESSAGE_PREFIXES = ("Exception", "Invalid request", "Error handling request")
 
 
+def describe_error(error: BaseException) -> str:
+    """Name the type and the operating system's cause. The message could quote a request."""
+    name = f"{type(error).__module__}.{type(error).__qualname__}"
+    if isinstance(error, OSError) and isinstance(error.errno, int):
+        return f"{name}: {os.strerror(error.errno)}"
+    return name
+
+
 def format_exception_stack(error: BaseException) -> str:
-    """Describe `error` and its causes without their messages, which may quote a request."""
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    description = f"{stack}{type(error).__module__}.{type(error).__qualname__}"
+    description = "".join(traceback.format_tb(error.__traceback__)) + describe_error(error)
     cause = error.__cause__ or error.__context__
     return f"{format_exception_stack(cause)}\n{description}" if cause else description
 

@@ -17,3 +17,11 @@ def list_ids(get_json):
         return [title["id"] for title in get_json(path, **parameters)["items"]]
 
     return list_ids
+
+
+@pytest.fixture
+def list_offers(get_json):
+    def list_offers(title_id, field="platformId"):
+        return [offer[field] for offer in get_json(f"/titles/{title_id}")["availability"]]
+
+    return list_offers

@@ -10,10 +10,10 @@ from tests.support import open_app
 
 @pytest.fixture
 def run_import(tmp_path):
-    def run_import(app, *titles):
+    def run_import(app, *titles, options=()):
         path = tmp_path / "feed.jsonl"
         path.write_text("\n".join(map(json.dumps, titles)))
-        return app.test_cli_runner().invoke(args=["catalogue", "import", str(path)])
+        return app.test_cli_runner().invoke(args=["catalogue", "import", str(path), *options])
 
     return run_import
 
@@ -30,7 +30,28 @@ def test_reports_the_line_and_field_of_an_error(app, run_import):
     result = run_import(app, build_title("alien"), build_title("heat", year=None))
 
     assert result.exit_code == 1
-    assert "The catalogue is unchanged.\nline 2, year: Field required" in result.stderr
+    assert "The catalogue is unchanged.\nline 2, year: Missing." in result.stderr
+
+
+def test_a_dry_run_prints_the_warnings_and_changes_nothing(app, run_import, list_ids):
+    result = run_import(app, build_title("alien", studio="Fox"), options=["--dry-run"])
+
+    assert result.stdout.splitlines() == [
+        "Would import 1 titles (1 new) and 1 offers (1 new, 0 ended).",
+        "1 × unknown field (studio)",
+        "  line 1, studio: Not imported.",
+    ]
+    assert list_ids("/titles") == []
+
+
+def test_a_one_line_file_replaces_a_catalogue_only_with_the_flag(app, run_import, list_ids):
+    run_import(app, *map(build_title, ("alien", "heat", "jaws")))
+
+    assert "--allow-mass-removal" in run_import(app, build_title("heat")).stderr
+    assert len(list_ids("/titles", platformIds="netflix")) == 3
+
+    run_import(app, build_title("heat"), options=["--allow-mass-removal"])
+    assert list_ids("/titles", platformIds="netflix") == ["heat"]
 
 
 def test_explains_an_unreachable_database_in_one_line(app_without_database, run_import):

@@ -28,6 +28,6 @@ class PausableImportQueue:
         self._import_queue = import_queue
         self.is_paused = False
 
-    def enqueue_imports(self, provider_id):
+    def enqueue_imports(self):
         if not self.is_paused:
-            self._import_queue.enqueue_imports(provider_id)
+            self._import_queue.enqueue_imports()

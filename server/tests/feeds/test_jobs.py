@@ -5,6 +5,7 @@ from nightreel.feeds.models import ImportRow
 from nightreel.feeds.reports import send_due_reports
 from tests.builders import build_offer, build_title, encode_feed
 from tests.feeds.support import add_provider
+from tests.support import import_titles
 
 FEED = encode_feed(build_title("alien"))
 
@@ -47,6 +48,38 @@ def test_mails_the_line_numbers_of_errors(services, upload_feed):
     assert message.recipients == ["acme@provider.example"]
     assert "line 3, year: " in message.body
     assert "line 4: Invalid JSON" in message.body
+
+
+def test_mails_the_warnings(services, upload_feed):
+    upload_feed(encode_feed(build_title("alien", runtimeMin=0)))
+
+    assert "1 × dropped value (runtimeMin)\n  line 1, " in services.mailer.messages[0].body
+
+
+def test_queued_feeds_share_one_index_build(engine, client, services, upload_feed, record_queries):
+    services.import_queue.is_paused = True
+    upload_feed(FEED)
+    upload_feed(b"{}")
+    services.import_queue.is_paused = False
+    feed = encode_feed(build_title("heat", availability=[build_offer("hulu")]))
+
+    with record_queries() as statements:
+        client.post("/api/v1/feeds", data=feed, headers=add_provider(engine, "other", "hulu"))
+
+    assert sum("SELECT titles.id, titles.kind" in text for text in statements) == 1
+    assert client.get("/api/v1/health").json["titleCount"] == 2
+
+
+def test_the_operators_offers_return_when_a_provider_loses_its_platform(
+    engine, upload_feed, get_offers
+):
+    upload_feed(encode_snapshot("https://provider.example/1"))
+    add_provider(engine, "acme")
+
+    url = "https://operator.example/1"
+    import_titles(engine, [build_title("alien", availability=[build_offer(url=url)])])
+
+    assert [offer["url"] for offer in get_offers("alien")] == [url]
 
 
 def test_sends_a_report_once_after_a_mail_outage(app, services, upload_feed):

@@ -8,7 +8,8 @@ from nightreel.index.files import TITLES_FILE_NAME
 from nightreel.index.loader import IndexLoader
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
 from nightreel.index.storage import IndexStorage
-from tests.builders import build_title
+from tests.builders import build_offer, build_title
+from tests.support import import_titles
 
 
 @pytest.fixture
@@ -33,6 +34,16 @@ def test_a_refresh_replaces_every_part(loader):
 
     catalogue = loader.get_index()
     assert (catalogue.titles.ids, catalogue.search.search_text("heat", 1)) == (["heat"], [0])
+
+
+def test_a_change_to_offers_alone_keeps_the_title_indexes(engine, loader):
+    previous = loader.refresh_index()
+    import_titles(engine, [build_title("heat", availability=[build_offer("hulu")])])
+
+    catalogue = loader.refresh_index()
+
+    assert catalogue.search is previous.search
+    assert catalogue.get_title(0, "US").availability[0].platform_id == "hulu"
 
 
 def test_a_request_keeps_its_version_across_a_refresh(loader):

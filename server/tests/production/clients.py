@@ -21,7 +21,10 @@ class ProviderClient:
     def upload_titles(self, *title_ids):
         """Upload a snapshot that offers these titles, and return the import's id."""
         offers = [build_offer(self._platform_id)]
-        feed = encode_feed(*(build_title(title_id, availability=offers) for title_id in title_ids))
+        return self.upload_lines(*(build_title(name, availability=offers) for name in title_ids))
+
+    def upload_lines(self, *titles):
+        feed = encode_feed(*titles)
         response = self._client.post("/feeds", content=gzip.compress(feed), headers=self.headers)
         return response.raise_for_status().json()["id"]
 
@@ -29,10 +32,13 @@ class ProviderClient:
         response = self._client.get(f"/feeds/{import_id}", headers=self.headers)
         return response.raise_for_status().json()
 
+    def wait_for_result(self, import_id):
+        wait_until(lambda: self.get_import(import_id)["finishedAt"], "the import finishes")
+        return self.get_import(import_id)
+
     def wait_for_import(self, import_id):
         """Return the catalogue version that the import created."""
-        wait_until(lambda: self.get_import(import_id)["finishedAt"], "the import finishes")
-        feed_import = self.get_import(import_id)
+        feed_import = self.wait_for_result(import_id)
         assert feed_import["status"] == "succeeded", feed_import
         return feed_import["summary"]["catalogueVersion"]
 

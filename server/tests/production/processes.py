@@ -5,25 +5,28 @@ import signal
 import socket
 import subprocess
 import threading
-from contextlib import suppress
+from contextlib import contextmanager, suppress
+
+import psutil
 
 from dev.processes import HOST, SERVER_DIRECTORY
 from tests.waiting import wait_until
 
 
 class ManagedProcess:
-    def __init__(self, command, environment, log_path, ready_text):
+    def __init__(self, command, environment, log_path, ready_text, directory=SERVER_DIRECTORY):
         self._command = command
         self._environment = {**os.environ, **environment}
         self._log_path = log_path
         self._ready_text = ready_text
+        self._directory = directory
         self._process = None
 
     def start(self):
         with self._log_path.open("w") as log:
             self._process = subprocess.Popen(
                 self._command,
-                cwd=SERVER_DIRECTORY,
+                cwd=self._directory,
                 env=self._environment,
                 stdout=log,
                 stderr=log,
@@ -32,6 +35,9 @@ class ManagedProcess:
 
     def read_log(self):
         return self._log_path.read_text()
+
+    def list_children(self):
+        return psutil.Process(self._process.pid).children()
 
     def wait_until_ready(self):
         def is_ready():
@@ -55,9 +61,10 @@ def shut_down_sockets(sockets):
             connection.shutdown(socket.SHUT_RDWR)
 
 
-def forward_bytes(source, target):
+def forward_bytes(source, target, is_forwarding):
     with suppress(OSError):
         while data := source.recv(65_536):
+            is_forwarding.wait()
             target.sendall(data)
     shut_down_sockets([source, target])
 
@@ -70,6 +77,8 @@ class TcpProxy:
         self._listener = socket.create_server((HOST, 0))
         self._sockets = []
         self._is_online = True
+        self._is_forwarding = threading.Event()
+        self._is_forwarding.set()
         self._lock = threading.Lock()
         self.port = self._listener.getsockname()[1]
         threading.Thread(target=self._accept_connections, daemon=True).start()
@@ -79,6 +88,15 @@ class TcpProxy:
             self._is_online = is_online
             shut_down_sockets(self._sockets)
             self._sockets.clear()
+
+    @contextmanager
+    def pause_forwarding(self):
+        """Keep accepting connections, but deliver nothing."""
+        self._is_forwarding.clear()
+        try:
+            yield
+        finally:
+            self._is_forwarding.set()
 
     def close(self):
         self.set_online(False)
@@ -100,4 +118,5 @@ class TcpProxy:
         upstream = self._connect_upstream()
         self._sockets.extend([client, upstream])
         for sockets in ((client, upstream), (upstream, client)):
-            threading.Thread(target=forward_bytes, args=sockets, daemon=True).start()
+            arguments = (*sockets, self._is_forwarding)
+            threading.Thread(target=forward_bytes, args=arguments, daemon=True).start()

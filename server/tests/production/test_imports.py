@@ -113,8 +113,8 @@ def test_simultaneous_imports_of_two_providers_both_apply(deployment):
 
     with block_imports(deployment):
         first_id = first.upload_titles("shared", "first")
+        wait_for_blocked_imports(deployment, 1)
         second_id = second.upload_titles("shared", "second")
-        wait_for_blocked_imports(deployment, 2)
 
     versions = {first.wait_for_import(first_id), second.wait_for_import(second_id)}
     wait_until_served(deployment, max(versions))

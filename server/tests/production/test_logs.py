@@ -1,4 +1,6 @@
-from nightreel.production.logs import redact_record
+import errno
+
+from nightreel.production.logs import describe_error, redact_record
 
 
 def test_logs_a_crash_without_its_path_or_messages(app, client, caplog):
@@ -15,3 +17,9 @@ def test_logs_a_crash_without_its_path_or_messages(app, client, caplog):
 
     assert "private-title" not in caplog.text
     assert all(text in caplog.text for text in ("in raise_error", "KeyError", "ValueError"))
+
+
+def test_names_an_operating_system_errors_cause_without_its_path():
+    error = OSError(errno.ENOSPC, "private-text", "/private-path")
+
+    assert describe_error(error) == "builtins.OSError: No space left on device"

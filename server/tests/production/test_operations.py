@@ -1,6 +1,7 @@
 """Outages, start-up checks, logs and the schedule of a running deployment."""
 
 import os
+import socket
 import subprocess
 from contextlib import contextmanager
 
@@ -84,7 +85,8 @@ def test_logs_routes_but_nothing_about_a_viewer(deployment):
     deployment.client.get("/private-path")
     deployment.client.post("/assistant/replies", json={"originalRequest": "private-body"})
     # gunicorn refuses this request line itself.
-    deployment.client.get(f"/search?text={'private' * 2_000}")
+    with socket.create_connection((HOST, deployment.web_port)) as connection:
+        connection.sendall(b"GET /private-line private\r\n\r\n")
 
     log = wait_until(
         lambda: "Invalid request" in (log := deployment.web.read_log()) and log, "it is logged"
