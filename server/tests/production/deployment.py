@@ -8,13 +8,14 @@ from functools import partial
 import httpx
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message as MessageHandler
-from sqlalchemy import make_url
+from sqlalchemy import func, make_url, select
 
 from dev.processes import HOST, find_free_port
 from nightreel.database import create_unpooled_engine
+from nightreel.live_updates.models import ServedVersionRow
 from tests.production.processes import ManagedProcess, TcpProxy
 from tests.support import EMPTY_GUIDE_DIRECTORY, import_titles
-from tests.waiting import WAIT_TIMEOUT_SECONDS
+from tests.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 RATE_LIMIT_PER_MINUTE = 1_000_000
 MAX_UPLOAD_BYTES = 100_000
@@ -101,6 +102,11 @@ class Deployment:
         )
 
 
+def count_web_processes(deployment):
+    with deployment.engine.connect() as connection:
+        return connection.scalar(select(func.count()).select_from(ServedVersionRow))
+
+
 @contextmanager
 def run_deployment(database_url, directory, titles):
     """Start everything but beat, which a test starts to run the schedule."""
@@ -117,5 +123,5 @@ def run_deployment(database_url, directory, titles):
             process.start()
         for process in processes:
             process.wait_until_ready()
-        deployment.client.get("/health").raise_for_status()
+        wait_until(lambda: count_web_processes(deployment) == 2, "both web processes serve")
         yield deployment
