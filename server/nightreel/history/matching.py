@@ -5,7 +5,7 @@ from typing import Protocol
 
 from rapidfuzz.distance import OSA
 
-from nightreel.catalogue.names import split_words, strip_article
+from nightreel.catalogue.names import split_words, strip_article, transliterate_text
 from nightreel.catalogue.schemas import Title
 from nightreel.history.schemas import TitleMatch, TitleQuery
 from nightreel.history.spellings import (
@@ -30,6 +30,10 @@ MIN_DISTINCTIVE_PHRASE_LETTER_COUNT = 9
 MIN_WELL_KNOWN_VOTE_COUNT = 50_000
 MIN_LETTER_COUNT_FOR_TYPO = 6
 MIN_LETTER_COUNT_FOR_TWO_TYPOS = 10
+# A search with two typos is most of a query's cost, which grows with the key.
+MAX_KEY_LENGTH_FOR_TWO_TYPOS = 25
+# Of a transliterated name. The longest real names have about 110 characters.
+MAX_MATCHED_NAME_LENGTH = 150
 
 
 class TitleFinder(Protocol):
@@ -57,7 +61,7 @@ def filter_by_year(titles: list[Title], year: int | None, max_gap: int) -> list[
 
 
 def count_letters(name: str) -> int:
-    return sum(character.isalpha() for character in build_key(name))
+    return sum(map(str.isalpha, build_key(name)))
 
 
 def is_distinctive(name: str) -> bool:
@@ -138,7 +142,8 @@ def match_similar_name(name: str, year: int | None, titles: list[Title]) -> Titl
 def match_name(full_name: str, stated_year: int | None, find_titles: TitleFinder) -> TitleMatch:
     def match_spelling(name: str, year: int | None) -> TitleMatch:
         key = build_key(name)
-        titles = find_titles(key, typo_limit=0)
+        if not (titles := find_titles(key, typo_limit=0)):
+            return build_match([], is_confident=False)
         match = match_equal_name(
             name, year, filter_by_name(titles, lambda other: build_key(other) == key)
         )
@@ -154,11 +159,23 @@ def match_name(full_name: str, stated_year: int | None, find_titles: TitleFinder
         # "The Office (U.K.)" may be absent while its namesake is present.
         return build_match(match.candidates, is_confident=match.is_confident and year is not None)
 
-    typo_limit = 2 if count_letters(name) >= MIN_LETTER_COUNT_FOR_TWO_TYPOS else 1
-    titles = find_titles(build_key(name), typo_limit=typo_limit)
+    key = build_key(name)
+    allows_two_typos = (
+        len(key) <= MAX_KEY_LENGTH_FOR_TWO_TYPOS
+        and count_letters(name) >= MIN_LETTER_COUNT_FOR_TWO_TYPOS
+    )
+    titles = find_titles(key, typo_limit=2 if allows_two_typos else 1)
     for other_name in sorted({strip_subtitle(name), *list_respellings(name)} - {name}):
         titles += find_titles(build_key(other_name), typo_limit=0)
+    if not titles:
+        return build_match([], is_confident=False)
     return match_similar_name(name, year, list({title.id: title for title in titles}.values()))
+
+
+def bound_query(query: TitleQuery) -> TitleQuery:
+    """Transliterate the name once. Past the limit, only the IMDb id is matched."""
+    name = transliterate_text(query.name) if len(query.name) <= MAX_MATCHED_NAME_LENGTH else ""
+    return query.model_copy(update={"name": name if len(name) <= MAX_MATCHED_NAME_LENGTH else ""})
 
 
 def match_query(query: TitleQuery, id_bearers: list[Title], find_titles: TitleFinder) -> TitleMatch:

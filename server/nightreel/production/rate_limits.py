@@ -10,8 +10,24 @@ from flask_limiter import ApplicationLimit, Limiter, RateLimitExceeded
 from nightreel.api.errors import ApiError, handle_api_error
 from nightreel.settings import Settings
 
-# POST routes rank or match titles, and take several times as long as a lookup.
-POST_COST = 5
+# A cost is about a millisecond of CPU time in the benchmark. Routes that are not listed cost 1.
+COST_BY_ENDPOINT = {
+    "catalogue.get_titles": 3,
+    "catalogue.get_collections": 3,
+    "catalogue.get_moods": 3,
+    "recommendations.get_similar_titles": 3,
+    "recommendations.get_home_rows": 12,
+    "recommendations.get_row_page": 2,
+    "recommendations.get_tonight_candidates": 8,
+    "recommendations.get_movie_night_batch": 8,
+    "digest.get_digests": 30,
+    "assistant.create_reply": 12,
+    "history.match_titles": 2,
+    "feeds.upload_feed": 30,
+}
+# The work on these routes grows with the text in the body, up to `MAX_COST`.
+BODY_BYTES_PER_COST_BY_ENDPOINT = {"assistant.create_reply": 500, "history.match_titles": 100}
+MAX_COST = 300
 WINDOW_SECONDS = 60
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 # After a timeout, in seconds, a process counts in its own memory until Redis answers again.
@@ -40,7 +56,13 @@ def build_client_key(client_address: str) -> str:
 
 
 def get_request_cost() -> int:
-    return POST_COST if request.method == "POST" else 1
+    endpoint = request.endpoint or ""
+    cost = COST_BY_ENDPOINT.get(endpoint, 1)
+    if bytes_per_cost := BODY_BYTES_PER_COST_BY_ENDPOINT.get(endpoint):
+        # A chunked body has no stated length.
+        byte_count = request.content_length
+        cost += MAX_COST if byte_count is None else byte_count // bytes_per_cost
+    return min(cost, MAX_COST)
 
 
 def handle_exceeded_limit(_error: RateLimitExceeded) -> Response:

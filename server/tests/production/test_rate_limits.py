@@ -1,8 +1,8 @@
 import pytest
 
-from nightreel.production.rate_limits import POST_COST, build_client_key
+from nightreel.production.rate_limits import COST_BY_ENDPOINT, build_client_key
 
-LIMIT = 2 * POST_COST
+LIMIT = 2 * COST_BY_ENDPOINT["feeds.upload_feed"]
 
 
 @pytest.fixture
@@ -58,10 +58,22 @@ def test_ignores_the_header_without_a_proxy(client):
     assert get_regions(client, "203.0.113.2").status_code == 429
 
 
-def test_charges_more_for_a_post(client):
+def test_charges_more_for_an_expensive_route(client):
     statuses = [client.post("/api/v1/feeds").status_code for _ in range(3)]
 
     assert statuses == [401, 401, 429]
+
+
+def test_charges_for_the_number_of_names_to_match(client):
+    def match_names(count):
+        body = {"region": "US", "queries": [{"name": "The Godfather", "year": 1972}] * count}
+        return client.post("/api/v1/titles/matches", json=body).status_code
+
+    assert [match_names(1), match_names(1), match_names(250)] == [200, 200, 429]
+
+
+def test_every_cost_names_a_route(app):
+    assert COST_BY_ENDPOINT.keys() <= app.view_functions.keys()
 
 
 def test_never_limits_the_health_check(client):
