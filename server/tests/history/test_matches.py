@@ -175,3 +175,10 @@ def test_refuses_a_batch_over_the_limit(client):
 
     assert response.status_code == 422
     assert str(MAX_QUERY_COUNT) in response.text
+
+
+@pytest.mark.parametrize("name", ["鬱" * 300, "\ufdfa" * 20], ids=["long", "expanding"])
+def test_matches_a_name_past_the_length_limit_only_by_its_imdb_id(client, name):
+    matches = fetch_matches(client, {"name": name}, {"name": name, "imdbId": "tt0078748"})
+
+    assert matches == [(False, []), (True, ["alien"])]

@@ -10,10 +10,17 @@ import httpx
 import pytest
 
 from dev.processes import HOST, SERVER_DIRECTORY, find_free_port
+from nightreel.assistant.schemas import MAX_MESSAGE_COUNT
 from nightreel.catalogue.schemas import MAX_BATCH_SIZE
+from nightreel.history.schemas import MAX_QUERY_COUNT
 from nightreel.production.request_limits import MAX_QUERY_BYTES
 from tests.builders import build_title
-from tests.production.clients import ProviderClient, get_viewer_statuses, wait_until_served
+from tests.production.clients import (
+    ProviderClient,
+    build_request,
+    get_viewer_statuses,
+    wait_until_served,
+)
 from tests.production.deployment import GUNICORN_COMMAND
 from tests.production.processes import ManagedProcess
 from tests.support import import_titles
@@ -139,3 +146,15 @@ def test_refuses_an_upload_that_stalls(deployment, provider_headers):
     headers = provider_headers | {"Content-Length": 1_000}
 
     assert send_raw_request(deployment, "POST", "/api/v1/feeds", b"{", headers)[0] == 400
+
+
+@pytest.mark.parametrize(
+    "text", ["1 " * 140, "\ufdfa" * 300, "鬱" * 300], ids=["digits", "expanding", "CJK"]
+)
+def test_answers_the_largest_chat_and_match_requests(deployment, text):
+    messages = [{"role": "user", "text": text}] * MAX_MESSAGE_COUNT
+    chat = build_request("netflix") | {"originalRequest": text, "messages": messages}
+    names = {"region": "US", "queries": [{"name": text}] * MAX_QUERY_COUNT}
+
+    assert deployment.client.post("/assistant/replies", json=chat).status_code == 200
+    assert deployment.client.post("/titles/matches", json=names).status_code == 200
