@@ -69,9 +69,9 @@ def test_a_line_without_an_offer_changes_nothing(deployment, import_lines):
 def test_a_corrected_imdb_id_restores_the_other_title(deployment, import_lines):
     title = get_paddington(deployment)
     line = {"id": "whiplash", "year": 2014, "posterUrl": POSTER_URL}
-    import_lines("stan", line | {"imdbId": PADDINGTON["imdbId"]})
+    import_lines("stan", line | {"imdbId": PADDINGTON["imdbId"]}, {"id": "brazil"})
 
-    import_lines("stan", line | {"imdbId": "tt2582802"})
+    import_lines("stan", line | {"imdbId": "tt2582802"}, {"id": "brazil"})
 
     assert get_paddington(deployment) == title
 
