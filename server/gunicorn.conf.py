@@ -10,7 +10,6 @@ from dotenv import dotenv_values
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
-
 # As in `Settings`, the environment overrides `.env`, and an empty value is absent.
 variables = {
     name: value for name, value in [*dotenv_values(".env").items(), *os.environ.items()] if value
