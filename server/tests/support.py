@@ -35,6 +35,7 @@ def create_migrated_database(guide_directory=EMPTY_GUIDE_DIRECTORY):
             database_url=database_url,
             catalogue_check_interval_seconds=0,
             guide_directory=guide_directory,
+            ratelimit_enabled=False,
         )
         with open_app(settings, build_services(settings)) as app:
             migrate_database(app)
