@@ -3,10 +3,11 @@ import {
   hasPlayableOffer,
 } from '../../src/domain/catalogue/offers';
 import { isEpisodic } from '../../src/domain/catalogue/titleLength';
+import { matchesSessionFilters } from '../../src/domain/recommendations/verification';
 import type { CatalogueSource } from '../../src/services/catalogue/catalogueSource';
 import { ApiError } from '../../src/services/http/client';
+import type { BrowseFilters, BrowseSort } from '../../src/types/browse';
 import type {
-  BrowseFilters,
   RuntimeBand,
   Title,
   TitleDetails,
@@ -44,15 +45,25 @@ function getRuntimeBand({ runtimeMin }: Title): RuntimeBand | null {
 }
 
 function matchesFilters(title: Title, filters: BrowseFilters): boolean {
-  const { kind, genre, decade, language, runtimeBand } = filters;
+  const { kind, decade, language, runtimeBand, mood, viewerAge } = filters;
+  // The fake has no guide, so a genre stands in for a collection and a descriptor.
+  const genres = [filters.genre, filters.collection, filters.descriptor];
   return (
+    matchesSessionFilters(title, { mood, viewerAge }) &&
     (!kind || title.kind === kind) &&
-    (!genre || title.genres.includes(genre)) &&
+    genres.every(genre => !genre || title.genres.includes(genre)) &&
     (!decade || getDecade(title) === decade) &&
     (!language || title.language === language) &&
     (!runtimeBand || getRuntimeBand(title) === runtimeBand)
   );
 }
+
+const SORT_KEYS: Record<BrowseSort, (title: Title) => number> = {
+  popular: () => 0,
+  rating: ({ rating }) => -(rating ?? 0),
+  newest: ({ year }) => -year,
+  shortest: ({ runtimeMin }) => runtimeMin ?? Number.MAX_VALUE,
+};
 
 function getDistinctValues<Value>(values: Value[]): Value[] {
   return [...new Set(values)].sort();
@@ -111,6 +122,8 @@ export function createFakeCatalogueSource(
       const titles = getAccessibleTitles(access).filter(title =>
         matchesFilters(title, filters),
       );
+      const getSortKey = SORT_KEYS[filters.sort ?? 'popular'];
+      titles.sort((first, second) => getSortKey(first) - getSortKey(second));
       return { ...getPage(titles, page), totalCount: titles.length };
     },
     async getTitlesByIds(titleIds, region) {
@@ -165,6 +178,7 @@ export function createFakeCatalogueSource(
       const { titles } = data;
       return {
         genres: getDistinctValues(titles.flatMap(title => title.genres)),
+        moods: getDistinctValues(titles.flatMap(title => title.moods)),
         decades: getDistinctValues(titles.map(getDecade)),
         languages: getDistinctValues(
           titles.flatMap(title => title.language ?? []),

@@ -1,9 +1,15 @@
-import type { RecommendationSource } from '../../src/services/recommendations/recommendationSource';
+import { hasPlayableOffer } from '../../src/domain/catalogue/offers';
+import type {
+  RecommendationSource,
+  SuggestionList,
+} from '../../src/services/recommendations/recommendationSource';
+import type { Collection } from '../../src/types/browse';
 import type {
   RecommendationRequest,
-  Suggestion,
   Title,
+  ViewerAccess,
 } from '../../src/types/catalogue';
+import { capitalizeText } from '../../src/utils/text';
 import {
   getPage,
   getRegionTitles,
@@ -23,12 +29,33 @@ export function createFakeRecommendationSource(
     );
   }
 
-  function getSuggestions(request: RecommendationRequest): Suggestion[] {
-    return getTitles(request).map((title, index, titles) => ({
+  function getSuggestions(request: RecommendationRequest): SuggestionList {
+    const items = getTitles(request).map((title, index, titles) => ({
       title,
       reason: `Released in ${title.year}.`,
       score: 1 - index / titles.length,
     }));
+    return { items, totalCount: items.length };
+  }
+
+  /** The fake has no guide, so a genre stands in for a collection. */
+  function groupTitles(
+    access: ViewerAccess,
+    field: 'genres' | 'moods',
+  ): Collection[] {
+    const titles = getRegionTitles(data, access.region).filter(title =>
+      hasPlayableOffer(title, access),
+    );
+    return [...new Set(titles.flatMap(title => title[field]))].map(id => {
+      const members = titles.filter(title => title[field].includes(id));
+      return {
+        id,
+        name: `${capitalizeText(id)} picks`,
+        tagline: null,
+        titleCount: members.length,
+        coverTitle: members[0]!,
+      };
+    });
   }
 
   return {
@@ -52,8 +79,10 @@ export function createFakeRecommendationSource(
       getPage(getTitles(request), page),
     getTonightCandidates: async request => getSuggestions(request),
     getMovieNightBatch: async request => getSuggestions(request),
+    getCollections: async access => groupTitles(access, 'genres'),
+    getMoods: async access => groupTitles(access, 'moods'),
     async getDigests(request) {
-      const picks = getSuggestions(request).slice(0, 3);
+      const picks = getSuggestions(request).items.slice(0, 3);
       const title = picks.at(-1)?.title;
       return request.dates.map(date => ({
         date,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { waitForPersistedHome } from '../support/catalogue';
+import { removeArtwork, waitForPersistedHome } from '../support/catalogue';
 import {
   getButton,
   openTab,
@@ -16,20 +16,9 @@ import { holdRequests } from '../support/requests';
 const viewer = { watched: [{ titleId: 'interstellar-2014', stars: 5 }] };
 const LONG_NAME_PATH = '/titles/the-englishman-who-went-up-a-hill-1995';
 
-async function removeArtwork(page) {
-  await page.route('**/api/v1/**', async route => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(
-      /"(posterUrl|backdropUrl|tintColor)":\s*"[^"]*"/g,
-      '"$1":null',
-    );
-    await route.fulfill({ response, body });
-  });
-}
-
 test('Home', async ({ device, page }) => {
   await device.openApp({ viewer });
-  await expect(page.getByText('New on your platforms')).toBeAttached();
+  await expect(page.getByTestId('mood-row')).toBeAttached();
   await captureScreen(page, 'home');
 
   await scrollList(page.getByTestId('home-rows'), 780);
@@ -206,7 +195,7 @@ test('Title detail when the server is unreachable', async ({
 test('a catalogue without artwork', async ({ device, page }) => {
   await removeArtwork(page);
   await device.openApp({ viewer });
-  await expect(page.getByText('New on your platforms')).toBeAttached();
+  await expect(page.getByTestId('mood-row')).toBeAttached();
   await captureScreen(page, 'home-no-artwork');
 
   await openTab(page, 'Browse');

@@ -16,7 +16,10 @@ export async function rewriteItems<Item>(
 ): Promise<void> {
   await page.route(urlPattern, async route => {
     const response = await route.fetch();
-    const { items } = (await response.json()) as { items: Item[] };
-    await route.fulfill({ response, json: { items: rewrite(items) } });
+    const body = (await response.json()) as { items: Item[] };
+    await route.fulfill({
+      response,
+      json: { ...body, items: rewrite(body.items) },
+    });
   });
 }

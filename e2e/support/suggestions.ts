@@ -24,3 +24,13 @@ export async function playTurn(
   await waitForRepeatWindow(page);
   await pressButton(page, buttonName);
 }
+
+/** Sets a youngest viewer's age of 10 or less, where none is set. */
+export async function setViewerAge(page: Page, age: number): Promise<void> {
+  await pressButton(page, 'Set an age');
+  await waitForRepeatWindow(page);
+  for (let shownAge = 10; shownAge > age; shownAge--) {
+    await pressButton(page, 'Younger');
+  }
+  await page.getByText(`Nothing rated over ${age}`).waitFor();
+}

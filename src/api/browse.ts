@@ -6,11 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { HOUR_MS } from '../constants/time';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { getPersistedOptions } from '../store/session/queryClient';
 import { useServices } from '../store/session/useServices';
+import type { BrowseFilters, Collection } from '../types/browse';
 import type {
-  BrowseFilters,
   BrowsePage,
   FilterOptions,
   ViewerAccess,
@@ -40,6 +41,29 @@ export function useFilterOptions(): UseQueryResult<FilterOptions> {
     queryKey: ['filter-options'],
     queryFn: () => catalogue.getFilterOptions(),
   });
+}
+
+function useCollectionList(
+  name: 'getCollections' | 'getMoods',
+): UseQueryResult<Collection[]> {
+  const { recommendations } = useServices();
+  const access = useViewerAccess();
+  return useQuery({
+    queryKey: [name, access],
+    meta: { sources: ['catalogue'] },
+    queryFn: () => recommendations[name](access),
+    staleTime: HOUR_MS,
+  });
+}
+
+/** The collections with enough titles on the viewer's platforms, in display order. */
+export function useCollections(): UseQueryResult<Collection[]> {
+  return useCollectionList('getCollections');
+}
+
+/** As `useCollections`, for the moods. */
+export function useMoods(): UseQueryResult<Collection[]> {
+  return useCollectionList('getMoods');
 }
 
 /** False once the server reports no title on any platform of the viewer's region, and `undefined` until it answers. */

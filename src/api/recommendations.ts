@@ -1,4 +1,4 @@
-import { hashKey, type QueryState } from '@tanstack/react-query';
+import { hashKey, type QueryKey, type QueryState } from '@tanstack/react-query';
 
 import { getViewerAccess } from '../store/profile/viewer';
 import type { ViewerSession } from '../store/session/viewerSession';
@@ -20,28 +20,37 @@ export const recommendationKeys = {
     ] as const,
 };
 
-/** Returns the state of the latest Home response, whichever platforms it was for. */
-export function findLatestHomeState({
-  queryClient,
-}: ViewerSession): QueryState<HomeRows> | undefined {
+/** Returns the state of the latest response of `name`, whichever platforms and filters it was for. */
+export function findLatestState<Data>(
+  { queryClient }: ViewerSession,
+  name: string,
+): QueryState<Data> | undefined {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: recommendationKeys.getPrefix('home') })
-    .map(query => query.state as QueryState<HomeRows>)
+    .findAll({ queryKey: recommendationKeys.getPrefix(name) })
+    .map(query => query.state as QueryState<Data>)
     .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
 }
 
+export function findLatestHomeState(
+  session: ViewerSession,
+): QueryState<HomeRows> | undefined {
+  return findLatestState(session, 'home');
+}
+
 /**
- * Removes the responses of `name` for the viewer's earlier platforms. Each
+ * Removes the responses of `name` other than that of `currentKey`. Each
  * would otherwise stay persisted, and be parsed at every launch.
  */
 export function removeSupersededQueries(
   session: ViewerSession,
   name: string,
+  currentKey: QueryKey = recommendationKeys.getKey(
+    name,
+    getViewerAccess(session),
+  ),
 ): void {
-  const currentHash = hashKey(
-    recommendationKeys.getKey(name, getViewerAccess(session)),
-  );
+  const currentHash = hashKey(currentKey);
   session.queryClient.removeQueries({
     queryKey: recommendationKeys.getPrefix(name),
     predicate: query => query.queryHash !== currentHash,

@@ -50,6 +50,7 @@ export const gradients = {
   tonight: ['#ff9a3c', colors.accent],
   accentCard: [colors.accentSurface, colors.surface],
   iconCard: [colors.accentSelected, colors.onAccent],
+  moodRow: [colors.background, '#15112e', colors.background],
   logo: ['#ffb347', colors.accent, '#f04a00'],
   skeleton: [colors.skeleton, colors.skeletonHighlight, colors.skeleton],
   fadeToBackground: [colors.transparent, colors.background],

@@ -9,17 +9,21 @@ import {
 
 import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
+import { buildWatchedChange } from '../../test/libraryChanges';
 import { getCardNames } from '../../test/posterCards';
+import { pressControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const titles = [
-  buildTitle({ name: 'Alien' }),
+  buildTitle({ name: 'Alien', minAge: 17 }),
   buildTitle({
     name: 'Amélie',
     year: 2001,
     genres: ['comedy'],
     language: 'fr',
     runtimeMin: 122,
+    moods: ['cosy'],
+    minAge: 15,
   }),
   buildTitle({ name: 'Dark', kind: 'series', year: 2017, runtimeMin: 55 }),
   buildTitle({
@@ -66,6 +70,9 @@ describe('browsing', () => {
   });
 
   test.each([
+    ['Platform', 'Prime Video', 'Aladdin'],
+    ['Mood', 'Cosy', 'Amélie'],
+    ['Age', 'Age 15', 'Amélie'],
     ['Type', 'Series', 'Dark'],
     ['Genre', 'Comedy', 'Amélie'],
     ['Decade', '1970s', 'Alien'],
@@ -97,6 +104,18 @@ describe('browsing', () => {
     expect(getCardNames()).toHaveLength(3);
   });
 
+  test('widens filters that match nothing to the whole catalogue', async () => {
+    await renderBrowse([
+      ...titles,
+      buildTitle({ name: 'Amazing Grace', kind: 'concert', availability: [] }),
+    ]);
+    await chooseFilter('Type', 'Concert');
+
+    await pressControl('button', 'Look in the whole catalogue');
+
+    await waitFor(() => expect(getCardNames()).toEqual(['Amazing Grace']));
+  });
+
   test('keeps the filters during a search', async () => {
     await renderBrowse();
     await chooseFilter('Type', 'Series');
@@ -116,6 +135,85 @@ describe('browsing', () => {
     services.catalogueData.isReachable = true;
 
     await userEvent.press(retryButton);
+
+    await waitFor(() => expect(getCardNames()).toHaveLength(3));
+  });
+});
+
+describe('sorting and hiding', () => {
+  test('keeps the sort order after a restart', async () => {
+    const { services } = await renderBrowse();
+    await pressControl('button', 'Sort by: Popular');
+    await pressControl('button', 'Newest');
+    await screen.findByLabelText('Sort by: Newest');
+    await screen.unmountAsync();
+
+    await launchApp({ ...services }, 'browse');
+
+    await waitFor(() =>
+      expect(getCardNames()).toEqual(['Dark', 'Amélie', 'Alien']),
+    );
+  });
+
+  test('loads past pages in which every title is seen', async () => {
+    const numberedTitles = buildNumberedTitles(42);
+    await renderApp({
+      titles: numberedTitles,
+      library: numberedTitles
+        .slice(0, 41)
+        .map(title => buildWatchedChange(title)),
+      path: 'browse',
+    });
+
+    await pressControl('checkbox', 'Hide seen');
+
+    await waitFor(() => expect(getCardNames()).toEqual(['Rocky 42']));
+    expect(screen.getByText('1 title on your platforms')).toBeOnTheScreen();
+  });
+
+  test('offers to show seen titles when none is left', async () => {
+    await renderApp({
+      titles: [titles[0]],
+      library: [buildWatchedChange(titles[0])],
+      path: 'browse',
+    });
+    await pressControl('checkbox', 'Hide seen');
+
+    await pressControl('button', 'Show seen titles');
+
+    await waitFor(() => expect(getCardNames()).toEqual(['Alien']));
+  });
+});
+
+describe('collections', () => {
+  test('opens a collection in place of the rail', async () => {
+    await renderBrowse();
+
+    await pressControl('button', 'Comedy picks, 1 title');
+
+    await waitFor(() => expect(getCardNames()).toEqual(['Amélie']));
+    expect(screen.queryByTestId('collection-rail')).not.toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Remove filter: Comedy picks'),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the grid when the collections fail to load', async () => {
+    const { services } = await createTestSession({ titles });
+    services.recommendations.getCollections = () =>
+      Promise.reject(new Error('Connection refused'));
+
+    await launchApp(services, 'browse');
+
+    await screen.findByText('Collections didn’t load');
+    await waitFor(() => expect(getCardNames()).toHaveLength(3));
+  });
+
+  test('shows a linked descriptor as a removable chip', async () => {
+    await renderApp({ titles, path: 'browse?descriptor=comedy' });
+    await waitFor(() => expect(getCardNames()).toEqual(['Amélie']));
+
+    await pressControl('button', 'Remove filter: comedy');
 
     await waitFor(() => expect(getCardNames()).toHaveLength(3));
   });

@@ -1,9 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useHomeRowTitles } from '../api/home';
-import { loadNextPage } from '../api/pagination';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
@@ -22,13 +21,6 @@ export function HomeRowScreen({
     () => rowTitles.filter(verifyTitle),
     [rowTitles, verifyTitle],
   );
-
-  // A page without a verified title adds no cell, so the grid would not ask for the next.
-  useEffect(() => {
-    if (!query.data?.pages.at(-1)?.items.some(verifyTitle)) {
-      loadNextPage(query);
-    }
-  }, [query, verifyTitle]);
 
   return (
     <Screen>

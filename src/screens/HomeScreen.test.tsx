@@ -13,6 +13,7 @@ import { createTestSession } from '../../test/createTestSession';
 import {
   buildDismissedChange,
   buildWatchedChange,
+  buildWatchlistChange,
 } from '../../test/libraryChanges';
 import { getCardNames } from '../../test/posterCards';
 import { pressControl } from '../../test/pressControl';
@@ -85,7 +86,7 @@ test('shows a skeleton until the first response', async () => {
 });
 
 test('leads a viewer without platforms to Platforms', async () => {
-  await renderApp({ profile: { platformIds: [] } });
+  await renderApp({ titles: [alien], profile: { platformIds: [] } });
 
   await userEvent.press(await screen.findByText('Choose platforms'));
 
@@ -282,4 +283,18 @@ test('announces a failed refresh to screen readers', async () => {
       expect.stringMatching(/^You’re offline/),
     ),
   );
+});
+
+test('shows the watchlist when suggestions have never loaded', async () => {
+  const { services } = await createTestSession({
+    titles: [alien],
+    library: [buildWatchlistChange(alien)],
+  });
+  services.recommendations.getHomeRows = () =>
+    Promise.reject(new Error('Connection refused'));
+
+  await launchApp(services);
+
+  expect(await screen.findByTestId('watchlist-card')).toBeOnTheScreen();
+  expect(screen.getByText('Suggestions didn’t load')).toBeOnTheScreen();
 });

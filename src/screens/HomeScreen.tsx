@@ -3,18 +3,25 @@ import { usePlatforms } from '../api/platforms';
 import { recommendationKeys } from '../api/recommendations';
 import { ErrorView } from '../components/common/ErrorView';
 import { OfflineBanner } from '../components/common/OfflineBanner';
+import { RetryRow } from '../components/common/RetryRow';
 import { HomeFeed } from '../components/home/HomeFeed';
 import { HomeMessage } from '../components/home/HomeMessage';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
 import { hasAnyPlatform } from '../domain/catalogue/offers';
+import { useLibrary } from '../hooks/useLibrary';
 import { useVerifyTitle } from '../hooks/useVerifyTitle';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
 import { formatSavedTime } from '../utils/formatTime';
 
+const NO_ROWS = { featured: [], rows: [] };
+
 export function HomeScreen() {
   const access = useViewerAccess();
   const verifyTitle = useVerifyTitle();
+  const hasPersonalRows = useLibrary(
+    ({ watchlist, progress }) => watchlist.size + progress.size > 0,
+  );
   const platforms = usePlatforms(access.region);
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useHomeRows();
 
@@ -47,6 +54,21 @@ export function HomeScreen() {
               onRetry={refreshHome}
             />
           ) : undefined
+        }
+      />
+    );
+  }
+  if (isError && hasPersonalRows) {
+    return (
+      <HomeFeed
+        homeRows={NO_ROWS}
+        onRefresh={refreshHome}
+        banner={
+          <RetryRow
+            title="Suggestions didn’t load"
+            isRetrying={isFetching}
+            onRetry={refreshHome}
+          />
         }
       />
     );

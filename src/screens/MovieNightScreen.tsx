@@ -1,9 +1,12 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 
+import { IconButton } from '../components/common/IconButton';
 import { MovieNightGame } from '../components/movieNight/MovieNightGame';
 import { MovieNightPage } from '../components/movieNight/MovieNightPage';
 import { PlayersForm } from '../components/movieNight/PlayersForm';
 import { ResumeCard } from '../components/movieNight/ResumeCard';
+import type { UpdateSessionFilters } from '../components/sessionFilters/SessionFilterFields';
 import { ChoosePlatformsView } from '../components/title/ChoosePlatformsView';
 import { hasAnyPlatform } from '../domain/catalogue/offers';
 import { useProfile } from '../hooks/useProfile';
@@ -11,12 +14,18 @@ import type { RootScreenProps } from '../routes/types';
 import { createRandomGame } from '../store/movieNight/movieNightGame';
 import { movieNightSetting } from '../store/movieNight/movieNightSettings';
 import { useViewerAccess } from '../store/profile/useViewerAccess';
+import { useSession } from '../store/session/useSession';
 import { useSetting } from '../store/session/useSetting';
+import { movieNightFiltersSetting } from '../store/sessionFilters/sessionFilterSettings';
+import { reportSaveFailure } from '../store/toast';
 import type { MovieNight } from '../types/movieNight';
+import { hasActiveFilter } from '../utils/hasActiveFilter';
 
 export function MovieNightScreen({
   navigation,
 }: RootScreenProps<'MovieNight'>) {
+  const session = useSession();
+  const filters = useSetting(movieNightFiltersSetting);
   const { firstName } = useProfile();
   const access = useViewerAccess();
   const savedGame = useSetting(movieNightSetting);
@@ -29,6 +38,13 @@ export function MovieNightScreen({
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: !isPlaying });
   }, [navigation, isPlaying]);
+
+  const updateFilters: UpdateSessionFilters = update => {
+    void reportSaveFailure(
+      session,
+      session.settings.updateValue(movieNightFiltersSetting, update),
+    );
+  };
 
   if (!hasAnyPlatform(access)) {
     return (
@@ -43,8 +59,21 @@ export function MovieNightScreen({
     );
   }
   return (
-    <MovieNightPage>
+    <MovieNightPage
+      action={
+        hasActiveFilter(filters) && (
+          <IconButton
+            icon={RotateCcw}
+            variant="overlay"
+            accessibilityLabel="Reset filters"
+            onPress={() => updateFilters(() => ({}))}
+          />
+        )
+      }
+    >
       <PlayersForm
+        filters={filters}
+        onChangeFilters={updateFilters}
         defaultNames={savedGame?.playerNames ?? [firstName, '']}
         resumeCard={
           savedGame?.batches.length ? (

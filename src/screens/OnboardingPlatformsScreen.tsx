@@ -43,7 +43,7 @@ export function OnboardingPlatformsScreen({
       <ScrollContent>
         <OnboardingHeading
           title="Where do you watch?"
-          message="Pick what you already pay for. We only suggest what you can play tonight."
+          message="Pick what you pay for, and any free ones. We only suggest what you can play tonight."
         />
         <PlatformPicker
           selection={selection}

@@ -10,7 +10,7 @@ export function PlatformsScreen() {
   return (
     <SettingsPage title="Platforms">
       <AppText color="textSecondary">
-        Pick what you pay for. Home, Tonight and Ask follow straight away.
+        Pick where you watch. Home, Tonight and Ask follow straight away.
       </AppText>
       <PlatformPicker selection={profile} onChange={updateProfile} />
     </SettingsPage>

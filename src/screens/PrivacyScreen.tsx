@@ -25,7 +25,7 @@ const TOPICS: Topic[] = [
     icon: Server,
     title: 'What our server sees',
     message:
-      'To answer you, it gets your region, platforms, today’s date, what you search for or look up, and which titles you’ve liked, watched, saved, hidden or had in a digest. It stores none of that. Posters load from wherever the catalogue keeps them.',
+      'To answer you, it gets your region, platforms, today’s date, what you search for or look up, the filters you set, and which titles you’ve liked, watched, saved, hidden or had in a digest. It stores none of that. Posters load from wherever the catalogue keeps them.',
   },
   {
     icon: Sparkles,

@@ -116,13 +116,14 @@ test('stops citing a title that is no longer liked, after a restart offline', as
   const { session, services } = await createTestSession({
     library: [buildWatchedChange(alien, { stars: 5 })],
   });
-  services.recommendations.getTonightCandidates = async () =>
-    TITLES.map(title => ({
+  services.recommendations.getTonightCandidates = async () => ({
+    items: TITLES.map(title => ({
       title,
       score: 1,
       reason: 'You liked Alien.',
       likedTitleId: alien.id,
-    }));
+    })),
+  });
   await launchApp(services, 'tonight');
   await screen.findByText('You liked Alien.');
   await screen.unmountAsync();

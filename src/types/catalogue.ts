@@ -29,14 +29,6 @@ export type TitleWithDetails = Title & Partial<TitleDetails>;
 
 export type RuntimeBand = NonNullable<BrowseQuery['runtimeBand']>;
 
-export interface BrowseFilters {
-  kind?: TitleKind;
-  genre?: string;
-  decade?: number;
-  language?: string;
-  runtimeBand?: RuntimeBand;
-}
-
 /** Everything that determines which offers a viewer can play. */
 export interface ViewerAccess {
   region: string;

@@ -12,6 +12,34 @@ export const KIND_LABELS: Record<TitleKind, string> = {
   concert: 'Concert',
 };
 
+const KIND_NOUNS: Record<TitleKind, [singular: string, plural: string]> = {
+  movie: ['film', 'films'],
+  series: ['series', 'series'],
+  documentary: ['documentary', 'documentaries'],
+  comedy: ['stand-up show', 'stand-up shows'],
+  theatre: ['stage show', 'stage shows'],
+  concert: ['concert', 'concerts'],
+};
+
+/** Returns "86 films" or, without a `kind`, "86 titles". */
+export function formatKindCount(count: number, kind?: TitleKind): string {
+  return kind
+    ? formatCount(count, ...KIND_NOUNS[kind])
+    : formatCount(count, 'title');
+}
+
+/** Returns the certificate, else `minAge` as "9+", else `null`. */
+export function formatAgeRating({ ageRating, minAge }: Title): string | null {
+  if (ageRating || minAge === undefined || minAge === null) {
+    return ageRating;
+  }
+  return minAge === 0 ? 'All ages' : `${minAge}+`;
+}
+
+export function formatViewerAge(viewerAge: number): string {
+  return `Age ${viewerAge}`;
+}
+
 /** `kind` is that of a title reference, which may be `episode` or unknown. */
 export function formatKind(kind: string | null): string {
   return KIND_LABELS[kind as TitleKind] ?? capitalizeText(kind ?? '');

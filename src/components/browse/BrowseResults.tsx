@@ -1,27 +1,25 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { useBrowseTitles, useFilterOptions } from '../../api/browse';
-import { getPagedTitles } from '../../api/pagination';
-import { fonts, sizes, spacing } from '../../constants/theme';
-import { hasAnyPlatform } from '../../domain/catalogue/offers';
+import { useCollections, useFilterOptions } from '../../api/browse';
+import { usePlatforms } from '../../api/platforms';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { BrowseSelection } from '../../types/browse';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { StateView } from '../common/StateView';
-import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
 import { PagedPosterGrid } from '../title/PagedPosterGrid';
+import { BrowseEmptyView } from './BrowseEmptyView';
+import { BrowseToolbar } from './BrowseToolbar';
+import { CollectionRail } from './CollectionRail';
+import { CollectionSheet } from './CollectionSheet';
 import { FilterBar } from './FilterBar';
 import {
   buildFilterDefinitions,
-  formatResultCount,
-  hasActiveFilter,
+  buildPlatformChoices,
+  listActiveFilters,
   type FilterName,
 } from './filterDefinitions';
 import { FilterSheet } from './FilterSheet';
+import { useBrowseResults } from './useBrowseResults';
 
 interface BrowseResultsProps {
   filters: BrowseSelection;
@@ -33,92 +31,74 @@ export function BrowseResults({
   onChangeFilters,
 }: BrowseResultsProps) {
   const access = useViewerAccess();
-  const query = useBrowseTitles(filters, access);
-  const definitions = buildFilterDefinitions(useFilterOptions().data);
-  const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
-  const titles = useMemo(() => getPagedTitles(query.data), [query.data]);
-  const resultCount = query.data?.pages[0]?.totalCount;
-  const countText =
-    resultCount === undefined
-      ? undefined
-      : formatResultCount(resultCount, filters.kind);
-  useAnnouncement(countText);
-  const isFiltered = hasActiveFilter(filters);
-  const filtersKey = JSON.stringify(filters);
-
-  const emptyView = isFiltered ? (
-    <StateView
-      illustration={SearchX}
-      title="Nothing fits all of that"
-      message="Try dropping a filter or two."
-      action={{ label: 'Clear filters', onPress: () => onChangeFilters({}) }}
-    />
-  ) : (
-    <ChoosePlatformsView />
+  const { query, titles, resultCount, countText, hasHiddenTitles, scopeText } =
+    useBrowseResults(filters);
+  const definitions = buildFilterDefinitions(
+    useFilterOptions().data,
+    buildPlatformChoices(usePlatforms(access.region).data?.items ?? [], access),
   );
+  const activeFilters = listActiveFilters(
+    filters,
+    definitions,
+    useCollections().data ?? [],
+  );
+  const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
+  const [isCollectionSheetVisible, setIsCollectionSheetVisible] =
+    useState(false);
+  const filtersKey = JSON.stringify(filters);
+  const selectCollection = (collection: string) =>
+    onChangeFilters({ collection });
+
+  useAnnouncement(query.data?.pages.length === 1 ? countText : undefined);
+  useAndroidBack(filters.collection !== undefined, () => onChangeFilters({}));
 
   return (
     <>
       <FilterBar
         key={`bar${filtersKey}`}
         definitions={definitions}
-        filters={filters}
-        onChange={onChangeFilters}
+        activeFilters={activeFilters}
+        onRemove={name => onChangeFilters({ ...filters, [name]: undefined })}
+        onClear={() => onChangeFilters({})}
         onOpenFilter={setOpenFilterName}
       />
-      <View style={styles.summary}>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-
-          style={styles.summaryText}
-        >
-          {countText !== undefined && (
-            <>
-              <AppText variant="caption" style={styles.count}>
-                {countText}
-              </AppText>
-              {hasAnyPlatform(access)
-                ? ' on your platforms'
-                : ' in the catalogue'}
-            </>
-          )}
-        </AppText>
-        {isFiltered && (
-          <Button
-            label="Clear"
-            variant="link"
-            size="compact"
-            onPress={() => onChangeFilters({})}
-            style={styles.clearButton}
-          />
-        )}
-      </View>
       <PagedPosterGrid
         key={filtersKey}
         query={query}
         titles={titles}
-        emptyView={emptyView}
+        header={
+          <>
+            {activeFilters.length === 0 && (
+              <CollectionRail
+                onSelect={selectCollection}
+                onSeeAll={() => setIsCollectionSheetVisible(true)}
+              />
+            )}
+            <BrowseToolbar countText={countText} scopeText={scopeText} />
+          </>
+        }
+        emptyView={
+          <BrowseEmptyView
+            filters={filters}
+            hasHiddenTitles={hasHiddenTitles}
+            onChangeFilters={onChangeFilters}
+          />
+        }
       />
       <FilterSheet
         openFilterName={openFilterName}
+        definitions={definitions}
         filters={filters}
         resultCount={resultCount}
+        countText={countText}
         onChange={onChangeFilters}
         onClose={() => setOpenFilterName(null)}
+      />
+      <CollectionSheet
+        visible={isCollectionSheetVisible}
+        onSelect={selectCollection}
+        onClose={() => setIsCollectionSheetVisible(false)}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
-  },
-  summaryText: { flex: 1, paddingVertical: spacing.sm },
-  count: { fontFamily: fonts.semiBold },
-  clearButton: { marginRight: -spacing.xs },
-});

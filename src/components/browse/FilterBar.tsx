@@ -3,22 +3,29 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { BrowseSelection } from '../../types/browse';
+import { blockRepeatPress } from '../../utils/repeatPress';
+import { Button } from '../common/Button';
 import { FilterChip } from '../common/FilterChip';
-import type { FilterDefinition, FilterName } from './filterDefinitions';
+import type {
+  ActiveFilter,
+  FilterDefinition,
+  FilterName,
+} from './filterDefinitions';
 
 interface FilterBarProps {
   definitions: FilterDefinition[];
-  filters: BrowseSelection;
-  onChange: (filters: BrowseSelection) => void;
+  activeFilters: ActiveFilter[];
+  onRemove: (name: FilterName) => void;
+  onClear: () => void;
   onOpenFilter: (name: FilterName) => void;
 }
 
 /** Active filters come first, so that none hides beyond the screen's edge. */
 export function FilterBar({
   definitions,
-  filters,
-  onChange,
+  activeFilters,
+  onRemove,
+  onClear,
   onOpenFilter,
 }: FilterBarProps) {
   return (
@@ -29,31 +36,31 @@ export function FilterBar({
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
-      {filters.descriptor !== undefined && (
+      {activeFilters.map(({ name, label }) => (
         <FilterChip
-          label={filters.descriptor}
-          aria-label={`Remove filter: ${filters.descriptor}`}
+          key={name}
+          label={label}
+          aria-label={`Remove filter: ${label}`}
           isSelected
           trailingIcon={X}
-          onPress={() => onChange({ ...filters, descriptor: undefined })}
+          onPress={() => {
+            blockRepeatPress();
+            onRemove(name);
+          }}
+        />
+      ))}
+      {activeFilters.length > 1 && (
+        <Button
+          label="Clear"
+          variant="link"
+          size="compact"
+          onPress={() => onClear()}
         />
       )}
-      {definitions.flatMap(({ name, choices }) =>
-        choices
-          .filter(({ value }) => value === filters[name])
-          .map(({ label }) => (
-            <FilterChip
-              key={name}
-              label={label}
-              aria-label={`Remove filter: ${label}`}
-              isSelected
-              trailingIcon={X}
-              onPress={() => onChange({ ...filters, [name]: undefined })}
-            />
-          )),
-      )}
       {definitions
-        .filter(({ name }) => filters[name] === undefined)
+        .filter(
+          ({ name }) => !activeFilters.some(filter => filter.name === name),
+        )
         .map(({ name, label }) => (
           <FilterChip
             key={name}

@@ -1,53 +1,48 @@
 import { useState } from 'react';
 
 import { useFilterOptions } from '../../api/browse';
-import type { BrowseFilters } from '../../types/catalogue';
+import type { BrowseSelection } from '../../types/browse';
+import { hasActiveFilter } from '../../utils/hasActiveFilter';
 import { Button } from '../common/Button';
 import { LoadingView } from '../common/LoadingView';
+import { ResetButton } from '../common/ResetButton';
 import { RetryRow } from '../common/RetryRow';
 import { Sheet } from '../common/Sheet';
 import { SheetHeader } from '../common/SheetHeader';
 import { Skeleton } from '../common/Skeleton';
-import {
-  buildFilterDefinitions,
-  formatResultCount,
-  hasActiveFilter,
-  type FilterName,
-} from './filterDefinitions';
+import type { FilterDefinition, FilterName } from './filterDefinitions';
 import { FilterSection } from './FilterSection';
 
 interface FilterSheetProps {
   /** The filter whose chip opened the sheet, or `null` while it is closed. */
   openFilterName: FilterName | null;
-  filters: BrowseFilters;
+  definitions: FilterDefinition[];
+  filters: BrowseSelection;
   /** Absent while the results of `filters` load. */
   resultCount: number | undefined;
-  onChange: (filters: BrowseFilters) => void;
+  countText: string | undefined;
+  onChange: (filters: BrowseSelection) => void;
   onClose: () => void;
 }
 
 const TITLE = 'Filters';
 
-function getSubmitLabel(filters: BrowseFilters, resultCount?: number): string {
-  if (resultCount === undefined) {
-    return 'Show results';
-  }
-  return resultCount === 0
-    ? 'No matches'
-    : `Show ${formatResultCount(resultCount, filters.kind)}`;
+function getSubmitLabel(resultCount?: number, countText = 'results'): string {
+  return resultCount === 0 ? 'No matches' : `Show ${countText.toLowerCase()}`;
 }
 
 /** Each choice applies at once, so the button only reports the count and closes. */
 export function FilterSheet({
   openFilterName,
+  definitions,
   filters,
   resultCount,
+  countText,
   onChange,
   onClose,
 }: FilterSheetProps) {
   const options = useFilterOptions();
   const [openSectionOffset, setOpenSectionOffset] = useState<number>();
-  const definitions = buildFilterDefinitions(options.data);
 
   function closeSheet() {
     setOpenSectionOffset(undefined);
@@ -65,10 +60,7 @@ export function FilterSheet({
           title={TITLE}
           onClose={closeSheet}
           action={
-            <Button
-              label="Reset"
-              variant="link"
-              size="compact"
+            <ResetButton
               disabled={!hasActiveFilter(filters)}
               onPress={() => onChange({})}
             />
@@ -77,7 +69,7 @@ export function FilterSheet({
       }
       footer={
         <Button
-          label={getSubmitLabel(filters, resultCount)}
+          label={getSubmitLabel(resultCount, countText)}
           variant={resultCount === 0 ? 'secondary' : 'primary'}
           onPress={closeSheet}
         />

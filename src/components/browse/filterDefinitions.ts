@@ -1,13 +1,19 @@
+import { WHOLE_CATALOGUE } from '../../domain/browse/browseAccess';
+import type { BrowseSelection, Collection } from '../../types/browse';
 import type {
-  BrowseFilters,
   FilterOptions,
+  Platform,
   RuntimeBand,
-  TitleKind,
+  ViewerAccess,
 } from '../../types/catalogue';
-import { formatGenre, KIND_LABELS } from '../../utils/formatTitle';
-import { formatCount } from '../../utils/text';
+import {
+  formatGenre,
+  formatViewerAge,
+  KIND_LABELS,
+} from '../../utils/formatTitle';
+import { capitalizeText } from '../../utils/text';
 
-export type FilterName = keyof BrowseFilters;
+export type FilterName = keyof BrowseSelection;
 
 export interface FilterChoice {
   value: string | number;
@@ -26,25 +32,51 @@ const RUNTIME_BAND_LABELS: Record<RuntimeBand, string> = {
   'over-120': 'Over 120',
 };
 
-const KIND_NOUNS: Record<TitleKind, [singular: string, plural: string]> = {
-  movie: ['film', 'films'],
-  series: ['series', 'series'],
-  documentary: ['documentary', 'documentaries'],
-  comedy: ['stand-up show', 'stand-up shows'],
-  theatre: ['stage show', 'stage shows'],
-  concert: ['concert', 'concerts'],
-};
+const VIEWER_AGES = [4, 6, 8, 10, 12, 15];
 
 function buildChoices(labels: Record<string, string>): FilterChoice[] {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
-/** Until `options` has loaded, genre, decade and language have no choices. */
+/** Lists the viewer's platforms, then the whole catalogue, then the region's other platforms. */
+export function buildPlatformChoices(
+  platforms: readonly Platform[],
+  { platformIds }: ViewerAccess,
+): FilterChoice[] {
+  const choices = platforms.map(({ id, name }) => ({ value: id, label: name }));
+  return [
+    ...choices.filter(({ value }) => platformIds.includes(value)),
+    { value: WHOLE_CATALOGUE, label: 'Whole catalogue' },
+    ...choices.filter(({ value }) => !platformIds.includes(value)),
+  ];
+}
+
+/** Until `options` has loaded, mood, genre, decade and language have no choices. */
 export function buildFilterDefinitions(
   options: FilterOptions | undefined,
+  platformChoices: FilterChoice[],
 ): FilterDefinition[] {
-  const { genres = [], decades = [], languages = [] } = options ?? {};
+  const {
+    moods = [],
+    genres = [],
+    decades = [],
+    languages = [],
+  } = options ?? {};
   return [
+    { name: 'platformId', label: 'Platform', choices: platformChoices },
+    {
+      name: 'mood',
+      label: 'Mood',
+      choices: moods.map(value => ({ value, label: capitalizeText(value) })),
+    },
+    {
+      name: 'viewerAge',
+      label: 'Age',
+      choices: VIEWER_AGES.map(value => ({
+        value,
+        label: formatViewerAge(value),
+      })),
+    },
     { name: 'kind', label: 'Type', choices: buildChoices(KIND_LABELS) },
     {
       name: 'genre',
@@ -74,13 +106,30 @@ export function buildFilterDefinitions(
   ];
 }
 
-export function hasActiveFilter(filters: BrowseFilters): boolean {
-  return Object.values(filters).some(value => value !== undefined);
+export interface ActiveFilter {
+  name: FilterName;
+  label: string;
 }
 
-/** Returns "86 films" or, without a `kind`, "86 titles". */
-export function formatResultCount(count: number, kind?: TitleKind): string {
-  return kind
-    ? formatCount(count, ...KIND_NOUNS[kind])
-    : formatCount(count, 'title');
+/** A value that is no longer among the choices is its own label, so that it stays removable. */
+export function listActiveFilters(
+  filters: BrowseSelection,
+  definitions: readonly FilterDefinition[],
+  collections: readonly Collection[],
+): ActiveFilter[] {
+  const choicesByName = new Map<string, FilterChoice[]>([
+    ...definitions.map(({ name, choices }) => [name, choices] as const),
+    [
+      'collection',
+      collections.map(({ id, name }) => ({ value: id, label: name })),
+    ],
+  ]);
+  return Object.entries(filters)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => ({
+      name: name as FilterName,
+      label:
+        choicesByName.get(name)?.find(choice => choice.value === value)
+          ?.label ?? String(value),
+    }));
 }

@@ -23,11 +23,13 @@ import type { HomeRow, HomeRows } from '../../types/catalogue';
 import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
 import { DigestHomeCard } from '../digest/DigestHomeCard';
+import { ContinueWatchingRail } from '../series/ContinueWatchingRail';
 import { FeaturedCarousel } from './FeaturedCarousel';
 import { HomeHeader } from './HomeHeader';
 import { HomeRail } from './HomeRail';
 import { HomeShortcuts } from './HomeShortcuts';
 import { useVerifiedHomeRows } from './useVerifiedHomeRows';
+import { WatchlistRail } from './WatchlistRail';
 
 interface HomeFeedProps {
   homeRows: HomeRows;
@@ -38,7 +40,10 @@ interface HomeFeedProps {
 /** Past this offset the viewer is reading the rails, and a response must not move them. */
 const SCROLLED_OFFSET = 80;
 const FEATURED_OPAQUE_OFFSET = 200;
-const DIGEST_CARD_ROW_INDEX = 1;
+
+function renderRow({ item }: ListRenderItemInfo<HomeRow>) {
+  return <HomeRail row={item} />;
+}
 
 export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
   const headerHeight = useSafeAreaInsets().top + sizes.headerHeight;
@@ -52,7 +57,6 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
     useFrozenValue(homeRows, isScrolled && isFocused),
   );
   const hasFeatured = featured.length > 0;
-  const digestRowIndex = Math.min(DIGEST_CARD_ROW_INDEX, rows.length - 1);
 
   useScrollToTop(listRef);
   const trackScroll = useAnimatedScrollHandler(event =>
@@ -71,15 +75,6 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
     setIsRefreshing(true);
     await onRefresh();
     setIsRefreshing(false);
-  }
-
-  function renderRow({ item, index }: ListRenderItemInfo<HomeRow>) {
-    return (
-      <>
-        <HomeRail row={item} />
-        {index === digestRowIndex && <DigestHomeCard style={styles.digest} />}
-      </>
-    );
   }
 
   // The banner floats over the carousel, so that a failed refresh moves nothing,
@@ -104,6 +99,9 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
         {banner}
       </View>
       <HomeShortcuts />
+      <ContinueWatchingRail />
+      <WatchlistRail />
+      <DigestHomeCard style={styles.digest} />
     </>
   );
 
@@ -143,5 +141,5 @@ export function HomeFeed({ homeRows, banner, onRefresh }: HomeFeedProps) {
 const styles = StyleSheet.create({
   bannerArea: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   floatingBannerArea: { position: 'absolute', top: 0, left: 0, right: 0 },
-  digest: { marginHorizontal: spacing.gutter, marginBottom: spacing.lg },
+  digest: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -9,12 +9,16 @@ import type { Setting } from '../../store/session/settingsStore';
 import { useSession } from '../../store/session/useSession';
 import { useSetting } from '../../store/session/useSetting';
 import { reportSaveFailure } from '../../store/toast';
+import type { BrowseSort } from '../../types/browse';
 import { FilterChip } from '../common/FilterChip';
 import { OptionRow } from '../common/OptionRow';
 import { SettingsGroup } from '../common/SettingsGroup';
 import { Sheet } from '../common/Sheet';
 
-const SORT_LABELS: Record<WatchlistSort | JournalSort, string> = {
+const SORT_LABELS: Record<WatchlistSort | JournalSort | BrowseSort, string> = {
+  popular: 'Popular',
+  newest: 'Newest',
+  shortest: 'Shortest',
   recent: 'Recent',
   leaving: 'Leaving soon',
   rating: 'Top rated',
@@ -29,7 +33,7 @@ interface SortChipProps<Sort> {
   sorts: readonly Sort[];
 }
 
-export function SortChip<Sort extends WatchlistSort | JournalSort>({
+export function SortChip<Sort extends keyof typeof SORT_LABELS>({
   setting,
   sorts,
 }: SortChipProps<Sort>) {

@@ -112,7 +112,7 @@ export function MatchView({
         <TitleCaption title={title}>
           <TitleMeta
             title={title}
-            fields={['year', 'genre', 'length']}
+            fields={['ageRating', 'year', 'genre', 'length']}
             isCentered
           />
         </TitleCaption>

@@ -2,9 +2,13 @@ import { useEffect } from 'react';
 
 import { useDealBatch } from '../../api/movieNight';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
+import { useSetting } from '../../store/session/useSetting';
+import { movieNightFiltersSetting } from '../../store/sessionFilters/sessionFilterSettings';
 import type { MovieNight } from '../../types/movieNight';
+import { hasActiveFilter } from '../../utils/hasActiveFilter';
 import { ErrorView } from '../common/ErrorView';
 import { StateView } from '../common/StateView';
+import { NothingFitsView } from '../sessionFilters/NothingFitsView';
 import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
 import { CardSkeleton } from './CardSkeleton';
 
@@ -16,6 +20,8 @@ interface NextBatchViewProps {
 /** Deals the game's next batch when mounted, and shows why if it cannot. */
 export function NextBatchView({ game, onNewGame }: NextBatchViewProps) {
   const access = useViewerAccess();
+  const filters = useSetting(movieNightFiltersSetting);
+  const isFiltered = hasActiveFilter(filters);
   const isFirstBatch = game.batches.length === 0;
   const { mutate: dealBatch, data: dealtCount, isError } = useDealBatch();
   useEffect(() => dealBatch(game), [dealBatch, game, access]);
@@ -39,13 +45,16 @@ export function NextBatchView({ game, onNewGame }: NextBatchViewProps) {
       />
     );
   }
+  if (isFirstBatch && isFiltered) {
+    return <NothingFitsView filters={filters} onChangeFilters={onNewGame} />;
+  }
   return isFirstBatch ? (
     <ChoosePlatformsView />
   ) : (
     <StateView
       illustration={['laLaLand', 'knivesOut', 'madMax']}
       title="That’s the whole deck"
-      message="You’ve been through everything on your platforms. Time for a compromise?"
+      message={`You’ve been through everything ${isFiltered ? 'that fits tonight' : 'on your platforms'}. Time for a compromise?`}
       action={{ label: 'New game', onPress: () => onNewGame() }}
     />
   );

@@ -1,38 +1,57 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { sizes, spacing } from '../../constants/theme';
+import { useFittingTitles } from '../../api/sessionFilters';
+import { spacing } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { playersFormSchema, type MovieNight } from '../../types/movieNight';
 import { MAX_FIRST_NAME_LENGTH } from '../../types/records';
+import type { SessionFilters } from '../../types/sessionFilters';
+import { hasActiveFilter } from '../../utils/hasActiveFilter';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
+import { PinnedFooter } from '../common/PinnedFooter';
 import { TextField } from '../common/TextField';
+import {
+  SessionFilterFields,
+  type UpdateSessionFilters,
+} from '../sessionFilters/SessionFilterFields';
+import { formatFittingCount } from '../sessionFilters/sessionFilterText';
 import { PosterStack } from '../title/PosterStack';
 import { PLAYER_COLORS } from './playerColors';
 
 interface PlayersFormProps {
   defaultNames: MovieNight['playerNames'];
-  /** Offers the saved game above the form. */
+  filters: SessionFilters;
+  /** Offers the saved game in place of the posters. */
   resumeCard?: ReactNode;
+  onChangeFilters: UpdateSessionFilters;
   onSubmit: (playerNames: MovieNight['playerNames']) => void;
 }
 
 const FIELDS = [
   { name: 'firstPlayer', label: 'First player', enterKeyHint: 'next' },
-  { name: 'secondPlayer', label: 'Second player', enterKeyHint: 'go' },
+  { name: 'secondPlayer', label: 'Second player', enterKeyHint: 'done' },
 ] as const;
+const POSTER_WIDTH = 84;
+/** Below this window width, at normal text size, the names stack. */
+const MIN_WINDOW_WIDTH_FOR_ROW = 360;
 
 export function PlayersForm({
   defaultNames: [firstPlayer, secondPlayer],
+  filters,
   resumeCard,
+  onChangeFilters,
   onSubmit,
 }: PlayersFormProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ROW;
   const isShortWindow = useIsShortWindow();
+  const fittingTitles = useFittingTitles(filters);
+  const [firstTitle, secondTitle, thirdTitle] = fittingTitles.titles;
   const { control, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(playersFormSchema),
     defaultValues: { firstPlayer, secondPlayer },
@@ -42,78 +61,87 @@ export function PlayersForm({
   );
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={sizes.button + spacing.xxl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {!(isShortWindow && resumeCard) && (
-        <View style={isShortWindow ? undefined : styles.posters}>
-          <PosterStack
-            content={['laLaLand', 'knivesOut', 'madMax']}
-            width={isShortWindow ? 72 : 128}
-          />
-        </View>
-      )}
-      <AppText
-        variant={isShortWindow ? 'titleSmall' : 'title'}
-        role="heading"
-        align="center"
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
       >
-        Two people.{'\n'}One film. No arguing.
-      </AppText>
-      <AppText color="textSecondary" align="center" style={styles.rules}>
-        Take turns saying yes or no, in secret. The first title you both accept
-        wins the night.
-      </AppText>
-      {resumeCard}
-      {FIELDS.map(({ name, label, enterKeyHint }, index) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={label}
-              placeholder={label}
-              isLabelHidden
-              value={field.value}
-              error={fieldState.error?.message}
-              leading={
-                <Avatar name={field.value} color={PLAYER_COLORS[index]} />
-              }
-              autoCapitalize="words"
-              autoCorrect={false}
-              maxLength={MAX_FIRST_NAME_LENGTH}
-              enterKeyHint={enterKeyHint}
-              submitBehavior={index === 0 ? 'submit' : 'blurAndSubmit'}
-              onChangeText={field.onChange}
-              onSubmitEditing={() =>
-                index === 0 ? setFocus('secondPlayer') : submitForm()
-              }
+        {resumeCard ??
+          (!isShortWindow && (
+            <PosterStack
+              content={[secondTitle, firstTitle, thirdTitle]}
+              width={POSTER_WIDTH}
             />
-          )}
-        />
-      ))}
-      <Button
-        label={resumeCard ? 'Deal a new game' : 'Deal the cards'}
-
-        onPress={() => submitForm()}
-        style={styles.submitButton}
+          ))}
+        <AppText
+          variant={isShortWindow ? 'titleSmall' : 'title'}
+          role="heading"
+          align="center"
+        >
+          Who’s on the sofa?
+        </AppText>
+        <View style={[styles.names, isRow && styles.row]}>
+          {FIELDS.map(({ name, label, enterKeyHint }, index) => (
+            <Controller
+              key={name}
+              control={control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  label={label}
+                  placeholder={label}
+                  isLabelHidden
+                  value={field.value}
+                  error={fieldState.error?.message}
+                  leading={
+                    <Avatar
+                      name={field.value}
+                      size={30}
+                      color={PLAYER_COLORS[index]}
+                    />
+                  }
+                  autoCapitalize="words"
+                  autoCorrect={false}
+                  maxLength={MAX_FIRST_NAME_LENGTH}
+                  enterKeyHint={enterKeyHint}
+                  submitBehavior={index === 0 ? 'submit' : 'blurAndSubmit'}
+                  onChangeText={field.onChange}
+                  onSubmitEditing={() =>
+                    index === 0 && setFocus('secondPlayer')
+                  }
+                  style={isRow && styles.halfWidth}
+                />
+              )}
+            />
+          ))}
+        </View>
+        <SessionFilterFields filters={filters} onChange={onChangeFilters} />
+        <AppText variant="caption" color="textSecondary" align="center">
+          Take turns saying yes or no, in secret. The first title you both
+          accept wins the night.
+        </AppText>
+      </KeyboardAwareScrollView>
+      <PinnedFooter
+        status={formatFittingCount(fittingTitles, filters.kind)}
+        action={{
+          label: resumeCard ? 'Deal a new game' : 'Deal the cards',
+          disabled: fittingTitles.totalCount === 0 && hasActiveFilter(filters),
+          onPress: () => submitForm(),
+        }}
       />
-    </KeyboardAwareScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
-    gap: spacing.gridGap,
+    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xl,
   },
-  posters: { paddingTop: spacing.xxl, paddingBottom: spacing.xl },
-  rules: { marginBottom: spacing.sm },
-  submitButton: { marginTop: 'auto' },
+  names: { gap: spacing.gridGap, marginBottom: spacing.xs },
+  row: { flexDirection: 'row' },
+  halfWidth: { flex: 1 },
 });

@@ -87,7 +87,7 @@ export function TurnView({
           <View style={styles.details}>
             <TitleMeta
               title={title}
-              fields={['year', 'genre', 'length']}
+              fields={['ageRating', 'year', 'genre', 'length']}
               isCentered
             />
             <PlatformLine title={title} />

@@ -6,6 +6,7 @@ import {
   type MovieNightAction,
   type MovieNightStage,
 } from '../../domain/movieNight/movieNight';
+import { matchesSessionFilters } from '../../domain/recommendations/verification';
 import {
   AVAILABILITY_MAX_AGE_MS,
   useListTitles,
@@ -14,6 +15,8 @@ import {
 import { useVerifyTitle } from '../../hooks/useVerifyTitle';
 import { dispatchMovieNightAction } from '../../store/movieNight/movieNightGame';
 import { useSession } from '../../store/session/useSession';
+import { useSetting } from '../../store/session/useSetting';
+import { movieNightFiltersSetting } from '../../store/sessionFilters/sessionFilterSettings';
 import { reportSaveFailure } from '../../store/toast';
 import type { MovieNight } from '../../types/movieNight';
 
@@ -30,6 +33,7 @@ export interface MovieNightControl {
 
 export function useMovieNight(game: MovieNight): MovieNightControl {
   const session = useSession();
+  const filters = useSetting(movieNightFiltersSetting);
   const verifyTitle = useVerifyTitle();
 
   const dealtIds = useMemo(() => new Set(game.batches.flat()), [game.batches]);
@@ -40,7 +44,11 @@ export function useMovieNight(game: MovieNight): MovieNightControl {
 
   function isEligible(titleId: string): boolean {
     const title = findTitle(titleId);
-    return title !== undefined && verifyTitle(title);
+    return (
+      title !== undefined &&
+      verifyTitle(title) &&
+      matchesSessionFilters(title, filters)
+    );
   }
 
   function dispatchAction(action: MovieNightAction): Promise<boolean> {

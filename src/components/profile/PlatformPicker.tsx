@@ -11,6 +11,8 @@ import {
   type PlatformSelection,
 } from '../../domain/profile/platformSelection';
 import { useGridLayout } from '../../hooks/useGridLayout';
+import type { Platform } from '../../types/catalogue';
+import { AppText } from '../common/AppText';
 import { FilterChip } from '../common/FilterChip';
 import { LoadingView } from '../common/LoadingView';
 import { Notice } from '../common/Notice';
@@ -46,6 +48,33 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
   function retryQueries() {
     refetch();
     regionsQuery.refetch();
+  }
+
+  function renderGroup(heading: string, groupPlatforms: Platform[]) {
+    return (
+      groupPlatforms.length > 0 && (
+        <View role="group" aria-label={heading} style={styles.picker}>
+          <AppText variant="overline" color="textSecondary" role="heading">
+            {heading}
+          </AppText>
+          <View style={styles.grid}>
+            {groupPlatforms.map(platform => (
+              <PlatformTile
+                key={platform.id}
+                platform={platform}
+                width={itemWidth}
+                isSelected={selection.platformIds.includes(platform.id)}
+                onPress={() =>
+                  onChange(current =>
+                    togglePlatform(current, platform.id, platforms),
+                  )
+                }
+              />
+            ))}
+          </View>
+        </View>
+      )
+    );
   }
 
   return (
@@ -87,21 +116,10 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
           message="Choose the region that your subscriptions belong to, and we’ll show its platforms."
         />
       )}
-      <View style={styles.grid}>
-        {platforms.map(platform => (
-          <PlatformTile
-            key={platform.id}
-            platform={platform}
-            width={itemWidth}
-            isSelected={selection.platformIds.includes(platform.id)}
-            onPress={() =>
-              onChange(current =>
-                togglePlatform(current, platform.id, platforms),
-              )
-            }
-          />
-        ))}
-      </View>
+      {renderGroup(
+        'Subscriptions',
+        platforms.filter(({ isFree }) => !isFree),
+      )}
       {data?.bundle && (
         <SettingsGroup>
           <BundleRow
@@ -113,6 +131,10 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
             }
           />
         </SettingsGroup>
+      )}
+      {renderGroup(
+        'Free to watch',
+        platforms.filter(({ isFree }) => isFree),
       )}
       <RegionSheet
         visible={isSheetVisible}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { loadNextPage, type PagedTitlesQuery } from '../../api/pagination';
@@ -15,10 +15,15 @@ interface PagedPosterGridProps {
   query: PagedTitlesQuery;
   /** The titles of `query` to show. */
   titles: readonly Title[];
+  /** Scrolls with the grid, and also shows while it loads. */
+  header?: ReactElement;
   emptyView: ReactElement;
 }
 
 function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
+  if (query.isPending) {
+    return <PosterGridSkeleton />;
+  }
   if (query.isFetchNextPageError) {
     return (
       <RetryRow
@@ -35,11 +40,20 @@ function renderFooter(query: PagedTitlesQuery): ReactElement | undefined {
 export function PagedPosterGrid({
   query,
   titles,
+  header,
   emptyView,
 }: PagedPosterGridProps) {
-  if (query.isPending) {
-    return <PosterGridSkeleton style={styles.skeleton} />;
-  }
+  const lastPage = query.data?.pages.at(-1);
+  const isLastPageHidden = lastPage?.items.every(
+    ({ id }) => id !== titles.at(-1)?.id,
+  );
+  // A page without a shown title adds no cell, so the grid would not ask for the next.
+  useEffect(() => {
+    if (isLastPageHidden) {
+      loadNextPage(query);
+    }
+  }, [isLastPageHidden, query]);
+
   const hasFailed =
     query.isError &&
     !query.isFetchNextPageError &&
@@ -47,7 +61,7 @@ export function PagedPosterGrid({
   if (hasFailed && titles.length === 0) {
     return <ErrorView onRetry={query.refetch} />;
   }
-  if (titles.length === 0 && !query.hasNextPage) {
+  if (titles.length === 0 && !query.isPending && !query.hasNextPage) {
     return emptyView;
   }
   return (
@@ -62,6 +76,7 @@ export function PagedPosterGrid({
       <PosterGrid
         testID="poster-grid"
         titles={titles}
+        header={header}
         footer={renderFooter(query)}
         onEndReached={() => loadNextPage(query)}
       />
@@ -70,6 +85,5 @@ export function PagedPosterGrid({
 }
 
 const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.gutter },
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

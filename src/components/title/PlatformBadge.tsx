@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import type { Platform } from '../../types/catalogue';
-import { AppText } from '../common/AppText';
 import { PlatformMark } from './PlatformMark';
 
 interface PlatformBadgeProps {
@@ -13,23 +12,13 @@ interface PlatformBadgeProps {
 /** Decorative: name the platform in the label of the control that holds it. */
 export function PlatformBadge({ platform, size = 18 }: PlatformBadgeProps) {
   const square = { width: size, height: size, borderRadius: size * 0.28 };
-  const fontSize = size * (platform.monogram.length > 1 ? 0.5 : 0.6);
 
   return (
     <View
       aria-hidden
       style={[styles.badge, square, { backgroundColor: platform.color }]}
     >
-      {platform.markPath !== null && size > 18 ? (
-        <PlatformMark path={platform.markPath} size={size * 0.68} />
-      ) : (
-        <AppText
-          allowFontScaling={false}
-          style={[styles.monogram, { fontSize, lineHeight: size - 2 }]}
-        >
-          {platform.monogram}
-        </AppText>
-      )}
+      <PlatformMark platform={platform} size={size * 0.72} />
     </View>
   );
 }
@@ -41,5 +30,4 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.posterEdge,
   },
-  monogram: { fontFamily: fonts.headingExtraBold },
 });

@@ -1,17 +1,43 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors } from '../../constants/theme';
+import { colors, fonts } from '../../constants/theme';
+import type { Platform } from '../../types/catalogue';
+import { AppText } from '../common/AppText';
 
 interface PlatformMarkProps {
-  /** An SVG path in a 24 × 24 box. */
-  path: string;
+  platform: Platform;
   size: number;
 }
 
-export function PlatformMark({ path, size }: PlatformMarkProps) {
+/** The font size, as a fraction of the mark's size, for monograms of one, two and three characters. */
+const FONT_SIZE_RATIOS = [0.88, 0.72, 0.52];
+
+/** The platform's logo, else its monogram. Every badge and tile draws this, whatever its size. */
+export function PlatformMark({
+  platform: { markPath, monogram },
+  size,
+}: PlatformMarkProps) {
+  if (markPath !== null) {
+    return (
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={markPath} fill={colors.textPrimary} />
+      </Svg>
+    );
+  }
+  const fontSize =
+    size *
+    (FONT_SIZE_RATIOS[monogram.length - 1] ?? Math.min(...FONT_SIZE_RATIOS));
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path d={path} fill={colors.textPrimary} />
-    </Svg>
+    <AppText
+      allowFontScaling={false}
+      style={[styles.monogram, { fontSize, lineHeight: size * 1.2 }]}
+    >
+      {monogram}
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  monogram: { fontFamily: fonts.headingExtraBold },
+});

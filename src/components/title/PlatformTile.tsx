@@ -1,12 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../../constants/theme';
 import type { Platform } from '../../types/catalogue';
 import { AppText } from '../common/AppText';
 import { Gradient } from '../common/Gradient';
-import { Icon } from '../common/Icon';
 import { ScalePressable } from '../common/ScalePressable';
+import { SelectionTick } from '../common/SelectionTick';
 import { PlatformMark } from './PlatformMark';
 
 interface PlatformTileProps {
@@ -24,8 +23,6 @@ export function PlatformTile({
   isSelected,
   onPress,
 }: PlatformTileProps) {
-  const fontSize = (width * 1.35) / Math.max(platform.wordmark.length, 7);
-
   return (
     <ScalePressable
       role="checkbox"
@@ -40,26 +37,10 @@ export function PlatformTile({
           direction="diagonal"
           style={[styles.tile, isSelected && styles.selectedTile]}
         >
-          {platform.markPath === null ? (
-            <AppText
-              allowFontScaling={false}
-              style={[
-                styles.wordmark,
-                { fontSize, lineHeight: fontSize * 1.3 },
-              ]}
-            >
-              {platform.wordmark}
-            </AppText>
-          ) : (
-            <PlatformMark path={platform.markPath} size={width * 0.38} />
-          )}
+          <PlatformMark platform={platform} size={width * 0.42} />
         </Gradient>
       </View>
-      {isSelected && (
-        <View style={styles.tick}>
-          <Icon icon={Check} size={14} color="onAccent" />
-        </View>
-      )}
+      {isSelected && <SelectionTick inset={-5} />}
       <AppText
         variant="caption"
         align="center"
@@ -85,16 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   selectedTile: { borderRadius: radii.poster },
-  wordmark: { fontFamily: fonts.headingExtraBold },
-  tick: {
-    position: 'absolute',
-    top: -5,
-    right: -5,
-    padding: 3,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.accent,
-  },
   selectedName: { fontFamily: fonts.semiBold },
 });

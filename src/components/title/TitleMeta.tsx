@@ -10,6 +10,7 @@ import {
 import { fonts, typography } from '../../constants/theme';
 import type { Title } from '../../types/catalogue';
 import {
+  formatAgeRating,
   formatGenre,
   formatLength,
   formatRating,
@@ -27,7 +28,7 @@ const FIELD_FORMATTERS = {
   // A no-break space keeps "5 seasons" or "1h 48m" on one line.
   length: (title: Title) => formatLength(title)?.replace(' ', '\u00a0'),
   episodeLength: ({ runtimeMin }: Title) => runtimeMin && `${runtimeMin}m/ep`,
-  ageRating: (title: Title) => title.ageRating,
+  ageRating: formatAgeRating,
 };
 
 interface TitleMetaProps {

@@ -13,7 +13,7 @@ import { useOpenTitle } from '../../hooks/useOpenTitle';
 import { useToday } from '../../store/session/useToday';
 import type { Suggestion } from '../../types/catalogue';
 import { getWeekday } from '../../utils/calendarDate';
-import { describeTitle } from '../../utils/formatTitle';
+import { describeTitle, formatAgeRating } from '../../utils/formatTitle';
 import { capitalizeText } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -23,14 +23,14 @@ import { Screen } from '../common/Screen';
 import { Backdrop } from '../title/Backdrop';
 import { TitleMeta } from '../title/TitleMeta';
 import { TonightActions } from './TonightActions';
-import { TonightHeader } from './TonightHeader';
 
 interface TonightPickProps {
   pick: Suggestion;
   /** Its backdrop loads behind the current one, so that "Another" shows it at once. */
   nextPick?: Suggestion;
-  banner?: ReactNode;
   onSkip: () => void;
+  /** The header and any banner. */
+  children: ReactNode;
 }
 
 const MAX_DISPLAY_NAME_LENGTH = 26;
@@ -40,8 +40,8 @@ const TEXT_POSITION = 0.76;
 export function TonightPick({
   pick: { title, reason },
   nextPick,
-  banner,
   onSkip,
+  children,
 }: TonightPickProps) {
   useAnnouncement(describeTitle(title));
   const openTitle = useOpenTitle();
@@ -65,8 +65,7 @@ export function TonightPick({
           style={styles.backdrop}
         />
       ))}
-      <TonightHeader />
-      {banner}
+      {children}
       <ScrollView
         alwaysBounceVertical={false}
         onLayout={event => setBodyTop(event.nativeEvent.layout.y)}
@@ -78,7 +77,9 @@ export function TonightPick({
         />
         <ScalePressable
           testID="tonight-pick"
-          aria-label={describeTitle(title)}
+          aria-label={[describeTitle(title), formatAgeRating(title)]
+            .filter(Boolean)
+            .join(', ')}
           accessibilityHint="Opens its details"
           onPress={() => openTitle(title)}
           style={styles.heading}
@@ -96,7 +97,7 @@ export function TonightPick({
           </AppText>
           <TitleMeta
             title={title}
-            fields={['year', 'genre', 'length']}
+            fields={['ageRating', 'year', 'genre', 'length']}
             isCentered
           />
         </ScalePressable>

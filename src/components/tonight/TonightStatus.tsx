@@ -2,15 +2,28 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import { hasAnyPlatform } from '../../domain/catalogue/offers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
+import type { SessionFilters } from '../../types/sessionFilters';
+import { hasActiveFilter } from '../../utils/hasActiveFilter';
 import { formatCount } from '../../utils/text';
 import { ErrorView } from '../common/ErrorView';
 import { StateView } from '../common/StateView';
+import { NothingFitsView } from '../sessionFilters/NothingFitsView';
 import { ChoosePlatformsView } from '../title/ChoosePlatformsView';
 import { TonightSkeleton } from './TonightSkeleton';
 import type { Tonight } from './useTonight';
 
+interface TonightStatusProps {
+  tonight: Tonight;
+  filters: SessionFilters;
+  onOpenFilters: () => void;
+}
+
 /** What Tonight shows while it has no pick. */
-export function TonightStatus({ tonight }: { tonight: Tonight }) {
+export function TonightStatus({
+  tonight,
+  filters,
+  onOpenFilters,
+}: TonightStatusProps) {
   const { candidateCount, isLoading, isError, isFetching } = tonight;
 
   if (!hasAnyPlatform(useViewerAccess())) {
@@ -33,8 +46,11 @@ export function TonightStatus({ tonight }: { tonight: Tonight }) {
       />
     );
   }
-  return isError ? (
-    <ErrorView isRetrying={isFetching} onRetry={tonight.refetch} />
+  if (isError) {
+    return <ErrorView isRetrying={isFetching} onRetry={tonight.refetch} />;
+  }
+  return hasActiveFilter(filters) ? (
+    <NothingFitsView filters={filters} onChangeFilters={onOpenFilters} />
   ) : (
     <ChoosePlatformsView />
   );

@@ -19,6 +19,7 @@ import { useSession } from '../../store/session/useSession';
 import { reportSaveFailure } from '../../store/toast';
 import { recentPicksSetting } from '../../store/tonight/tonightSettings';
 import type { Suggestion } from '../../types/catalogue';
+import type { SessionFilters } from '../../types/sessionFilters';
 
 export interface Tonight {
   pick?: Suggestion;
@@ -33,7 +34,7 @@ export interface Tonight {
   startOver: () => void;
 }
 
-export function useTonight(): Tonight {
+export function useTonight(filters: SessionFilters): Tonight {
   const session = useSession();
   const { settings } = session;
   const access = useViewerAccess();
@@ -43,7 +44,7 @@ export function useTonight(): Tonight {
   const [pickState, setPickState] = useState(() =>
     createTonightSession(settings.getValue(recentPicksSetting)),
   );
-  const { suggestions, ...request } = useTonightCandidates();
+  const { suggestions, ...request } = useTonightCandidates(filters);
   const { findTitle, absence } = useListTitles(
     watchlist,
     AVAILABILITY_MAX_AGE_MS,
@@ -57,7 +58,7 @@ export function useTonight(): Tonight {
       ? []
       : rankTonightCandidates(suggestions, watchlistTitles, access);
   }, [isLoading, suggestions, watchlist, findTitle, access]);
-  const criteria = { access, watched, progress, dismissed };
+  const criteria = { access, watched, progress, dismissed, filters };
   const [pick, nextPick] = listTonightPicks(candidates, pickState, criteria);
 
   const isNewPick = pick !== undefined && !pickState.picks.includes(pick);

@@ -39,8 +39,15 @@ const offerArbitrary = fc
 const catalogueArbitrary = fc.tuple(
   ...TITLE_IDS.map(id =>
     fc
-      .array(offerArbitrary, { maxLength: 6 })
-      .map(availability => buildTitle({ id, availability })),
+      .record({
+        availability: fc.array(offerArbitrary, { maxLength: 6 }),
+        // A title cached by release 1.0 has no `minAge`.
+        minAge: fc.oneof(
+          fc.constantFrom(undefined, null),
+          fc.integer({ min: 0, max: 18 }),
+        ),
+      })
+      .map(fields => buildTitle({ id, ...fields })),
   ),
 );
 const listArbitrary = fc
@@ -50,6 +57,10 @@ const viewerArbitrary = fc.record({
   watched: listArbitrary,
   progress: listArbitrary,
   dismissed: listArbitrary,
+  filters: fc.record(
+    { viewerAge: fc.integer({ min: 2, max: 17 }) },
+    { requiredKeys: [] },
+  ),
   access: fc.record({
     region: regionArbitrary,
     platformIds: fc.subarray(PLATFORM_IDS),
@@ -57,7 +68,7 @@ const viewerArbitrary = fc.record({
     date: fc.constant(TEST_TODAY),
   }),
 });
-/** The journal, platforms, region and bundle setting change before every step. */
+/** The journal, platforms, region, bundle setting and age limit change before every step. */
 const stepsArbitrary = fc.array(
   fc.record({
     viewer: viewerArbitrary,
@@ -67,7 +78,10 @@ const stepsArbitrary = fc.array(
 );
 
 /** The specification's rule, written independently of `verifyTitle`. */
-function isSuggestible(title, { watched, dismissed, access }) {
+function isSuggestible(
+  title,
+  { watched, progress, dismissed, access, filters },
+) {
   const isAvailable = title.availability.some(
     offer =>
       offer.region === access.region &&
@@ -77,7 +91,14 @@ function isSuggestible(title, { watched, dismissed, access }) {
       (access.platformIds.includes(offer.platformId) ||
         (access.bundleRoute && offer.viaBundleId === 'sky')),
   );
-  return isAvailable && !watched.has(title.id) && !dismissed.has(title.id);
+  const isSuitable =
+    filters.viewerAge === undefined ||
+    (Number.isInteger(title.minAge) && title.minAge <= filters.viewerAge);
+  return (
+    isAvailable &&
+    isSuitable &&
+    ![watched, progress, dismissed].some(list => list.has(title.id))
+  );
 }
 
 function getNextAction(game, stage, input, isEligible) {
@@ -91,7 +112,7 @@ function getNextAction(game, stage, input, isEligible) {
     : { type: 'choose', choice: { player, titleId, accepted: input !== 'no' } };
 }
 
-test('Tonight never shows a watched, dismissed or unavailable title', () => {
+test('Tonight never shows a watched, started, dismissed, unsuitable or unavailable title', () => {
   let shownCount = 0;
   fc.assert(
     fc.property(catalogueArbitrary, stepsArbitrary, (titles, steps) => {
@@ -124,7 +145,7 @@ test('Tonight never shows a watched, dismissed or unavailable title', () => {
   expect(shownCount).toBeGreaterThan(RUN_OPTIONS.numRuns);
 });
 
-test('movie night never shows a watched, dismissed or unavailable title', () => {
+test('movie night never shows a watched, started, dismissed, unsuitable or unavailable title', () => {
   let shownCount = 0;
   fc.assert(
     fc.property(catalogueArbitrary, stepsArbitrary, (titles, steps) => {

@@ -1,5 +1,6 @@
 import type { Suggestion, Title, ViewerAccess } from '../../types/catalogue';
 import type { Library } from '../../types/library';
+import type { SessionFilters } from '../../types/sessionFilters';
 import { formatRating } from '../../utils/formatTitle';
 import { hasPlayableOffer } from '../catalogue/offers';
 
@@ -10,6 +11,27 @@ export interface VerificationCriteria {
   dismissed: Library['dismissed'];
   /** The titles skipped in the current conversation. */
   skippedTitleIds?: readonly string[];
+  filters?: SessionFilters;
+}
+
+/** An unknown `value` is within no limit. */
+function isWithinLimit(
+  value: number | null | undefined,
+  limit: number | undefined,
+): boolean {
+  return limit === undefined || (value ?? Infinity) <= limit;
+}
+
+export function matchesSessionFilters(
+  title: Title,
+  { maxRuntimeMin, kind, mood, viewerAge }: SessionFilters,
+): boolean {
+  return (
+    isWithinLimit(title.minAge, viewerAge) &&
+    isWithinLimit(title.runtimeMin, maxRuntimeMin) &&
+    (kind === undefined || title.kind === kind) &&
+    (mood === undefined || title.moods.includes(mood))
+  );
 }
 
 /** The check that every suggestion passes before it is displayed. */
@@ -22,6 +44,7 @@ export function verifyTitle(
     !criteria.progress.has(title.id) &&
     !criteria.dismissed.has(title.id) &&
     !criteria.skippedTitleIds?.includes(title.id) &&
+    matchesSessionFilters(title, criteria.filters ?? {}) &&
     hasPlayableOffer(title, criteria.access)
   );
 }

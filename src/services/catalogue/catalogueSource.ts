@@ -1,6 +1,6 @@
+import type { BrowseFilters } from '../../types/browse';
 import type {
   Availability,
-  BrowseFilters,
   BrowsePage,
   FilterOptions,
   PersonDetails,

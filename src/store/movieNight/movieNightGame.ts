@@ -15,6 +15,7 @@ import type { MovieNight, Player } from '../../types/movieNight';
 import { getProfile, getVerificationCriteria } from '../profile/viewer';
 import { fetchSuggestions } from '../recommendations/fetchSuggestions';
 import type { ViewerSession } from '../session/viewerSession';
+import { movieNightFiltersSetting } from '../sessionFilters/sessionFilterSettings';
 import { movieNightSetting } from './movieNightSettings';
 
 /** Returns an unsaved game, which replaces the saved one with its first deal. The seed gives it its own order. */
@@ -62,22 +63,24 @@ async function getCandidates(
   session: ViewerSession,
   game: MovieNight,
 ): Promise<Title[]> {
+  const filters = session.settings.getValue(movieNightFiltersSetting);
   const criteria = {
     ...getVerificationCriteria(session),
     skippedTitleIds: game.batches.flat(),
+    filters,
   };
   const isEligible = (title: Title) => verifyTitle(title, criteria);
   try {
-    const suggestions = await fetchSuggestions(
+    const { items } = await fetchSuggestions(
       session,
       request =>
         session.services.recommendations.getMovieNightBatch(
-          request,
+          { ...request, filters },
           game.seed + game.batches.length,
         ),
       criteria.skippedTitleIds,
     );
-    return suggestions.map(({ title }) => title).filter(isEligible);
+    return items.map(({ title }) => title).filter(isEligible);
   } catch (error) {
     const reserve = await loadTitles(session, game.reserveTitleIds);
     if (!reserve.some(isEligible)) {

@@ -16,12 +16,13 @@ async function fetchWithJournal(watchedCount) {
   });
   const sendRequest = jest.fn(async ({ context, excludedTitleIds }) => {
     const knownIds = new Set([...context.watchedTitleIds, ...excludedTitleIds]);
-    return TITLES.filter(({ id }) => !knownIds.has(id))
+    const items = TITLES.filter(({ id }) => !knownIds.has(id))
       .slice(0, 60)
       .map(title => ({ title }));
+    return { items };
   });
-  const suggestions = await fetchSuggestions(session, sendRequest);
-  return { suggestions, sendRequest };
+  const { items } = await fetchSuggestions(session, sendRequest);
+  return { suggestions: items, sendRequest };
 }
 
 test('asks again when older watched titles crowd out the response', async () => {

@@ -1,5 +1,6 @@
 import { MAX_EXCLUDED_TITLE_IDS } from '../../domain/profile/viewerContext';
-import type { RecommendationRequest, Suggestion } from '../../types/catalogue';
+import type { SuggestionList } from '../../services/recommendations/recommendationSource';
+import type { RecommendationRequest } from '../../types/catalogue';
 import { getRecommendationRequest } from '../profile/viewer';
 import type { ViewerSession } from '../session/viewerSession';
 
@@ -13,13 +14,13 @@ const MIN_UNWATCHED_COUNT = 20;
  */
 export async function fetchSuggestions(
   session: ViewerSession,
-  sendRequest: (request: RecommendationRequest) => Promise<Suggestion[]>,
+  sendRequest: (request: RecommendationRequest) => Promise<SuggestionList>,
   excludedTitleIds: readonly string[] = [],
-): Promise<Suggestion[]> {
+): Promise<SuggestionList> {
   const request = getRecommendationRequest(session);
   const { watched } = session.library.state.getState();
 
-  function requestWithout(titleIds: string[]): Promise<Suggestion[]> {
+  function requestWithout(titleIds: string[]): Promise<SuggestionList> {
     return sendRequest({
       ...request,
       excludedTitleIds: [
@@ -30,9 +31,11 @@ export async function fetchSuggestions(
     });
   }
 
-  const suggestions = await requestWithout([]);
-  const unwatched = suggestions.filter(({ title }) => !watched.has(title.id));
+  const response = await requestWithout([]);
+  const unwatched = response.items.filter(
+    ({ title }) => !watched.has(title.id),
+  );
   const hasTooFewUnwatched =
-    unwatched.length < Math.min(suggestions.length, MIN_UNWATCHED_COUNT);
-  return hasTooFewUnwatched ? requestWithout([...watched.keys()]) : suggestions;
+    unwatched.length < Math.min(response.items.length, MIN_UNWATCHED_COUNT);
+  return hasTooFewUnwatched ? requestWithout([...watched.keys()]) : response;
 }

@@ -45,9 +45,10 @@ test('caches no title from a late batch response', async () => {
 
 test('caches no title from a late movie-night batch', async () => {
   const { session, services, driver } = await createTestSession();
-  services.recommendations.getMovieNightBatch = respondAfterErase(session, [
-    { title: alien, reason: 'Tense.', score: 1 },
-  ]);
+  services.recommendations.getMovieNightBatch = respondAfterErase(session, {
+    items: [{ title: alien, reason: 'Tense.', score: 1 }],
+    totalCount: 1,
+  });
 
   await expect(
     dealNextBatch(session, createRandomGame(['Maya', 'Sam'])),

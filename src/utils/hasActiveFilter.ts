@@ -1,0 +1,3 @@
+export function hasActiveFilter(filters: object): boolean {
+  return Object.values(filters).some(value => value !== undefined);
+}
