@@ -69,7 +69,7 @@ export function NextEpisodeCard({ title, series }: NextEpisodeCardProps) {
                   title.runtimeMin && formatRuntime(title.runtimeMin),
                   'Seen it? Tick it off',
                 ])
-              : 'The bell tells you of a new season'}
+              : 'Ring the bell for new seasons'}
           </AppText>
         </View>
         {nextEpisode ? (
