@@ -203,6 +203,19 @@ test('Your year charts only the platforms that were chosen, and is shared as an 
   expect(image.readUInt32BE(16)).toBe(page.viewportSize().width);
 });
 
+test('a director of Your year opens their page', async ({ device, page }) => {
+  await device.openApp({
+    viewer: { watched: [{ titleId: 'jaws-1975' }] },
+    path: '/library?segment=watched',
+  });
+  await pressButton(page, /^Your viewing, 1 title/);
+  await pressButton(page, 'Steven Spielberg, 1 title');
+
+  await expect(
+    page.getByRole('heading', { name: 'Steven Spielberg' }),
+  ).toBeVisible();
+});
+
 test('the Library has a segment for series in progress', async ({
   device,
   page,

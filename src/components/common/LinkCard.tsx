@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -11,12 +11,19 @@ interface LinkCardProps {
   leading: ReactNode;
   label: string;
   caption: string;
+  tone?: ComponentProps<typeof Card>['tone'];
   onPress: () => void;
 }
 
-export function LinkCard({ leading, label, caption, onPress }: LinkCardProps) {
+export function LinkCard({
+  leading,
+  label,
+  caption,
+  tone,
+  onPress,
+}: LinkCardProps) {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card tone={tone} onPress={onPress} style={styles.card}>
       {leading}
       <View style={styles.text}>
         <AppText variant="label">{label}</AppText>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useLibrary } from '../../hooks/useLibrary';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import type { TitleList } from '../../types/library';
-import { blockRepeatPress } from '../../utils/repeatPress';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { StateView } from '../common/StateView';
@@ -38,7 +37,7 @@ function useCardLayout(): { columnCount: number; cardWidth: number } {
 }
 
 export function Lists() {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const lists = useLibrary(library => library.lists);
   const { titles, getAvailability } = useListsTitles(lists);
   const { columnCount, cardWidth } = useCardLayout();
@@ -54,10 +53,7 @@ export function Lists() {
             availability={getAvailability(list)}
             findTitle={titles.findTitle}
             width={cardWidth}
-            onPress={() => {
-              blockRepeatPress();
-              navigation.navigate('List', { listId: list.id });
-            }}
+            onPress={() => pushScreen('List', { listId: list.id })}
           />
         ))}
       </View>

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { PlatformValue } from '../../domain/platformValue/platformValue';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { LinkCard } from '../common/LinkCard';
 import { PlatformBadge } from '../title/PlatformBadge';
 import { usePlatformValue } from './usePlatformValue';
 
@@ -38,47 +36,35 @@ export function PlatformValueCard() {
     .slice(0, MAX_BADGE_COUNT);
 
   return (
-    <Card
+    <LinkCard
       tone="accent"
+      label="Which platforms earn their price"
+      caption={describeFinding(value, watchlistCount)}
       onPress={() => navigation.navigate('PlatformValue')}
-      style={styles.card}
-    >
-      {platforms.length > 0 ? (
-        <View style={styles.badges}>
-          {platforms.map(platform => (
-            <PlatformBadge
-              key={platform.id}
-              platform={platform}
-              size={BADGE_SIZE}
-            />
-          ))}
-        </View>
-      ) : (
-        <Icon icon={ChartBar} color="accentText" />
-      )}
-      <View style={styles.text}>
-        <AppText variant="label">Which platforms earn their price</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {describeFinding(value, watchlistCount)}
-        </AppText>
-      </View>
-      <Icon icon={ChevronRight} size={sizes.iconSmall} color="textSecondary" />
-    </Card>
+      leading={
+        platforms.length > 0 ? (
+          <View style={styles.badges}>
+            {platforms.map(platform => (
+              <PlatformBadge
+                key={platform.id}
+                platform={platform}
+                size={BADGE_SIZE}
+              />
+            ))}
+          </View>
+        ) : (
+          <Icon icon={ChartBar} color="accentText" />
+        )
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 84,
-  },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
     maxWidth: 2 * BADGE_SIZE + spacing.xs,
   },
-  text: { flex: 1, gap: 2 },
 });

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fonts, radii, spacing } from '../../constants/theme';
 import type { YearSummary } from '../../domain/year/yearSummary';
+import { useOpenPerson } from '../../hooks/useOpenPerson';
 import { scaleLayoutHeight } from '../../utils/scaleLayoutHeight';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -14,7 +14,7 @@ const TILE_HEIGHT = 96;
 const MIN_TILE_WIDTH = 84;
 
 export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
-  const navigation = useNavigation();
+  const openPerson = useOpenPerson();
   const { fontScale } = useWindowDimensions();
   const height = scaleLayoutHeight(TILE_HEIGHT, fontScale);
 
@@ -28,7 +28,7 @@ export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
           <Card
             key={name}
             accessibilityLabel={`${name}, ${formatCount(count, 'title')}`}
-            onPress={() => navigation.navigate('Person', { name })}
+            onPress={() => openPerson(name)}
             style={[
               styles.tile,
               { height, flexBasis: MIN_TILE_WIDTH * fontScale },

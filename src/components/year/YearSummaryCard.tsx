@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +10,7 @@ import {
 } from '../../domain/year/yearSummary';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useListTitles } from '../../hooks/useListTitles';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { useToday } from '../../store/session/useToday';
 import type { Title } from '../../types/catalogue';
 import { joinMeta } from '../../utils/formatTitle';
@@ -29,7 +29,7 @@ export function YearSummaryCard({
 }: {
   findTitle: (titleId: string) => Title | undefined;
 }) {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
   // Deferred, so that the totals never delay a save.
@@ -56,7 +56,7 @@ export function YearSummaryCard({
       tone="accent"
       testID="year-summary"
       accessibilityLabel={`${heading}, ${totals}`}
-      onPress={() => navigation.navigate('Year', { year })}
+      onPress={() => pushScreen('Year', { year })}
       style={styles.card}
     >
       <View style={styles.text}>
