@@ -53,6 +53,7 @@ for (const suffix of ['', '-no-artwork']) {
         beforeRender: () => setBillingState(page, 'active'),
       });
       await page.getByTestId('mood-row').waitFor();
+      await page.getByText(/^Plus tonight/).waitFor();
       await scrollHomeTo(page, page.getByText('From your watchlist'), 125);
       await captureScreen(page, `home-personal${suffix}`);
 

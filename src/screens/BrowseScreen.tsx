@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BrowseResults } from '../components/browse/BrowseResults';
 import { DebouncedSearchField } from '../components/common/DebouncedSearchField';
@@ -10,10 +10,15 @@ import { spacing } from '../constants/theme';
 import type { TabScreenProps } from '../routes/types';
 import type { BrowseSelection } from '../types/browse';
 
+/** Below this window width, at normal text size, the full placeholder is cut off. */
+const MIN_WINDOW_WIDTH_FOR_PLACEHOLDER = 350;
+
 export function BrowseScreen({ route, navigation }: TabScreenProps<'Browse'>) {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<BrowseSelection>({});
   const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WINDOW_WIDTH_FOR_PLACEHOLDER;
   const descriptor = route.params?.descriptor;
 
   // Clearing the parameter lets the same descriptor apply again later.
@@ -30,7 +35,9 @@ export function BrowseScreen({ route, navigation }: TabScreenProps<'Browse'>) {
       <ScreenHeader title="Browse" />
       <DebouncedSearchField
         key={searchFieldKey}
-        placeholder="Search films, series and people"
+        placeholder={
+          isNarrow ? 'Titles and people' : 'Search films, series and people'
+        }
         onSearch={setSearchText}
         style={styles.search}
       />

@@ -8,7 +8,7 @@ import { blockRepeatPress } from '../../utils/repeatPress';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { ArtworkTile } from '../title/ArtworkTile';
-import { getCollectionIcon } from './collectionIcons';
+import { getCollectionEmblem } from './collectionIcons';
 
 interface CollectionTileProps {
   collection: Collection;
@@ -32,7 +32,7 @@ export function CollectionTile({
       testID="collection-tile"
       aria-label={`${name}, ${formatKindCount(titleCount)}`}
       title={coverTitle}
-      emblem={{ id, icon: getCollectionIcon(id) }}
+      emblem={getCollectionEmblem(id)}
       width={width}
       height={height}
       onPress={() => {

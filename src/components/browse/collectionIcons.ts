@@ -23,6 +23,8 @@ import Tv from 'lucide-react-native/icons/tv';
 import Users from 'lucide-react-native/icons/users';
 import type { LucideIcon } from 'lucide-react-native';
 
+import type { EmblemStyle } from '../title/Emblem';
+
 const ICONS_BY_COLLECTION_ID: Record<string, LucideIcon> = {
   comfort: Sofa,
   'mind-benders': Brain,
@@ -48,7 +50,10 @@ const ICONS_BY_COLLECTION_ID: Record<string, LucideIcon> = {
   'hidden-gems': Gem,
 };
 
-/** Returns the icon that stands in for a collection's missing artwork. */
-export function getCollectionIcon(collectionId: string): LucideIcon {
-  return ICONS_BY_COLLECTION_ID[collectionId] ?? Clapperboard;
+/** Returns the emblem that stands in for a collection's missing artwork. */
+export function getCollectionEmblem(collectionId: string): EmblemStyle {
+  return {
+    icon: ICONS_BY_COLLECTION_ID[collectionId] ?? Clapperboard,
+    colorIndex: Object.keys(ICONS_BY_COLLECTION_ID).indexOf(collectionId) + 1,
+  };
 }

@@ -51,11 +51,11 @@ export function DigestLink({
         <AppText variant="overline" color="accentText">
           {label}
         </AppText>
-        <AppText variant="subheading" numberOfLines={2}>
+        <AppText variant="subheading" numberOfLines={3}>
           {formatHeadline(headline)}
         </AppText>
         {description !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {description}
           </AppText>
         )}

@@ -91,7 +91,7 @@ export function PlayersForm({
                 <TextField
                   ref={field.ref}
                   label={label}
-                  placeholder={label}
+                  placeholder={`Player ${index + 1}`}
                   isLabelHidden
                   value={field.value}
                   error={fieldState.error?.message}

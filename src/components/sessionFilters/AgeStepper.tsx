@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -19,6 +19,8 @@ interface AgeStepperProps {
 }
 
 const INITIAL_VIEWER_AGE = 10;
+/** With less room than this, at normal text size, the control wraps below the text. */
+const MIN_TEXT_WIDTH = 110;
 
 function decrementAge(viewerAge = MAX_VIEWER_AGE + 1): number {
   return Math.max(MIN_VIEWER_AGE, viewerAge - 1);
@@ -30,6 +32,7 @@ function incrementAge(viewerAge = MAX_VIEWER_AGE): number | undefined {
 }
 
 export function AgeStepper({ viewerAge, onChange }: AgeStepperProps) {
+  const { fontScale } = useWindowDimensions();
   const hasLimit = viewerAge !== undefined;
   const description = hasLimit
     ? `Nothing rated over ${viewerAge}`
@@ -38,7 +41,7 @@ export function AgeStepper({ viewerAge, onChange }: AgeStepperProps) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label">Youngest viewer</AppText>
         <AppText variant="caption" color="textSecondary">
           {description}
@@ -103,7 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 11,
   },
-  text: { flexGrow: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   stepButton: { backgroundColor: colors.controlBackground },
   value: { alignItems: 'center', paddingHorizontal: spacing.sm },

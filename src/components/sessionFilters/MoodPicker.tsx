@@ -33,7 +33,7 @@ export function MoodPicker({ mood, viewerAge, onChange }: MoodPickerProps) {
 
   return (
     <HorizontalScroll keyboardShouldPersistTaps="handled">
-      {entries.map(([id, icon]) => {
+      {entries.map(([id, icon], colorIndex) => {
         const isSelected = id === mood;
         const coverTitle = moodCollections?.find(
           collection => collection.id === id,
@@ -45,7 +45,7 @@ export function MoodPicker({ mood, viewerAge, onChange }: MoodPickerProps) {
             aria-checked={isSelected}
             aria-label={capitalizeText(id)}
             title={viewerAge === undefined ? coverTitle : undefined}
-            emblem={{ id, icon }}
+            emblem={{ colorIndex, icon }}
             width={size}
             height={size}
             radius={radii.control}

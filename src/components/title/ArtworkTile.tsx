@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
@@ -8,12 +7,12 @@ import {
   type ScalePressableProps,
 } from '../common/ScalePressable';
 import { Backdrop } from './Backdrop';
-import { Emblem } from './Emblem';
+import { Emblem, type EmblemStyle } from './Emblem';
 
 interface ArtworkTileProps extends ScalePressableProps {
   title: Title | undefined;
-  /** Replaces the night scene of a title without artwork. `id` selects the colour. */
-  emblem?: { id: string; icon: LucideIcon };
+  /** Replaces the night scene of a title without artwork. */
+  emblem?: EmblemStyle;
   width: number;
   height: number;
   radius?: number;
@@ -21,7 +20,7 @@ interface ArtworkTileProps extends ScalePressableProps {
   topRadius?: number;
 }
 
-const SCRIM_HEIGHT_RATIO = 0.58;
+const SCRIM_HEIGHT_RATIO = 0.66;
 
 /** A button filled with a title's backdrop, with `children` on a scrim at its base. */
 export function ArtworkTile({

@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../constants/theme';
-import { getFallbackGradient } from '../../utils/titleGradient';
+import { colors, fallbackGradients, radii } from '../../constants/theme';
 import { Gradient } from '../common/Gradient';
 
-interface EmblemProps {
-  /** Selects the colour. */
-  id: string;
+export interface EmblemStyle {
+  /** Consecutive indices give different colours. */
+  colorIndex: number;
   icon: LucideIcon;
+}
+
+interface EmblemProps extends EmblemStyle {
   width: number;
   height: number;
 }
@@ -23,8 +25,13 @@ const DISCS = [
 ];
 
 /** An icon against a full moon, which fills its parent. */
-export function Emblem({ id, icon: Glyph, width, height }: EmblemProps) {
-  const gradient = getFallbackGradient(id);
+export function Emblem({
+  colorIndex,
+  icon: Glyph,
+  width,
+  height,
+}: EmblemProps) {
+  const gradient = fallbackGradients[colorIndex % fallbackGradients.length]!;
   const moonSize = Math.min(width * 0.58, height * 0.46);
 
   return (
