@@ -54,15 +54,16 @@ function pressTwice(element) {
 }
 
 describe('renders', () => {
-  test('adding to the watchlist re-renders no poster on Home', async () => {
+  test('adding to the watchlist renders only that title’s new card on Home', async () => {
     const { posterNames } = await renderAppWithPosterLog();
     await screen.findByLabelText(/^Jaws.*on Netflix/);
     posterNames.length = 0;
 
     await pressControl('button', 'Watchlist');
     await screen.findByRole('button', { name: 'In watchlist' });
+    await screen.findByTestId('watchlist-card');
 
-    expect(posterNames).toEqual([]);
+    expect(new Set(posterNames)).toEqual(new Set(['Alien']));
   });
 
   test('saving a typed name re-renders no poster on Home', async () => {

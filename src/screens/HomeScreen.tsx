@@ -19,11 +19,12 @@ const NO_ROWS = { featured: [], rows: [] };
 export function HomeScreen() {
   const access = useViewerAccess();
   const verifyTitle = useVerifyTitle();
-  const hasPersonalRows = useLibrary(
-    ({ watchlist, progress }) => watchlist.size + progress.size > 0,
-  );
   const platforms = usePlatforms(access.region);
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useHomeRows();
+  // With `isError` in the selector, a first watchlist title does not re-render a loaded Home.
+  const hasOnlyPersonalRows = useLibrary(
+    ({ watchlist, progress }) => isError && watchlist.size + progress.size > 0,
+  );
 
   function refreshHome() {
     return Promise.all([refetch(), platforms.isError && platforms.refetch()]);
@@ -58,7 +59,7 @@ export function HomeScreen() {
       />
     );
   }
-  if (isError && hasPersonalRows) {
+  if (hasOnlyPersonalRows) {
     return (
       <HomeFeed
         homeRows={NO_ROWS}
