@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { removeArtwork, waitForPersistedHome } from '../support/catalogue';
+import { waitForPersistedHome } from '../support/catalogue';
 import {
   getButton,
   openTab,
@@ -12,6 +12,7 @@ import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import { getTitleRow } from '../support/library';
 import { holdRequests } from '../support/requests';
+import { simulateSparseFeed } from '../support/sparseFeed';
 
 const viewer = { watched: [{ titleId: 'interstellar-2014', stars: 5 }] };
 const LONG_NAME_PATH = '/titles/the-englishman-who-went-up-a-hill-1995';
@@ -193,7 +194,7 @@ test('Title detail when the server is unreachable', async ({
 });
 
 test('a catalogue without artwork', async ({ device, page }) => {
-  await removeArtwork(page);
+  await simulateSparseFeed(page);
   await device.openApp({ viewer });
   await expect(page.getByTestId('mood-row')).toBeAttached();
   await captureScreen(page, 'home-no-artwork');

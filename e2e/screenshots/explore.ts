@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { removeArtwork } from '../support/catalogue';
 import { getButton, pressButton, scrollList } from '../support/controls';
 import { setBillingState, setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
 import { rewriteItems } from '../support/requests';
+import { simulateSparseFeed } from '../support/sparseFeed';
 import {
   setViewerAge,
   startMovieNight,
@@ -29,7 +29,7 @@ async function scrollHomeTo(page, target, top) {
 
 for (const suffix of ['', '-no-artwork']) {
   test.describe(`explore${suffix}`, () => {
-    test.beforeEach(({ page }) => suffix && removeArtwork(page));
+    test.beforeEach(({ page }) => suffix && simulateSparseFeed(page));
 
     test('collections', async ({ device, page }) => {
       await device.openApp({ viewer: {}, path: '/browse' });

@@ -21,15 +21,3 @@ export async function waitForPersistedHome(page: Page): Promise<void> {
     )
     .toHaveLength(1);
 }
-
-/** Makes the sample look like a feed without pictures. */
-export async function removeArtwork(page: Page): Promise<void> {
-  await page.route('**/api/v1/**', async route => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(
-      /"(posterUrl|backdropUrl|tintColor)":\s*"[^"]*"/g,
-      '"$1":null',
-    );
-    await route.fulfill({ response, body });
-  });
-}

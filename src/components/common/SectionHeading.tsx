@@ -29,9 +29,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget + spacing.sm,
+    paddingVertical: spacing.xs,
     // Cancels the space that `minHeight` leaves above the text.
-    marginTop: -spacing.gridGap,
+    marginTop: -spacing.md,
   },
   heading: { flexShrink: 1 },
 });

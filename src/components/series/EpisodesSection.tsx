@@ -40,7 +40,7 @@ export function EpisodesSection({ title, series }: EpisodesSectionProps) {
           <Button
             label={
               isLengthUnknown && season.watchedCount > 0
-                ? `Season ends at E${season.watchedCount}`
+                ? `End season at E${season.watchedCount}`
                 : 'Tick the whole season'
             }
             variant="link"
@@ -64,7 +64,7 @@ export function EpisodesSection({ title, series }: EpisodesSectionProps) {
       />
       {isLengthUnknown && !season.isFinished && (
         <AppText variant="caption" color="textSecondary">
-          We don’t know how long this season is, so tell us when it ends.
+          Length unknown, so you say when the season ends.
         </AppText>
       )}
       <View style={styles.footer}>

@@ -123,6 +123,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget + spacing.sm,
+    marginTop: -spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });
