@@ -1,11 +1,12 @@
 """Fit the ranking weights: `python -m training.fit_ranking`.
 
 `DATABASE_URL` must name a database that holds a large catalogue. The weights maximise the
-probability of each request's answers under a softmax over its pool. None is specific to a title.
+probability of each request's answers under a softmax over its pool.
 """
 
 import datetime
 import json
+from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
 
@@ -15,7 +16,9 @@ from scipy.optimize import minimize
 from scipy.special import log_softmax
 
 from nightreel.api.schemas import RecommendationRequest, ViewerContext
-from nightreel.assistant.conversation import Conversation
+from nightreel.assistant.catalogue_index import ANSWER_COUNTS_FILE_NAME
+from nightreel.assistant.dialogue.conversation import Conversation
+from nightreel.assistant.dialogue.dispatch import apply_reading
 from nightreel.assistant.limits import build_limit_masks
 from nightreel.assistant.ranking.features import Features, build_pool
 from nightreel.assistant.ranking.preferences import list_wanted_phrases
@@ -64,7 +67,7 @@ def build_samples(catalogue: CatalogueIndex, examples: list[Example]) -> Iterato
             split_tokens(example.text),
         )
         spans = collect_spans(example.text, tokens, example.tag_tokens(tokens), [1] * len(tokens))
-        Conversation(finder, state).apply_reading(Reading(example.text, example.intent, spans))
+        apply_reading(Conversation(finder, state), Reading(example.text, example.intent, spans))
         state.criteria = [item for item in state.criteria if item.type != "platform"]
         is_named = titles.build_mask(titles.find_indices(state.named_title_ids))
         candidates = (
@@ -76,6 +79,9 @@ def build_samples(catalogue: CatalogueIndex, examples: list[Example]) -> Iterato
         pool = build_pool(catalogue, list_wanted_phrases(state), seeds, candidates, titles.quality)
         answers = filter(None, map(finder.find_by_name, example.answers))
         is_answer = np.isin(pool.title_indices, [answer.index for answer in answers])
+        # A request's own answers must not count towards the prior that predicts them.
+        counts = catalogue.assistant.answer_counts[pool.title_indices]
+        pool.features["prior_answer_count"] = np.log1p(np.maximum(counts - is_answer, 0))
         if is_answer.any():
             yield Sample(pool.features, is_answer / is_answer.sum())
 
@@ -101,8 +107,12 @@ def fit_weights(samples: list[Sample]) -> dict[str, float]:
 
 
 def main() -> None:
+    examples = read_examples("requests")
+    counts = Counter(answer for example in examples for answer in example.answers)
+    counts_json = json.dumps(counts, indent=0, sort_keys=True, ensure_ascii=False)
+    (DATA_DIRECTORY / ANSWER_COUNTS_FILE_NAME).write_text(counts_json + "\n", "utf-8")
     catalogue = build_services(load_settings()).catalogue.get_index()
-    samples = list(build_samples(catalogue, read_examples("requests")))
+    samples = list(build_samples(catalogue, examples))
     weights = fit_weights(samples)
     (DATA_DIRECTORY / WEIGHTS_FILE_NAME).write_text(json.dumps(weights, indent=2) + "\n")
     print(f"Fitted {len(weights)} weights on {len(samples)} requests")

@@ -2,7 +2,16 @@
 
 from dataclasses import dataclass
 
-from nightreel.assistant.conversation import Conversation
+from nightreel.assistant.dialogue.conversation import Conversation
+from nightreel.assistant.dialogue.dispatch import apply_reading
+from nightreel.assistant.dialogue.turns import (
+    ChatTurn,
+    ListTurn,
+    QuestionTurn,
+    SceneTurn,
+    SuggestionTurn,
+    Turn,
+)
 from nightreel.assistant.replies.chat import compose_chat, compose_list_reply
 from nightreel.assistant.replies.draft import Draft, ReplyContext
 from nightreel.assistant.replies.guesses import compose_guesses
@@ -11,14 +20,6 @@ from nightreel.assistant.replies.suggestions import compose_suggestions
 from nightreel.assistant.schemas import AssistantCard, AssistantReply, AssistantRequest, ChatMessage
 from nightreel.assistant.state import ConversationState
 from nightreel.assistant.subjects import SubjectFinder
-from nightreel.assistant.turns import (
-    ChatTurn,
-    ListTurn,
-    QuestionTurn,
-    SceneTurn,
-    SuggestionTurn,
-    Turn,
-)
 from nightreel.assistant.understanding.reader import MessageReader
 from nightreel.assistant.understanding.reading import Reading
 from nightreel.catalogue.source import CatalogueSource
@@ -92,7 +93,7 @@ class AssistantEngine:
             turn = SuggestionTurn(is_follow_up=True)
         else:
             reading = reading or self.reader.read_message(request.messages[-1].text)
-            turn = conversation.apply_reading(reading)
+            turn = apply_reading(conversation, reading)
         return ReplyContext(finder, conversation.state, len(request.messages)), turn
 
     def _restore_conversation(
@@ -110,7 +111,7 @@ class AssistantEngine:
         )
         for message in messages:
             if message.role == "user":
-                conversation.apply_reading(self.reader.read_message(message.text[:max_length]))
+                apply_reading(conversation, self.reader.read_message(message.text[:max_length]))
             else:
                 conversation.record_cards(message.card_title_ids)
         return conversation

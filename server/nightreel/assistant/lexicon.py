@@ -119,3 +119,10 @@ SECTION_BY_KEY = {
     )
     for key in keys
 }
+
+
+def find_content_topic(text: str) -> ContentTopic | None:
+    """A quality such as "jump scares" is no topic, although it holds the name of one."""
+    if SYNONYMS.find_exact_entry(text):
+        return CONTENT_TOPICS.find_exact_entry(text)
+    return CONTENT_TOPICS.find_entry(text)

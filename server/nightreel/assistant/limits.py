@@ -7,8 +7,8 @@ from functools import reduce
 import numpy as np
 from numpy.typing import NDArray
 
+from nightreel.assistant.dialogue.merging import SUBJECT_TYPES
 from nightreel.assistant.lexicon import CONTENT_TOPICS, ORIGINS
-from nightreel.assistant.merging import SUBJECT_TYPES
 from nightreel.assistant.state import ConversationState, Criterion, CriterionType
 from nightreel.catalogue.filters import build_person_mask
 from nightreel.catalogue.platforms import find_bundle_id
@@ -131,7 +131,7 @@ class LimitMasks:
             return (
                 fit_count > 0,
                 name not in PROTECTIVE_TYPES,
-                name not in SUBJECT_TYPES,
+                name not in {*SUBJECT_TYPES, "kind"},
                 -own_count,
             )
 

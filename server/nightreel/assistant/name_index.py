@@ -109,15 +109,17 @@ def group_by_initial(keys: Iterable[str]) -> dict[str, list[str]]:
 
 def list_short_names(subject: NamedSubject) -> list[str]:
     parts = subject.name.split(": ") if ": " in subject.name else []
-    return [*subject.other_names, *filter(None, [subject.franchise]), *parts]
+    return [*subject.other_names, *parts]
 
 
 def build_name_index(subjects: Sequence[NamedSubject]) -> NameIndex:
     """`subjects` come best known first."""
     well_known = [subject for subject in subjects if subject.is_well_known]
-    well_known_names = [(subject.name, subject) for subject in well_known] + [
-        (name, subject) for subject in well_known for name in list_short_names(subject)
-    ]
+    well_known_names = [(subject.name, subject) for subject in well_known]
+    # A franchise's name means its first title.
+    by_year = sorted(well_known, key=lambda subject: subject.year)
+    well_known_names += [(subject.franchise, subject) for subject in by_year if subject.franchise]
+    well_known_names += [(name, item) for item in well_known for name in list_short_names(item)]
     other_names = [
         (name, subject)
         for subject in subjects

@@ -57,7 +57,7 @@ class ConversationState(ApiModel):
     scene_hints: list[Criterion] = Field(
         default_factory=list,
         max_length=MAX_CRITERION_COUNT,
-        description="The era, genre, kind and people in `scene_description`. They do not filter.",
+        description="The era, genre, kind, origin and people of the scene. They do not filter.",
     )
     focus_keys: list[ShortText] = Field(
         default_factory=list,

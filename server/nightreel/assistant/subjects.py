@@ -5,6 +5,7 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field, replace
 
 from nightreel.assistant.name_index import NameIndex, find_closest_key
+from nightreel.assistant.terms import extract_terms
 from nightreel.catalogue.schemas import Title
 from nightreel.index.people import build_person_key, find_key_range
 from nightreel.index.subjects import PublicNote, SubjectTable
@@ -13,7 +14,7 @@ from nightreel.recommendations.viewer import Viewer
 # A namesake with fewer votes is too obscure to mention.
 MIN_NAMESAKE_VOTE_COUNT = 50_000
 BEST_KNOWN_TITLE_COUNT = 2
-POSSESSIVE_PATTERN = re.compile(r"['’]s$")
+SUFFIX_PATTERN = re.compile(r"(['’]s| brothers| sisters)$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -95,7 +96,7 @@ class SubjectFinder:
     def find_person(self, text: str) -> str | None:
         """Accept a full name, a famous surname, or a misspelling of either."""
         people = self.viewer.catalogue.people
-        key = build_person_key(POSSESSIVE_PATTERN.sub("", text))
+        key = build_person_key(SUFFIX_PATTERN.sub("", text))
         if people.find_person(key.decode()) is None:
             span = find_key_range(people.search_keys, key[:1], is_prefix=True)
             famous_keys = people.search_keys[span].astype(str).tolist()
@@ -103,6 +104,11 @@ class SubjectFinder:
             key = key if is_famous else (find_closest_key(key.decode(), famous_keys) or "").encode()
         indices = people.search_people(key.decode(), allows_partial_name=True)
         return people.names.get_value(indices[0]).decode() if indices else None
+
+    def is_indexed_phrase(self, text: str) -> bool:
+        """Return whether some title's descriptors or text have every word of `text`."""
+        terms = self.viewer.catalogue.assistant.phrases.text_terms.column_by_term
+        return all(term in terms for term in extract_terms(text))
 
     def list_best_known(self, person_name: str) -> list[Subject]:
         people = self.viewer.catalogue.people

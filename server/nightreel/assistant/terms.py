@@ -15,12 +15,15 @@ RARE_TERM_WEIGHT = 6.2
 MIN_CONTENT_TERM_WEIGHT = 0.25
 CACHED_KEY_COUNT = 4_096
 
+# The stemmer gives these the stem of "animated" or "university".
+STEM_BY_WORD = {"animal": "animal", "animals": "animal", "anime": "anime", "universe": "universe"}
+
 _STEMMER = Stemmer.Stemmer("english", 100_000)
 
 
 def stem_words(words: Sequence[str]) -> list[str]:
     stems: list[str] = _STEMMER.stemWords(words)
-    return stems
+    return [STEM_BY_WORD.get(word, stem) for word, stem in zip(words, stems, strict=True)]
 
 
 def extract_terms(text: str) -> list[str]:

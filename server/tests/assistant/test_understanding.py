@@ -81,7 +81,7 @@ def test_markup_gives_each_span_its_offsets():
     ]
 
 
-@pytest.mark.parametrize("directory_name", ["corpus", "requests"])
+@pytest.mark.parametrize("directory_name", ["corpus", "requests", "held_out"])
 def test_every_labelled_message_is_well_formed(directory_name):
     examples = read_examples(directory_name)
 

@@ -19,6 +19,8 @@ FEEDBACK_TITLE_COUNT = 12
 MATCH_FLOOR = 0.1
 POOL_QUALITY_WEIGHT = 0.35
 
+PHRASE_FEATURES = ("tags", "tag_terms", "text_terms", "meaning")
+
 Features = dict[str, FloatArray]
 
 
@@ -26,7 +28,7 @@ Features = dict[str, FloatArray]
 class Pool:
     title_indices: NDArray[np.intp]
     features: Features
-    """One value for each of `title_indices`."""
+    """One value for each of `title_indices`. The first word of a name is its group."""
     strengths: list[FloatArray]
     """How well every title of the catalogue matches each wanted phrase."""
 
@@ -40,12 +42,12 @@ def compute_phrase_features(
     weights = np.array([item.weight for item in wanted], dtype=np.float32)
     shares = weights / weights.sum()
     features = {
-        name: shares @ np.array([getattr(match, name) for match in matches])
-        for name in ("tags", "tag_terms", "text_terms", "meaning")
+        f"phrase_{name}": shares @ np.array([getattr(match, name) for match in matches])
+        for name in PHRASE_FEATURES
     }
     blends = np.array(strengths) + np.array([match.meaning for match in matches])
-    features["all_phrases"] = np.exp(shares @ np.log(blends / 2 + MATCH_FLOOR)) - MATCH_FLOOR
-    features["first_phrase"] = blends[0] * weights[0]
+    features["phrase_all"] = np.exp(shares @ np.log(blends / 2 + MATCH_FLOOR)) - MATCH_FLOOR
+    features["phrase_first"] = blends[0] * weights[0]
     # Several phrases are more evidence than one, though each title matches fewer of them.
     scale = np.float32(weights.sum() ** 0.5)
     return {name: values * scale for name, values in features.items()}, strengths
@@ -77,7 +79,7 @@ def compute_seed_features(catalogue: CatalogueIndex, seeds: Sequence[Subject]) -
 
 def estimate_fit(features: Features, title_count: int) -> FloatArray:
     """Return an unfitted sum that is good enough to choose the pool."""
-    names = ("all_phrases", "meaning", "seed_descriptors", "seed_topics", "seed_links")
+    names = ("phrase_all", "phrase_meaning", "seed_descriptors", "seed_topics", "seed_links")
     return sum(
         (features[name] for name in names if name in features), np.zeros(title_count, np.float32)
     )
@@ -101,11 +103,12 @@ def compute_prior_features(catalogue: CatalogueIndex) -> Features:
     titles = catalogue.titles
     link_counts = np.diff(catalogue.likeness.links.indptr[: titles.count + 1])
     return {
-        "popularity": titles.popularity,
-        "rating": titles.rating_scores,
-        "link_count": np.log1p(link_counts, dtype=np.float32),
-        "is_must_see": titles.verdicts.count_matches(["must-see"]),
-        "is_panned": titles.verdicts.count_matches(["mixed", "skip"]),
+        "prior_popularity": titles.popularity,
+        "prior_rating": titles.rating_scores,
+        "prior_link_count": np.log1p(link_counts, dtype=np.float32),
+        "prior_answer_count": np.log1p(catalogue.assistant.answer_counts),
+        "prior_is_must_see": titles.verdicts.count_matches(["must-see"]),
+        "prior_is_panned": titles.verdicts.count_matches(["mixed", "skip"]),
     }
 
 
@@ -122,12 +125,12 @@ def build_pool(
     if seeds:
         features |= compute_seed_features(catalogue, seeds[:MAX_SEED_COUNT])
     else:
-        features["is_film"] = titles.kinds.count_matches(["movie"])
+        features["kind_is_film"] = titles.kinds.count_matches(["movie"])
     fit = estimate_fit(features, titles.count)
     features |= compute_feedback_features(catalogue, fit) | compute_prior_features(catalogue)
     pool_scores = fit + POOL_QUALITY_WEIGHT * (base_scores + features["feedback_links"])
     indices = np.array(select_top(pool_scores, candidates, POOL_SIZE), dtype=np.intp)
     features = {name: values[indices] for name, values in features.items()}
     if wanted and seeds:
-        features["phrases_and_seeds"] = features["meaning"] * features["seed_topics"]
+        features["joint_meaning"] = features["phrase_meaning"] * features["seed_topics"]
     return Pool(indices, features, strengths)

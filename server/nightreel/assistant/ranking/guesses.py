@@ -16,7 +16,8 @@ MAX_GUESS_COUNT = 3
 MAX_LOG_VOTE_COUNT = 9.0
 # The total term weight at which a description counts as half brief and half detailed.
 HALF_BRIEF_TERM_WEIGHT = 25.0
-MIN_CONFIDENT_MARGIN = 2.0
+MIN_CONFIDENT_MARGIN = 1.2
+MAX_RUNNER_UP_GAP = 5.0
 # Coefficients of a log-linear model of which title is meant, tuned on the development scenes.
 # A brief description is usually of a famous moment, so its features have weights of their own.
 WEIGHT_BY_FEATURE = {
@@ -25,7 +26,8 @@ WEIGHT_BY_FEATURE = {
     "note": -0.7,
     "year_distance": -0.9,
     "genre": 2.0,
-    "kind": 0.9,
+    "kind": 1.5,
+    "origin": 2.0,
     "person": 2.0,
     "is_film": 1.9,
     "log_votes": 0.6,
@@ -55,6 +57,7 @@ def compute_scene_features(viewer: Viewer, state: ConversationState) -> dict[str
     titles, index = viewer.titles, viewer.catalogue.assistant
     description = state.scene_description or ""
     match = index.scenes.match_description(description)
+    hint_values = {hint.value for hint in state.scene_hints}
     features = {
         "full_text": match.full_text,
         "coverage": match.full_text_coverage**2,
@@ -63,11 +66,11 @@ def compute_scene_features(viewer: Viewer, state: ConversationState) -> dict[str
         "year_distance": compute_year_distances(
             titles, [hint for hint in state.scene_hints if hint.type == "era"]
         ),
-        "is_film": titles.kinds.count_matches(["movie"]),
+        "is_film": titles.kinds.count_matches([] if "series" in hint_values else ["movie"]),
         "log_votes": np.minimum(np.log1p(titles.vote_counts, dtype=np.float32), MAX_LOG_VOTE_COUNT),
         "popularity": titles.popularity,
     }
-    for hint_type in ("genre", "kind", "person"):
+    for hint_type in ("genre", "kind", "origin", "person"):
         features[hint_type] = np.zeros(titles.count, dtype=np.float32)
         for hint in {
             hint.value: hint for hint in state.scene_hints if hint.type == hint_type
@@ -91,4 +94,7 @@ def rank_guesses(
     proposed = [index for index in proposed_indices if is_candidate[index]]
     title_indices = list(dict.fromkeys(proposed + ranked))[:MAX_GUESS_COUNT]
     margins = -np.diff(scores[title_indices])
+    if ranked and not proposed:
+        min_score = scores[ranked[0]] - MAX_RUNNER_UP_GAP
+        title_indices = [index for index in ranked if scores[index] >= min_score]
     return Guesses(title_indices, is_confident=bool((margins[:1] >= MIN_CONFIDENT_MARGIN).all()))

@@ -9,7 +9,7 @@ import numpy as np
 
 from nightreel.assistant.limits import WEEKEND_MINUTES
 from nightreel.assistant.phrase_index import parse_phrase
-from nightreel.assistant.ranking.features import MAX_SEED_COUNT, Pool, build_pool
+from nightreel.assistant.ranking.features import MAX_SEED_COUNT, Features, Pool, build_pool
 from nightreel.assistant.ranking.occasions import find_occasion
 from nightreel.assistant.ranking.preferences import list_unwanted_phrases, list_wanted_phrases
 from nightreel.assistant.resources import read_text
@@ -30,17 +30,19 @@ OCCASION_WEIGHT = 2.0
 UNWANTED_PHRASE_WEIGHT = 8.0
 DISLIKED_TITLE_WEIGHT = 3.0
 AWKWARD_CONTENT_WEIGHT = 2.5
-# People answer long requests with better-known titles. On a short request, fit comes first.
-LONG_REQUEST_POPULARITY_WEIGHT = 5.0
-SHORT_WORD_COUNT = 10
-LONG_WORD_COUNT = 25
 KNOWN_TOTAL_WEIGHT = 100.0
 SAME_FRANCHISE_PENALTY = 2.5
 SAME_DECADE_PENALTY = 0.15
 SAME_POPULARITY_PENALTY = 0.1
 POPULARITY_BAND_COUNT = 6
 SHORTLIST_SIZE = 40
-MIN_MATCH_STRENGTH = 0.2
+# On a short request, fit comes before fame. In a long one the tagged phrases are noisier, and
+# people answer with better-known titles. The values for long requests are tuned on real ones.
+SHORT_WORD_COUNT = 10
+LONG_WORD_COUNT = 25
+FACTORS_BY_GROUP = {"phrase": (1.2, 0.55), "seed": (1.2, 1.3), "prior": (0.7, 0.8)}
+LONG_REQUEST_WEIGHTS = {"prior_popularity": 3.0, "prior_answer_count": 0.4}
+MIN_MATCH_STRENGTH = 0.3
 CHECKED_CARD_COUNT = 3
 
 
@@ -48,7 +50,7 @@ CHECKED_CARD_COUNT = 3
 class Ranking:
     title_indices: list[int]
     unmatched_phrases: list[str]
-    """The viewer's phrases that none of the first titles matches."""
+    """The viewer's phrases, when the first titles match none of them."""
     occasion_remark: str | None
 
 
@@ -58,12 +60,22 @@ def load_weights() -> dict[str, float]:
     return weights
 
 
+def score_features(features: Features, word_count: int) -> FloatArray:
+    length = float(np.interp(word_count, (SHORT_WORD_COUNT, LONG_WORD_COUNT), (0, 1)))
+    scores = np.zeros_like(features["prior_rating"])
+    for name, values in features.items():
+        short_factor, long_factor = FACTORS_BY_GROUP.get(name.partition("_")[0], (1, 1))
+        weight = load_weights()[name] * (short_factor + length * (long_factor - short_factor))
+        scores += (weight + length * LONG_REQUEST_WEIGHTS.get(name, 0)) * values
+    return scores
+
+
 def score_aversions(finder: SubjectFinder, state: ConversationState) -> FloatArray:
     catalogue, titles = finder.viewer.catalogue, finder.viewer.titles
     penalties = np.zeros(titles.count, dtype=np.float32)
     for phrase in list_unwanted_phrases(state):
         match = catalogue.assistant.phrases.match_phrase(phrase)
-        penalties += UNWANTED_PHRASE_WEIGHT * (match.strength + match.meaning / 2)
+        penalties += UNWANTED_PHRASE_WEIGHT * (match.strength + match.meaning / 4)
     disliked = state.select_criteria("title", is_negated=True)[:MAX_SEED_COUNT]
     for subject in finder.find_by_keys(criterion.value for criterion in disliked):
         penalties += DISLIKED_TITLE_WEIGHT * catalogue.likeness.score_descriptors(subject.index)
@@ -105,7 +117,7 @@ def rank_suggestions(
     viewer, titles = finder.viewer, finder.viewer.titles
     wanted = list_wanted_phrases(state)
     seeds = finder.find_by_keys(criterion.value for criterion in state.select_criteria("title"))
-    is_open = not seeds and not any(item.text for item in wanted)
+    is_open = not seeds and not state.select_criteria("quality", "company", "age")
     taste_weight = OPEN_REQUEST_WEIGHT if is_open else TASTE_WEIGHT * bool(viewer.liked_indices)
     adjustments = taste_weight * viewer.scores - score_aversions(finder, state)
     base_scores = viewer.scores
@@ -114,16 +126,12 @@ def rank_suggestions(
         adjustments, base_scores = adjustments + bonus, base_scores + bonus
     pool = build_pool(viewer.catalogue, wanted, seeds, candidates, base_scores)
     scores = adjustments[pool.title_indices]
-    for name, values in pool.features.items():
-        scores += load_weights()[name] * values
-
-    detail = np.interp(state.word_count, (SHORT_WORD_COUNT, LONG_WORD_COUNT), (0, 1))
-    scores += detail * LONG_REQUEST_POPULARITY_WEIGHT * pool.features["popularity"]
+    scores += score_features(pool.features, state.word_count)
 
     remark = None
     if is_open:
         scores = add_noise(scores, OPEN_REQUEST_NOISE, viewer.today)
-    if is_open and not wanted and (occasion := find_occasion(viewer.context)):
+    if is_open and not state.criteria and (occasion := find_occasion(viewer.context)):
         match = viewer.catalogue.assistant.phrases.match_phrase(parse_phrase(occasion.phrase))
         first_position = scores.argmax()
         scores += OCCASION_WEIGHT * match.strength[pool.title_indices]
@@ -137,4 +145,7 @@ def rank_suggestions(
         for item, strengths in zip(wanted, pool.strengths, strict=True)
         if item.text and strengths[indices[:CHECKED_CARD_COUNT]].max() < MIN_MATCH_STRENGTH
     ]
-    return Ranking(indices, [] if proposed else unmatched_phrases, remark)
+    is_off_subject = len(unmatched_phrases) == len(state.select_criteria("quality"))
+    return Ranking(
+        indices, unmatched_phrases if is_off_subject and not (proposed or seeds) else [], remark
+    )

@@ -1,11 +1,11 @@
 """Answers a question about a title's content from the guide's advisories."""
 
-from nightreel.assistant.lexicon import CONTENT_TOPICS, ContentScale, ContentTopic
+from nightreel.assistant.dialogue.turns import QuestionTurn
+from nightreel.assistant.lexicon import ContentScale, ContentTopic, find_content_topic
 from nightreel.assistant.phrase_index import parse_phrase
 from nightreel.assistant.replies.reasons import find_matching_descriptor
 from nightreel.assistant.state import Criterion
 from nightreel.assistant.subjects import Subject
-from nightreel.assistant.turns import QuestionTurn
 from nightreel.guide.schemas import Advisories
 from nightreel.prose import join_names
 
@@ -40,7 +40,7 @@ def summarise_content(name: str, advisories: Advisories) -> str:
 def answer_topic(name: str, advisories: Advisories, topic: ContentTopic) -> str:
     if topic.scales:
         level = max(getattr(advisories, scale) for scale in topic.scales)
-        lead = ("No.", "Only a little.", "Yes, fairly.", "Yes, very much so.")[level]
+        lead = ("Rest easy.", "Only a little.", "A fair amount.", "Be warned.")[level]
         return f"{lead} {name} has {describe_levels(advisories, topic.scales)}."
     if notices := [notice for notice in topic.notices if notice in advisories.notices]:
         return f"Take care: my notes flag {join_names(notices)} in {name}."
@@ -81,14 +81,14 @@ def answer_content_question(turn: QuestionTurn, subject: Subject) -> list[str]:
         return [f"I don’t know: I have no content notes on {subject.name}.{rating}"]
     sentences = []
     for text in turn.topics:
-        topic = CONTENT_TOPICS.find_entry(text)
+        topic = find_content_topic(text)
         sentences.append(
             answer_topic(name, advisories, topic) if topic else answer_quality(subject, text)
         )
     if turn.audience:
         audience = min(turn.audience, key=lambda item: item.maximum or 99)
         sentences.append(answer_audience(name, advisories, audience))
-    if not turn.topics:
+    if not turn.topics and all(item.type == "age" for item in turn.audience):
         sentences.append(summarise_content("It" if sentences else name, advisories))
     if not turn.topics and not turn.audience:
         sentences.append(f"I’d say it suits {advisories.min_age} and up.")

@@ -21,9 +21,9 @@ class ReplyContext:
     def viewer(self) -> Viewer:
         return self.finder.viewer
 
-    def choose_wording(self, *alternatives: str) -> str:
+    def choose_wording(self, *alternatives: str, seed: int = 0) -> str:
         """The choice varies with the day and the turn. `{name}` is ", Maya" or nothing."""
-        offset = self.viewer.today + len(self.state.criteria)
+        offset = seed + self.viewer.today + len(self.state.criteria)
         wording = alternatives[(offset + self.message_count // 2) % len(alternatives)]
         first_name = self.viewer.context.first_name
         return wording.replace("{name}", f", {first_name}" if first_name else "")

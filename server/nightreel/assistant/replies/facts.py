@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 
-from nightreel.assistant.criteria import format_duration, format_season_count
+from nightreel.assistant.dialogue.criteria import format_duration, format_season_count
 from nightreel.assistant.replies.draft import ReplyContext
 from nightreel.assistant.replies.wording import describe_premise
 from nightreel.assistant.subjects import Subject

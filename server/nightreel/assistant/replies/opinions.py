@@ -1,5 +1,8 @@
 """A verdict on one title, or a choice between several."""
 
+from dataclasses import replace
+
+from nightreel.assistant.dialogue.turns import QuestionTurn
 from nightreel.assistant.lexicon import CONTENT_TOPICS
 from nightreel.assistant.phrase_index import parse_phrase
 from nightreel.assistant.replies.advisories import answer_content_question
@@ -13,7 +16,6 @@ from nightreel.assistant.replies.wording import (
 )
 from nightreel.assistant.schemas import Opinion
 from nightreel.assistant.subjects import Subject
-from nightreel.assistant.turns import QuestionTurn
 from nightreel.guide.schemas import Verdict
 from nightreel.prose import join_names
 
@@ -28,7 +30,11 @@ SCORE_BY_VERDICT = {"must-see": 3, "worth-it": 2, "mixed": 1, "skip": 0, None: 1
 QUALITY_WEIGHT = 6
 TASTE_WEIGHT = 0.7
 WORDINGS_BY_VERDICT = {
-    "must-see": ("Yes, without hesitation{name}.", "Oh, yes{name}. Clear the evening."),
+    "must-see": (
+        "Yes, without hesitation{name}.",
+        "Oh, yes{name}. Clear the evening.",
+        "It’s the real thing{name}.",
+    ),
     "worth-it": ("Yes, it’s well worth your time{name}.", "I’d happily recommend it{name}."),
     "mixed": ("I’m in two minds about it{name}.", "It’s a maybe from me{name}."),
     "skip": ("No{name}. I’d skip it.", "It’s a no from me{name}: I’d skip it."),
@@ -95,17 +101,20 @@ def describe_runner_up(context: ReplyContext, subject: Subject) -> str:
 def compose_opinion(context: ReplyContext, turn: QuestionTurn) -> Draft:
     subjects = sorted(turn.subjects, key=lambda subject: -score_option(context, turn, subject))
     subject, verdict = subjects[0], find_verdict(subjects[0])
-    if len(subjects) > 1:
+    if len(subjects) > 1 and turn.topics:
+        lead = f"For “{turn.topics[0]}”, I’d give it to {subject.name}."
+    elif len(subjects) > 1:
         lead = context.choose_wording(
             f"{subject.name}{{name}}, if you’re making me choose.", f"I’d go with {subject.name}."
         )
     elif verdict:
-        lead = f"{subject.name}? {context.choose_wording(*WORDINGS_BY_VERDICT[verdict])}"
+        wording = context.choose_wording(*WORDINGS_BY_VERDICT[verdict], seed=subject.index)
+        lead = f"{subject.name}? {wording}"
     else:
         lead = f"I can’t honestly call {subject.name}."
     sentences = [lead, describe_evidence(subject), relate_to_taste(context, turn, subject)]
-    if turn.audience and len(subjects) == 1:
-        sentences += answer_content_question(turn, subject)[:1]
+    if turn.audience:
+        sentences += answer_content_question(replace(turn, topics=[]), subject)[:1]
     sentences += [describe_namesake(subject), describe_access(context, subject)]
     sentences += [describe_runner_up(context, other) for other in subjects[1:3]]
     context.state.focus_keys = [subject.key]

@@ -1,5 +1,6 @@
 """Answers a question about one or more titles."""
 
+from nightreel.assistant.dialogue.turns import QuestionTurn
 from nightreel.assistant.replies.advisories import answer_content_question
 from nightreel.assistant.replies.draft import Card, Draft, ReplyContext
 from nightreel.assistant.replies.facts import STATEMENT_BY_INTENT, state_platforms
@@ -13,7 +14,6 @@ from nightreel.assistant.replies.wording import (
     format_title_prompt,
 )
 from nightreel.assistant.subjects import Subject
-from nightreel.assistant.turns import QuestionTurn
 
 MAX_ANSWERED_SUBJECT_COUNT = 3
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from nightreel.assistant.criteria import format_season_count
+from nightreel.assistant.dialogue.criteria import format_season_count
 from nightreel.assistant.phrase_index import Phrase
 from nightreel.assistant.ranking.preferences import list_wanted_phrases
 from nightreel.assistant.replies.draft import Card, ReplyContext

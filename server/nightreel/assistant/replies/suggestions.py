@@ -1,5 +1,6 @@
 """Suggestions, or the limit that rules them all out. The text neither names nor counts them."""
 
+from nightreel.assistant.dialogue.turns import SuggestionTurn
 from nightreel.assistant.lexicon import CONTENT_TOPICS, PLATFORMS, SYNONYMS
 from nightreel.assistant.limits import LimitMasks, build_limit_masks
 from nightreel.assistant.ranking.suggestions import Ranking, rank_suggestions
@@ -9,7 +10,6 @@ from nightreel.assistant.replies.wording import describe_namesake, describe_unkn
 from nightreel.assistant.resources import read_toml
 from nightreel.assistant.state import Criterion, CriterionType
 from nightreel.assistant.subjects import Subject
-from nightreel.assistant.turns import SuggestionTurn
 from nightreel.prose import join_names
 
 MAX_NAMED_SEED_COUNT = 2
@@ -62,9 +62,7 @@ def compose_opening(
     choose_wording = context.choose_wording
     criteria = [item for item in context.state.criteria if not item.is_negated]
     if turn.is_viewer_low:
-        return [
-            choose_wording("I’m sorry{name}, that’s hard. Let me look after the evening, gently.")
-        ]
+        return [choose_wording("I’m sorry to hear it{name}. Leave the evening to me.")]
     if turn.is_repeat:
         return [choose_wording("Plenty more where that came from.", "Let’s try another shelf.")]
     if turn.is_follow_up:
@@ -80,6 +78,8 @@ def compose_opening(
         return [find_remark(criteria), lead]
     if context.viewer.liked_indices:
         return ["I’ve gone by what you’ve loved.", lead]
+    if context.state.criteria:
+        return ["Understood.", lead]
     return ["Dealer’s choice, then.", lead, "Give me a mood and I’ll get closer."]
 
 
@@ -146,6 +146,10 @@ def compose_suggestions(context: ReplyContext, turn: SuggestionTurn) -> Draft:
         return Draft("recommend", sentences, prompts=["Surprise me"])
     masks = build_limit_masks(context.viewer, state)
     candidates = masks.combine_limits() & masks.is_available
+    if not candidates.any() and not turn.is_repeat:
+        # A title that was shown already is better than none, once the request has changed.
+        masks = build_limit_masks(context.viewer, state.model_copy(update={"shown_title_ids": []}))
+        candidates = masks.combine_limits() & masks.is_available
     if not candidates.any():
         return compose_shortfall(context, masks)
     seeds = context.finder.find_by_keys([item.value for item in state.select_criteria("title")])

@@ -41,12 +41,18 @@ class MarkedMessage:
 def mark_message(text: str, phrases: KnownPhrases) -> MarkedMessage:
     tokens = split_tokens(text)
     stems = [token.stem for token in tokens]
+    name_marks = mark_phrases([token.word for token in tokens], phrases.class_by_name)
+    # The first word of "No Country for Old Men" negates nothing.
+    class_marks = [
+        "" if name_mark in ("Bfamous", "Ifamous") else mark
+        for mark, name_mark in zip(mark_phrases(stems, WORD_CLASS_BY_KEY), name_marks, strict=True)
+    ]
     return MarkedMessage(
         tokens,
-        name_marks=mark_phrases([token.word for token in tokens], phrases.class_by_name),
+        name_marks=name_marks,
         descriptor_marks=mark_phrases(stems, phrases.class_by_descriptor),
         lexicon_marks=mark_phrases(stems, SECTION_BY_KEY),
-        word_classes=[mark[1:] for mark in mark_phrases(stems, WORD_CLASS_BY_KEY)],
+        word_classes=[mark[1:] for mark in class_marks],
     )
 
 

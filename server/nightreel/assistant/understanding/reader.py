@@ -35,6 +35,9 @@ PHRASE_FILE_NAME = "known_phrases.json"
 OUTSIDE_TAG = "O"
 # Missing a wish costs more than weighing a stray word.
 OUTSIDE_DISCOUNT = 0.7
+# A request with none of these tags gets a second, more willing search for wishes.
+SUBJECT_TAGS = frozenset({"B-want", "B-title", "B-genre", "B-person", "B-same", "B-ref", "B-low"})
+SUBJECTLESS_DISCOUNT = 0.12
 YEAR_PATTERN = re.compile(r"\(\d{4}\)")
 MAX_SPAN_COUNT = 30
 MAX_SPAN_LENGTH = 200
@@ -49,12 +52,12 @@ def choose_intent(probabilities: Mapping[str, float]) -> MessageIntent:
 
 
 def choose_tags(
-    tags: Sequence[str], marginals: NDArray[np.float64]
+    tags: Sequence[str], marginals: NDArray[np.float64], outside_discount: float
 ) -> tuple[list[str], list[float]]:
     """Return each token's tag, and the probability of its label. "B-" and "I-" compete as one."""
     labels = np.array([tag[2:] for tag in tags])
     label_marginals = marginals @ (labels[:, np.newaxis] == labels)
-    scores = label_marginals * np.where(labels == "", OUTSIDE_DISCOUNT, 1) + marginals / 1000
+    scores = label_marginals * np.where(labels == "", outside_discount, 1) + marginals / 1000
     columns = scores.argmax(axis=1)
     return [tags[column] for column in columns], label_marginals[
         range(len(columns)), columns
@@ -132,6 +135,13 @@ class MessageReader:
         probabilities = self._intent_model.compute_probabilities(features)
         intent = choose_intent(probabilities)
         marginals = self._span_model.compute_marginals(extract_token_features(message, intent))
-        tags, tag_probabilities = choose_tags(self._span_model.labels, marginals)
+        labels = self._span_model.labels
+        tags, tag_probabilities = choose_tags(labels, marginals, OUTSIDE_DISCOUNT)
+        if intent == "recommend" and SUBJECT_TAGS.isdisjoint(tags):
+            is_wish = [label[2:] in ("", "want") for label in labels]
+            wishes, _ = choose_tags(labels, marginals * is_wish, SUBJECTLESS_DISCOUNT)
+            tags = [
+                wish if tag == OUTSIDE_TAG else tag for tag, wish in zip(tags, wishes, strict=True)
+            ]
         spans = collect_spans(text, message.tokens, extend_titles(tags, message), tag_probabilities)
         return Reading(text, intent, spans, probabilities["identify"])

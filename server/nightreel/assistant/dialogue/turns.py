@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from typing import Literal
+from typing import Literal, get_args
 
 from nightreel.assistant.state import Criterion
 from nightreel.assistant.subjects import Subject
@@ -12,6 +12,7 @@ QuestionIntent = Literal[
     "opinion", "content", "director", "cast", "runtime", "year", "rating", "language", "awards",
     "trivia", "premise", "where", "ending", "why", "other_fact",
 ]  # fmt: skip
+QUESTION_INTENTS: dict[str, QuestionIntent] = {name: name for name in get_args(QuestionIntent)}
 
 
 @dataclass(frozen=True)

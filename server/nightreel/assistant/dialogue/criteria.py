@@ -11,6 +11,8 @@ from nightreel.assistant.lexicon import (
     KINDS,
     ORIGINS,
     PLATFORMS,
+    SYNONYMS,
+    find_content_topic,
 )
 from nightreel.assistant.state import Criterion, CriterionType
 from nightreel.assistant.terms import extract_terms
@@ -108,7 +110,9 @@ def read_platform(text: str) -> list[Criterion]:
 
 def read_age(text: str) -> list[Criterion]:
     age = parse_age(text)
-    return [] if age is None else [Criterion(type="age", label=f"Suits age {age}", maximum=age)]
+    if age is None:
+        return []
+    return [Criterion(type="age", label=f"Suits age {age}", maximum=age)]
 
 
 def read_company(text: str) -> list[Criterion]:
@@ -185,17 +189,19 @@ class CriteriaBuilder:
             case "avoid":
                 return [self._read_unwanted_phrase(span.text)]
             case "less":
-                topic = CONTENT_TOPICS.find_exact_entry(span.text)
-                if topic and topic.scales:
-                    return [build_content_limit(topic.id, f"Less {span.text.lower()}")]
+                if topic := CONTENT_TOPICS.find_exact_entry(span.text):
+                    label = f"Less {span.text.lower()}" if topic.scales else f"No {topic.name}"
+                    return [build_content_limit(topic.id, label)]
                 return [negate_criterion(build_quality(span.text), "Less")]
             case "low":
-                return [Criterion(type="quality", label="Comforting", value="comforting")]
+                return [Criterion(type="company", label="Comforting", value="low spirits")]
         read_text = READER_BY_LABEL.get(span.label)
         return read_text(span.text) if read_text else []
 
     def _read_time(self, span: Span) -> list[Criterion]:
         duration = parse_duration(span.text, span.prefix, self.typical_minutes)
+        if duration.is_vague and "binge" in span.text.lower():
+            return [build_quality(span.text)]
         if duration.scope == "weekend":
             return [Criterion(type="weekend", label="Done in a weekend")]
         is_looser = self.maximum_minutes and (duration.maximum or 0) > self.maximum_minutes
@@ -229,9 +235,11 @@ class CriteriaBuilder:
         ):
             if section.find_exact_entry(text):
                 return negate_criterion(read_text(text)[0])
-        if topic := CONTENT_TOPICS.find_entry(text):
+        if topic := find_content_topic(text):
             return build_content_limit(topic.id, f"No {topic.name}")
-        is_full_name = len(text.split()) > 1 or text[0].isupper()
+        is_full_name = len(text.split()) > 1 or (
+            text[0].isupper() and not SYNONYMS.find_exact_entry(text)
+        )
         if is_full_name and (name := self.find_person(text)):
             return negate_criterion(build_person(name))
         return negate_criterion(build_quality(text))

@@ -1,0 +1,1 @@
+"""Applies each message to the state of the conversation."""

@@ -1,0 +1,132 @@
+"""Applies a request for suggestions."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from nightreel.assistant.dialogue.conversation import Conversation, append_ids
+from nightreel.assistant.dialogue.corrections import correct_label
+from nightreel.assistant.dialogue.criteria import build_person
+from nightreel.assistant.dialogue.merging import (
+    drop_named,
+    drop_subject,
+    has_subject,
+    merge_criteria,
+)
+from nightreel.assistant.dialogue.references import Mentions
+from nightreel.assistant.dialogue.turns import (
+    SuggestionTurn,
+)
+from nightreel.assistant.state import (
+    Criterion,
+)
+from nightreel.assistant.subjects import Subject
+from nightreel.assistant.understanding.reading import Reading, Span
+from nightreel.catalogue.names import split_words
+
+CAST_WORDS = frozenset({"actor", "actress", "actors", "cast", "star", "stars", "lead"})
+CREDIT_WORDS = frozenset({"with", "by", "starring", "from", "featuring"})
+LIKENESS_WORDS = frozenset({"similar", "style", "vein", "esque"})
+# A long message has asides, so a limit in it needs this probability.
+MIN_RAMBLING_WORD_COUNT = 25
+MIN_LIMIT_PROBABILITY = 0.6
+SAME_CAST_COUNT = 3
+
+
+def build_seed(subject: Subject, *, is_negated: bool = False) -> Criterion:
+    label = f"{'Not like' if is_negated else 'Like'} {subject.name}"
+    return Criterion(type="title", label=label, value=subject.key, is_negated=is_negated)
+
+
+def is_example_person(span: Span, has_seeds: bool) -> bool:
+    """Tell "in the style of Lynch" and "Nolan's Memento" from "like Heat but with Denzel"."""
+    words = span.prefix.split()
+    is_required = not CREDIT_WORDS.isdisjoint(words[-1:])
+    is_example = has_seeds or not LIKENESS_WORDS.isdisjoint(words[-3:])
+    return span.label == "person" and is_example and not is_required
+
+
+def list_same_people(
+    conversation: Conversation, span: Span, sources: Sequence[Subject]
+) -> list[Criterion]:
+    title = next((subject.title for subject in sources if subject.title), None)
+    if title is None:
+        return []
+    words = set(split_words(span.text))
+    is_cast = words & CAST_WORDS or (
+        "director" not in words and conversation.state.last_question == "cast"
+    )
+    cast_count = SAME_CAST_COUNT if words & {"cast", "actors", "stars"} else 1
+    return list(map(build_person, title.cast[:cast_count] if is_cast else title.directors))
+
+
+def read_request(conversation: Conversation, reading: Reading) -> tuple[list[Criterion], Mentions]:
+    """Return the message's criteria, and the titles that it gives as examples."""
+    state, resolver = conversation.state, conversation.resolver
+    # In "those are too dark", the titles on show are no examples.
+    references = [
+        span
+        for span in reading.select_spans("ref")
+        if reading.intent != "refine" or "like" in span.prefix
+    ]
+    liked = resolver.resolve_spans(reading.select_spans("title") + references)
+    is_rambling = len(split_words(reading.text)) >= MIN_RAMBLING_WORD_COUNT
+    examples = [span for span in reading.spans if is_example_person(span, bool(liked.subjects))]
+    criteria = conversation.build_criteria(
+        [span for span in reading.spans if span not in examples],
+        MIN_LIMIT_PROBABILITY if is_rambling else 0,
+    )
+    if not liked.subjects:
+        criteria += [
+            build_seed(item)
+            for span in examples
+            for item in conversation.finder.list_best_known(span.text)
+        ]
+    sources = liked.subjects
+    if same_spans := reading.select_spans("same"):
+        sources = sources or resolver.resolve_reference("it")
+        criteria += list_same_people(conversation, same_spans[0], sources)
+    elif reading.intent != "more":
+        seen = resolver.resolve_spans(reading.select_spans("seen")).subjects
+        # What the viewer has already seen of a subject is an example of it.
+        is_example = reading.intent != "refine" and (
+            has_subject(criteria) or not conversation.cards
+        )
+        criteria += map(build_seed, liked.subjects + (seen if is_example else []))
+    disliked = resolver.resolve_spans(reading.select_spans("disliked")).subjects
+    criteria += [build_seed(subject, is_negated=True) for subject in disliked]
+    state.named_title_ids = append_ids(state.named_title_ids, sources)
+    return criteria, liked
+
+
+def apply_request(conversation: Conversation, reading: Reading) -> SuggestionTurn:
+    state = conversation.state
+    reading = replace(
+        reading, spans=tuple(correct_label(conversation, span) for span in reading.spans)
+    )
+    criteria, liked = read_request(conversation, reading)
+    is_new_subject = reading.intent == "recommend" and (
+        has_subject(criteria) or liked.unknown_names
+    )
+    previous = [] if reading.intent == "restart" else state.criteria
+    for span in reading.select_spans("drop"):
+        previous = drop_named(previous, span.text)
+    if is_new_subject and has_subject(previous):
+        previous = drop_subject(previous)
+    is_follow_up = (
+        bool(previous or conversation.cards) and reading.intent != "restart" and not is_new_subject
+    )
+    if reading.intent == "restart" or state.scene_description is not None:
+        state.shown_title_ids = []
+    if not is_follow_up:
+        state.word_count = len(split_words(reading.text))
+    state.criteria = merge_criteria(previous, criteria)
+    state.scene_description, state.focus_keys, state.last_question = None, [], None
+    people = reading.select_spans("person")
+    return SuggestionTurn(
+        is_follow_up=is_follow_up,
+        is_repeat=is_follow_up and state.criteria == previous,
+        is_viewer_low=bool(reading.select_spans("low")),
+        named_subjects=liked.subjects,
+        unknown_names=liked.unknown_names
+        + [span.text for span in people if not conversation.finder.find_person(span.text)],
+    )
