@@ -102,11 +102,13 @@ def build_variants(examples: list[Example], title_names: list[str]) -> list[Exam
     )
     for example in examples:
         for value, label in SPAN_PATTERN.findall(example.markup):
-            values_by_label["title" if label in TITLE_LABELS else label].append(value)
+            # "Funnier" refines a request, and must not be taught as one.
+            if example.intent != "refine" or label != "want":
+                values_by_label["title" if label in TITLE_LABELS else label].append(value)
 
     def replace_value(match: re.Match[str]) -> str:
         values = values_by_label["title" if match[2] in TITLE_LABELS else match[2]]
-        if generator.random() < KEPT_SPAN_SHARE:
+        if generator.random() < KEPT_SPAN_SHARE or match[0] == match.string:
             return match[0]
         is_list = match[2] in (*TITLE_LABELS, "avoid") and generator.random() < LIST_SHARE
         separator = generator.choice(CONJUNCTIONS if match[2] == "avoid" else LIST_SEPARATORS)

@@ -11,10 +11,12 @@ from scipy.sparse import csr_array, diags_array
 from nightreel.assistant.lexicon import SYNONYMS
 from nightreel.assistant.term_matrix import TermMatrix, build_term_matrix
 from nightreel.assistant.terms import build_phrase_key, is_content_term
+from nightreel.catalogue.names import split_words
 from nightreel.index.arrays import FloatArray
 from nightreel.index.features import reduce_dimensions
 from nightreel.index.records import TitleRecord
 
+MAX_PHRASE_WORD_COUNT = 12
 EMBEDDING_SIZE = 128
 MIN_EMBEDDED_TITLE_COUNT = 2
 LAST_DESCRIPTOR_WEIGHT = 0.6
@@ -23,6 +25,7 @@ MOOD_WEIGHT = 0.55
 KEYWORD_WEIGHT = 0.45
 GENRE_WEIGHT = 0.3
 RELATED_DESCRIPTOR_WEIGHT = 0.75
+PARTIAL_SYNONYM_WEIGHT = 0.7
 PITCH_WEIGHT = 0.8
 OVERVIEW_WEIGHT = 0.6
 ASIDE_WEIGHT = 0.4
@@ -39,11 +42,12 @@ class Phrase:
 
 
 def parse_phrase(text: str) -> Phrase:
+    text = " ".join(split_words(text)[:MAX_PHRASE_WORD_COUNT])
     key = build_phrase_key(text)
     terms = list(filter(is_content_term, key.split()))
     synonym = SYNONYMS.find_exact_entry(text) or SYNONYMS.entry_by_key.get(" ".join(terms))
     # A synonym of part of the phrase says less than one of the whole.
-    synonym_weight = 1 if synonym else 1 / max(len(terms), 1)
+    synonym_weight = 1 if synonym else PARTIAL_SYNONYM_WEIGHT
     synonym = synonym or SYNONYMS.find_entry(text)
     weight_by_tag = {}
     if synonym:

@@ -84,7 +84,7 @@ def test_an_ending_is_not_spoiled(chat, text):
         ("when did jaws come out and who directed it", "Steven Spielberg"),
         ("what's the shining about", NOTE_BY_NAME["The Shining"].pitch),
         ("can my 10 year old watch jaws", "I wouldn’t"),
-        ("is hereditary scary", "Yes"),
+        ("is hereditary scary", "strong scares"),
         ("did spielberg direct jaws", "directed by Steven Spielberg"),
         ("is tom hanks in heat", "Heat stars Al Pacino"),
         ("who composed the music for interstellar", "don’t have that on record"),

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from nightreel.assistant.dialogue.conversation import Conversation
 from nightreel.assistant.dialogue.turns import QUESTION_INTENTS
+from nightreel.assistant.lexicon import SYNONYMS
 from nightreel.assistant.subjects import Subject
 from nightreel.assistant.terms import count_descriptions, extract_terms
 from nightreel.assistant.understanding.reading import SUGGESTION_INTENTS, Reading, Span
@@ -66,6 +67,10 @@ def is_franchise_request(span: Span, subject: Subject) -> bool:
 
 def correct_label(conversation: Conversation, span: Span) -> Span:
     """The tagger cannot always tell a title from a person or a subject, but the index can."""
+    first_word, _, rest = span.text.lower().partition(" ")
+    is_negated = first_word in ("no", "nothing") and not SYNONYMS.find_entry(span.text)
+    if span.label == "want" and is_negated and rest:
+        return replace(span, label="avoid", text=rest)
     if (
         span.label == "drop"
         and not conversation.state.criteria

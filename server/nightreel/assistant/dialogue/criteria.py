@@ -15,7 +15,7 @@ from nightreel.assistant.lexicon import (
     find_content_topic,
 )
 from nightreel.assistant.state import Criterion, CriterionType
-from nightreel.assistant.terms import extract_terms
+from nightreel.assistant.terms import extract_terms, is_content_term
 from nightreel.assistant.understanding.ages import parse_age
 from nightreel.assistant.understanding.durations import Duration, parse_duration
 from nightreel.assistant.understanding.eras import Era, YearReference, parse_era
@@ -23,8 +23,9 @@ from nightreel.assistant.understanding.reading import Span
 from nightreel.prose import capitalise_first
 
 MILD_LEVEL = 1
-# A wrong limit spoils a whole reply. Those that protect the viewer apply however doubtful.
-DOUBTED_LABELS = frozenset({"genre", "kind", "origin", "platform", "era", "person"})
+MODERATE_LEVEL = 2
+# A misread span spoils a reply. Limits that protect the viewer apply however doubtful.
+DOUBTED_LABELS = frozenset({"genre", "kind", "origin", "platform", "era", "person", "want"})
 SERIES = Criterion(type="kind", label="Series", value="series")
 TYPE_BY_SCOPE: dict[str, CriterionType] = {"total": "total_runtime", "seasons": "seasons"}
 
@@ -123,20 +124,37 @@ def read_company(text: str) -> list[Criterion]:
 def read_wanted_phrase(text: str) -> list[Criterion]:
     if change := AVAILABILITY_CHANGES.find_exact_entry(text):
         return [Criterion.model_validate({"type": change.id, "label": change.name})]
-    return [build_quality(text)]
+    is_meaningful = SYNONYMS.find_exact_entry(text) or any(
+        map(is_content_term, extract_terms(text))
+    )
+    return [build_quality(text)] if is_meaningful else []
 
 
 def negate_criterion(criterion: Criterion, word: str = "No") -> Criterion:
     is_name = criterion.type in ("person", "origin", "platform")
     label = criterion.label if is_name else criterion.label.lower()
     word = "Not" if criterion.type in ("origin", "platform") else word
-    return criterion.model_copy(update={"label": f"{word} {label}", "is_negated": True})
+    label = "No subtitles" if criterion.value == "Foreign-language" else f"{word} {label}"
+    return criterion.model_copy(update={"label": label, "is_negated": True})
 
 
 def build_content_limit(topic_id: str, label: str) -> Criterion:
     return Criterion(
         type="content", label=label, value=topic_id, maximum=MILD_LEVEL, is_negated=True
     )
+
+
+def resolve_conflicts(criteria: list[Criterion]) -> list[Criterion]:
+    """A value that is both wanted and ruled out was misread, or is "scary but not too scary"."""
+    wanted = {item.value for item in criteria if not item.is_negated}
+    topics = {topic.id for value in wanted if (topic := CONTENT_TOPICS.find_exact_entry(value))}
+    return [
+        item.model_copy(update={"maximum": MODERATE_LEVEL})
+        if item.value in topics and item.maximum
+        else item
+        for item in criteria
+        if not (item.is_negated and item.type != "content" and item.value in wanted)
+    ]
 
 
 def join_kind_spans(spans: list[Span]) -> list[Span]:
@@ -161,7 +179,7 @@ class CriteriaBuilder:
     maximum_minutes: int | None = None
     """The active limit, which a vague one does not loosen."""
     min_probability: float = 0
-    """A span of `DOUBTED_LABELS` below it sets no limit."""
+    """A span of `DOUBTED_LABELS` below it is ignored."""
 
     def build_criteria(self, spans: list[Span]) -> list[Criterion]:
         criteria: list[Criterion] = []
@@ -175,7 +193,7 @@ class CriteriaBuilder:
                 # "A crime comedy" needs both genres, where "crime or comedy" needs either.
                 found[0] = build_genre(f"{criteria.pop().value} {found[0].value}")
             criteria += found
-        return criteria
+        return resolve_conflicts(criteria)
 
     def _read_span(self, span: Span) -> list[Criterion]:
         match span.label:

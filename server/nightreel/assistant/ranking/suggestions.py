@@ -40,8 +40,13 @@ SHORTLIST_SIZE = 40
 # people answer with better-known titles. The values for long requests are tuned on real ones.
 SHORT_WORD_COUNT = 10
 LONG_WORD_COUNT = 25
-FACTORS_BY_GROUP = {"phrase": (1.2, 0.55), "seed": (1.2, 1.3), "prior": (0.7, 0.8)}
-LONG_REQUEST_WEIGHTS = {"prior_popularity": 3.0, "prior_answer_count": 0.4}
+FACTORS_BY_GROUP = {
+    "phrase": (1.3, 0.95),
+    "phrase_beside_seeds": (1, 0.5),
+    "seed": (1.2, 1.3),
+    "prior": (0.7, 0.8),
+}
+LONG_REQUEST_WEIGHTS = {"prior_popularity": 3.0, "prior_answer_count": 0.55, "prior_rating": -0.6}
 MIN_MATCH_STRENGTH = 0.3
 CHECKED_CARD_COUNT = 3
 
@@ -64,7 +69,9 @@ def score_features(features: Features, word_count: int) -> FloatArray:
     length = float(np.interp(word_count, (SHORT_WORD_COUNT, LONG_WORD_COUNT), (0, 1)))
     scores = np.zeros_like(features["prior_rating"])
     for name, values in features.items():
-        short_factor, long_factor = FACTORS_BY_GROUP.get(name.partition("_")[0], (1, 1))
+        group = name.partition("_")[0]
+        group = "phrase_beside_seeds" if group == "phrase" and "seed_links" in features else group
+        short_factor, long_factor = FACTORS_BY_GROUP.get(group, (1, 1))
         weight = load_weights()[name] * (short_factor + length * (long_factor - short_factor))
         scores += (weight + length * LONG_REQUEST_WEIGHTS.get(name, 0)) * values
     return scores

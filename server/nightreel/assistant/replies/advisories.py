@@ -1,5 +1,6 @@
 """Answers a question about a title's content from the guide's advisories."""
 
+from nightreel.assistant.dialogue.criteria import MODERATE_LEVEL
 from nightreel.assistant.dialogue.turns import QuestionTurn
 from nightreel.assistant.lexicon import ContentScale, ContentTopic, find_content_topic
 from nightreel.assistant.phrase_index import parse_phrase
@@ -17,7 +18,6 @@ NOUN_BY_SCALE: dict[ContentScale, str] = {
     "sex": "sexual content",
     "language": "swearing",
 }
-MODERATE_LEVEL = 2
 SAD_TAGS = frozenset({"tearjerk", "bleak"})
 SAD_MOODS = frozenset({"moving", "bittersweet", "dark"})
 

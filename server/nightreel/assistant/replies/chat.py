@@ -1,11 +1,11 @@
 """Replies that suggest nothing: small talk, and requests that the phone answers."""
 
+from nightreel.assistant.dialogue.turns import ChatTurn, ListTurn
 from nightreel.assistant.lexicon import CONTENT_TOPICS, ORIGINS, EntryType, Section
 from nightreel.assistant.replies.draft import Draft, ReplyContext
 from nightreel.assistant.replies.wording import describe_unknown_names
 from nightreel.assistant.schemas import ListRequest
 from nightreel.assistant.state import Criterion, CriterionType
-from nightreel.assistant.dialogue.turns import ChatTurn, ListTurn
 from nightreel.prose import join_names
 
 STARTER_PROMPTS = ["Surprise me", "Cheer me up", "I’ve got 90 minutes"]

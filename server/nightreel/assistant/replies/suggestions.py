@@ -1,9 +1,11 @@
 """Suggestions, or the limit that rules them all out. The text neither names nor counts them."""
 
+from nightreel.assistant.dialogue.criteria import MODERATE_LEVEL
 from nightreel.assistant.dialogue.turns import SuggestionTurn
 from nightreel.assistant.lexicon import CONTENT_TOPICS, PLATFORMS, SYNONYMS
 from nightreel.assistant.limits import LimitMasks, build_limit_masks
 from nightreel.assistant.ranking.suggestions import Ranking, rank_suggestions
+from nightreel.assistant.replies.advisories import LEVEL_WORDS
 from nightreel.assistant.replies.draft import Draft, ReplyContext
 from nightreel.assistant.replies.reasons import build_card
 from nightreel.assistant.replies.wording import describe_namesake, describe_unknown_names
@@ -104,7 +106,10 @@ def describe_checks(context: ReplyContext, turn: SuggestionTurn, ranking: Rankin
     if flagged := join_names([topic.name for topic in topics if topic.notices]):
         sentences.append(f"I’ve left out whatever my notes flag for {flagged}.")
     if graded := join_names([topic.name for topic in topics if topic.scales]):
-        sentences.append(f"Any {graded} should be mild at most.")
+        level = LEVEL_WORDS[
+            min(max(max(limit.maximum or 1, 1) for limit in limits), MODERATE_LEVEL)
+        ]
+        sentences.append(f"Any {graded} should be {level} at most.")
     return sentences
 
 
