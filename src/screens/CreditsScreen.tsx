@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Palette from 'lucide-react-native/icons/palette';
@@ -9,6 +10,12 @@ import { SettingsPage } from '../components/settings/SettingsPage';
 import { TopicList, type Topic } from '../components/settings/TopicList';
 
 const TOPICS: Topic[] = [
+  {
+    icon: BookOpen,
+    title: 'The guide',
+    message:
+      'Pitches, reviews, stories and content notes come from Nightreel’s own guide, which is model-written: a language model wrote it, and it can be wrong.',
+  },
   {
     icon: Palette,
     title: 'Artwork',
