@@ -3,7 +3,10 @@ const tsx = require('tsx/cjs/api');
 
 const { getTransformOptions } = require('./metro.transform');
 
-const { readReleaseSettings } = tsx.require('./src/config/releaseSettings.ts', module.filename);
+const { readReleaseSettings } = tsx.require(
+  './src/config/releaseSettings.ts',
+  module.filename,
+);
 
 // Gradle, Xcode and `npm run bundle` all build the release bundle through this
 // file, so an invalid setting fails the build. The dev entries use dev/metro.config.js.

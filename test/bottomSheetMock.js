@@ -3,7 +3,13 @@ const publishedMock = require('@gorhom/bottom-sheet/mock');
 const { Portal, PortalProvider } = require('@gorhom/portal');
 const { useImperativeHandle, useState } = require('react');
 
-function BottomSheetModal({ ref, onChange, onDismiss, backdropComponent: Backdrop, children }) {
+function BottomSheetModal({
+  ref,
+  onChange,
+  onDismiss,
+  backdropComponent: Backdrop,
+  children,
+}) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
     present() {
