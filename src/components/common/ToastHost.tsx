@@ -74,22 +74,32 @@ export function ToastHost() {
   const isMotionReduced = useReducedMotion();
   useEffect(() => clearToastActions, []);
 
+  // The library fixes a toast's offset when it appears, so its container moves instead.
+  const bottom = Math.max(insets.bottom + clearanceHeight, keyboardHeight);
+
   return (
-    <Toast
-      config={toastConfig}
-      type={TOAST_TYPE}
-      position="bottom"
-      bottomOffset={
-        Math.max(insets.bottom + clearanceHeight, keyboardHeight) + spacing.sm
-      }
-      avoidKeyboard={false}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      visibilityTime={motion.toastMs}
-    />
+    <View style={[styles.container, { bottom }]}>
+      <Toast
+        config={toastConfig}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={spacing.sm}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        visibilityTime={motion.toastMs}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
