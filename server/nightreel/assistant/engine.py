@@ -26,7 +26,7 @@ from nightreel.catalogue.source import CatalogueSource
 from nightreel.recommendations.viewer import Viewer
 
 # The earlier messages of a request without a state are read up to this many characters in all.
-MAX_REPLAYED_LENGTH = 3_000
+MAX_REPLAYED_LENGTH = 2_000
 
 
 def compose_draft(context: ReplyContext, turn: Turn) -> Draft:
