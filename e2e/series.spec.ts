@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { getButton, goBack, openTab, pressButton } from './support/controls';
+import {
+  getButton,
+  goBack,
+  openTab,
+  pressButton,
+  waitForRepeatWindow,
+} from './support/controls';
 import { setNetworkState } from './support/fakes';
 import { test } from './support/fixtures';
 import {
@@ -33,6 +39,8 @@ test('a series tracked on its page is ticked on Home and in Watching, offline an
 }) => {
   await device.openApp({ viewer: {}, path: PATH });
   await pressButton(page, /^Track episodes/);
+  // The episodes appear under the finger, and so ignore it briefly.
+  await waitForRepeatWindow(page);
   await page.getByRole('checkbox', { name: 'Episode 7' }).click();
   await goBack(page);
   await getTick(page, 1, 8).click();
