@@ -9,8 +9,9 @@ import psycopg
 from flask_sqlalchemy import SQLAlchemy
 from psycopg.abc import PQGen
 from psycopg.errors import UndefinedTable
-from psycopg.pq import TransactionStatus
+from psycopg.pq import Format, TransactionStatus
 from sqlalchemy import Connection, Dialect, Engine, MetaData, NullPool, Pool, create_engine, event
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.orm import DeclarativeBase
 
@@ -51,6 +52,15 @@ def open_connection(
     _dialect: Dialect, _record: object, arguments: tuple[str, ...], parameters: dict[str, Any]
 ) -> TimeoutConnection:
     return TimeoutConnection.connect(*arguments, **parameters)
+
+
+@event.listens_for(Engine, "before_cursor_execute", named=True)
+def select_result_format(
+    cursor: psycopg.Cursor[Any], context: DefaultExecutionContext | None, **_arguments: object
+) -> None:
+    """Apply the execution option `is_binary`. As text, `bytea` costs three times the CPU."""
+    if context and context.execution_options.get("is_binary"):
+        cursor.format = Format.BINARY
 
 
 @event.listens_for(Pool, "checkin")

@@ -182,18 +182,18 @@ def build_phrase_index(records: Sequence[TitleRecord]) -> PhraseIndex:
         keep_maximum((term, weight) for tag, weight in row.items() for term in tag.split())
         for row in tags
     ]
-    text_terms = [
-        keep_maximum([*row.items(), *list_text_terms(record)])
-        for row, record in zip(tag_terms, records, strict=True)
-    ]
+
+    def weigh_text_terms(index: int) -> dict[str, float]:
+        return keep_maximum([*tag_terms[index].items(), *list_text_terms(records[index])])
+
     noted_indices = [index for index, record in enumerate(records) if record.note]
     title_embeddings, term_embeddings, terms = build_embeddings(
-        [text_terms[index] for index in noted_indices]
+        list(map(weigh_text_terms, noted_indices))
     )
     return PhraseIndex(
         tags=build_term_matrix(tags),
         tag_terms=build_term_matrix(tag_terms),
-        text_terms=build_term_matrix(text_terms),
+        text_terms=build_term_matrix(map(weigh_text_terms, range(len(records)))),
         noted_indices=np.array(noted_indices, dtype=np.intp),
         title_embeddings=title_embeddings,
         term_embeddings=term_embeddings,

@@ -8,7 +8,7 @@ from itertools import pairwise
 import numpy as np
 
 from nightreel.assistant.lexicon import SYNONYMS
-from nightreel.assistant.term_matrix import TermMatrix, build_term_matrix
+from nightreel.assistant.term_matrix import TermMatrix, build_count_matrix
 from nightreel.assistant.terms import extract_terms, get_term_weight
 from nightreel.index.arrays import FloatArray, IntArray
 from nightreel.index.records import TitleRecord
@@ -84,18 +84,20 @@ def list_note_texts(record: TitleRecord) -> list[str]:
     return [*list_scenes(record), *note.descriptors, *note.spoiler_descriptors] if note else []
 
 
-def count_terms(record: TitleRecord) -> Counter[str]:
+def build_full_text(record: TitleRecord) -> str:
     people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
     texts = [record.name, record.overview, record.plot, *record.keywords, *people]
-    return Counter(extract_terms(" ".join(filter(None, texts + list_note_texts(record)))))
+    return " ".join(filter(None, texts + list_note_texts(record)))
 
 
 def build_presence_matrix(texts: Iterable[str]) -> TermMatrix:
-    return build_term_matrix(dict.fromkeys(extract_terms(text), 1) for text in texts)
+    matrix = build_count_matrix(texts)
+    matrix.weights.data[:] = 1
+    return matrix
 
 
 def build_bm25_matrix(records: Sequence[TitleRecord]) -> TermMatrix:
-    matrix = build_term_matrix(map(count_terms, records))
+    matrix = build_count_matrix(map(build_full_text, records))
     counts = matrix.weights
     lengths = counts.sum(axis=1)
     # Weighted by length, so that titles without a plot do not make every plot look long.

@@ -8,7 +8,10 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.sparse import csc_array, csr_array
 
+from nightreel.assistant.terms import convert_to_terms
+from nightreel.catalogue.names import split_words
 from nightreel.index.arrays import FloatArray, IntArray
+from nightreel.index.term_counts import count_terms
 
 
 @dataclass(frozen=True)
@@ -68,3 +71,9 @@ def build_term_matrix(rows: Iterable[Mapping[str, float]]) -> TermMatrix:
     )
     shape = (len(offsets) - 1, len(column_by_term))
     return TermMatrix(column_by_term, csr_array(arrays, shape=shape).tocsc())
+
+
+def build_count_matrix(texts: Iterable[str]) -> TermMatrix:
+    """Return how often each of `texts` has each term of `extract_terms`."""
+    terms, counts = count_terms(map(split_words, texts), convert_to_terms)
+    return TermMatrix({term: column for column, term in enumerate(terms)}, counts.tocsc())

@@ -14,11 +14,12 @@ RARE_TERM_WEIGHT = 6.2
 # Words such as "the" and "movie" weigh less than this.
 MIN_CONTENT_TERM_WEIGHT = 0.25
 CACHED_KEY_COUNT = 4_096
+MIN_WORD_LENGTH = 2
 
 # The stemmer gives these the stem of "animated" or "university".
 STEM_BY_WORD = {"animal": "animal", "animals": "animal", "anime": "anime", "universe": "universe"}
 
-_STEMMER = Stemmer.Stemmer("english", 100_000)
+_STEMMER = Stemmer.Stemmer("english", maxCacheSize=0)
 
 
 def stem_words(words: Sequence[str]) -> list[str]:
@@ -27,7 +28,13 @@ def stem_words(words: Sequence[str]) -> list[str]:
 
 
 def extract_terms(text: str) -> list[str]:
-    return stem_words([word for word in split_words(text) if len(word) > 1])
+    return stem_words([word for word in split_words(text) if len(word) >= MIN_WORD_LENGTH])
+
+
+def convert_to_terms(words: Sequence[str]) -> list[str | None]:
+    """Return each word's term, or None where `extract_terms` would omit the word."""
+    pairs = zip(words, stem_words(words), strict=True)
+    return [term if len(word) >= MIN_WORD_LENGTH else None for word, term in pairs]
 
 
 @lru_cache(CACHED_KEY_COUNT)

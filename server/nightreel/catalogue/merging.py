@@ -1,7 +1,7 @@
 """Derives the titles from the sources' records."""
 
-import json
-from collections.abc import Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import partial
 from typing import Any
@@ -9,8 +9,10 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     Connection,
-    RowMapping,
+    TableValuedAlias,
     Text,
+    and_,
+    case,
     column,
     func,
     literal,
@@ -32,12 +34,12 @@ from nightreel.catalogue.linking import (
 )
 from nightreel.catalogue.models import FACT_NAMES, SourceRecordRow, TitleRow
 from nightreel.catalogue.names import build_name_key
-from nightreel.catalogue.staging import BATCH_SIZE, Row, copy_rows, is_any_of
 
 # These mean different things for a film and for a series.
 KIND_DEPENDENT_FACTS = {"runtime_min", "total_runtime_min", "seasons", "episode_counts"}
 IDENTITY_NAMES = ("name", "year", "kind", "imdb_id")
 
+source_records = SourceRecordRow.__table__
 derived_titles = table("derived_titles", *map(column, ("id", *FACT_NAMES)))
 
 Records = dict[RecordKey, Record]
@@ -75,57 +77,59 @@ def read_title_identities(connection: Connection) -> dict[str, Identity]:
     return {title_id: build_identity(*values) for title_id, *values in rows}
 
 
-def derive_title(title_id: str, sources: Sequence[RowMapping]) -> Row:
-    """Take each fact from the first of `sources` that states it."""
-    facts: dict[str, Any] = {name: sources[0][name] for name in FACT_NAMES}
-    for source in sources[1:]:
-        for name in FACT_NAMES:
-            is_applicable = name not in KIND_DEPENDENT_FACTS or source["kind"] == facts["kind"]
-            if is_applicable and facts[name] in (None, []):
-                facts[name] = source[name]
-    return facts | {"id": title_id, "review": facts["review"] and json.dumps(facts["review"])}
-
-
-def link_records(connection: Connection, title_id_by_key: Mapping[RecordKey, str]) -> None:
+def build_link_table(title_id_by_key: Mapping[RecordKey, str]) -> TableValuedAlias:
     columns = [
         [key.source_id for key in title_id_by_key],
         [key.record_id for key in title_id_by_key],
         list(title_id_by_key.values()),
     ]
-    links = (
+    return (
         func.unnest(*(literal(values, ARRAY(Text)) for values in columns))
         .table_valued("source_id", "record_id", "title_id")
         .render_derived()
     )
-    connection.execute(
-        update(SourceRecordRow)
-        .where(SourceRecordRow.source_id == links.c.source_id)
-        .where(SourceRecordRow.record_id == links.c.record_id)
-        .values(title_id=links.c.title_id)
-    )
 
 
-def stage_titles(connection: Connection, groups: Sequence[tuple[str, Group]]) -> None:
-    record_ids = {record.key.record_id for _, group in groups for record in group}
-    source_ids = {record.key.source_id for _, group in groups for record in group}
-    statement = select(SourceRecordRow.__table__).where(
-        is_any_of(SourceRecordRow.source_id, source_ids),
-        is_any_of(SourceRecordRow.record_id, record_ids),
-    )
-    rows = connection.execute(statement).mappings()
-    sources = {(row["source_id"], row["record_id"]): row for row in rows}
-    titles = (
-        derive_title(title_id, [sources[record.key] for record in group])
-        for title_id, group in groups
-    )
-    copy_rows(connection, derived_titles, titles)
+def is_linked(links: TableValuedAlias) -> ColumnElement[bool]:
+    return and_(*(source_records.c[name] == links.c[name] for name in RecordKey._fields))
 
 
-def write_titles(connection: Connection, groups: Sequence[tuple[str, Group]]) -> int:
-    """Return the number of titles that were inserted or changed."""
+def link_records(connection: Connection, title_id_by_key: Mapping[RecordKey, str]) -> None:
+    links = build_link_table(title_id_by_key)
+    statement = update(SourceRecordRow).where(is_linked(links))
+    connection.execute(statement.values(title_id=links.c.title_id))
+
+
+def build_filled_fact(name: str) -> ColumnElement[Any]:
+    """Return the derived title's fact, or the source record's where the title has none."""
+    derived, stated = derived_titles.c[name], source_records.c[name]
+    is_list = isinstance(stated.type, ARRAY)
+    can_fill: ColumnElement[bool] = func.cardinality(derived) == 0 if is_list else derived.is_(None)
+    if name in KIND_DEPENDENT_FACTS:
+        can_fill &= source_records.c.kind == derived_titles.c.kind
+    return case((can_fill, stated), else_=derived)
+
+
+def stage_titles(connection: Connection, groups_by_id: Mapping[str, Group]) -> None:
+    """Take each fact from the first of a title's records that states it."""
+    title_ids_by_rank: defaultdict[int, dict[RecordKey, str]] = defaultdict(dict)
+    for title_id, group in groups_by_id.items():
+        for rank, record in enumerate(group):
+            title_ids_by_rank[rank][record.key] = title_id
+
     connection.execute(text("CREATE TEMPORARY TABLE derived_titles (LIKE titles)"))
-    for start in range(0, len(groups), BATCH_SIZE):
-        stage_titles(connection, groups[start : start + BATCH_SIZE])
+    links = build_link_table(title_ids_by_rank.pop(0, {}))
+    rows = select(links.c.title_id, *source_records.c[FACT_NAMES]).where(is_linked(links))
+    connection.execute(insert(derived_titles).from_select(derived_titles.c.keys(), rows))
+    filled_facts = {name: build_filled_fact(name) for name in FACT_NAMES}
+    for links in map(build_link_table, title_ids_by_rank.values()):
+        conditions = is_linked(links), derived_titles.c.id == links.c.title_id
+        connection.execute(update(derived_titles).where(*conditions).values(filled_facts))
+
+
+def write_titles(connection: Connection, groups_by_id: Mapping[str, Group]) -> int:
+    """Return the number of titles that were inserted or changed."""
+    stage_titles(connection, groups_by_id)
     statement = insert(TitleRow).from_select(derived_titles.c.keys(), select(derived_titles))
     values = {getattr(TitleRow, name): statement.excluded[name] for name in FACT_NAMES}
     result = connection.execute(
@@ -158,7 +162,7 @@ def merge_titles(
     }
     unlinked_keys = (deleted_keys | new_links.keys()) & previous_records.keys()
     stale_ids = {*new_links.values(), *(previous_records[key].title_id for key in unlinked_keys)}
-    stale_groups = [item for item in groups_by_id.items() if item[0] in stale_ids]
+    stale_groups = {key: group for key, group in groups_by_id.items() if key in stale_ids}
     changed_count = write_titles(connection, stale_groups)
     link_records(connection, new_links)
     return TitleChanges(groups_by_id, changed_count)

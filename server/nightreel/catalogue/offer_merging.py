@@ -131,7 +131,8 @@ def merge_offers(connection: Connection, source_id: str, today: datetime.date) -
     names = derived_offers.c.keys()
     is_equal = tuple_(*derived_offers.c).is_not_distinct_from(tuple_(*offers.c))
     connection.execute(delete(OfferRow).where(~exists().where(is_same_offer, is_equal)))
-    new_offers = select(derived_offers).where(~exists().where(is_same_offer))
+    # For an empty `offers`, NOT EXISTS gets a nested loop that rescans the rows being inserted.
+    new_offers = select(derived_offers).except_(select(offers))
     connection.execute(insert(OfferRow).from_select(names, new_offers))
     connection.execute(text("DROP TABLE derived_offers"))
     return changes

@@ -3,11 +3,23 @@
 import hashlib
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from itertools import islice
-from typing import cast
 
-import psycopg
-from psycopg import sql
-from sqlalchemy import ColumnElement, Connection, TableClause, Text, any_, delete, literal, select
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Connection,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    column,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,29 +27,24 @@ from nightreel.catalogue.feed_schemas import FeedTitle
 from nightreel.catalogue.models import SourceOfferRow, SourceRecordRow
 from nightreel.database import Base
 
-BATCH_SIZE = 1_000
+# Even lines of `FeedLimits.max_line_characters` then stay under a parameter's limit of 1 GB.
+BATCH_SIZE = 200
 
 Row = Mapping[str, object]
 
 
-def is_any_of(
-    column: InstrumentedAttribute[str | None], values: Iterable[str]
-) -> ColumnElement[bool]:
+def is_any_of(attribute: InstrumentedAttribute[str], values: Iterable[str]) -> ColumnElement[bool]:
     """Like `in_`, but with one parameter, since a statement holds at most 65,535."""
-    return column == any_(literal(list(values), ARRAY(Text)))
+    return attribute == any_(literal(list(values), ARRAY(Text)))
 
 
-def copy_rows(connection: Connection, target: TableClause, rows: Iterable[Row]) -> None:
-    """Write `rows` with COPY, which SQLAlchemy does not expose."""
-    names = target.columns.keys()
-    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
-        sql.Identifier(target.name),
-        sql.SQL(", ").join(map(sql.Identifier, names)),
-    )
-    driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
-    with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row([row[name] for name in names])
+def insert_rows(connection: Connection, model: type[Base], rows: Sequence[Row]) -> None:
+    """Send `rows` as one JSON parameter. psycopg would serialise each array in Python."""
+    columns = [column(item.name, item.type) for item in model.__table__.columns]
+    values = func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+    source = values.table_valued(*columns).render_derived(with_types=True)
+    statement = insert(model).from_select(source.c.keys(), select(source))
+    connection.execute(statement, {"rows": to_json(rows).decode()})
 
 
 def compute_digest(title: FeedTitle) -> bytes:
@@ -57,12 +64,10 @@ def insert_records(connection: Connection, source_id: str, titles: Sequence[Feed
     offer_rows: list[Row] = []
     for title in titles:
         key = {"source_id": source_id, "record_id": title.id}
-        review = title.review.model_dump_json() if title.review else None
-        derived_values = {"review": review, "title_id": None, "digest": compute_digest(title)}
-        record_rows.append(vars(title) | key | derived_values)
+        record_rows.append(vars(title) | key | {"digest": f"\\x{compute_digest(title).hex()}"})
         offer_rows.extend(vars(offer) | key for offer in title.availability)
-    copy_rows(connection, Base.metadata.tables[SourceRecordRow.__tablename__], record_rows)
-    copy_rows(connection, Base.metadata.tables[SourceOfferRow.__tablename__], offer_rows)
+    insert_rows(connection, SourceRecordRow, record_rows)
+    insert_rows(connection, SourceOfferRow, offer_rows)
 
 
 def store_records(connection: Connection, source_id: str, titles: Iterable[FeedTitle]) -> set[str]:
@@ -72,16 +77,19 @@ def store_records(connection: Connection, source_id: str, titles: Iterable[FeedT
     """
     statement = select(SourceRecordRow.record_id, SourceRecordRow.digest)
     rows = connection.execute(statement.where(SourceRecordRow.source_id == source_id))
-    unlisted_digests = {row.record_id: row.digest for row in rows}
+    digest_by_id = dict(rows.all())
+    unlisted_ids = set(digest_by_id)
 
     def filter_changed_titles() -> Iterator[FeedTitle]:
         for title in titles:
-            digest = unlisted_digests.pop(title.id, None)
-            if digest is None or digest != compute_digest(title):
+            unlisted_ids.discard(title.id)
+            if title.id not in digest_by_id or digest_by_id[title.id] != compute_digest(title):
                 yield title
 
     changed_titles = filter_changed_titles()
     while batch := list(islice(changed_titles, BATCH_SIZE)):
-        delete_records(connection, source_id, [title.id for title in batch])
+        # A new source has no statistics, so each DELETE would scan all the rows inserted so far.
+        if replaced_ids := [title.id for title in batch if title.id in digest_by_id]:
+            delete_records(connection, source_id, replaced_ids)
         insert_records(connection, source_id, batch)
-    return set(unlisted_digests)
+    return unlisted_ids

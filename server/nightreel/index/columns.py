@@ -1,9 +1,11 @@
 """Columns of variable-length values, held in arrays so that they can be memory-mapped."""
 
 from array import array
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import count
 
 import numpy as np
 from numpy.typing import NDArray
@@ -97,17 +99,23 @@ class LabelColumn:
         return [label for _, label in sorted(zip(-self.title_counts, self.labels, strict=True))]
 
 
+def encode_labels(labels_by_row: Iterable[Iterable[str]]) -> tuple[list[str], IntArray, IntArray]:
+    """Return the `labels`, `codes` and `offsets` of a `LabelColumn`, keeping repeated labels."""
+    code_by_label: defaultdict[str, int] = defaultdict(count().__next__)
+    codes, offsets = array("i"), array("i", [0])
+    for labels in labels_by_row:
+        codes.fromlist(list(map(code_by_label.__getitem__, labels)))
+        offsets.append(len(codes))
+    return list(code_by_label), np.asarray(codes, np.int32), np.asarray(offsets, np.int32)
+
+
 def build_label_column(labels_by_title: Iterable[Iterable[str | None]]) -> LabelColumn:
     """Blank and repeated labels are dropped."""
-    code_by_label: dict[str, int] = {}
-    all_codes, all_offsets = array("i"), array("i", [0])
-    for labels in labels_by_title:
-        for label in filter(None, dict.fromkeys(labels)):
-            all_codes.append(code_by_label.setdefault(label, len(code_by_label)))
-        all_offsets.append(len(all_codes))
-    codes, offsets = np.array(all_codes, dtype=np.int32), np.array(all_offsets, dtype=np.int32)
+    labels, codes, offsets = encode_labels(
+        filter(None, dict.fromkeys(title_labels)) for title_labels in labels_by_title
+    )
     matrix = csr_array(
         (np.ones(len(codes), dtype=np.float32), codes, offsets),
-        shape=(len(offsets) - 1, len(code_by_label)),
+        shape=(len(offsets) - 1, len(labels)),
     )
-    return LabelColumn(list(code_by_label), codes, offsets, matrix.tocsc())
+    return LabelColumn(labels, codes, offsets, matrix.tocsc())

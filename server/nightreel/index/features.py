@@ -15,6 +15,7 @@ from nightreel.index.arrays import FloatArray
 from nightreel.index.columns import build_label_column
 from nightreel.index.records import TitleRecord
 from nightreel.index.subjects import SubjectTable
+from nightreel.index.term_counts import count_terms
 
 LEAD_CAST_COUNT = 5
 WORD_PATTERN = re.compile(r"\w{3,}")
@@ -36,16 +37,15 @@ _STEMMER = Stemmer("english", maxCacheSize=0)
 class FeatureGroup:
     weight: float
     """What the group adds to the likeness of two titles whose labels are identical."""
-    list_labels: Callable[[TitleRecord], Iterable[str | None]]
+    list_labels: Callable[[TitleRecord], Iterable[str]]
     uses_idf: bool = True
     """Whether rare labels count for more than common ones."""
     is_text: bool = False
-    """Whether the labels are words, of which the most common are ignored."""
+    """Whether the labels are words. They are stemmed, and the most common are ignored."""
 
 
-def _stem_words(*texts: str | None) -> list[str]:
-    words = WORD_PATTERN.findall(" ".join(filter(None, texts)).lower())
-    return list(_STEMMER.stemWords(dict.fromkeys(words)))
+def _list_words(*texts: str | None) -> list[str]:
+    return WORD_PATTERN.findall(" ".join(filter(None, texts)).lower())
 
 
 def _list_age_bands(title: TitleRecord) -> list[str]:
@@ -65,8 +65,8 @@ CATEGORY_GROUPS = (
 # Labels that few titles share, for which a sparse product is cheap.
 FEED_GROUPS = (
     FeatureGroup(0.10, lambda title: map(str.lower, title.keywords)),
-    FeatureGroup(0.70, lambda title: _stem_words(title.overview, title.plot), is_text=True),
-    FeatureGroup(0.04, lambda title: _stem_words(title.name), is_text=True),
+    FeatureGroup(0.70, lambda title: _list_words(title.overview, title.plot), is_text=True),
+    FeatureGroup(0.04, lambda title: _list_words(title.name), is_text=True),
     FeatureGroup(0.08, lambda title: title.directors, uses_idf=False),
     FeatureGroup(0.10, lambda title: title.cast[:LEAD_CAST_COUNT], uses_idf=False),
 )
@@ -79,13 +79,22 @@ def _normalize_rows(matrix: csr_array) -> csr_array:
     return normalized[:, np.flatnonzero(matrix.count_nonzero(axis=0) > 1)].astype(np.float32)
 
 
+def _build_presence_matrix(records: Sequence[TitleRecord], group: FeatureGroup) -> csr_array:
+    labels_by_title = map(group.list_labels, records)
+    if not group.is_text:
+        return build_label_column(labels_by_title).matrix.tocsr()
+    _, matrix = count_terms(labels_by_title, _STEMMER.stemWords)
+    matrix.data[:] = 1
+    return matrix
+
+
 def _build_group_matrix(records: Sequence[TitleRecord], group: FeatureGroup) -> csr_array:
-    column = build_label_column(map(group.list_labels, records))
-    counts = column.title_counts
+    presence = _build_presence_matrix(records, group)
+    counts = presence.count_nonzero(axis=0)
     label_weights = np.log1p(len(records) / counts) if group.uses_idf else np.ones(len(counts))
     if group.is_text:
         label_weights[counts > MAX_WORD_SHARE * len(records) + WORD_COUNT_MARGIN] = 0
-    matrix = _normalize_rows(csr_array(column.matrix @ diags_array(label_weights)))
+    matrix = _normalize_rows(csr_array(presence @ diags_array(label_weights)))
     return csr_array(matrix * group.weight**0.5, dtype=np.float32)
 
 

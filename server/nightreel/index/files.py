@@ -9,9 +9,10 @@ from nightreel.assistant.catalogue_index import AssistantIndex, build_assistant_
 from nightreel.catalogue.state import CatalogueState
 from nightreel.guide.schemas import GuideNote
 from nightreel.index.catalogue_index import CatalogueIndex
-from nightreel.index.guide_join import join_notes
+from nightreel.index.guide_join import JoinedRecords, join_notes
 from nightreel.index.likeness import LikenessIndex, build_likeness_index
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
+from nightreel.index.memory import release_free_memory
 from nightreel.index.offers import OfferIndex, build_offer_index
 from nightreel.index.people import PeopleIndex, build_people_index
 from nightreel.index.records import TitleRecord
@@ -27,21 +28,34 @@ ASSISTANT_FILE_NAME = "assistant.bin"
 OFFERS_FILE_NAME = "offers.bin"
 
 
+def write_titles_and_people(directory: Path, records: JoinedRecords) -> None:
+    titles = build_title_table(records.titles)
+    write_mapped_file(directory / TITLES_FILE_NAME, titles)
+    write_mapped_file(directory / PEOPLE_FILE_NAME, build_people_index(titles, records.titles))
+
+
+def write_subjects_and_likeness(directory: Path, records: JoinedRecords) -> None:
+    subjects = build_subject_table(records.subjects)
+    write_mapped_file(directory / SUBJECTS_FILE_NAME, subjects)
+    likeness = build_likeness_index(records.subjects, subjects, len(records.titles))
+    write_mapped_file(directory / LIKENESS_FILE_NAME, likeness)
+
+
 def write_title_files(
     directory: Path, feed_records: Sequence[TitleRecord], notes: Sequence[GuideNote]
 ) -> None:
-    """Write the parts that depend on the titles and the guide. None depends on an offer."""
+    """Write the parts that depend on the titles and the guide. None depends on an offer.
+
+    Each part is freed before the next is built, and the largest comes first.
+    """
     records = join_notes(feed_records, notes)
-    write_search_index(directory, records.titles)
-    titles, subjects = build_title_table(records.titles), build_subject_table(records.subjects)
-    write_mapped_file(directory / TITLES_FILE_NAME, titles)
-    write_mapped_file(directory / SUBJECTS_FILE_NAME, subjects)
-    write_mapped_file(directory / PEOPLE_FILE_NAME, build_people_index(titles, records.titles))
-    write_mapped_file(
-        directory / LIKENESS_FILE_NAME,
-        build_likeness_index(records.subjects, subjects, titles.count),
-    )
     write_mapped_file(directory / ASSISTANT_FILE_NAME, build_assistant_index(records))
+    release_free_memory()
+    write_subjects_and_likeness(directory, records)
+    release_free_memory()
+    write_titles_and_people(directory, records)
+    release_free_memory()
+    write_search_index(directory, records.titles)
 
 
 def write_offer_file(directory: Path, connection: Connection) -> None:

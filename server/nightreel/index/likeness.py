@@ -59,8 +59,10 @@ class Embeddings:
 
 
 def build_embeddings(vectors: FloatArray) -> Embeddings:
-    unique_vectors, rows = np.unique(vectors, axis=0, return_inverse=True)
-    return Embeddings(unique_vectors, rows.ravel())
+    # Comparing each vector as one byte string is many times faster than `axis=0`.
+    keys = np.array([vector.tobytes() for vector in vectors])
+    _, first_indices, rows = np.unique(keys, return_index=True, return_inverse=True)
+    return Embeddings(vectors[first_indices], rows)
 
 
 @dataclass(frozen=True)

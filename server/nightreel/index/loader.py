@@ -1,9 +1,7 @@
 """The real `CatalogueSource`: keeps this process's index in step with the catalogue version."""
 
-import ctypes
 import logging
 import operator
-import platform
 import threading
 import time
 from collections.abc import Callable
@@ -21,6 +19,7 @@ from nightreel.catalogue.state import get_catalogue_state
 from nightreel.index.catalogue_index import CatalogueIndex
 from nightreel.index.files import OFFERS_FILE_NAME, open_index
 from nightreel.index.mapped_files import read_mapped_file
+from nightreel.index.memory import release_free_memory
 from nightreel.index.offers import OfferIndex
 from nightreel.index.storage import IndexStorage
 from nightreel.production.logs import describe_error
@@ -62,12 +61,6 @@ def load_index(
             return LoadedIndex(replace(previous.catalogue, state=state, offers=offers), build_id)
         storage.download_index(connection, Path(directory))
         return LoadedIndex(open_index(Path(directory), state), build_id)
-
-
-def release_free_memory() -> None:
-    """Return a replaced index's memory to the system. glibc would keep much of it."""
-    if platform.libc_ver()[0] == "glibc":
-        ctypes.CDLL(None).malloc_trim(0)
 
 
 class IndexLoader:

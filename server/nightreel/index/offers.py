@@ -16,7 +16,7 @@ from nightreel.catalogue.platforms import INCLUDED_OFFER_TYPES, PLATFORMS_BY_ID,
 from nightreel.catalogue.schemas import Availability
 from nightreel.index.arrays import BoolArray, IntArray
 from nightreel.index.columns import BytesColumn, build_bytes_column
-from nightreel.index.records import FETCH_SIZE, TITLE_ORDER
+from nightreel.index.records import read_title_ids
 
 AVAILABILITY_LIST = TypeAdapter(list[Availability])
 MIN_DAY = datetime.date.min.toordinal()
@@ -86,24 +86,29 @@ class OfferIndex:
                 yield group, (group.added_days <= day) & (day <= group.leaving_days)
 
 
-def read_offers(connection: Connection, title_ids: Sequence[str]) -> list[tuple[int, Availability]]:
-    """Return every offer on a known platform, with its title's index in `title_ids`."""
-    index_by_id = {title_id: index for index, title_id in enumerate(title_ids)}
+def read_offers(connection: Connection) -> Iterator[tuple[str, Availability]]:
+    """Yield every offer on a known platform, with its title's id."""
+    names = (
+        "platform_id",
+        "region",
+        "offer_type",
+        "url",
+        "deep_link_url",
+        "added_on",
+        "leaving_on",
+    )
     statement = (
-        select(OfferRow.__table__, TitleRow.name)
-        .join(TitleRow)
+        select(TitleRow.id, TitleRow.name, *OfferRow.__table__.c[names])
+        .join(OfferRow)
         .where(OfferRow.platform_id.in_(PLATFORMS_BY_ID))
         .order_by(OfferRow.platform_id, OfferRow.offer_type)
     )
-    offers = []
-    for row in connection.execute(statement.execution_options(yield_per=FETCH_SIZE)):
-        derived_fields = {
-            "url": row.url or PLATFORMS_BY_ID[row.platform_id].build_search_url(row.name),
-            "via_bundle_id": find_bundle_id(row.platform_id, row.region, row.offer_type),
-        }
-        offer = Availability.model_validate(row._asdict() | derived_fields)
-        offers.append((index_by_id[row.title_id], offer))
-    return offers
+    for title_id, title_name, *values in connection.execute(statement).all():
+        fields = dict(zip(names, values, strict=True))
+        platform = PLATFORMS_BY_ID[fields["platform_id"]]
+        fields["url"] = fields["url"] or platform.build_search_url(title_name)
+        bundle_id = find_bundle_id(platform.id, fields["region"], fields["offer_type"])
+        yield title_id, Availability(**fields, via_bundle_id=bundle_id)
 
 
 def build_offer_group(offer_by_title_index: dict[int, Availability]) -> OfferGroup:
@@ -122,12 +127,14 @@ def build_offer_group(offer_by_title_index: dict[int, Availability]) -> OfferGro
 
 def build_offer_index(connection: Connection) -> OfferIndex:
     """Read only the offers and the order of the titles, and none of their text."""
-    title_ids = connection.scalars(select(TitleRow.id).order_by(*TITLE_ORDER)).all()
+    title_ids = read_title_ids(connection)
+    index_by_id = {title_id: index for index, title_id in enumerate(title_ids)}
     offers_by_group: defaultdict[tuple[str, str, str], dict[int, Availability]] = defaultdict(dict)
     offers_by_region: defaultdict[str, list[list[Availability]]] = defaultdict(
         lambda: [[] for _ in title_ids]
     )
-    for title_index, offer in read_offers(connection, title_ids):
+    for title_id, offer in read_offers(connection):
+        title_index = index_by_id[title_id]
         offers_by_group[offer.region, offer.platform_id, offer.offer_type][title_index] = offer
         offers_by_region[offer.region][title_index].append(offer)
     groups_by_region: dict[str, list[OfferGroup]] = {}

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, fields
 from datetime import date
+from itertools import starmap
 from typing import Any
 
 from sqlalchemy import Connection, select
@@ -58,8 +59,15 @@ class TitleRecord:
         return self.note.descriptors if self.note else ()
 
 
+def read_title_ids(connection: Connection) -> Sequence[str]:
+    """Return the ids in the order of the title indices."""
+    return connection.scalars(select(TitleRow.id).order_by(*TITLE_ORDER)).all()
+
+
 def read_title_records(connection: Connection) -> list[TitleRecord]:
+    """Sort the ids alone, because a sort of whole rows spills to PostgreSQL's disk."""
     names = [field.name for field in fields(TitleRecord) if field.name != "note"]
     statement = select(*(getattr(TitleRow, name) for name in names))
-    statement = statement.order_by(*TITLE_ORDER).execution_options(yield_per=FETCH_SIZE)
-    return [TitleRecord(*row) for row in connection.execute(statement)]
+    rows = connection.execute(statement.execution_options(yield_per=FETCH_SIZE))
+    record_by_id = {record.id: record for record in starmap(TitleRecord, rows)}
+    return [record_by_id[title_id] for title_id in read_title_ids(connection)]

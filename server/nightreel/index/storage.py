@@ -103,7 +103,7 @@ class IndexStorage:
             .where(self._has_own_format, *conditions)
             .order_by(IndexChunkRow.file_name, IndexChunkRow.file_offset)
         )
-        for chunk in connection.execute(statement.execution_options(yield_per=1)):
+        for chunk in connection.execute(statement.execution_options(yield_per=1, is_binary=True)):
             with (directory / chunk.file_name).open("ab") as file:
                 file.write(chunk.content)
 
