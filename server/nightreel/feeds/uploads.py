@@ -1,7 +1,6 @@
 """Receives an uploaded file and keeps it in PostgreSQL, which every worker can reach."""
 
 import shutil
-import time
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -16,6 +15,7 @@ from sqlalchemy import Connection, delete, insert, select
 from werkzeug.exceptions import ClientDisconnected
 
 from nightreel.api.errors import ApiError
+from nightreel.api.scheduling import yield_to_other_requests
 from nightreel.catalogue.feed_problems import FeedError
 from nightreel.catalogue.feed_reader import FeedLimits, read_lines
 from nightreel.feeds.models import UploadChunkRow
@@ -50,8 +50,7 @@ def check_readable(path: Path, limits: FeedLimits) -> None:
                 character_count += len(line)
                 if character_count >= YIELD_INTERVAL_CHARACTERS:
                     character_count = 0
-                    # Under gevent this lets the process's other requests run.
-                    time.sleep(0)
+                    yield_to_other_requests()
     except FeedError as error:
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_feed", str(error)) from None
 

@@ -1,11 +1,11 @@
 """The matching route."""
 
-import time
 from functools import cache
 
 from flask import Blueprint
 
 from nightreel.api.operations import api_operation
+from nightreel.api.scheduling import yield_to_other_requests
 from nightreel.catalogue.schemas import Title
 from nightreel.history.matching import bound_query, match_query
 from nightreel.history.schemas import TitleMatch, TitleMatchList, TitleMatchRequest, TitleQuery
@@ -28,8 +28,7 @@ def match_titles(body: TitleMatchRequest) -> TitleMatchList:
         return catalogue.get_titles(find_indices(name_key, typo_limit), body.region)
 
     def find_match(query: TitleQuery) -> TitleMatch:
-        # Under gevent this lets the process's other requests run.
-        time.sleep(0)
+        yield_to_other_requests()
         title_indices = catalogue.search.find_by_imdb_id(query.imdb_id) if query.imdb_id else []
         return match_query(
             bound_query(query), catalogue.get_titles(title_indices, body.region), find_titles
