@@ -1,5 +1,6 @@
 """Gunicorn settings. WEB_CONCURRENCY sets the number of workers, and PORT the port."""
 
+import gc
 import os
 import subprocess
 import sys
@@ -60,5 +61,7 @@ def post_worker_init(worker: Worker) -> None:
     while not first_load.ready():
         worker.notify()
         first_load.join(timeout=1)
+    # A full collection would otherwise traverse every module, and stall requests for 0.2 s.
+    gc.freeze()
     gevent.spawn(catalogue.poll_versions)
     get_announcer(app).start_polling()

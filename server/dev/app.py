@@ -11,6 +11,7 @@ from dev.fakes.feeds import ConsoleMailer, InlineImportQueue
 from dev.provider import accept_dev_token
 from nightreel.app import create_app
 from nightreel.bootstrap import build_services
+from nightreel.commands import register_commands
 from nightreel.live_updates.announcer import VersionAnnouncer
 from nightreel.settings import Settings
 
@@ -23,6 +24,7 @@ def create_dev_app(settings: Settings, cloud_directory: Path) -> Flask:
         build_services(settings), import_queue=InlineImportQueue(), mailer=ConsoleMailer()
     )
     app = create_app(settings, services)
+    register_commands(app)
     accept_dev_token(app)
     VersionAnnouncer(app, async_mode="threading")
     app.config["SEND_FILE_MAX_AGE_DEFAULT"] = CACHE_SECONDS

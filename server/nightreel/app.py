@@ -1,29 +1,23 @@
 """The application factory."""
 
 from flask import Flask
-from flask_migrate import Migrate
 
 from nightreel.api.errors import register_error_handlers
-from nightreel.api.openapi import write_openapi_document
 from nightreel.assistant.routes import blueprint as assistant_blueprint
-from nightreel.catalogue.commands import catalogue_commands
 from nightreel.catalogue.feed_reader import FeedLimits
 from nightreel.catalogue.routes import blueprint as catalogue_blueprint
 from nightreel.database import db
 from nightreel.digest.routes import blueprint as digest_blueprint
 from nightreel.feeds.authentication import register_authentication
-from nightreel.feeds.commands import provider_commands
 from nightreel.feeds.mailer import register_mail
 from nightreel.feeds.routes import blueprint as feeds_blueprint
 from nightreel.history.routes import blueprint as history_blueprint
 from nightreel.production.logs import register_request_log
 from nightreel.production.rate_limits import register_rate_limits
 from nightreel.production.request_limits import register_request_limits
-from nightreel.production.responses import register_response_encoding
 from nightreel.recommendations.routes import blueprint as recommendations_blueprint
 from nightreel.services import EXTENSION_NAME, Services
-from nightreel.settings import MIGRATIONS_DIRECTORY, Settings
-from nightreel.weather.commands import weather_commands
+from nightreel.settings import Settings
 from nightreel.weather.routes import blueprint as weather_blueprint
 
 API_PREFIX = "/api/v1"
@@ -53,19 +47,13 @@ def create_app(settings: Settings, services: Services) -> Flask:
     )
     app.extensions[EXTENSION_NAME] = services
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     register_error_handlers(app)
     if settings.access_log_enabled:
         register_request_log(app)
     register_rate_limits(app, settings)
     register_request_limits(app)
-    register_response_encoding(app)
     register_authentication(app)
     register_mail(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)
-    app.cli.add_command(catalogue_commands)
-    app.cli.add_command(provider_commands)
-    app.cli.add_command(weather_commands)
-    app.cli.add_command(write_openapi_document)
     return app

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+import click
 import gevent
 from gevent.util import wrap_errors
 
@@ -27,3 +28,9 @@ settings = load_settings()
 services = build_services(settings, run_load=run_in_native_thread)
 app = create_app(settings, services)
 VersionAnnouncer(app, async_mode="gevent")
+
+# Only the `flask` command has a Click context.
+if click.get_current_context(silent=True):
+    from nightreel.commands import register_commands
+
+    register_commands(app)

@@ -8,6 +8,7 @@ from dev.databases import create_temporary_database, migrate_database
 from nightreel.app import create_app
 from nightreel.bootstrap import build_services
 from nightreel.catalogue.importer import ImportOptions, import_feed
+from nightreel.commands import register_commands
 from nightreel.database import db
 from nightreel.settings import Settings
 from tests.builders import TODAY
@@ -19,6 +20,7 @@ EMPTY_GUIDE_DIRECTORY = Path(__file__).parent
 @contextmanager
 def open_app(settings, services):
     app = create_app(settings, services)
+    register_commands(app)
     app.testing = True
     try:
         yield app

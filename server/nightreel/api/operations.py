@@ -11,6 +11,7 @@ from pydantic import BaseModel, ValidationError
 from pydantic_core import to_json
 
 from nightreel.api.errors import convert_validation_error
+from nightreel.api.responses import build_json_response
 
 OPERATION_ATTRIBUTE = "api_operation"
 
@@ -42,6 +43,7 @@ def api_operation(
     response_model: type[BaseModel],
     *,
     status: int = HTTPStatus.OK,
+    cache_control: str = "private, no-cache",
     openapi_fields: Mapping[str, Any] | None = None,
 ) -> Callable[[View], Callable[..., Response]]:
     """Validate a view's `query` and `body` parameters against their annotated models.
@@ -64,7 +66,7 @@ def api_operation(
         def handle_request(**path_arguments: object) -> Response:
             result = view(**path_arguments, **operation.parse_request())
             body = result if isinstance(result, bytes) else to_json(result)
-            return Response(body, status, content_type="application/json")
+            return build_json_response(body, status, cache_control)
 
         setattr(handle_request, OPERATION_ATTRIBUTE, operation)
         return handle_request

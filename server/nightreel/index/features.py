@@ -6,7 +6,6 @@ from dataclasses import dataclass
 
 import numpy as np
 from scipy.sparse import csr_array, diags_array, hstack
-from scipy.sparse.linalg import svds
 from Stemmer import Stemmer
 
 from nightreel.catalogue.names import build_name_key
@@ -111,6 +110,9 @@ def build_descriptor_matrix(subjects: SubjectTable) -> csr_array:
 
 def reduce_dimensions(matrix: csr_array, dimension_count: int) -> FloatArray:
     """Return the rows of a truncated SVD, whose dot products approximate those of `matrix`."""
+    # Imported here, since it would add 10 MB to every web process.
+    from scipy.sparse.linalg import svds
+
     if min(matrix.shape) <= dimension_count:
         _, _, basis = np.linalg.svd(matrix.toarray(), full_matrices=False)
     else:

@@ -38,7 +38,7 @@ def redact_record(record: logging.LogRecord) -> bool:
 
 
 def configure_error_log() -> None:
-    """Send warnings and errors to stderr. Flask-Limiter names client addresses below that level."""
+    """Send warnings and errors to stderr."""
     handler = logging.StreamHandler()
     handler.addFilter(redact_record)
     logging.basicConfig(level=logging.WARNING, format=LOG_FORMAT, handlers=[handler])

@@ -1,13 +1,12 @@
-"""One request budget per client address, shared by all processes through Redis."""
+"""What a request costs, and which client pays for it."""
 
 import ipaddress
 from http import HTTPStatus
-from typing import Any
 
 from flask import Flask, Response, request
-from flask_limiter import ApplicationLimit, Limiter, RateLimitExceeded
 
 from nightreel.api.errors import ApiError, handle_api_error
+from nightreel.production.budgets import WINDOW_SECONDS, ClientBudgets
 from nightreel.settings import Settings
 
 # A cost is about a millisecond of CPU time in the benchmark. Routes that are not listed cost 1.
@@ -28,10 +27,7 @@ COST_BY_ENDPOINT = {
 # The work on these routes grows with the text in the body, up to `MAX_COST`.
 BODY_BYTES_PER_COST_BY_ENDPOINT = {"assistant.create_reply": 500, "history.match_titles": 100}
 MAX_COST = 300
-WINDOW_SECONDS = 60
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
-# After a timeout, in seconds, a process counts in its own memory until Redis answers again.
-REDIS_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 0.25, "socket_timeout": 0.25}
 HEALTH_ENDPOINT = "catalogue.get_health"
 
 
@@ -55,8 +51,7 @@ def build_client_key(client_address: str) -> str:
     return str(address.ipv4_mapped or network)
 
 
-def get_request_cost() -> int:
-    endpoint = request.endpoint or ""
+def get_request_cost(endpoint: str) -> int:
     cost = COST_BY_ENDPOINT.get(endpoint, 1)
     if bytes_per_cost := BODY_BYTES_PER_COST_BY_ENDPOINT.get(endpoint):
         # A chunked body has no stated length.
@@ -65,7 +60,7 @@ def get_request_cost() -> int:
     return min(cost, MAX_COST)
 
 
-def handle_exceeded_limit(_error: RateLimitExceeded) -> Response:
+def build_refusal() -> Response:
     message = "Too many requests from this address. Try again in a minute."
     response = handle_api_error(ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", message))
     response.headers["Retry-After"] = str(WINDOW_SECONDS)
@@ -76,16 +71,13 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
     if not settings.ratelimit_enabled:
         return
     trusted_proxy_count = settings.trusted_proxy_count or 0
-    limiter = Limiter(
-        lambda: build_client_key(get_client_address(trusted_proxy_count)),
-        app=app,
-        application_limits=[
-            ApplicationLimit(f"{settings.ratelimit_per_minute}/minute", cost=get_request_cost)
-        ],
-        storage_uri=settings.redis_url or "memory://",
-        storage_options=REDIS_OPTIONS,
-        in_memory_fallback_enabled=True,
-        swallow_errors=True,
-    )
-    app.register_error_handler(RateLimitExceeded, handle_exceeded_limit)
-    limiter.request_filter(lambda: request.endpoint == HEALTH_ENDPOINT)
+    budgets = ClientBudgets(settings.ratelimit_per_minute, settings.redis_url)
+
+    @app.before_request
+    def charge_request() -> Response | None:
+        endpoint = request.endpoint or ""
+        if endpoint == HEALTH_ENDPOINT:
+            return None
+        client_key = build_client_key(get_client_address(trusted_proxy_count))
+        is_admitted = budgets.spend_units(client_key, get_request_cost(endpoint))
+        return None if is_admitted else build_refusal()

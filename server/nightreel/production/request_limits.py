@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 
-from flask import Flask, Response, request
+from flask import Flask, Response, after_this_request, request
 from gunicorn.http.errors import ParseException
 
 from nightreel.api.errors import ApiError, handle_api_error
@@ -12,16 +12,20 @@ MAX_QUERY_BYTES = 80_000
 BODY_IDLE_TIMEOUT_SECONDS = 15
 
 
-def check_query_length() -> None:
-    if len(request.query_string) > MAX_QUERY_BYTES:
+def apply_request_limits() -> None:
+    environ = request.environ
+    if len(environ.get("QUERY_STRING", "")) > MAX_QUERY_BYTES:
         message = f"The query string exceeds the limit of {MAX_QUERY_BYTES} bytes."
         raise ApiError(HTTPStatus.REQUEST_URI_TOO_LONG, "query_too_long", message)
+    if environ["REQUEST_METHOD"] == "POST" and (client_socket := environ.get("gunicorn.socket")):
+        # Werkzeug answers 400 when a read of the body times out.
+        client_socket.settimeout(BODY_IDLE_TIMEOUT_SECONDS)
 
-
-def set_body_timeout(timeout_seconds: float | None) -> None:
-    """Werkzeug answers 400 when a read of the body times out."""
-    if request.method == "POST" and (client_socket := request.environ.get("gunicorn.socket")):
-        client_socket.settimeout(timeout_seconds)
+        # The same socket then waits for the connection's next request.
+        @after_this_request
+        def clear_timeout(response: Response) -> Response:
+            client_socket.settimeout(None)
+            return response
 
 
 def handle_malformed_body(_error: ParseException) -> Response:
@@ -30,8 +34,5 @@ def handle_malformed_body(_error: ParseException) -> Response:
 
 
 def register_request_limits(app: Flask) -> None:
-    app.before_request(check_query_length)
-    app.before_request(lambda: set_body_timeout(BODY_IDLE_TIMEOUT_SECONDS))
-    # The same socket then waits for the connection's next request.
-    app.teardown_request(lambda _error: set_body_timeout(None))
+    app.before_request(apply_request_limits)
     app.register_error_handler(ParseException, handle_malformed_body)

@@ -4,7 +4,7 @@ import json
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
@@ -52,8 +52,7 @@ def substitute_known_values(data, fields):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-# `too_slow` measures elapsed time, so it would fail on a busy machine.
-@settings(max_examples=30, suppress_health_check=[HealthCheck.too_slow])
+@settings(max_examples=30)
 @given(data=st.data())
 def test_answers_within_its_schema_and_never_with_a_server_error(sample_app, operation, data):
     case = data.draw(st.one_of(map(operation.as_strategy, schemathesis.GenerationMode)))

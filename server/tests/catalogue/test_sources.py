@@ -212,7 +212,8 @@ def import_feeds(engine, feeds):
         return sorted(map(sorted, rows_by_id.values()))
 
 
-@settings(max_examples=60, suppress_health_check=list(HealthCheck))
+# The examples share `engine`, and commit nothing.
+@settings(max_examples=60, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(feeds=st.lists(FEEDS, min_size=3, max_size=7), data=st.data())
 def test_the_catalogue_depends_only_on_each_sources_last_feed(engine, feeds, data):
     last_feeds = data.draw(st.permutations(list(dict(feeds).items())))

@@ -13,7 +13,19 @@ def test_compresses_a_large_response(client):
     assert gzip.decompress(response.data) == client.get(PLATFORMS_URL).data
 
 
-@pytest.mark.parametrize("encoding", ["identity", "gzip", "br", "zstd"])
+@pytest.mark.parametrize("accept_encoding", ["", "identity", "br", "gzip;q=0", "*, gzip;q=0"])
+def test_does_not_compress_for_a_client_without_gzip(client, accept_encoding):
+    response = client.get(PLATFORMS_URL, headers={"Accept-Encoding": accept_encoding})
+
+    assert "Content-Encoding" not in response.headers
+    assert response.json["items"]
+
+
+def test_tells_caches_that_the_encoding_varies(client):
+    assert client.get(PLATFORMS_URL).headers["Vary"] == "Accept-Encoding"
+
+
+@pytest.mark.parametrize("encoding", ["identity", "gzip", "gzip, deflate, br"])
 def test_answers_304_to_a_current_etag(client, encoding):
     headers = {"Accept-Encoding": encoding}
     etag = client.get(PLATFORMS_URL, headers=headers).headers["ETag"]
