@@ -18,6 +18,7 @@ from nightreel.index.people import PeopleIndex, build_people_index
 from nightreel.index.records import TitleRecord
 from nightreel.index.search import SearchIndex, write_search_index
 from nightreel.index.subjects import SubjectTable, build_subject_table
+from nightreel.index.throttle import Throttle
 from nightreel.index.titles import TitleTable, build_title_table
 
 TITLES_FILE_NAME = "titles.bin"
@@ -62,15 +63,15 @@ def write_offer_file(directory: Path, connection: Connection) -> None:
     write_mapped_file(directory / OFFERS_FILE_NAME, build_offer_index(connection))
 
 
-def open_index(directory: Path, state: CatalogueState) -> CatalogueIndex:
+def open_index(directory: Path, state: CatalogueState, throttle: Throttle) -> CatalogueIndex:
     """`directory` may be deleted afterwards."""
     return CatalogueIndex(
         state=state,
-        titles=read_mapped_file(directory / TITLES_FILE_NAME, TitleTable),
-        subjects=read_mapped_file(directory / SUBJECTS_FILE_NAME, SubjectTable),
-        people=read_mapped_file(directory / PEOPLE_FILE_NAME, PeopleIndex),
-        offers=read_mapped_file(directory / OFFERS_FILE_NAME, OfferIndex),
+        titles=read_mapped_file(directory / TITLES_FILE_NAME, TitleTable, throttle),
+        subjects=read_mapped_file(directory / SUBJECTS_FILE_NAME, SubjectTable, throttle),
+        people=read_mapped_file(directory / PEOPLE_FILE_NAME, PeopleIndex, throttle),
+        offers=read_mapped_file(directory / OFFERS_FILE_NAME, OfferIndex, throttle),
         search=SearchIndex(directory),
-        likeness=read_mapped_file(directory / LIKENESS_FILE_NAME, LikenessIndex),
-        assistant=read_mapped_file(directory / ASSISTANT_FILE_NAME, AssistantIndex),
+        likeness=read_mapped_file(directory / LIKENESS_FILE_NAME, LikenessIndex, throttle),
+        assistant=read_mapped_file(directory / ASSISTANT_FILE_NAME, AssistantIndex, throttle),
     )

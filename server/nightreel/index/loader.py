@@ -22,11 +22,14 @@ from nightreel.index.mapped_files import read_mapped_file
 from nightreel.index.memory import release_free_memory
 from nightreel.index.offers import OfferIndex
 from nightreel.index.storage import IndexStorage
+from nightreel.index.throttle import Throttle
 from nightreel.production.logs import describe_error
 
 RETRY_DELAY_SECONDS = 2
 # How long a request waits for another caller's load, while the process has no index.
 FIRST_LOAD_TIMEOUT_SECONDS = 5
+# At full speed, a load takes the core from a busy process for over a second.
+BACKGROUND_CPU_SHARE = 0.1
 
 
 @dataclass(frozen=True)
@@ -42,11 +45,12 @@ logger = logging.getLogger(__name__)
 
 
 def load_index(
-    engine: Engine, storage: IndexStorage, previous: LoadedIndex | None = None
+    engine: Engine, storage: IndexStorage, previous: LoadedIndex | None = None, cpu_share: float = 1
 ) -> LoadedIndex:
     """Keep the title parts of `previous` if only the offers have changed since."""
     with engine.begin() as connection:
         storage.ensure_index(connection)
+    throttle = Throttle(cpu_share)
     # tantivy's file watcher can create a lock file while the directory is being deleted.
     with (
         engine.connect() as connection,
@@ -56,11 +60,11 @@ def load_index(
         connection.execution_options(isolation_level="REPEATABLE READ")
         state, build_id = get_catalogue_state(connection), storage.get_build_id(connection)
         if previous and previous.build_id == build_id:
-            storage.download_offers(connection, Path(directory))
-            offers = read_mapped_file(Path(directory, OFFERS_FILE_NAME), OfferIndex)
+            storage.download_files(connection, Path(directory), throttle, only_offers=True)
+            offers = read_mapped_file(Path(directory, OFFERS_FILE_NAME), OfferIndex, throttle)
             return LoadedIndex(replace(previous.catalogue, state=state, offers=offers), build_id)
-        storage.download_index(connection, Path(directory))
-        return LoadedIndex(open_index(Path(directory), state), build_id)
+        storage.download_files(connection, Path(directory), throttle, only_offers=False)
+        return LoadedIndex(open_index(Path(directory), state, throttle), build_id)
 
 
 class IndexLoader:
@@ -100,8 +104,10 @@ class IndexLoader:
         with self._engine.connect() as connection:
             state = get_catalogue_state(connection)
         if self._loaded is None or self._loaded.catalogue.state != state:
+            is_awaited = self._loaded is None or self._check_interval_seconds == 0
+            cpu_share = 1 if is_awaited else BACKGROUND_CPU_SHARE
             self._loaded = self._run_load(
-                partial(load_index, self._engine, self._storage, self._loaded)
+                partial(load_index, self._engine, self._storage, self._loaded, cpu_share)
             )
             release_free_memory()
         return self._loaded.catalogue

@@ -10,6 +10,8 @@ from dataclasses import is_dataclass
 from pathlib import Path
 from typing import TypeVar
 
+from nightreel.index.throttle import Throttle
+
 ALIGNMENT_BYTES = 64
 ARRAY_MODULE_PREFIXES = ("numpy", "scipy.sparse")
 ARRAY_CONSTRUCTORS = {"dtype", "ndarray", "_frombuffer", "_reconstruct", "csc_array", "csr_array"}
@@ -30,6 +32,18 @@ class DataUnpickler(pickle.Unpickler):
         raise pickle.UnpicklingError(f"{module_name}.{name} is not an array or a dataclass.")
 
 
+class ThrottledReader(io.BytesIO):
+    """The unpickler reads one frame of 64 KB at a time, and holds the GIL in between."""
+
+    def __init__(self, content: memoryview, throttle: Throttle) -> None:
+        super().__init__(content)
+        self._throttle = throttle
+
+    def read(self, size: int | None = -1, /) -> bytes:
+        self._throttle.pause_thread()
+        return super().read(size)
+
+
 def write_mapped_file(path: Path, value: object) -> None:
     buffers: list[pickle.PickleBuffer] = []
     payload = pickle.dumps(value, protocol=5, buffer_callback=buffers.append)
@@ -40,7 +54,7 @@ def write_mapped_file(path: Path, value: object) -> None:
             file.write(bytes(-len(part) % ALIGNMENT_BYTES))
 
 
-def read_mapped_file(path: Path, expected_type: type[Value]) -> Value:
+def read_mapped_file(path: Path, expected_type: type[Value], throttle: Throttle) -> Value:
     """The arrays are read-only, and remain valid after `path` is deleted."""
     with path.open("rb") as file:
         mapping = mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ)
@@ -49,7 +63,7 @@ def read_mapped_file(path: Path, expected_type: type[Value]) -> Value:
         end = ALIGNMENT_BYTES + int.from_bytes(remainder[:ALIGNMENT_BYTES], "little")
         parts.append(remainder[ALIGNMENT_BYTES:end])
         remainder = remainder[end + -end % ALIGNMENT_BYTES :]
-    value = DataUnpickler(io.BytesIO(parts[0]), buffers=parts[1:]).load()
+    value = DataUnpickler(ThrottledReader(parts[0], throttle), buffers=parts[1:]).load()
     # The pickle's pages are not read again, and an array's are mapped again on use.
     mapping.madvise(mmap.MADV_DONTNEED)
     if not isinstance(value, expected_type):

@@ -10,13 +10,14 @@ from importlib.metadata import version
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from sqlalchemy import ColumnElement, Connection, delete, exists, insert, select
+from sqlalchemy import Connection, delete, exists, insert, select
 
 from nightreel.catalogue.models import IndexChunkRow
 from nightreel.catalogue.state import lock_catalogue
 from nightreel.guide.reader import list_note_files, read_notes
 from nightreel.index.files import OFFERS_FILE_NAME, write_offer_file, write_title_files
 from nightreel.index.records import read_title_records
+from nightreel.index.throttle import Throttle
 
 CHUNK_BYTES = 1024 * 1024
 # Identifies one build of the title files, which several versions of the offers may share.
@@ -85,27 +86,24 @@ class IndexStorage:
         statement = select(IndexChunkRow.content).filter_by(file_name=BUILD_ID_FILE_NAME)
         return connection.scalar(statement.where(self._has_own_format))
 
-    def download_index(self, connection: Connection, directory: Path) -> None:
-        self._download_files(connection, directory)
-
-    def download_offers(self, connection: Connection, directory: Path) -> None:
-        self._download_files(connection, directory, IndexChunkRow.file_name == OFFERS_FILE_NAME)
+    def download_files(
+        self, connection: Connection, directory: Path, throttle: Throttle, *, only_offers: bool
+    ) -> None:
+        statement = (
+            select(IndexChunkRow.file_name, IndexChunkRow.content)
+            .where(self._has_own_format)
+            .order_by(IndexChunkRow.file_name, IndexChunkRow.file_offset)
+        )
+        if only_offers:
+            statement = statement.filter_by(file_name=OFFERS_FILE_NAME)
+        for chunk in connection.execute(statement.execution_options(yield_per=1, is_binary=True)):
+            with (directory / chunk.file_name).open("ab") as file:
+                file.write(chunk.content)
+            throttle.pause_thread()
 
     def _has_file(self, connection: Connection, file_name: str) -> bool:
         has_file = exists().where(self._has_own_format, IndexChunkRow.file_name == file_name)
         return bool(connection.scalar(select(has_file)))
-
-    def _download_files(
-        self, connection: Connection, directory: Path, *conditions: ColumnElement[bool]
-    ) -> None:
-        statement = (
-            select(IndexChunkRow.file_name, IndexChunkRow.content)
-            .where(self._has_own_format, *conditions)
-            .order_by(IndexChunkRow.file_name, IndexChunkRow.file_offset)
-        )
-        for chunk in connection.execute(statement.execution_options(yield_per=1, is_binary=True)):
-            with (directory / chunk.file_name).open("ab") as file:
-                file.write(chunk.content)
 
     def _upload_file(self, connection: Connection, path: Path) -> None:
         statement = insert(IndexChunkRow).values(index_format=self._format, file_name=path.name)

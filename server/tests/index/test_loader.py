@@ -8,6 +8,7 @@ from nightreel.index.files import TITLES_FILE_NAME
 from nightreel.index.loader import IndexLoader
 from nightreel.index.mapped_files import read_mapped_file, write_mapped_file
 from nightreel.index.storage import IndexStorage
+from nightreel.index.throttle import Throttle
 from tests.builders import build_offer, build_title
 from tests.support import import_titles
 
@@ -73,4 +74,4 @@ def test_refuses_a_file_that_names_a_function(tmp_path):
     write_mapped_file(tmp_path / "index.bin", [len])
 
     with pytest.raises(pickle.UnpicklingError, match=r"builtins\.len"):
-        read_mapped_file(tmp_path / "index.bin", list)
+        read_mapped_file(tmp_path / "index.bin", list, Throttle())
