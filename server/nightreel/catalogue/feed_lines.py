@@ -10,7 +10,15 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails, from_json
 
 from nightreel.catalogue.feed_problems import FeedProblem, WarningKind
-from nightreel.catalogue.feed_schemas import OFFER_TYPES, FeedOffer, FeedTitle, Review
+from nightreel.catalogue.feed_schemas import (
+    OFFER_TYPES,
+    FeedOffer,
+    FeedTitle,
+    Review,
+    convert_number_to_text,
+    is_blank,
+    normalize_slug,
+)
 from nightreel.catalogue.schemas import TitleKind
 from nightreel.guide.schemas import Verdict
 
@@ -116,8 +124,10 @@ def list_objects(fields: JsonObject) -> Iterator[tuple[FieldPath, JsonObject, fr
 
 def is_misnamed_offer_type(offer: JsonObject, name: str) -> bool:
     """Ignoring such a field would turn a rental into the default, a subscription."""
-    has_offer_type = offer.get("offerType") or offer.get("offer_type")
-    return not has_offer_type and ("type" in name.lower() or offer[name] in OFFER_TYPES)
+    if not (is_blank(offer.get("offerType")) and is_blank(offer.get("offer_type"))):
+        return False
+    has_price = "price" in name.lower() and not is_blank(offer[name]) and offer[name] != 0
+    return has_price or "type" in name.lower() or normalize_slug(offer[name]) in OFFER_TYPES
 
 
 def check_unknown_fields(fields: JsonObject, line: ParsedLine) -> set[FieldPath]:
@@ -150,6 +160,10 @@ def delete_paths(fields: JsonObject, paths: set[FieldPath]) -> None:
         del parent[key]
 
 
+def format_id(value: object) -> str:
+    return str(convert_number_to_text(value)).strip()
+
+
 def validate_fields(fields: JsonObject, line: ParsedLine) -> None:
     dropped_paths = check_unknown_fields(fields, line)
     while True:
@@ -160,7 +174,7 @@ def validate_fields(fields: JsonObject, line: ParsedLine) -> None:
                 message, field_path = describe_error(detail), format_path(detail["loc"])
                 if detail["loc"] in REQUIRED_PATHS:
                     line.problem = FeedProblem(message, line.number, field_path)
-                    line.title, line.skipped_id = None, str(fields.get("id", "")).strip()
+                    line.title, line.skipped_id = None, format_id(fields.get("id", ""))
                     return
                 path = find_dropped_path(detail["loc"])
                 is_offer = path[:-1] == ("availability",)
@@ -177,7 +191,7 @@ def validate_fields(fields: JsonObject, line: ParsedLine) -> None:
 def read_partial_id(content: str) -> str | None:
     """Return the `id` of a line that was cut short."""
     try:
-        return str(from_json(content, allow_partial=True)["id"])
+        return format_id(from_json(content, allow_partial=True)["id"])
     except (ValueError, LookupError, TypeError):
         return None
 

@@ -24,6 +24,13 @@ def rank_window(offer: FeedOffer, today: datetime.date) -> tuple[bool, datetime.
     return offer.has_expired(today), first_day, -last_day.toordinal()
 
 
+def is_continuation(window: FeedOffer, later_window: FeedOffer) -> bool:
+    """Whether `later_window` outlasts `window`, with no day between them."""
+    last_day = window.leaving_on or datetime.date.max
+    gap = (later_window.added_on or datetime.date.min) - last_day
+    return gap.days <= 1 and (later_window.leaving_on or datetime.date.max) > last_day
+
+
 class FeedParser:
     """Parses one feed. `provider_platform_ids` is None for the operator's."""
 
@@ -107,7 +114,11 @@ class FeedParser:
         offers_by_key: dict[tuple[str, str, str], FeedOffer] = {}
         for offer in sorted(line.title.availability, key=lambda o: rank_window(o, self._today)):
             key = (offer.platform_id, offer.region, offer.offer_type)
-            if offers_by_key.setdefault(key, offer) != offer:
+            kept_offer = offers_by_key.setdefault(key, offer)
+            if is_continuation(kept_offer, offer):
+                # A renewed licence would otherwise be announced as leaving.
+                kept_offer.leaving_on = offer.leaving_on
+            elif kept_offer != offer:
                 message = f"Several offers for {', '.join(key)}. The current or next one is kept."
                 line.add_warning("dropped-offer", message, "availability")
         line.title.availability = list(offers_by_key.values())

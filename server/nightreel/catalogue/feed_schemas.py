@@ -1,9 +1,10 @@
 """The feed format: one `FeedTitle` per line."""
 
 import datetime
+import math
 import re
 from collections.abc import Collection
-from typing import Annotated, Literal, get_args
+from typing import Annotated, Literal, TypeVar, get_args
 
 from babel import Locale
 from pydantic import (
@@ -32,10 +33,28 @@ Genre = Literal[
 NON_COUNTRY_CODES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
 REGION_CODES = set(filter(str.isalpha, Locale("en").territories)) - NON_COUNTRY_CODES
 FORMER_COUNTRY_CODES = {"AN", "CS", "DD", "SU", "YU"}
+LANGUAGE_CODES = set(Locale("en").languages)
 OFFER_TYPES = get_args(OfferType)
 DATE_PATTERN = re.compile(r"([0-9]{4}-[0-9]{2}-[0-9]{2})([T ][0-9]{2}:[0-9]{2}.*)?")
+# "12.000" is twelve thousand in much of Europe.
+GROUPED_NUMBER_PATTERN = re.compile(r"[0-9]{1,3}\.[0-9]{3}")
 # The authority excludes "@" and "\\", with which a URL appears to name another host.
 URL_TAIL = r"[^\s\x00/?#@\\]+([/?#][^\s\x00]*)?"
+
+Item = TypeVar("Item")
+
+
+def is_blank(value: object) -> bool:
+    """A data frame's export has NaN for a missing value of any type."""
+    if isinstance(value, str):
+        return not value or value.isspace()
+    return value is None or (isinstance(value, float) and math.isnan(value))
+
+
+def convert_number_to_text(value: object) -> object:
+    """Read 1917 and 1917.0 as "1917"."""
+    is_number = isinstance(value, int | float) and not isinstance(value, bool)
+    return str(value).removesuffix(".0") if is_number else value
 
 
 def normalize_slug(value: object) -> object:
@@ -60,6 +79,16 @@ def reject_boolean(value: object) -> object:
     return value
 
 
+def reject_grouped_number(value: object) -> object:
+    if isinstance(value, str) and GROUPED_NUMBER_PATTERN.fullmatch(value.strip()):
+        raise ValueError("value has a decimal point or a thousands separator")
+    return value
+
+
+def drop_blank_and_repeated_items(items: list[Item]) -> list[Item]:
+    return list(filter(None, dict.fromkeys(items)))
+
+
 def require_member(members: Collection[str]) -> AfterValidator:
     def check_member(value: str) -> str:
         if value not in members:
@@ -71,12 +100,15 @@ def require_member(members: Collection[str]) -> AfterValidator:
 
 AsSlug = BeforeValidator(normalize_slug)
 AsCode = BeforeValidator(normalize_code)
+AsText = BeforeValidator(convert_number_to_text)
 NotBoolean = BeforeValidator(reject_boolean)
+NotGrouped = BeforeValidator(reject_grouped_number)
+Distinct = AfterValidator(drop_blank_and_repeated_items)
 FeedDate = Annotated[CalendarDate, BeforeValidator(parse_date)]
 Country = Annotated[str, require_member(REGION_CODES | FORMER_COUNTRY_CODES), AsCode]
 # PostgreSQL cannot store NUL in text.
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
-Name = Annotated[Text, StringConstraints(min_length=1, max_length=300)]
+Name = Annotated[Text, StringConstraints(min_length=1, max_length=300), AsText]
 Paragraph = Annotated[Text, StringConstraints(max_length=10_000)]
 Url = Annotated[Text, StringConstraints(max_length=2_000)]
 WebUrl = Annotated[str, StringConstraints(pattern=rf"^https://{URL_TAIL}$", max_length=2_000)]
@@ -84,19 +116,15 @@ ImageUrl = Annotated[
     str,
     StringConstraints(pattern=rf"^(https://{URL_TAIL}|/[^/\\\s\x00][^\s\x00]*)$", max_length=2_000),
 ]
-Count = Annotated[int, Field(ge=0, le=1_000_000_000), NotBoolean]
-PositiveCount = Annotated[int, Field(ge=1, le=10_000_000), NotBoolean]
-
-
-def drop_blank_strings(values: list[str]) -> list[str]:
-    return [value for value in values if value]
-
-
+Count = Annotated[int, Field(ge=0, le=1_000_000_000), NotBoolean, NotGrouped]
+PositiveCount = Annotated[int, Field(ge=1, le=10_000_000), NotBoolean, NotGrouped]
 Names = Annotated[
-    list[Annotated[Text, StringConstraints(max_length=300)]],
-    Field(max_length=1_000),
-    AfterValidator(drop_blank_strings),
+    list[Annotated[Text, StringConstraints(max_length=300)]], Field(max_length=1_000), Distinct
 ]
+Genres = Annotated[list[Annotated[Genre, AsSlug]], Field(max_length=50), Distinct]
+Moods = Annotated[list[Annotated[Mood, AsSlug]], Field(max_length=50), Distinct]
+Countries = Annotated[list[Country], Field(max_length=100), Distinct]
+Sentences = Annotated[list[Paragraph], Field(max_length=20), Distinct]
 
 
 class FeedModel(ApiModel):
@@ -105,10 +133,10 @@ class FeedModel(ApiModel):
     @model_validator(mode="before")
     @classmethod
     def drop_blank_values(cls, data: object) -> object:
-        """Treat null and "" like an absent field."""
+        """Treat a blank value like an absent field."""
         if not isinstance(data, dict):
             return data
-        return {key: value for key, value in data.items() if value is not None and value != ""}
+        return {key: value for key, value in data.items() if not is_blank(value)}
 
 
 class Review(FeedModel):
@@ -116,8 +144,8 @@ class Review(FeedModel):
 
     verdict: Annotated[Verdict, AsSlug]
     summary: Paragraph | None = None
-    strengths: list[Paragraph] = Field(default_factory=list, max_length=20)
-    reservations: list[Paragraph] = Field(default_factory=list, max_length=20)
+    strengths: Sentences = Field(default_factory=list)
+    reservations: Sentences = Field(default_factory=list)
     audience: Paragraph | None = None
 
 
@@ -152,9 +180,9 @@ class FeedOffer(FeedModel):
 
 
 class FeedTitle(FeedModel):
-    id: TitleId = Field(coerce_numbers_to_str=True)
+    id: Annotated[TitleId, AsText]
     kind: Annotated[TitleKind, AsSlug]
-    name: Name = Field(coerce_numbers_to_str=True)
+    name: Name
     year: int = Field(ge=1800, le=2999)
     original_name: Name | None = None
     alternative_names: Names = Field(default_factory=list)
@@ -169,13 +197,13 @@ class FeedTitle(FeedModel):
     total_runtime_min: PositiveCount | None = None
     seasons: PositiveCount | None = None
     episode_counts: list[PositiveCount] = Field(default_factory=list, max_length=200)
-    language: Annotated[LanguageCode, AsSlug] | None = None
+    language: Annotated[LanguageCode, require_member(LANGUAGE_CODES), AsSlug] | None = None
     overview: Paragraph | None = None
     age_rating: Name | None = None
     release_date: FeedDate | None = None
-    genres: list[Annotated[Genre, AsSlug]] = Field(default_factory=list, max_length=50)
-    moods: list[Annotated[Mood, AsSlug]] = Field(default_factory=list, max_length=50)
-    countries: list[Country] = Field(default_factory=list, max_length=100)
+    genres: Genres = Field(default_factory=list)
+    moods: Moods = Field(default_factory=list)
+    countries: Countries = Field(default_factory=list)
     directors: Names = Field(default_factory=list)
     cast: Names = Field(default_factory=list)
     review: Review | None = None

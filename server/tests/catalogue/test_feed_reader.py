@@ -1,5 +1,6 @@
 import gzip
 import io
+import math
 
 import pytest
 
@@ -28,6 +29,16 @@ def encode_title(**fields):
 
 def build_offer_fields(**fields):
     return {"availability": [build_offer(**fields)]}
+
+
+def encode_windows(*windows):
+    """Each window is its first and last day, as offsets from today."""
+    return encode_title(
+        availability=[
+            build_offer(addedOn=format_day(first), leavingOn=format_day(last))
+            for first, last in windows
+        ]
+    )
 
 
 def read_problems(content, **limits):
@@ -69,6 +80,7 @@ def test_reads_an_offer_that_is_listed_twice_once():
     ("fields", "expected_field"),
     [
         ({"name": None}, "name"),
+        ({"name": math.nan}, "name"),
         ({"name": "A\0B"}, "name"),
         ({"kind": "podcast"}, "kind"),
         ({"year": "unknown"}, "year"),
@@ -92,6 +104,9 @@ def test_names_the_line_and_field_that_make_a_line_invalid(fields, expected_fiel
         ({"genres": ["Drama", "Sci Fi"]}, {"genres": ["drama", "sci-fi"]}),
         ({"kind": "Movie", "language": "EN"}, {"language": "en"}),
         ({"id": 1001, "name": 1917}, {"id": "1001", "name": "1917"}),
+        ({"id": 1001.0, "ageRating": 15}, {"id": "1001", "ageRating": "15"}),
+        ({"overview": " ", "rating": math.nan, "imdbId": math.nan}, {}),
+        ({"genres": ["Crime", "crime"], "cast": ["A", "A"]}, {"genres": ["crime"], "cast": ["A"]}),
         ({"countries": ["gb", "SU"]}, {"countries": ["GB", "SU"]}),
         ({"releaseDate": "1995-12-15T23:30:00-08:00"}, {"releaseDate": "1995-12-15"}),
         (build_offer_fields(platformId="Netflix", region="us"), {}),
@@ -107,6 +122,8 @@ def test_reads_another_spelling_without_a_warning(fields, clean_fields):
         ({"runtimeMin": 0}, "runtimeMin"),
         ({"seasons": True}, "seasons"),
         ({"rating": 11}, "rating"),
+        ({"voteCount": "12.000"}, "voteCount"),
+        ({"language": "eng"}, "language"),
         ({"vote_count": -1}, "vote_count"),
         ({"releaseDate": "25/05/1979"}, "releaseDate"),
         ({"releaseDate": 0}, "releaseDate"),
@@ -153,6 +170,8 @@ def test_keeps_the_leaving_date_of_an_offer_whose_dates_are_reversed():
         (build_offer(offerType="tvod"), "Expected one of subscription, free, rent, buy, not"),
         (build_offer(region="GB", type="rent"), "belongs in offerType"),
         (build_offer(region="GB", access="buy"), "belongs in offerType"),
+        (build_offer(region="GB", model="Rent"), "belongs in offerType"),
+        (build_offer(region="GB", price=3.99), "belongs in offerType"),
         (build_offer("hulu"), "does not supply 'hulu'"),
         ("netflix", "offer objects"),
     ],
@@ -171,17 +190,18 @@ def test_drops_an_invalid_offer_and_keeps_the_others(offer, expected_message):
     ids=["current", "next"],
 )
 def test_keeps_one_window_of_an_offer(windows, expected_window):
-    def encode_windows(*windows):
-        return encode_title(
-            availability=[
-                build_offer(addedOn=format_day(first), leavingOn=format_day(last))
-                for first, last in windows
-            ]
-        )
-
     titles, (warning,) = parse_feed(encode_windows(*windows))
 
     assert (titles, warning.count) == (read_feed(encode_windows(expected_window)), 2)
+
+
+@pytest.mark.parametrize(
+    "windows",
+    [[(-3, 2), (3, 9), (10, 30)], [(1, 30), (-3, 2)]],
+    ids=["adjacent", "overlapping"],
+)
+def test_joins_the_windows_of_an_offer_that_is_renewed_without_a_gap(windows):
+    assert parse_feed(encode_windows(*windows)) == (read_feed(encode_windows((-3, 30))), [])
 
 
 def test_reads_a_repeated_line_once():
