@@ -57,6 +57,10 @@ def convert_number_to_text(value: object) -> object:
     return str(value).removesuffix(".0") if is_number else value
 
 
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def normalize_slug(value: object) -> object:
     """Read "Prime Video" as "prime-video"."""
     return "-".join(value.lower().split()) if isinstance(value, str) else value
@@ -101,6 +105,7 @@ def require_member(members: Collection[str]) -> AfterValidator:
 AsSlug = BeforeValidator(normalize_slug)
 AsCode = BeforeValidator(normalize_code)
 AsText = BeforeValidator(convert_number_to_text)
+OneLine = AfterValidator(collapse_whitespace)
 NotBoolean = BeforeValidator(reject_boolean)
 NotGrouped = BeforeValidator(reject_grouped_number)
 Distinct = AfterValidator(drop_blank_and_repeated_items)
@@ -108,7 +113,7 @@ FeedDate = Annotated[CalendarDate, BeforeValidator(parse_date)]
 Country = Annotated[str, require_member(REGION_CODES | FORMER_COUNTRY_CODES), AsCode]
 # PostgreSQL cannot store NUL in text.
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
-Name = Annotated[Text, StringConstraints(min_length=1, max_length=300), AsText]
+Name = Annotated[Text, StringConstraints(min_length=1, max_length=300), AsText, OneLine]
 Paragraph = Annotated[Text, StringConstraints(max_length=10_000)]
 Url = Annotated[Text, StringConstraints(max_length=2_000)]
 WebUrl = Annotated[str, StringConstraints(pattern=rf"^https://{URL_TAIL}$", max_length=2_000)]

@@ -107,6 +107,7 @@ def test_names_the_line_and_field_that_make_a_line_invalid(fields, expected_fiel
         ({"id": 1001.0, "ageRating": 15}, {"id": "1001", "ageRating": "15"}),
         ({"overview": " ", "rating": math.nan, "imdbId": math.nan}, {}),
         ({"genres": ["Crime", "crime"], "cast": ["A", "A"]}, {"genres": ["crime"], "cast": ["A"]}),
+        ({"name": "Red\tHeat\n 2"}, {"name": "Red Heat 2"}),
         ({"countries": ["gb", "SU"]}, {"countries": ["GB", "SU"]}),
         ({"releaseDate": "1995-12-15T23:30:00-08:00"}, {"releaseDate": "1995-12-15"}),
         (build_offer_fields(platformId="Netflix", region="us"), {}),
