@@ -62,6 +62,7 @@ def can_join(group: Group, record: Record) -> bool:
 def group_records(records: Iterable[Record]) -> list[Group]:
     groups: list[Group] = []
     groups_by_link: dict[tuple[object, ...], Group] = {}
+    groups_by_listing: dict[tuple[str, Identity], Group] = {}
     for record in sorted(records, key=lambda record: get_precedence(record.key)):
         name_key, year, kind, imdb_id = record.identity
         # An IMDb id alone is not enough, since feeds hold wrong ones.
@@ -70,7 +71,11 @@ def group_records(records: Iterable[Record]) -> list[Group]:
         group: Group = []
         if record.key.source_id != OPERATOR_SOURCE_ID:
             candidates = (groups_by_link[link] for link in links if link in groups_by_link)
-            group = next((item for item in candidates if can_join(item, record)), group)
+            joinable_groups = (item for item in candidates if can_join(item, record))
+            # A provider may list one title thousands of times, as by episode.
+            listing = (record.key.source_id, record.identity)
+            group = groups_by_listing.get(listing) or next(joinable_groups, group)
+            groups_by_listing[listing] = group
         if not group:
             groups.append(group)
         group.append(record)

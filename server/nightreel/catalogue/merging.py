@@ -1,28 +1,26 @@
 """Derives the titles from the sources' records."""
 
-from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import partial
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import (
     ColumnElement,
     Connection,
+    Select,
     TableValuedAlias,
     Text,
     and_,
     case,
-    column,
+    cast,
     func,
     literal,
     select,
-    table,
-    text,
     tuple_,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, insert
 
 from nightreel.catalogue.linking import (
     Group,
@@ -40,9 +38,18 @@ KIND_DEPENDENT_FACTS = {"runtime_min", "total_runtime_min", "seasons", "episode_
 IDENTITY_NAMES = ("name", "year", "kind", "imdb_id")
 
 source_records = SourceRecordRow.__table__
-derived_titles = table("derived_titles", *map(column, ("id", *FACT_NAMES)))
 
 Records = dict[RecordKey, Record]
+
+
+class Link(NamedTuple):
+    """Joins a source record to its title."""
+
+    source_id: str
+    record_id: str
+    title_id: str
+    # Only `select_derived_titles` reads it.
+    title_kind: str | None = None
 
 
 @dataclass(frozen=True)
@@ -77,15 +84,16 @@ def read_title_identities(connection: Connection) -> dict[str, Identity]:
     return {title_id: build_identity(*values) for title_id, *values in rows}
 
 
-def build_link_table(title_id_by_key: Mapping[RecordKey, str]) -> TableValuedAlias:
-    columns = [
-        [key.source_id for key in title_id_by_key],
-        [key.record_id for key in title_id_by_key],
-        list(title_id_by_key.values()),
-    ]
+def list_links(title_id: str, group: Group) -> list[Link]:
+    return [Link(*record.key, title_id, group[0].identity.kind) for record in group]
+
+
+def build_link_table(links: Sequence[Link]) -> TableValuedAlias:
+    """Return `links` as a table, with each one's position in the column `ordinal`."""
+    columns = [[link[index] for link in links] for index in range(len(Link._fields))]
     return (
         func.unnest(*(literal(values, ARRAY(Text)) for values in columns))
-        .table_valued("source_id", "record_id", "title_id")
+        .table_valued(*Link._fields, with_ordinality="ordinal")
         .render_derived()
     )
 
@@ -94,43 +102,53 @@ def is_linked(links: TableValuedAlias) -> ColumnElement[bool]:
     return and_(*(source_records.c[name] == links.c[name] for name in RecordKey._fields))
 
 
-def link_records(connection: Connection, title_id_by_key: Mapping[RecordKey, str]) -> None:
-    links = build_link_table(title_id_by_key)
+def link_records(connection: Connection, new_links: Sequence[Link]) -> None:
+    links = build_link_table(new_links)
     statement = update(SourceRecordRow).where(is_linked(links))
     connection.execute(statement.values(title_id=links.c.title_id))
 
 
-def build_filled_fact(name: str) -> ColumnElement[Any]:
-    """Return the derived title's fact, or the source record's where the title has none."""
-    derived, stated = derived_titles.c[name], source_records.c[name]
-    is_list = isinstance(stated.type, ARRAY)
-    can_fill: ColumnElement[bool] = func.cardinality(derived) == 0 if is_list else derived.is_(None)
+def is_stated(fact: ColumnElement[Any]) -> ColumnElement[bool]:
+    return func.cardinality(fact) > 0 if isinstance(fact.type, ARRAY) else fact.is_not(None)
+
+
+def select_first_stated(name: str, links: TableValuedAlias) -> ColumnElement[Any]:
+    """Aggregate a title's records to the first value that they state for the fact `name`."""
+    fact = source_records.c[name]
+    is_usable = is_stated(fact)
     if name in KIND_DEPENDENT_FACTS:
-        can_fill &= source_records.c.kind == derived_titles.c.kind
-    return case((can_fill, stated), else_=derived)
+        is_usable &= source_records.c.kind == links.c.title_kind
+    # As text, because `array_agg` refuses arrays of different lengths.
+    values = func.array_agg(aggregate_order_by(cast(fact, Text), links.c.ordinal)).filter(is_usable)
+    return cast(values[1], fact.type).label(name)
 
 
-def stage_titles(connection: Connection, groups_by_id: Mapping[str, Group]) -> None:
-    """Take each fact from the first of a title's records that states it."""
-    title_ids_by_rank: defaultdict[int, dict[RecordKey, str]] = defaultdict(dict)
-    for title_id, group in groups_by_id.items():
-        for rank, record in enumerate(group):
-            title_ids_by_rank[rank][record.key] = title_id
-
-    connection.execute(text("CREATE TEMPORARY TABLE derived_titles (LIKE titles)"))
-    links = build_link_table(title_ids_by_rank.pop(0, {}))
-    rows = select(links.c.title_id, *source_records.c[FACT_NAMES]).where(is_linked(links))
-    connection.execute(insert(derived_titles).from_select(derived_titles.c.keys(), rows))
-    filled_facts = {name: build_filled_fact(name) for name in FACT_NAMES}
-    for links in map(build_link_table, title_ids_by_rank.values()):
-        conditions = is_linked(links), derived_titles.c.id == links.c.title_id
-        connection.execute(update(derived_titles).where(*conditions).values(filled_facts))
+def select_derived_titles(groups_by_id: Mapping[str, Group]) -> Select[Any]:
+    """Take each fact from a title's first record, or else from the first other that states it."""
+    links = [list_links(title_id, group) for title_id, group in groups_by_id.items()]
+    first_links = build_link_table([group_links[0] for group_links in links])
+    other_links = build_link_table([link for group_links in links for link in group_links[1:]])
+    fallbacks = (
+        select(other_links.c.title_id, *(select_first_stated(n, other_links) for n in FACT_NAMES))
+        .where(is_linked(other_links))
+        .group_by(other_links.c.title_id)
+        .subquery()
+    )
+    facts = (
+        case((is_stated(fact), fact), else_=func.coalesce(fallbacks.c[fact.name], fact))
+        for fact in source_records.c[FACT_NAMES]
+    )
+    return (
+        select(first_links.c.title_id, *facts)
+        .join_from(first_links, source_records, is_linked(first_links))
+        .outerjoin(fallbacks, fallbacks.c.title_id == first_links.c.title_id)
+    )
 
 
 def write_titles(connection: Connection, groups_by_id: Mapping[str, Group]) -> int:
     """Return the number of titles that were inserted or changed."""
-    stage_titles(connection, groups_by_id)
-    statement = insert(TitleRow).from_select(derived_titles.c.keys(), select(derived_titles))
+    rows = select_derived_titles(groups_by_id)
+    statement = insert(TitleRow).from_select(["id", *FACT_NAMES], rows)
     values = {getattr(TitleRow, name): statement.excluded[name] for name in FACT_NAMES}
     result = connection.execute(
         statement.on_conflict_do_update(
@@ -139,7 +157,6 @@ def write_titles(connection: Connection, groups_by_id: Mapping[str, Group]) -> i
             where=tuple_(*values).is_distinct_from(tuple_(*values.values())),
         ).execution_options(preserve_rowcount=True)
     )
-    connection.execute(text("DROP TABLE derived_titles"))
     return result.rowcount
 
 
@@ -154,15 +171,15 @@ def merge_titles(
         previous_records,
         partial(read_title_identities, connection),
     )
-    new_links = {
+    new_ids = {
         record.key: title_id
         for title_id, group in groups_by_id.items()
         for record in group
         if record.title_id != title_id
     }
-    unlinked_keys = (deleted_keys | new_links.keys()) & previous_records.keys()
-    stale_ids = {*new_links.values(), *(previous_records[key].title_id for key in unlinked_keys)}
+    unlinked_keys = (deleted_keys | new_ids.keys()) & previous_records.keys()
+    stale_ids = {*new_ids.values(), *(previous_records[key].title_id for key in unlinked_keys)}
     stale_groups = {key: group for key, group in groups_by_id.items() if key in stale_ids}
     changed_count = write_titles(connection, stale_groups)
-    link_records(connection, new_links)
+    link_records(connection, [Link(*key, title_id) for key, title_id in new_ids.items()])
     return TitleChanges(groups_by_id, changed_count)

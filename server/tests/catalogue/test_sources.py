@@ -169,6 +169,19 @@ def test_joins_a_providers_lines_for_one_title_in_two_regions(engine):
     assert (report.title_count, report.offer_count) == (1, 2)
 
 
+def test_takes_each_missing_fact_from_the_first_provider_that_states_it(
+    engine, import_provider, get_json
+):
+    import_titles(engine, [build_title("alien")])
+    import_provider("mubi", "alien", rating=1, cast=["A"], genres=["horror", "sci-fi"])
+
+    import_provider("hulu", "alien", rating=8.1, cast=['B "C", {D}', "NULL"])
+
+    title = get_json("/titles/alien")
+    assert (title["rating"], title["cast"]) == (8.1, ['B "C", {D}', "NULL"])
+    assert title["genres"] == ["horror", "sci-fi"]
+
+
 # Few values, so that records often collide, join and split.
 OFFERS = st.builds(
     build_offer,
