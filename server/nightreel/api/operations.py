@@ -8,10 +8,9 @@ from typing import Any, get_type_hints
 
 from flask import Response, request
 from pydantic import BaseModel, ValidationError
-from pydantic_core import to_json
 
 from nightreel.api.errors import convert_validation_error
-from nightreel.api.responses import build_json_response
+from nightreel.api.responses import build_json_response, encode_json
 
 OPERATION_ATTRIBUTE = "api_operation"
 
@@ -65,7 +64,7 @@ def api_operation(
         @wraps(view)
         def handle_request(**path_arguments: object) -> Response:
             result = view(**path_arguments, **operation.parse_request())
-            body = result if isinstance(result, bytes) else to_json(result)
+            body = result if isinstance(result, bytes) else encode_json(result)
             return build_json_response(body, status, cache_control)
 
         setattr(handle_request, OPERATION_ATTRIBUTE, operation)

@@ -4,13 +4,21 @@ import hashlib
 from functools import lru_cache
 from http import HTTPStatus
 
+import orjson
 from flask import Response, request
 from isal import igzip
+from pydantic import BaseModel
+from pydantic_core import to_jsonable_python
 from werkzeug.http import parse_accept_header, parse_etags
 
 MIN_COMPRESSED_BYTES = 1024
 # ISA-L's level 1 gives smaller bodies than zlib's, in a quarter of the time.
 COMPRESSION_LEVEL = 1
+
+
+def encode_json(model: BaseModel) -> bytes:
+    """Like `model.model_dump_json()`, but a field may serialise to an `orjson.Fragment`."""
+    return orjson.dumps(model.model_dump(), default=to_jsonable_python, option=orjson.OPT_UTC_Z)
 
 
 @lru_cache

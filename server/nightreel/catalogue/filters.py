@@ -24,6 +24,10 @@ def build_runtime_mask(catalogue: CatalogueIndex, band: RuntimeBand) -> BoolArra
     return (minimum <= catalogue.titles.runtimes) & (catalogue.titles.runtimes <= maximum)
 
 
+def build_decade_mask(catalogue: CatalogueIndex, first_year: int) -> BoolArray:
+    return (first_year <= catalogue.titles.years) & (catalogue.titles.years < first_year + 10)
+
+
 def build_person_mask(catalogue: CatalogueIndex, name: str) -> BoolArray:
     person_index = catalogue.people.find_person(name)
     title_indices = [] if person_index is None else catalogue.people.get_title_indices(person_index)
@@ -40,7 +44,7 @@ MASK_BUILDER_BY_FILTER: dict[str, Callable[[CatalogueIndex, Any], BoolArray]] = 
     "kind": lambda catalogue, kind: catalogue.titles.kinds.build_mask([kind]),
     "genre": lambda catalogue, genre: catalogue.titles.genres.build_mask([genre]),
     "mood": lambda catalogue, mood: catalogue.titles.moods.build_mask([mood]),
-    "decade": lambda catalogue, decade: catalogue.titles.years // 10 == decade // 10,
+    "decade": build_decade_mask,
     "language": lambda catalogue, language: catalogue.titles.languages.build_mask([language]),
     "descriptor": lambda catalogue, text: catalogue.titles.descriptors.build_mask([text.lower()]),
     "viewer_age": lambda catalogue, age: catalogue.titles.min_ages <= age,

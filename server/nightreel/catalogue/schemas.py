@@ -1,9 +1,11 @@
 """Request and response models of the catalogue routes."""
 
 import datetime
+from functools import cached_property
 from typing import Annotated, Literal
 
-from pydantic import ConfigDict, Field
+from orjson import Fragment
+from pydantic import ConfigDict, Field, PlainSerializer
 
 from nightreel.api.schemas import (
     ApiModel,
@@ -83,6 +85,14 @@ class Title(TitleMetadata):
 
     availability: list[Availability]
 
+    @cached_property
+    def json_fragment(self) -> Fragment:
+        return Fragment(self.model_dump_json())
+
+
+# For long lists in responses: a title that the index has cached is serialised only once.
+ListedTitle = Annotated[Title, PlainSerializer(lambda title: title.json_fragment)]
+
 
 class TitleDetails(Title):
     """A title with its guide note and its franchise. Unknown fields are null or empty."""
@@ -95,7 +105,7 @@ class TitleDetails(Title):
 
 
 class TitleList(ApiModel):
-    items: list[Title]
+    items: list[ListedTitle]
 
 
 class TitlePage(TitleList):
@@ -115,7 +125,7 @@ class Person(ApiModel):
 
 
 class PersonDetails(Person):
-    titles: list[Title] = Field(description="Their 200 most-voted titles, most voted first.")
+    titles: list[ListedTitle] = Field(description="Their 200 most-voted titles, most voted first.")
 
 
 class SearchPage(TitlePage, StoredModel):

@@ -8,6 +8,7 @@ from datetime import date, timedelta
 import numpy as np
 from babel.dates import format_date
 
+from nightreel.api.scheduling import yield_to_other_requests
 from nightreel.digest.sections import SectionDraft
 from nightreel.index.arrays import DateArray, FloatArray, IntArray
 from nightreel.index.catalogue_index import CatalogueIndex
@@ -131,6 +132,7 @@ def find_anniversaries(viewer: Viewer, dates: Sequence[date]) -> list[SectionDra
     catalogue, scores = viewer.catalogue, _score_titles(viewer)
     plan: dict[date, _Anniversary] = {}
     for year, month in {(day.year, day.month) for day in dates}:
+        yield_to_other_requests()
         plan |= _plan_month(catalogue, scores, year, month)
     return [
         _draft_dated_section(catalogue, plan[day])

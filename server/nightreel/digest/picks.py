@@ -5,6 +5,7 @@ from datetime import date
 
 import numpy as np
 
+from nightreel.api.scheduling import yield_to_other_requests
 from nightreel.digest.repeats import demote_used_titles
 from nightreel.index.arrays import BoolArray, FloatArray
 from nightreel.recommendations.reasons import describe_suggestions
@@ -45,12 +46,14 @@ def choose_picks(
 
     indices_by_date = []
     for mask in masks:
+        yield_to_other_requests()
         pick_indices = select_top(scores, mask, 1)
         scores[pick_indices] -= PICK_PENALTY
         mask[pick_indices] = False
         indices_by_date.append(pick_indices)
     # Alternates come second, so that none is another date's pick while other titles remain.
     for title_indices, mask in zip(indices_by_date, masks, strict=True):
+        yield_to_other_requests()
         alternate_indices = select_top(scores, mask, ALTERNATE_COUNT)
         scores[alternate_indices] -= ALTERNATE_PENALTY
         title_indices.extend(alternate_indices)

@@ -4,14 +4,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache, partial
 
-from pydantic_core import from_json
-
 from nightreel.api.schemas import PAGE_SIZE
 from nightreel.assistant.catalogue_index import AssistantIndex
-from nightreel.catalogue.schemas import (
-    Title,
-    TitlePage,
-)
+from nightreel.catalogue.schemas import Title, TitlePage
 from nightreel.catalogue.state import CatalogueState
 from nightreel.index.arrays import BoolArray, IndexArray
 from nightreel.index.likeness import LikenessIndex
@@ -22,16 +17,16 @@ from nightreel.index.similarity import rank_similar_titles
 from nightreel.index.subjects import SubjectTable
 from nightreel.index.titles import TitleTable
 
-# A parsed title takes about 6 KB.
+# A parsed title and its JSON take about 7 KB.
 CACHED_TITLE_COUNT = 4_096
 # A ranking takes 4 KB.
 CACHED_RANKING_COUNT = 2_048
 
 
 def parse_title(titles: TitleTable, offers: OfferIndex, title_index: int, region: str) -> Title:
-    fields = from_json(titles.metadata.get_value(title_index))
-    fields["availability"] = offers.get_availability(title_index, region)
-    return Title.model_validate(fields)
+    title = Title.model_validate_json(titles.metadata.get_value(title_index))
+    title.availability = offers.get_availability(title_index, region)
+    return title
 
 
 @dataclass(eq=False, repr=False)

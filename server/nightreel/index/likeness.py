@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 from scipy.sparse import csc_array, csr_array
 
 from nightreel.index import features
-from nightreel.index.arrays import FloatArray
+from nightreel.index.arrays import FloatArray, IndexArray
 from nightreel.index.records import TitleRecord
 from nightreel.index.subjects import SubjectTable
 
@@ -29,6 +29,30 @@ def get_row(matrix: csr_array, row_index: int) -> tuple[NDArray[np.integer], Flo
     return matrix.indices[span], matrix.data[span]
 
 
+def list_entries(
+    matrix: csr_array | csc_array, major_indices: SubjectIndices | IndexArray
+) -> tuple[IndexArray, IndexArray]:
+    """Find the entries of some CSR rows or CSC columns, in a third of the time of indexing.
+
+    Return each one's position in `major_indices`, and its position in `matrix.data`.
+    """
+    starts = matrix.indptr.take(major_indices)
+    lengths = matrix.indptr[1:].take(major_indices) - starts
+    owners = np.arange(len(lengths)).repeat(lengths)
+    return owners, np.arange(len(owners)) + (starts + lengths - lengths.cumsum()).repeat(lengths)
+
+
+def get_block(matrix: csr_array, rows: SubjectIndices, columns: SubjectIndices) -> FloatArray:
+    """Return `matrix[rows][:, columns].toarray()`. `columns` must be distinct."""
+    block_rows, entries = list_entries(matrix, rows)
+    # The entries of all other columns go to an extra last column.
+    block_columns = np.full(matrix.shape[1], len(columns), dtype=np.int32)
+    block_columns[columns] = np.arange(len(columns))
+    block = np.zeros((len(rows), len(columns) + 1), dtype=np.float32)
+    block[block_rows, block_columns.take(matrix.indices.take(entries))] = matrix.data.take(entries)
+    return block[:, :-1]
+
+
 @dataclass(frozen=True)
 class SparseFeatures:
     """One matrix of subjects by features, in both layouts."""
@@ -38,7 +62,11 @@ class SparseFeatures:
 
     def score_subject(self, subject_index: int) -> FloatArray:
         columns, values = get_row(self.by_subject, subject_index)
-        return np.asarray(self.by_feature[:, columns] @ values, dtype=np.float32)
+        owners, entries = list_entries(self.by_feature, columns)
+        products = self.by_feature.data.take(entries) * values.take(owners)
+        scores = np.zeros(self.by_feature.shape[0], dtype=np.float32)
+        np.add.at(scores, self.by_feature.indices.take(entries), products)
+        return scores
 
 
 @dataclass(frozen=True)
@@ -111,7 +139,7 @@ class LikenessIndex:
         """Return a cheap estimate of each pair's likeness, from categories, topics and links."""
         scores = self.categories.score_pairs(rows, columns)
         scores += TOPIC_WEIGHT * self.topics.score_pairs(rows, columns)
-        scores += LINK_WEIGHT * self.links[rows][:, columns].toarray()
+        scores += LINK_WEIGHT * get_block(self.links, rows, columns)
         return scores
 
     def _expand_row(self, matrix: csr_array, subject_index: int) -> FloatArray:

@@ -63,7 +63,7 @@ class OfferIndex:
     def build_playable_mask(self, scope: OfferScope) -> BoolArray:
         mask = np.zeros(self.title_count, dtype=np.bool_)
         for group, is_current in self._select_playable(scope):
-            mask[group.title_indices[is_current]] = True
+            mask[group.title_indices.compress(is_current)] = True
         return mask
 
     def find_playable_days(self, scope: OfferScope) -> tuple[IntArray, IntArray]:

@@ -32,6 +32,8 @@ Words = list[str]
 
 
 def match_all(queries: list[Query]) -> Query:
+    if len(queries) == 1:
+        return queries[0]
     return Query.boolean_query([(Occur.Must, query) for query in queries])
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from nightreel.catalogue.schemas import TitleMetadata, TitleSort
+from nightreel.catalogue.schemas import Title, TitleMetadata, TitleSort
 from nightreel.index.ages import find_min_age
 from nightreel.index.arrays import BoolArray, DateArray, FloatArray, IntArray
 from nightreel.index.columns import BytesColumn, LabelColumn, build_bytes_column, build_label_column
@@ -50,15 +50,12 @@ class TitleTable:
     # The first `MAX_CAST_COUNT` of each title. `PeopleIndex` has them all.
     cast: LabelColumn
     descriptors: LabelColumn
-    # For matching only: no response may name one.
-    spoiler_descriptors: LabelColumn
     notices: LabelColumn
     franchises: LabelColumn
-    studios: LabelColumn
     verdicts: LabelColumn
     # The title indices in each order but "popular", which is the order of the indices.
     order_by_sort: dict[TitleSort, NDArray[np.intp]]
-    # The JSON of each `TitleMetadata`.
+    # The JSON of each `Title`, with no offers.
     metadata: BytesColumn
 
     @property
@@ -81,7 +78,7 @@ def serialize_metadata(record: TitleRecord) -> bytes:
     del metadata.cast[MAX_CAST_COUNT:]
     metadata.pitch = record.note.pitch if record.note else None
     metadata.min_age = find_min_age(record)
-    return metadata.model_dump_json().encode()
+    return Title(**vars(metadata), availability=[]).model_dump_json().encode()
 
 
 def build_advisory_column(records: Sequence[TitleRecord], name: str) -> FloatArray:
@@ -122,10 +119,8 @@ def build_title_table(records: Sequence[TitleRecord]) -> TitleTable:
         directors=build_label_column(record.directors for record in records),
         cast=build_label_column(record.cast[:MAX_CAST_COUNT] for record in records),
         descriptors=build_label_column(record.descriptors for record in records),
-        spoiler_descriptors=build_label_column(n.spoiler_descriptors if n else () for n in notes),
         notices=build_label_column(note.advisories.notices if note else () for note in notes),
         franchises=build_label_column([note.franchise] if note else () for note in notes),
-        studios=build_label_column([note.studio] if note else () for note in notes),
         verdicts=build_label_column([verdict] for verdict in verdicts),
         min_ages=np.array(list(map(find_min_age, records)), dtype=np.float32),
         advisory_levels={name: build_advisory_column(records, name) for name in ADVISORY_NAMES},

@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import ConfigDict, Field
 
 from nightreel.api.schemas import ApiModel, PageNumber, RecommendationRequest, Slug, StoredModel
-from nightreel.catalogue.schemas import Title, TitleKind, ViewerAge
+from nightreel.catalogue.schemas import ListedTitle, Title, TitleKind, ViewerAge
 
 HomeRowKind = Literal[
     "new", "because-you-liked", "leaving-soon", "live-on-stage", "top-rated", "mood"
@@ -18,12 +18,12 @@ class HomeRow(StoredModel):
     heading: str
     caption: str | None = Field(default=None, description="The line under a mood row's heading.")
     seed_title: Title | None = Field(description="The liked title of a because-you-liked row.")
-    items: list[Title]
+    items: list[ListedTitle]
     has_more: bool
 
 
 class HomeRows(ApiModel):
-    featured: list[Title]
+    featured: list[ListedTitle]
     rows: list[HomeRow]
 
 
@@ -55,7 +55,7 @@ class MovieNightRequest(SuggestionRequest):
 
 
 class Suggestion(StoredModel):
-    title: Title
+    title: ListedTitle
     reason: str
     liked_title_id: str | None = Field(default=None, description="The like that `reason` cites.")
     score: float = Field(ge=0, le=1)
