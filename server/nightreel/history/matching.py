@@ -29,9 +29,8 @@ MIN_DISTINCTIVE_PHRASE_LETTER_COUNT = 9
 # A title this well known is the likely meaning of its name, even without a year.
 MIN_WELL_KNOWN_VOTE_COUNT = 50_000
 MIN_LETTER_COUNT_FOR_TYPO = 6
-MIN_LETTER_COUNT_FOR_TWO_TYPOS = 10
-# A search with two typos is most of a query's cost, which grows with the key.
-MAX_KEY_LENGTH_FOR_TWO_TYPOS = 25
+# A search with a typo is most of a query's cost, which grows with the key.
+MAX_KEY_LENGTH_FOR_TYPO = 50
 # Of a transliterated name. The longest real names have about 110 characters.
 MAX_MATCHED_NAME_LENGTH = 150
 
@@ -160,11 +159,7 @@ def match_name(full_name: str, stated_year: int | None, find_titles: TitleFinder
         return build_match(match.candidates, is_confident=match.is_confident and year is not None)
 
     key = build_key(name)
-    allows_two_typos = (
-        len(key) <= MAX_KEY_LENGTH_FOR_TWO_TYPOS
-        and count_letters(name) >= MIN_LETTER_COUNT_FOR_TWO_TYPOS
-    )
-    titles = find_titles(key, typo_limit=2 if allows_two_typos else 1)
+    titles = find_titles(key, typo_limit=1 if len(key) <= MAX_KEY_LENGTH_FOR_TYPO else 0)
     for other_name in sorted({strip_subtitle(name), *list_respellings(name)} - {name}):
         titles += find_titles(build_key(other_name), typo_limit=0)
     if not titles:

@@ -17,6 +17,8 @@ FULL_WORDS = {"vol": "volume", "pt": "part", "vs": "versus", "dr": "doctor", "mr
 ABBREVIATIONS = {word: abbreviation for abbreviation, word in FULL_WORDS.items()}
 # "Rocky: Part II" and "Rocky 2" are one film.
 OPTIONAL_WORDS = frozenset({"the", "a", "an", "and", "part", "volume", "chapter", "episode"})
+# A catalogue tells a remake from its original as in "The Office (U.S.)".
+COUNTRY_QUALIFIERS = ("us", "uk", "au")
 
 
 def build_key(name: str) -> str:
@@ -37,6 +39,7 @@ def list_respellings(name: str) -> set[str]:
         [FULL_WORDS.get(word, word) for word in words],
         [ABBREVIATIONS.get(word, word) for word in words],
         [word for word in words if word not in OPTIONAL_WORDS],
+        *([*words, country] for country in COUNTRY_QUALIFIERS),
     ]
     return {" ".join(form) for form in forms if form and form != words}
 

@@ -18,6 +18,7 @@ TITLES = [
     build_title("matrix", name="The Matrix", year=1999),
     build_title("monsters", name="Monsters", year=2010),
     build_title("office", name="The Office", year=2005, kind="series"),
+    build_title("shameless", name="Shameless (U.S.)", year=2011, kind="series"),
     build_title("paddington", name="Paddington 2", year=2017),
     build_title("rocky-2", name="Rocky II", year=1979),
     build_title(
@@ -68,6 +69,7 @@ def fetch_matches(client, *queries):
         ("Rocky: Part II", 1979, "rocky-2"),
         ("Matrix, The", 1999, "matrix"),
         ("Kill Bill: Volume 1", 2003, "kill-bill"),
+        ("Shameless", 2011, "shameless"),
         ("Animal House", 1978, "animal-house"),
         ("Star Wars: Episode VIII - The Last Jedi", 2017, "last-jedi"),
         ("Interstellar", 2015, "interstellar"),
