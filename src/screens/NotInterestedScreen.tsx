@@ -9,14 +9,13 @@ import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
-import { AbsentTitleRow } from '../components/library/AbsentTitleRow';
 import { LibraryList } from '../components/library/LibraryList';
+import { ReferenceRow } from '../components/library/ReferenceRow';
 import { RowDivider } from '../components/library/RowDivider';
 import { TitleMeta } from '../components/title/TitleMeta';
 import { TitleRow } from '../components/title/TitleRow';
 import { spacing } from '../constants/theme';
 import { buildDismissedItems } from '../domain/library/libraryItems';
-import { getTitleKey } from '../domain/library/titleReference';
 import { useLibrary } from '../hooks/useLibrary';
 import { useLibraryActions } from '../hooks/useLibraryActions';
 import { useListTitles } from '../hooks/useListTitles';
@@ -53,34 +52,30 @@ export function NotInterestedScreen({
   const items = useMemo(() => buildDismissedItems(dismissed), [dismissed]);
 
   function renderRow([entry]: TitleEntry<'dismissed'>[]) {
-    const titleId = getTitleKey(entry!.title);
-    const title = titles.findTitle(titleId);
-    if (!title) {
-      return (
-        <AbsentTitleRow
-          title={entry!.title}
-          absence={titles.absence ?? 'loading'}
-          posterWidth={POSTER_WIDTH}
-          onRemove={() => restoreTitle(titleId)}
-        />
-      );
-    }
     return (
-      <>
-        <TitleRow
-          title={title}
-          posterWidth={POSTER_WIDTH}
-          trailing={
-            <RestoreButton
-              name={title.name}
-              onPress={() => restoreTitle(titleId)}
-            />
-          }
-        >
-          <TitleMeta title={title} fields={['year', 'kind']} />
-        </TitleRow>
-        <RowDivider posterWidth={POSTER_WIDTH} />
-      </>
+      <ReferenceRow
+        reference={entry!.title}
+        titles={titles}
+        posterWidth={POSTER_WIDTH}
+        onRemove={restoreTitle}
+        renderTitle={title => (
+          <>
+            <TitleRow
+              title={title}
+              posterWidth={POSTER_WIDTH}
+              trailing={
+                <RestoreButton
+                  name={title.name}
+                  onPress={() => restoreTitle(title.id)}
+                />
+              }
+            >
+              <TitleMeta title={title} fields={['year', 'kind']} />
+            </TitleRow>
+            <RowDivider posterWidth={POSTER_WIDTH} />
+          </>
+        )}
+      />
     );
   }
 

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { getTitleKey } from '../../domain/library/titleReference';
@@ -13,8 +13,8 @@ import { joinMeta } from '../../utils/formatTitle';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { ScalePressable } from '../common/ScalePressable';
 import { Stars } from '../common/Stars';
+import { PosterRow } from '../title/PosterRow';
 import { ReferencePoster } from './ReferencePoster';
 import { RowDivider } from './RowDivider';
 import { SwipeableRow } from './SwipeableRow';
@@ -33,7 +33,6 @@ export const JournalRow = memo(function MemoizedJournalRow({
   const { openViewing } = useRatingSheet();
   const openEntry = useOpenWatchedEntry();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
   const { title, viewings, viewingCount, stars, watchedOn, note } = entry;
   const titleKey = getTitleKey(title);
   const name = formatReferenceName(title);
@@ -44,78 +43,54 @@ export const JournalRow = memo(function MemoizedJournalRow({
       onRemove={() => removeWatchedEntry(titleKey)}
     >
       {({ onPress, ...accessibilityProps }) => (
-        <View testID="title-row" style={styles.row}>
-          <ScalePressable
+        <>
+          <PosterRow
             {...accessibilityProps}
             accessibilityLabel={describeWatchedEntry(entry, today)}
+            poster={<ReferencePoster title={title} width={POSTER_WIDTH} />}
+            name={name}
             onPress={onPress ?? (() => openEntry(entry))}
-            style={styles.target}
+            trailing={
+              <IconButton
+                icon={Pencil}
+                variant="plain"
+                iconColor="textTertiary"
+                accessibilityLabel={`Edit ${name}`}
+                onPress={() => openViewing(viewings[0]!)}
+              />
+            }
           >
-            <ReferencePoster title={title} width={POSTER_WIDTH} />
-            <View style={styles.text}>
+            <View style={styles.ratingLine}>
+              {stars !== null && <Stars count={stars} />}
               <AppText
-                variant="subheading"
-                numberOfLines={Math.max(2, Math.round(2 * fontScale))}
+                variant="caption"
+                color="textSecondary"
+                style={styles.details}
               >
-                {name}
+                {joinMeta([
+                  stars === null ? 'Not rated' : null,
+                  watchedOn && formatShortDate(watchedOn, today),
+                  viewingCount > 1
+                    ? formatCount(viewingCount, 'viewing')
+                    : null,
+                  title.id === null ? 'Imported' : null,
+                ])}
               </AppText>
-              <View style={styles.ratingLine}>
-                {stars !== null && <Stars count={stars} />}
-                <AppText
-                  variant="caption"
-                  color="textSecondary"
-                  style={styles.details}
-                >
-                  {joinMeta([
-                    stars === null ? 'Not rated' : null,
-                    watchedOn && formatShortDate(watchedOn, today),
-                    viewingCount > 1
-                      ? formatCount(viewingCount, 'viewing')
-                      : null,
-                    title.id === null ? 'Imported' : null,
-                  ])}
-                </AppText>
-              </View>
-              {note !== null && (
-                <AppText
-                  variant="caption"
-                  color="textTertiary"
-                  numberOfLines={1}
-                >
-                  {note}
-                </AppText>
-              )}
             </View>
-          </ScalePressable>
-          <IconButton
-            icon={Pencil}
-            variant="plain"
-            iconColor="textTertiary"
-            accessibilityLabel={`Edit ${name}`}
-            onPress={() => openViewing(viewings[0]!)}
-          />
+            {note !== null && (
+              <AppText variant="caption" color="textTertiary" numberOfLines={1}>
+                {note}
+              </AppText>
+            )}
+          </PosterRow>
           <RowDivider posterWidth={POSTER_WIDTH} />
-        </View>
+        </>
       )}
     </SwipeableRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-  },
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingVertical: 9.5,
-  },
-  text: { flex: 1, gap: spacing.xs },
   ratingLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

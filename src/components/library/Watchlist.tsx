@@ -8,7 +8,6 @@ import {
   buildWatchlistItems,
   WATCHLIST_SORTS,
 } from '../../domain/library/libraryItems';
-import { getTitleKey } from '../../domain/library/titleReference';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import {
@@ -21,10 +20,10 @@ import { useSetting } from '../../store/session/useSetting';
 import type { WatchlistItem } from '../../types/library';
 import { BlockedAlertsNotice } from '../alerts/BlockedAlertsNotice';
 import { StateView } from '../common/StateView';
-import { AbsentTitleRow } from './AbsentTitleRow';
 import { LibraryList } from './LibraryList';
 import { LibraryToolbar } from './LibraryToolbar';
 import { NoMatchesView } from './NoMatchesView';
+import { ReferenceRow } from './ReferenceRow';
 import { SortChip } from './SortChip';
 import { useLibraryEntries } from './useLibraryEntries';
 import { useLibraryFilter } from './useLibraryFilter';
@@ -54,16 +53,13 @@ export function Watchlist() {
   );
 
   function renderRow([entry]: WatchlistItem[]) {
-    const titleKey = getTitleKey(entry!.title);
-    const title = findTitle(titleKey);
-    return title ? (
-      <WatchlistRow title={title} />
-    ) : (
-      <AbsentTitleRow
-        title={entry!.title}
-        absence={titles.absence ?? 'loading'}
+    return (
+      <ReferenceRow
+        reference={entry!.title}
+        titles={titles}
         posterWidth={WATCHLIST_POSTER_WIDTH}
-        onRemove={() => removeFromWatchlist(titleKey)}
+        onRemove={removeFromWatchlist}
+        renderTitle={title => <WatchlistRow title={title} />}
       />
     );
   }

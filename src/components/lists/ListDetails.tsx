@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { toRows } from '../../domain/library/libraryItems';
 import { findListItem } from '../../domain/library/listChanges';
-import { getTitleKey } from '../../domain/library/titleReference';
 import { buildListShareText } from '../../domain/sharing/shareText';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { showToast } from '../../store/toast';
@@ -14,8 +13,8 @@ import { Gradient } from '../common/Gradient';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Sheet } from '../common/Sheet';
-import { AbsentTitleRow } from '../library/AbsentTitleRow';
 import { LibraryList } from '../library/LibraryList';
+import { ReferenceRow } from '../library/ReferenceRow';
 import { TitleSearch } from '../library/TitleSearch';
 import { ShareTextButton } from '../sharing/ShareTextButton';
 import { getListTint } from './ListCover';
@@ -55,21 +54,20 @@ export function ListDetails({ list, onBack, onDelete }: ListDetailsProps) {
   }
 
   function renderRow([item]: ListItem[]) {
-    const titleKey = getTitleKey(item!.title);
-    const title = findTitle(titleKey);
-    return title ? (
-      <ListItemRow
-        listId={list.id}
-        title={title}
-        note={item!.note}
-        onOpenOptions={openItemSheet}
-      />
-    ) : (
-      <AbsentTitleRow
-        title={item!.title}
-        absence={titles.absence ?? 'loading'}
+    return (
+      <ReferenceRow
+        reference={item!.title}
+        titles={titles}
         posterWidth={LIST_POSTER_WIDTH}
-        onRemove={() => removeFromList(list.id, titleKey)}
+        onRemove={titleKey => removeFromList(list.id, titleKey)}
+        renderTitle={title => (
+          <ListItemRow
+            listId={list.id}
+            title={title}
+            note={item!.note}
+            onOpenOptions={openItemSheet}
+          />
+        )}
       />
     );
   }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { toRows } from '../../domain/library/libraryItems';
-import { getTitleKey } from '../../domain/library/titleReference';
 import { listWatchingEntries } from '../../domain/series/watchingList';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
@@ -16,8 +15,8 @@ import {
 import type { SeriesProgress } from '../../types/library';
 import { BlockedAlertsNotice } from '../alerts/BlockedAlertsNotice';
 import { StateView } from '../common/StateView';
-import { AbsentTitleRow } from '../library/AbsentTitleRow';
 import { LibraryList } from '../library/LibraryList';
+import { ReferenceRow } from '../library/ReferenceRow';
 import { useLibraryEntries } from '../library/useLibraryEntries';
 import { WATCHLIST_POSTER_WIDTH } from '../library/WatchlistRow';
 import { useStableOrder } from './useStableOrder';
@@ -47,16 +46,13 @@ export function Watching() {
   const items = useMemo(() => toRows(entries), [entries]);
 
   function renderRow([entry]: SeriesProgress[]) {
-    const titleKey = getTitleKey(entry!.title);
-    const title = findTitle(titleKey);
-    return title ? (
-      <WatchingRow title={title} />
-    ) : (
-      <AbsentTitleRow
-        title={entry!.title}
-        absence={titles.absence ?? 'loading'}
+    return (
+      <ReferenceRow
+        reference={entry!.title}
+        titles={titles}
         posterWidth={WATCHLIST_POSTER_WIDTH}
-        onRemove={() => removeProgress(titleKey)}
+        onRemove={removeProgress}
+        renderTitle={title => <WatchingRow title={title} />}
       />
     );
   }

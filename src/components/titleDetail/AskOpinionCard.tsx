@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import type { Title } from '../../types/catalogue';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { LinkCard } from '../common/LinkCard';
 import { LogoMark } from '../common/LogoMark';
 
 /** Starts a conversation that asks for the assistant's opinion of `title`. */
@@ -15,23 +10,11 @@ export function AskOpinionCard({ title }: { title: Title }) {
   const prompt = `Is ${title.name} (${title.year}) worth my evening?`;
 
   return (
-    <Card
+    <LinkCard
+      leading={<LogoMark size={30} />}
+      label="Is it worth my evening?"
+      caption="An honest take, no spoilers"
       onPress={() => navigation.navigate('Conversation', { prompt })}
-      style={styles.card}
-    >
-      <LogoMark size={30} />
-      <View style={styles.text}>
-        <AppText variant="label">Is it worth my evening?</AppText>
-        <AppText variant="caption" color="textSecondary">
-          An honest take, no spoilers
-        </AppText>
-      </View>
-      <Icon icon={ChevronRight} color="textTertiary" />
-    </Card>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-});
