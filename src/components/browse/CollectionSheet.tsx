@@ -35,7 +35,12 @@ export function CollectionSheet({
   }
 
   return (
-    <Sheet visible={visible} title="Collections" onClose={onClose}>
+    <Sheet
+      isHeaderPinned
+      visible={visible}
+      title="Collections"
+      onClose={onClose}
+    >
       <View style={styles.grid}>
         {collections.map(collection => (
           <CollectionTile

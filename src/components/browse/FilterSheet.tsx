@@ -55,6 +55,7 @@ export function FilterSheet({
       title={TITLE}
       onClose={closeSheet}
       revealOffset={openSectionOffset}
+      isHeaderPinned
       header={
         <SheetHeader
           title={TITLE}

@@ -39,6 +39,8 @@ interface SheetProps {
   revealOffset?: number;
   /** Replaces the default `SheetHeader`. */
   header?: ReactNode;
+  /** Keeps `header` in view. Leave it off where a keyboard needs the room. */
+  isHeaderPinned?: boolean;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
   /** Rendered in a portal: keep a text field's state, and any context provider, inside them. */
@@ -52,6 +54,8 @@ const SPRING = {
   overshootClamping: true,
 };
 const TOP_MARGIN = spacing.xxl;
+/** The content kept in view above `revealOffset`, unless the header is pinned there. */
+const REVEAL_MARGIN = 64;
 
 const useOpenSheetCount = create<number>(() => 0);
 
@@ -103,6 +107,7 @@ export function Sheet({
   canSwipeToClose = true,
   revealOffset = 0,
   header = <SheetHeader title={title} onClose={onClose} />,
+  isHeaderPinned = false,
   footer,
   children,
 }: SheetProps) {
@@ -111,7 +116,9 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
   const sheetRef = useRef<BottomSheetModal>(null);
-  const scrollRef = useRevealOffset(isOpen ? revealOffset : 0);
+  const scrollRef = useRevealOffset(
+    isOpen ? revealOffset - (isHeaderPinned ? 0 : REVEAL_MARGIN) : 0,
+  );
   // The scrim remounts, and loses a press, if its component's identity changes.
   const onCloseRef = useRef(onClose);
   // The modal calls the `onDismiss` of the render before `dismiss`, in which `visible` was true.
@@ -136,7 +143,11 @@ export function Sheet({
     blockRepeatPress();
     sheetRef.current?.present();
     useOpenSheetCount.setState(count => count + 1);
-    return () => useOpenSheetCount.setState(count => count - 1);
+    return () => {
+      // The closing sheet slides other controls under the finger.
+      blockRepeatPress();
+      useOpenSheetCount.setState(count => count - 1);
+    };
   }, [visible]);
 
   // After a `dismiss` that precedes its first layout, the modal never presents again.
@@ -180,7 +191,9 @@ export function Sheet({
         <BottomSheetScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={isHeaderPinned ? [0] : undefined}
         >
+          {isHeaderPinned && <View style={styles.pinnedHeader}>{header}</View>}
           <View
             style={[
               styles.content,
@@ -190,7 +203,7 @@ export function Sheet({
               },
             ]}
           >
-            {header}
+            {!isHeaderPinned && header}
             {children}
           </View>
         </BottomSheetScrollView>
@@ -230,6 +243,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inactiveIndicator,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  pinnedHeader: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.surfaceRaised,
+  },
   footer: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -3,11 +3,9 @@ import { useEffect, useRef, type RefObject } from 'react';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const TOP_MARGIN = 64;
-
 /**
- * Returns the ref for a sheet's scroll view, and scrolls `offset` into view
- * when it changes and when the keyboard opens. An `offset` of 0 does nothing.
+ * Returns the ref for a sheet's scroll view, and scrolls to `offset` when it
+ * changes and when the keyboard opens. An `offset` of 0 or less does nothing.
  */
 export function useRevealOffset(
   offset: number,
@@ -16,12 +14,11 @@ export function useRevealOffset(
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    const y = offset - TOP_MARGIN;
-    if (y <= 0) {
+    if (offset <= 0) {
       return;
     }
     function scrollToOffset() {
-      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+      scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
     }
     scrollToOffset();
     const subscription = KeyboardEvents.addListener(
