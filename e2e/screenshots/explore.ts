@@ -78,6 +78,16 @@ for (const suffix of ['', '-no-artwork']) {
   });
 }
 
+test('explore Browse’s filters and sort', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/browse' });
+  await pressButton(page, /^Sort/);
+  await captureScreen(page, 'browse-sort');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Age');
+  await captureScreen(page, 'browse-filters-age');
+});
+
 test('explore Tonight’s filters', async ({ device, page }) => {
   await device.openApp({ viewer: {}, path: '/tonight' });
   await page.getByTestId('tonight-pick').waitFor();

@@ -4,7 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getButton, goBack, openTab, pressButton } from '../support/controls';
 import { setNetworkState } from '../support/fakes';
 import { test } from '../support/fixtures';
-import { getTitleRow } from '../support/library';
+import { clearTitleCache, getTitleRow } from '../support/library';
 import { holdRequests } from '../support/requests';
 import { simulateSparseFeed } from '../support/sparseFeed';
 
@@ -58,6 +58,9 @@ for (const suffix of ['', '-sparse']) {
       await scrollToTop(getButton(page, 'Trailer'));
       await captureScreen(page, `title-guide${suffix}`);
 
+      await scrollToTop(page.getByText('In the same franchise'));
+      await captureScreen(page, `title-franchise${suffix}`);
+
       await goBack(page);
       await openTab(page, 'Browse');
       await page.getByRole('searchbox').fill('nolan');
@@ -89,6 +92,26 @@ test('a series before its first episode and after its last', async ({
   await pressButton(page, 'Save to journal');
   await scrollToTop(page.getByTestId('next-episode-card'));
   await captureScreen(page, 'series-finished');
+});
+
+test('content notices and offers', async ({ device, page }) => {
+  await device.openApp({ viewer: {}, path: '/titles/blade-runner-1982' });
+  await pressButton(page, /Show: may spoil/);
+  await scrollToTop(page.getByText('What to expect'));
+  await captureScreen(page, 'title-notices');
+
+  await scrollToTop(page.getByText('Where to watch'));
+  await captureScreen(page, 'title-offers');
+});
+
+test('Watching without titles', async ({ device, page }) => {
+  await device.openApp({ viewer, path: '/settings' });
+  await clearTitleCache(page);
+  await setNetworkState(page, 'offline');
+  await openTab(page, 'Library');
+  await openTab(page, /^Watching/);
+  await page.getByText('Some titles haven’t loaded yet').waitFor();
+  await captureScreen(page, 'watching-offline');
 });
 
 test('Person while loading', async ({ device, page }) => {

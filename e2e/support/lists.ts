@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from './controls';
+import {
+  getButton,
+  goBack,
+  openTab,
+  pressButton,
+  waitForRepeatWindow,
+} from './controls';
+import type { Device } from './device';
 
 export const LISTS_PATH = '/library?segment=lists';
 
@@ -13,6 +20,23 @@ export async function openLists(page: Page): Promise<void> {
 export async function openPlatformValue(page: Page): Promise<void> {
   await openLists(page);
   await pressButton(page, /^Which platforms earn their price/);
+}
+
+/** Opens Your year, and removes its only viewing from a screen above it. */
+export async function openEmptyYear({ openApp, page }: Device): Promise<void> {
+  await openApp({
+    viewer: { watched: [{ titleId: 'jaws-1975' }] },
+    path: '/library?segment=watched',
+  });
+  await pressButton(page, /^Your viewing/);
+  await pressButton(page, /^Steven Spielberg/);
+  await pressButton(page, /^Jaws, 1975/);
+  await pressButton(page, 'Watched');
+  await pressButton(page, 'Remove this viewing');
+  await getButton(page, 'Mark watched').waitFor();
+  await goBack(page);
+  await waitForRepeatWindow(page);
+  await goBack(page);
 }
 
 /** Presses a share button, and returns what the preview's share sheet downloads. */

@@ -64,6 +64,10 @@ export const fallbackGradients = [
   ['#0f5560', '#04141a'],
   ['#3a2f86', '#0a0a24'],
   ['#7a4410', '#160a04'],
+  ['#17457f', '#040d1c'],
+  ['#6e1f5c', '#160512'],
+  ['#1f5a2e', '#05140a'],
+  ['#3d4a5c', '#0a0e14'],
 ] as const;
 
 /** Each weight is a family of its own, so no style sets `fontWeight`. */

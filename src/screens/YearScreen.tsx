@@ -55,7 +55,6 @@ export function YearScreen({ route, navigation }: RootScreenProps<'Year'>) {
   const header = (
     <ScreenHeader
       onBack={navigation.goBack}
-      buttonVariant="overlay"
       action={
         years.length > 1 && (
           <YearPicker
@@ -124,7 +123,7 @@ export function YearScreen({ route, navigation }: RootScreenProps<'Year'>) {
       </Animated.ScrollView>
       {absence === 'offline' && (
         <OfflineBanner
-          message="Some titles aren’t counted in full yet"
+          message="Totals may be low"
           onRetry={refetch}
           style={styles.banner}
         />

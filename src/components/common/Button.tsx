@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   },
   light: { backgroundColor: colors.textPrimary },
   destructive: { backgroundColor: colors.dangerFill },
-  link: { paddingHorizontal: spacing.xs },
-  plain: { paddingHorizontal: spacing.xs },
+  link: { paddingHorizontal: 0 },
+  plain: { paddingHorizontal: 0 },
 });

@@ -1,7 +1,13 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -31,6 +37,8 @@ export function OfflineBanner({
           label="Retry"
           variant="link"
           size="compact"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.button}
           isLoading={isRetrying}
           onPress={() => onRetry()}
         />
@@ -43,9 +51,10 @@ const styles = StyleSheet.create({
   banner: {
     justifyContent: 'center',
     minHeight: sizes.button,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
+  button: { marginVertical: -spacing.xs },
 });

@@ -23,6 +23,8 @@ interface OverlayHeaderProps {
   title?: string;
   /** The number of icon buttons at the end. With more than one, `title` is left-aligned. */
   actionCount?: number;
+  /** Drawn over the black background, and clipped to the header. */
+  background?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function OverlayHeader({
   opaqueOffset,
   title,
   actionCount = 1,
+  background,
   children,
 }: OverlayHeaderProps) {
   const insets = useSafeAreaInsets();
@@ -47,6 +50,7 @@ export function OverlayHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Animated.View aria-hidden style={[styles.background, fadeStyle]}>
+        {background}
         <View style={[styles.titleLine, { paddingRight }]}>
           <AppText
             variant="subheading"
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     justifyContent: 'flex-end',
+    overflow: 'hidden',
     backgroundColor: colors.background,
   },
   titleLine: {

@@ -21,7 +21,7 @@ interface AbsentTitleRowProps {
 
 const EXPLANATIONS: Record<TitleAbsence, string | null> = {
   loading: null,
-  offline: 'More when you’re back online',
+  offline: 'More once back online',
   unlisted: 'No longer in the catalogue',
 };
 

@@ -105,6 +105,7 @@ export function TitleSearch({
     <>
       <DebouncedSearchField
         isOnSheet
+        autoFocus={name === ''}
         placeholder="Search for the title"
         onSearch={setText}
       />

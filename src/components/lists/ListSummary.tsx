@@ -6,6 +6,7 @@ import type { ListAvailability } from '../../domain/lists/listAvailability';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Title } from '../../types/catalogue';
 import type { TitleList } from '../../types/library';
+import { getNameVariant } from '../../utils/getNameVariant';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -36,7 +37,7 @@ export function ListSummary({
         posterWidth={isShortWindow ? 64 : 96}
       />
       <AppText
-        variant="title"
+        variant={getNameVariant(list.name)}
         role="heading"
         align="center"
         style={styles.name}

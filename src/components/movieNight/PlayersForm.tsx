@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import Popcorn from 'lucide-react-native/icons/popcorn';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -70,7 +71,9 @@ export function PlayersForm({
         {resumeCard ??
           (!isShortWindow && (
             <PosterStack
-              content={[secondTitle, firstTitle, thirdTitle]}
+              content={
+                firstTitle ? [secondTitle, firstTitle, thirdTitle] : Popcorn
+              }
               width={POSTER_WIDTH}
             />
           ))}

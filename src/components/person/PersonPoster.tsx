@@ -75,13 +75,16 @@ export const PersonPoster = memo(function MemoizedPersonPoster({
         ) : (
           <Stars count={stars} size={11} />
         )}
-        <AppText
-          variant="captionSmall"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title.year}
-        </AppText>
+        {/* `PosterFallback` shows the year itself. */}
+        {title.posterUrl !== null && (
+          <AppText
+            variant="captionSmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title.year}
+          </AppText>
+        )}
       </View>
     </ScalePressable>
   );

@@ -53,7 +53,7 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
   function renderGroup(heading: string, groupPlatforms: Platform[]) {
     return (
       groupPlatforms.length > 0 && (
-        <View role="group" aria-label={heading} style={styles.picker}>
+        <View role="group" aria-label={heading} style={styles.group}>
           <AppText variant="overline" color="textSecondary" role="heading">
             {heading}
           </AppText>
@@ -150,6 +150,7 @@ export function PlatformPicker({ selection, onChange }: PlatformPickerProps) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
+  group: { gap: spacing.md, marginTop: spacing.xs },
   regionChip: { alignSelf: 'flex-start' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
   skeleton: { marginBottom: spacing.xxl },

@@ -26,6 +26,7 @@ const WIDTH = 248;
 const HEIGHT = 140;
 const MAX_FONT_SCALE = 1.5;
 const BAR_HEIGHT = 4;
+const IMAGE_OFFSET = 8;
 
 export const ContinueWatchingCard = memo(function MemoizedContinueWatchingCard({
   title,
@@ -57,6 +58,7 @@ export const ContinueWatchingCard = memo(function MemoizedContinueWatchingCard({
           height={size.height}
           scrim="bottom"
           bottomScrimHeight={size.height * 0.85}
+          imageOffset={IMAGE_OFFSET}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.badge}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { SeriesStatus } from '../../domain/series/seriesStatus';
 import type { Title } from '../../types/catalogue';
 import { formatRuntime, joinMeta } from '../../utils/formatTitle';
@@ -20,6 +20,8 @@ interface NextEpisodeCardProps {
 }
 
 const TICK_SIZE = 52;
+/** Pads one line of text to the height of a touch target. */
+const FOOTER_PADDING = 13;
 
 function formatCountLine(title: Title, status: SeriesStatus): string {
   return status.totalCount === null
@@ -58,7 +60,7 @@ export function NextEpisodeCard({ title, series }: NextEpisodeCardProps) {
           >
             {nextEpisode ? 'Up next: ' : 'All caught up'}
             {nextEpisode && (
-              <AppText variant="titleSmall">
+              <AppText variant="titleSmall" style={styles.episode}>
                 {formatEpisode(nextEpisode)}
               </AppText>
             )}
@@ -95,6 +97,7 @@ export function NextEpisodeCard({ title, series }: NextEpisodeCardProps) {
             variant="link"
             size="compact"
             onPress={() => tickSeason(season)}
+            style={styles.link}
           />
         ) : (
           <AppText variant="caption" color="textSecondary">
@@ -116,15 +119,14 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   text: { flex: 1 },
+  episode: { letterSpacing: 0.8 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    minHeight: sizes.touchTarget + spacing.sm,
-    marginTop: -spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingVertical: FOOTER_PADDING,
   },
+  link: { marginVertical: -FOOTER_PADDING },
 });

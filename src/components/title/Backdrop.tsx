@@ -15,6 +15,8 @@ interface BackdropProps {
   scrim?: 'both' | 'bottom';
   /** Raise it where text covers more than the lowest third. */
   bottomScrimHeight?: number;
+  /** Moves an image's centre, where its subject is, up by this many points. */
+  imageOffset?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function Backdrop({
   height,
   scrim = 'both',
   bottomScrimHeight = height / 2,
+  imageOffset = 0,
   style,
 }: BackdropProps) {
   const { source, markSourceFailed } = useImageSource([
@@ -39,13 +42,20 @@ export function Backdrop({
         locations={[0.35, 1]}
         style={StyleSheet.absoluteFill}
       />
-      {source === undefined ? (
-        <BackdropFallback genres={title.genres} skyColor={gradient[0]} />
-      ) : (
-        <Image key={source} source={source} onError={markSourceFailed} />
+      {source !== undefined && (
+        <View style={[StyleSheet.absoluteFill, { top: -2 * imageOffset }]}>
+          <Image key={source} source={source} onError={markSourceFailed} />
+        </View>
       )}
       {scrim === 'both' && (
         <Gradient colors={gradients.topScrim} style={styles.topScrim} />
+      )}
+      {source === undefined && (
+        <BackdropFallback
+          genres={title.genres}
+          skyColor={gradient[0]}
+          height={height}
+        />
       )}
       <Gradient
         colors={gradients.bottomScrim}

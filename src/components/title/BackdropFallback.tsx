@@ -32,6 +32,10 @@ const SCENES = {
 };
 const MOUNTAIN_GENRES = ['adventure', 'fantasy', 'history', 'war', 'western'];
 const SKYLINE_GENRES = ['action', 'crime', 'music', 'sci-fi', 'thriller'];
+const FULL_VIEW_BOX = '0 0 100 130';
+/** Centred nearer the moon, which a crop below `MIN_FULL_HEIGHT` would otherwise cut. */
+const MOON_VIEW_BOX = '0 -7 100 130';
+const MIN_FULL_HEIGHT = 340;
 const HALO_SCALES = [1.3, 1.7, 2.2];
 const LAYER_OPACITIES = [0.45, 0.45, 0.6];
 const STARS = [
@@ -47,6 +51,7 @@ const STARS = [
 interface BackdropFallbackProps {
   genres: readonly string[];
   skyColor: string;
+  height: number;
 }
 
 function selectScene(genres: readonly string[]) {
@@ -59,7 +64,11 @@ function selectScene(genres: readonly string[]) {
 }
 
 /** A night scene for a title without artwork. */
-export function BackdropFallback({ genres, skyColor }: BackdropFallbackProps) {
+export function BackdropFallback({
+  genres,
+  skyColor,
+  height,
+}: BackdropFallbackProps) {
   const { moon, layers } = selectScene(genres);
 
   return (
@@ -67,11 +76,17 @@ export function BackdropFallback({ genres, skyColor }: BackdropFallbackProps) {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 100 130"
+        viewBox={height < MIN_FULL_HEIGHT ? MOON_VIEW_BOX : FULL_VIEW_BOX}
         preserveAspectRatio="xMidYMid slice"
       >
         {STARS.map(star => (
-          <Circle key={star.cx} {...star} r={0.25} fill={colors.moon} />
+          <Circle
+            key={star.cx}
+            {...star}
+            r={0.25}
+            fill={colors.moon}
+            fillOpacity={0.5}
+          />
         ))}
         {HALO_SCALES.map(scale => (
           <Circle

@@ -20,6 +20,8 @@ const MIN_WIDTH_FOR_TEXT = 80;
 const GLYPH_WIDTH_RATIO = 0.6;
 const MIN_FONT_SIZE = 11;
 const NAME_LINE_COUNT = 4;
+/** Above this width the kind and the year grow with the poster. */
+const MAX_WIDTH_FOR_SMALL_TEXT = 180;
 
 /** Returns a font size at which the longest word fits a line, and the name its lines. */
 function getNameFontSize(name: string, lineWidth: number): number {
@@ -54,6 +56,10 @@ export function PosterFallback({ title, label, width }: PosterFallbackProps) {
   }
   const padding = width * 0.09;
   const fontSize = getNameFontSize(title.name, width - 2 * padding);
+  const largeCaptionStyle = width > MAX_WIDTH_FOR_SMALL_TEXT && {
+    fontSize: width * 0.06,
+    lineHeight: width * 0.08,
+  };
 
   return (
     <Gradient colors={gradient} style={[styles.fill, { padding }]}>
@@ -72,7 +78,7 @@ export function PosterFallback({ title, label, width }: PosterFallbackProps) {
         variant={label ? 'micro' : 'overline'}
         allowFontScaling={false}
         numberOfLines={1}
-        style={styles.kind}
+        style={[styles.kind, largeCaptionStyle]}
       >
         {label ??
           (title.kind === 'documentary' ? 'Doc' : formatKind(title.kind))}
@@ -90,6 +96,7 @@ export function PosterFallback({ title, label, width }: PosterFallbackProps) {
           variant="captionSmall"
           color="textSecondary"
           allowFontScaling={false}
+          style={largeCaptionStyle}
         >
           {title.year}
         </AppText>

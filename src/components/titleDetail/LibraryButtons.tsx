@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Eye from 'lucide-react-native/icons/eye';
 import Star from 'lucide-react-native/icons/star';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { getTrailerUrl } from '../../domain/catalogue/trailerUrl';
@@ -14,6 +14,9 @@ import { showToast } from '../../store/toast';
 import type { Title } from '../../types/catalogue';
 import { Button, type ButtonProps } from '../common/Button';
 import { WatchlistButton } from '../title/WatchlistButton';
+
+/** At normal text size. Two buttons share the row equally if each gets this width. */
+const MIN_HALF_WIDTH = 130;
 
 function getRatingButton(
   isWatched: boolean,
@@ -39,6 +42,11 @@ export function LibraryButtons({ title }: { title: Title }) {
   const isWatched = useLibrary(({ watched }) => watched.has(title.id));
   const isStarted = useIsInProgress(title);
   const rateTitle = useRateTitle(title);
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [
+    styles.button,
+    isStarted && { flexBasis: MIN_HALF_WIDTH * fontScale },
+  ];
 
   return (
     <View style={styles.row}>
@@ -54,7 +62,7 @@ export function LibraryButtons({ title }: { title: Title }) {
         variant={isWatched ? 'tinted' : 'secondary'}
         size="compact"
         onPress={rateTitle}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         label="Trailer"
@@ -65,7 +73,7 @@ export function LibraryButtons({ title }: { title: Title }) {
         variant="secondary"
         size="compact"
         onPress={() => openTrailer(title)}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { useOpenPerson } from '../../hooks/useOpenPerson';
@@ -21,6 +21,9 @@ function splitName(name: string): string {
 /** The directors and the cast, each of whom opens Person. Renders nothing if there are none. */
 export function PeopleRow({ title }: { title: Title }) {
   const openPerson = useOpenPerson();
+  const { fontScale } = useWindowDimensions();
+  // With larger text a name is wider than its avatar, and would run into the next.
+  const marginRight = Math.max(0, fontScale - 1) * spacing.md;
   const { directors, cast } = title;
   const names = [...new Set([...directors, ...cast])];
   const role = title.kind === 'series' ? 'Creator' : 'Director';
@@ -45,7 +48,7 @@ export function PeopleRow({ title }: { title: Title }) {
               directors.includes(name) ? `${name}, ${role.toLowerCase()}` : name
             }
             onPress={() => openPerson(name)}
-            style={styles.person}
+            style={[styles.person, { marginRight }]}
           >
             <PersonAvatar name={name} size={AVATAR_SIZE} />
             {directors.includes(name) && (

@@ -73,7 +73,7 @@ export function PitchCard({ title }: { title: Title }) {
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: 6, minHeight: 100, padding: 14 },
-  cardWithArtwork: { paddingRight: ARTWORK_WIDTH - spacing.md },
+  cardWithArtwork: { paddingRight: ARTWORK_WIDTH - spacing.xs },
   artwork: {
     position: 'absolute',
     top: 0,

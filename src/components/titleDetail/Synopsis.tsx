@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { SectionHeading } from '../common/SectionHeading';
 
 /** Longer text than this always fills more than `COLLAPSED_LINE_COUNT` lines. */
 const MAX_UNCOLLAPSED_LENGTH = 320;
@@ -16,6 +17,7 @@ export function Synopsis({ text }: { text: string }) {
 
   return (
     <View>
+      <SectionHeading heading="About" />
       <AppText
         color="textBody"
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
@@ -36,9 +38,5 @@ export function Synopsis({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignSelf: 'flex-start',
-    marginLeft: -spacing.xs,
-    marginBottom: -spacing.md,
-  },
+  button: { alignSelf: 'flex-start', marginBottom: -spacing.md },
 });

@@ -5,7 +5,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { getPlatformOffers } from '../../domain/catalogue/titleOffers';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { TitleWithDetails } from '../../types/catalogue';
@@ -31,12 +31,15 @@ import {
   TitleHeaderActions,
 } from './TitleHeaderActions';
 import { TitleSummary } from './TitleSummary';
+import { TitleTint } from './TitleTint';
 import { SUMMARY_OVERLAP, useBackdropHeight } from './useBackdropHeight';
 
 interface TitleDetailsProps {
   title: TitleWithDetails;
   onBack: () => void;
 }
+
+const SCRIM_HEIGHT_RATIO = 0.65;
 
 export function TitleDetails({ title, onBack }: TitleDetailsProps) {
   const { descriptors = [], franchiseTitles = [] } = title;
@@ -48,13 +51,23 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
   const trackScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),
   );
+  // The backdrop ends in black, so the tint starts once it is behind the header.
+  const tint = (
+    <TitleTint
+      title={title}
+      scrollOffset={scrollOffset}
+      startOffset={backdropHeight - insets.top - sizes.headerHeight}
+    />
+  );
 
   return (
     <Screen edges={[]} testID="title-detail">
+      {tint}
       <OverlayHeader
         scrollOffset={scrollOffset}
         opaqueOffset={backdropHeight - SUMMARY_OVERLAP - insets.top}
         title={title.name}
+        background={tint}
         actionCount={TITLE_HEADER_ACTION_COUNT}
       >
         <ScreenHeader
@@ -72,7 +85,7 @@ export function TitleDetails({ title, onBack }: TitleDetailsProps) {
         <Backdrop
           title={title}
           height={backdropHeight}
-          bottomScrimHeight={2 * SUMMARY_OVERLAP}
+          bottomScrimHeight={backdropHeight * SCRIM_HEIGHT_RATIO}
         />
         <View style={styles.body}>
           <TitleSummary title={title} />

@@ -92,6 +92,7 @@ export function TonightPick({
             variant={isShortWindow ? shortWindowVariant : regularVariant}
             align="center"
             numberOfLines={4}
+            style={styles.name}
           >
             {title.name}
           </AppText>
@@ -122,6 +123,8 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   artworkSpace: { flexGrow: 1, minHeight: spacing.xxxl },
   heading: { alignItems: 'center', gap: spacing.sm },
+  // `numberOfLines` clips to the text's box, which leaves descenders no room.
+  name: { paddingBottom: 2 },
   reasonCard: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../constants/theme';
+import { fonts, type ColorName } from '../../constants/theme';
 import { AppText } from '../common/AppText';
-import { Bars } from './Bars';
+import { BAR_GAP, Bars } from './Bars';
 import { ChartCard } from './ChartCard';
 import { findPeakIndex } from './yearText';
 
@@ -63,6 +63,11 @@ export function BarChartCard({
 
 const styles = StyleSheet.create({
   finding: { flexGrow: 1, fontSize: 13 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 6 },
-  barLabel: { flex: 1 },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: 6,
+    marginHorizontal: -BAR_GAP / 2,
+  },
+  barLabel: { flex: 1, fontFamily: fonts.regular },
 });

@@ -9,6 +9,7 @@ interface BarsProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export const BAR_GAP = 3;
 const MIN_BAR_HEIGHT = 3;
 
 /** Decorative columns, the tallest in full colour. */
@@ -36,7 +37,7 @@ export function Bars({ counts, height, color = 'accent', style }: BarsProps) {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: BAR_GAP },
   bar: { flex: 1, borderRadius: 3 },
   dimmedBar: { opacity: 0.55 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { fonts, radii, spacing } from '../../constants/theme';
+import { colors, fonts, radii, spacing } from '../../constants/theme';
 import type { YearSummary } from '../../domain/year/yearSummary';
 import { useOpenPerson } from '../../hooks/useOpenPerson';
 import { scaleLayoutHeight } from '../../utils/scaleLayoutHeight';
@@ -10,6 +10,7 @@ import { Card } from '../common/Card';
 import { Backdrop } from '../title/Backdrop';
 
 const TILE_HEIGHT = 96;
+const IMAGE_OFFSET = 8;
 /** At normal text size. */
 const MIN_TILE_WIDTH = 84;
 
@@ -38,7 +39,8 @@ export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
               title={title}
               height={height}
               scrim="bottom"
-              bottomScrimHeight={height}
+              bottomScrimHeight={height * 0.75}
+              imageOffset={IMAGE_OFFSET}
               style={styles.artwork}
             />
             <AppText
@@ -48,9 +50,9 @@ export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
             >
               {name}
             </AppText>
-            <AppText variant="captionSmall" color="textBody">
-              {count}
-            </AppText>
+            <View style={styles.count}>
+              <AppText variant="micro">{count}</AppText>
+            </View>
           </Card>
         ))}
       </View>
@@ -63,12 +65,19 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
   tile: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
+    justifyContent: 'flex-end',
     padding: spacing.sm,
     borderRadius: radii.poster,
   },
   artwork: { position: 'absolute', top: 0, left: 0, right: 0 },
-  name: { flex: 1, fontFamily: fonts.semiBold },
+  name: { fontFamily: fonts.semiBold },
+  count: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.dialogScrim,
+  },
 });

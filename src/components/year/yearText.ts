@@ -23,8 +23,10 @@ function hasTiedPeak(counts: readonly number[]): boolean {
 
 export function describePeakMonth(monthCounts: readonly number[]): string {
   const index = findPeakIndex(monthCounts);
-  const verb = hasTiedPeak(monthCounts) ? 'tied' : 'led';
-  return `${getMonthNameAt(index)} ${verb}, with ${formatNumber(monthCounts[index]!)}`;
+  const month = getMonthNameAt(index);
+  return hasTiedPeak(monthCounts)
+    ? `${month} tied for top`
+    : `${month} led, with ${formatNumber(monthCounts[index]!)}`;
 }
 
 export function formatRatingAt(ratingIndex: number): string {
