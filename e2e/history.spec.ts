@@ -17,40 +17,73 @@ import {
 import { getTitleRow, openWatchedTab } from './support/library';
 
 const EMPTY_LIBRARY = { watched: {}, watchlist: {}, dismissed: {} };
+const UNKNOWN_CSV = 'Item,Price\nPopcorn,4';
 
-test('imports a Letterboxd ZIP, and undoes it after a restart', async ({
-  device,
-  page,
-}) => {
-  await device.openApp({ viewer: {}, path: '/settings' });
-  await openImport(page);
-  const request = page.waitForRequest('**/titles/matches');
-  await chooseFile(page, 'letterboxd.zip', buildZip(LETTERBOXD_FILES));
+test.describe('a Letterboxd ZIP', () => {
+  async function chooseZip(page) {
+    await chooseFile(page, 'letterboxd.zip', buildZip(LETTERBOXD_FILES));
+  }
 
-  await expect(page.getByTestId('import-summary')).toContainText(
-    '15 rows, none lost',
-  );
-  expect((await request).postData()).not.toMatch(/cat lives|3\.5|\d{4}-\d\d/);
-  expect(await readLibrary(page)).toEqual(EMPTY_LIBRARY);
+  async function importZip(page) {
+    await chooseZip(page);
+    await pressButton(page, 'Import all 15');
+    await page.getByText('7 titles imported').waitFor();
+  }
 
-  await pressButton(page, 'Import all 15');
-  await expect(page.getByText('7 titles imported')).toBeVisible();
-  expect((await readLibrary(page)).watched['alien-1979']).toMatchObject({
-    stars: 3.5,
-    watchedOn: '2023-10-31',
+  test.beforeEach(async ({ device, page }) => {
+    await device.openApp({ viewer: {}, path: '/settings' });
+    await openImport(page);
   });
 
-  await device.restartApp();
-  await openTab(page, 'Library');
-  await openWatchedTab(page);
-  await expect(getTitleRow(page, 'The Lantern Keeper')).toContainText(
-    'Imported',
-  );
-  await openTab(page, 'Settings');
-  await openImport(page);
-  await pressButton(page, /^Undo import/);
-  await pressButton(page, 'Undo');
-  await expect.poll(() => readLibrary(page)).toEqual(EMPTY_LIBRARY);
+  test('is reviewed before anything is stored', async ({ page }) => {
+    await chooseZip(page);
+
+    await expect(page.getByTestId('import-summary')).toContainText(
+      '15 rows, none lost',
+    );
+    expect(await readLibrary(page)).toEqual(EMPTY_LIBRARY);
+  });
+
+  test('is matched without sending notes, stars or dates', async ({ page }) => {
+    const request = page.waitForRequest('**/titles/matches');
+
+    await chooseZip(page);
+
+    expect((await request).postData()).not.toMatch(/cat lives|3\.5|\d{4}-\d\d/);
+  });
+
+  test('is imported with its stars and dates', async ({ page }) => {
+    await importZip(page);
+
+    expect((await readLibrary(page)).watched['alien-1979']).toMatchObject({
+      stars: 3.5,
+      watchedOn: '2023-10-31',
+    });
+  });
+
+  test('keeps an unmatched title after a restart', async ({ device, page }) => {
+    await importZip(page);
+
+    await device.restartApp();
+    await openTab(page, 'Library');
+    await openWatchedTab(page);
+
+    await expect(getTitleRow(page, 'The Lantern Keeper')).toContainText(
+      'Imported',
+    );
+  });
+
+  test('is undone after a restart', async ({ device, page }) => {
+    await importZip(page);
+
+    await device.restartApp();
+    await openTab(page, 'Settings');
+    await openImport(page);
+    await pressButton(page, /^Undo import/);
+    await pressButton(page, 'Undo');
+
+    await expect.poll(() => readLibrary(page)).toEqual(EMPTY_LIBRARY);
+  });
 });
 
 test('imports a Netflix history during onboarding, with a choice', async ({
@@ -105,12 +138,23 @@ test('names the cause of a rejected file and changes nothing', async ({
   await device.openApp({ viewer: {}, path: '/settings' });
   await openImport(page);
 
-  for (const [content, message] of [
-    ['Item,Price\nPopcorn,4', 'That isn’t a history we know'],
-    [buildZip(LETTERBOXD_FILES).slice(0, 400), 'We can’t open that ZIP'],
-  ] as const) {
-    await chooseFile(page, 'export', content);
-    await expect(page.getByText(message)).toBeVisible();
-  }
+  await chooseFile(page, 'export', UNKNOWN_CSV);
+
+  await expect(page.getByText('That isn’t a history we know')).toBeVisible();
+  expect(await readLibrary(page)).toEqual(EMPTY_LIBRARY);
+});
+
+test('names the cause of a second rejected file, a truncated ZIP', async ({
+  device,
+  page,
+}) => {
+  await device.openApp({ viewer: {}, path: '/settings' });
+  await openImport(page);
+  await chooseFile(page, 'export', UNKNOWN_CSV);
+  await page.getByText('That isn’t a history we know').waitFor();
+
+  await chooseFile(page, 'export', buildZip(LETTERBOXD_FILES).slice(0, 400));
+
+  await expect(page.getByText('We can’t open that ZIP')).toBeVisible();
   expect(await readLibrary(page)).toEqual(EMPTY_LIBRARY);
 });

@@ -16,18 +16,25 @@ const VIEWER = {
   watchlist: [{ titleId: 'alien-1979' }, { titleId: 'jaws-1975' }],
 };
 
-test('a swipe removes a title, and Undo restores it', async ({
-  device,
-  page,
-}) => {
-  await device.openApp({ viewer: VIEWER, path: '/library' });
-  await swipeHorizontally(getTitleRow(page, 'Alien'), -110);
-  await pressButton(page, 'Remove');
-  await expect(getTitleRow(page, 'Alien')).toBeHidden();
+test.describe('a swipe and Remove', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.openApp({ viewer: VIEWER, path: '/library' });
+    await swipeHorizontally(getTitleRow(page, 'Alien'), -110);
+    await pressButton(page, 'Remove');
+  });
 
-  await pressButton(page, 'Undo');
-  await getTitleRow(page, 'Alien').click();
-  await expect(page).toHaveURL(/titles\/alien-1979/);
+  test('remove a title', async ({ page }) => {
+    await expect(getTitleRow(page, 'Alien')).toBeHidden();
+  });
+
+  test('are undone, and the row opens its title again', async ({ page }) => {
+    await getTitleRow(page, 'Alien').waitFor({ state: 'hidden' });
+
+    await pressButton(page, 'Undo');
+    await getTitleRow(page, 'Alien').click();
+
+    await expect(page).toHaveURL(/titles\/alien-1979/);
+  });
 });
 
 test.describe('across time zones', () => {
@@ -47,7 +54,7 @@ test.describe('across time zones', () => {
     });
     await swipeHorizontally(getTitleRow(page, 'Alien'), 110);
     await pressButton(page, 'Save to journal');
-    await expect(page.getByText('Moved to Watched')).toBeVisible();
+    await page.getByText('Moved to Watched').waitFor();
 
     await setTimeZone('Asia/Tokyo');
     await device.restartApp({

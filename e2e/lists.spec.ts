@@ -13,6 +13,7 @@ import { exportFile } from './support/history';
 import { getTitleRow, openWatchedTab, saveRating } from './support/library';
 import {
   LISTS_PATH,
+  openEmptyYear,
   openLists,
   openPlatformValue,
   readSharedFile,
@@ -122,42 +123,54 @@ test('a list’s titles are added, moved and removed on its screen', async ({
   );
 });
 
-test('lists and prices reach a second device, are exported, and are erased', async ({
-  device,
-  page,
-  secondDevice,
-}) => {
-  await device.openApp({
-    viewer: { lists: LISTS, watchlist: [{ titleId: 'paddington-2-2017' }] },
+test.describe('synced lists and prices', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.openApp({
+      viewer: { lists: LISTS, watchlist: [{ titleId: 'paddington-2-2017' }] },
+    });
+    await openPlatformValue(page);
+    await pressButton(page, 'Netflix: Add its price');
+    await saveText(page, 'Price a month', '12,99', 'Save price');
+    await page.getByText('Your prices: £12.99 a month').waitFor();
+    await goBack(page);
+    await turnOnSync(page);
+    await goBack(page);
   });
-  await openPlatformValue(page);
-  await pressButton(page, 'Netflix: Add its price');
-  await saveText(page, 'Price a month', '12,99', 'Save price');
-  await expect(page.getByText('Your prices: £12.99 a month')).toBeVisible();
-  await goBack(page);
-  await turnOnSync(page);
-  await goBack(page);
 
-  await secondDevice.openApp();
-  await restoreFromCloud(secondDevice.page);
-  await openPlatformValue(secondDevice.page);
-  await expect(
-    getButton(secondDevice.page, /^Netflix: £12\.99 a month/),
-  ).toBeVisible();
-  await goBack(secondDevice.page);
-  await expect(
-    getButton(secondDevice.page, /^Lights off, 3 titles/),
-  ).toBeVisible();
+  test('a list reaches a second device', async ({ secondDevice }) => {
+    await secondDevice.openApp();
+    await restoreFromCloud(secondDevice.page);
+    await openLists(secondDevice.page);
 
-  expect(await exportFile(page, /^Export a spreadsheet/)).toContain(
-    'Lights off',
-  );
-  expect(await exportFile(page, /^Export a backup/)).toMatch(
-    /12\.99.*Lights off/s,
-  );
-  await eraseAllData(page);
-  await device.openApp({ viewer: {}, path: LISTS_PATH });
-  await expect(page.getByText('A list for every mood')).toBeVisible();
+    await expect(
+      getButton(secondDevice.page, /^Lights off, 3 titles/),
+    ).toBeVisible();
+  });
+
+  test('a price reaches a second device', async ({ secondDevice }) => {
+    await secondDevice.openApp();
+    await restoreFromCloud(secondDevice.page);
+    await openPlatformValue(secondDevice.page);
+
+    await expect(
+      getButton(secondDevice.page, /^Netflix: £12\.99 a month/),
+    ).toBeVisible();
+  });
+
+  test('are exported', async ({ page }) => {
+    const spreadsheet = await exportFile(page, /^Export a spreadsheet/);
+    const backup = await exportFile(page, /^Export a backup/);
+
+    expect(spreadsheet).toContain('Lights off');
+    expect(backup).toMatch(/12\.99.*Lights off/s);
+  });
+
+  test('are erased', async ({ device, page }) => {
+    await eraseAllData(page);
+    await device.openApp({ viewer: {}, path: LISTS_PATH });
+
+    await expect(page.getByText('A list for every mood')).toBeVisible();
+  });
 });
 
 test('a title is shared as text with where to watch', async ({
@@ -214,6 +227,15 @@ test('a director of Your year opens their page', async ({ device, page }) => {
   await expect(
     page.getByRole('heading', { name: 'Steven Spielberg' }),
   ).toBeVisible();
+});
+
+test('Your year without viewings leads to Browse', async ({ device, page }) => {
+  await openEmptyYear(device);
+  await page.getByText('Nothing to add up yet').waitFor();
+
+  await pressButton(page, 'Browse titles');
+
+  await expect(page.getByRole('heading', { name: 'Browse' })).toBeVisible();
 });
 
 test('the Library has a segment for series in progress', async ({
