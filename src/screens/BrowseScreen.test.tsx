@@ -11,7 +11,7 @@ import { buildOffer, buildTitle } from '../../test/builders';
 import { createTestSession } from '../../test/createTestSession';
 import { buildWatchedChange } from '../../test/libraryChanges';
 import { getCardNames } from '../../test/posterCards';
-import { pressControl } from '../../test/pressControl';
+import { pressControl, tapControl } from '../../test/pressControl';
 import { launchApp, renderApp } from '../../test/renderApp';
 
 const titles = [
@@ -196,6 +196,17 @@ describe('collections', () => {
     expect(
       screen.getByLabelText('Remove filter: Comedy picks'),
     ).toBeOnTheScreen();
+  });
+
+  test('ignores the second press of a double tap that closed a sheet', async () => {
+    await renderBrowse();
+    await pressControl('button', 'Sort by: Popular');
+    jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+
+    await tapControl('Newest');
+    await tapControl('Comedy picks, 1 title');
+
+    expect(screen.getByTestId('collection-rail')).toBeOnTheScreen();
   });
 
   test('keeps the grid when the collections fail to load', async () => {
