@@ -27,7 +27,7 @@ const viewer = {
 /** Scrolls `target` to just under the header. */
 function scrollToTop(target) {
   return target.evaluate(element => {
-    element.style.scrollMarginTop = '124px';
+    element.style.scrollMarginTop = '114px';
     element.scrollIntoView();
   });
 }

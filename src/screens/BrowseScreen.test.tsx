@@ -186,6 +186,8 @@ describe('sorting and hiding', () => {
 });
 
 describe('collections', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   test('opens a collection in place of the rail', async () => {
     await renderBrowse();
 

@@ -39,7 +39,7 @@ export function DirectorTiles({ directors }: Pick<YearSummary, 'directors'>) {
               title={title}
               height={height}
               scrim="bottom"
-              bottomScrimHeight={height * 0.75}
+              bottomScrimHeight={height}
               imageOffset={IMAGE_OFFSET}
               style={styles.artwork}
             />
