@@ -115,7 +115,10 @@ test('Netflix account', async ({ device, page }) => {
 });
 
 test('backup', async ({ device, page }) => {
-  await device.openApp({ viewer: { watchlist: WATCHLIST }, path: '/settings' });
+  await device.openApp({
+    viewer: { watchlist: [{ titleId: 'dune-2021' }, { titleId: 'jaws-1975' }] },
+    path: '/settings',
+  });
   const backup = await exportFile(page, /^Export a backup/);
   await openImport(page);
   await chooseFile(page, 'backup.json', backup);

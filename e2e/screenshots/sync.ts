@@ -109,7 +109,7 @@ test('sync problems', async ({ device, page }) => {
   await syncWithOtherFile(page, '{"formatVersion":');
   await captureWithText(page, 'A sync file is damaged', 'sync-damaged-file');
 
-  await syncWithOtherFile(page, '{"formatVersion":2}');
+  await syncWithOtherFile(page, '{"formatVersion":999}');
   await captureWithText(page, 'Update Nightreel', 'sync-newer-format');
 
   await syncWithFault(page, 'unreachable');
