@@ -8,7 +8,7 @@ import { formatGenre, joinMeta, KIND_LABELS } from '../../utils/formatTitle';
 import { getNameVariant } from '../../utils/getNameVariant';
 import { AppText } from '../common/AppText';
 import { Poster } from '../title/Poster';
-import { TitleMeta } from '../title/TitleMeta';
+import { SummaryMeta } from './SummaryMeta';
 
 const MAX_GENRE_COUNT = 3;
 /** Below this window width, at normal text size, the details go under the poster. */
@@ -25,7 +25,7 @@ export function TitleSummary({ title }: { title: Title }) {
   const isNarrow = width / fontScale < MIN_WINDOW_WIDTH_FOR_COLUMN;
   const details = (
     <View style={styles.details}>
-      <TitleMeta title={title} fields={['year', 'length', 'ageRating']} />
+      <SummaryMeta title={title} />
       {genresAndLanguage !== '' && (
         <AppText variant="caption" color="textSecondary">
           {genresAndLanguage}
