@@ -29,6 +29,20 @@ test('lists playable titles first, the unseen ones leading', async () => {
   expect(screen.getByText('1 of 3 seen')).toBeOnTheScreen();
 });
 
+test('shares the person’s titles with where to watch each', async () => {
+  const { services } = await createTestSession({ titles: [legend, alien] });
+  const shareText = jest.spyOn(services.documents, 'shareText');
+  await launchApp(services, PATH);
+  await screen.findByText('0 of 2 seen');
+
+  await pressControl('button', 'Share');
+
+  const [text] = shareText.mock.calls[0];
+  expect(text).toMatch(/^Ridley Scott\n/);
+  expect(text).toMatch(/^\d\. Alien \(\d+\) · Watch on Netflix$/m);
+  expect(text).toMatch(/^\d\. Legend \(\d+\)$/m);
+});
+
 test('says so when the catalogue lacks the person', async () => {
   await renderApp({ titles, path: 'people/Nobody' });
 

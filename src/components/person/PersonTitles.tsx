@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { buildFilmography } from '../../domain/person/filmography';
+import { buildPersonShareText } from '../../domain/sharing/shareText';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useViewerAccess } from '../../store/profile/useViewerAccess';
 import type { PersonDetails, Title } from '../../types/catalogue';
@@ -13,6 +14,7 @@ import { OverlayHeader } from '../common/OverlayHeader';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SectionHeading } from '../common/SectionHeading';
+import { ShareTextButton } from '../sharing/ShareTextButton';
 import { PosterGrid } from '../title/PosterGrid';
 import { PosterRail } from '../title/PosterRail';
 import { PersonPoster } from './PersonPoster';
@@ -57,7 +59,17 @@ export function PersonTitles({ person, onBack }: PersonTitlesProps) {
         opaqueOffset={PERSON_BACKDROP_HEIGHT - PERSON_NAME_OVERLAP - insets.top}
         title={person.name}
       >
-        <ScreenHeader onBack={onBack} buttonVariant="overlay" />
+        <ScreenHeader
+          onBack={onBack}
+          buttonVariant="overlay"
+          action={
+            <ShareTextButton
+              accessibilityLabel="Share"
+              variant="overlay"
+              buildText={context => buildPersonShareText(person, context)}
+            />
+          }
+        />
       </OverlayHeader>
       <PosterGrid
         testID="person-titles"

@@ -1,4 +1,9 @@
-import type { Platform, Title, ViewerAccess } from '../../types/catalogue';
+import type {
+  PersonDetails,
+  Platform,
+  Title,
+  ViewerAccess,
+} from '../../types/catalogue';
 import type { TitleList } from '../../types/library';
 import type { TitleReference } from '../../types/records';
 import { joinMeta } from '../../utils/formatTitle';
@@ -71,27 +76,54 @@ export function buildTitleShareText(
   ]);
 }
 
+function buildNumberedShareText<Item>(
+  heading: string,
+  items: readonly Item[],
+  formatItem: (item: Item) => string,
+): string {
+  const lines = items
+    .slice(0, MAX_SHARED_TITLE_COUNT)
+    .map((item, index) => `${index + 1}. ${formatItem(item)}`);
+  const omittedCount = items.length - lines.length;
+  return joinParagraphs([
+    [heading],
+    [
+      ...lines,
+      omittedCount > 0 ? `…and ${formatNumber(omittedCount)} more` : null,
+    ],
+  ]);
+}
+
+function formatTitleLine(title: Title, context: ShareContext): string {
+  return joinMeta([
+    formatNameAndYear(title),
+    findWhereToWatch(title, context)?.description,
+  ]);
+}
+
 /** Leaves out the notes of `list` and of its items, which are private. */
 export function buildListShareText(
   list: TitleList,
   findTitle: (titleId: string) => Title | undefined,
   context: ShareContext,
 ): string {
-  const lines = list.items
-    .slice(0, MAX_SHARED_TITLE_COUNT)
-    .map(({ title: reference }, index) => {
+  return buildNumberedShareText(
+    list.name,
+    list.items,
+    ({ title: reference }) => {
       const title = reference.id === null ? undefined : findTitle(reference.id);
-      return joinMeta([
-        `${index + 1}. ${formatNameAndYear(title ?? reference)}`,
-        title && findWhereToWatch(title, context)?.description,
-      ]);
-    });
-  const omittedCount = list.items.length - lines.length;
-  return joinParagraphs([
-    [list.name],
-    [
-      ...lines,
-      omittedCount > 0 ? `…and ${formatNumber(omittedCount)} more` : null,
-    ],
-  ]);
+      return title
+        ? formatTitleLine(title, context)
+        : formatNameAndYear(reference);
+    },
+  );
+}
+
+export function buildPersonShareText(
+  { name, titles }: PersonDetails,
+  context: ShareContext,
+): string {
+  return buildNumberedShareText(name, titles, title =>
+    formatTitleLine(title, context),
+  );
 }
