@@ -34,7 +34,7 @@ const CRITERION_DEFAULTS = {
 };
 const EMPTY_STATE: AssistantReply['state'] = {
   criteria: [],
-  wordCount: 0,
+  requestText: '',
   sceneDescription: null,
   sceneHints: [],
   focusKeys: [],

@@ -1,4 +1,4 @@
-"""Measure the intent classifier and span tagger: `python -m evaluation.understanding`."""
+"""Measure the reading of intents and spans: `python -m evaluation.understanding`."""
 
 from collections import Counter
 from statistics import fmean

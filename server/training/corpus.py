@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from pathlib import Path
+from zlib import crc32
 
 from pydantic import TypeAdapter
 
@@ -11,7 +12,11 @@ from nightreel.assistant.understanding.tokens import Token
 
 TRAINING_DIRECTORY = Path(__file__).parent
 SPAN_PATTERN = re.compile(r"\[([^\[\]|]+)\|(\w+)\]")
+DESCRIPTOR_SEPARATOR = " :: "
 ANSWER_SEPARATOR = " => "
+# One request in this many is kept from the networks, so that the ranking weights are fitted on
+# requests that are as new to them as a viewer's.
+RESERVATION_INTERVAL = 7
 
 INTENT_ADAPTER: TypeAdapter[MessageIntent] = TypeAdapter(MessageIntent)
 LABEL_ADAPTER: TypeAdapter[SpanLabel] = TypeAdapter(SpanLabel)
@@ -28,7 +33,12 @@ class LabelledSpan:
 class Example:
     intent: MessageIntent
     markup: str
+    descriptors: tuple[str, ...] = ()
     answers: tuple[str, ...] = ()
+
+    @property
+    def is_reserved(self) -> bool:
+        return bool(self.answers) and crc32(self.markup.encode()) % RESERVATION_INTERVAL == 0
 
     @property
     def text(self) -> str:
@@ -55,13 +65,19 @@ class Example:
         return tags
 
 
+def split_items(text: str) -> tuple[str, ...]:
+    return tuple(item.strip() for item in text.split(";") if item.strip())
+
+
 def parse_example(line: str) -> Example:
     intent, _, rest = line.partition(" ")
-    markup, _, answers = rest.partition(ANSWER_SEPARATOR)
+    rest, _, answers = rest.partition(ANSWER_SEPARATOR)
+    markup, _, descriptors = rest.partition(DESCRIPTOR_SEPARATOR)
     return Example(
         INTENT_ADAPTER.validate_python(intent),
         markup,
-        tuple(answer.strip() for answer in answers.split(";") if answer.strip()),
+        split_items(descriptors),
+        split_items(answers),
     )
 
 

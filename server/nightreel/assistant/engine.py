@@ -2,16 +2,10 @@
 
 from dataclasses import dataclass
 
+from nightreel.api.scheduling import yield_to_other_requests
+from nightreel.assistant.dialogue import turns
 from nightreel.assistant.dialogue.conversation import Conversation
 from nightreel.assistant.dialogue.dispatch import apply_reading
-from nightreel.assistant.dialogue.turns import (
-    ChatTurn,
-    ListTurn,
-    QuestionTurn,
-    SceneTurn,
-    SuggestionTurn,
-    Turn,
-)
 from nightreel.assistant.replies.chat import compose_chat, compose_list_reply
 from nightreel.assistant.replies.draft import Draft, ReplyContext
 from nightreel.assistant.replies.guesses import compose_guesses
@@ -25,21 +19,23 @@ from nightreel.assistant.understanding.reading import Reading
 from nightreel.catalogue.source import CatalogueSource
 from nightreel.recommendations.viewer import Viewer
 
-# The earlier messages of a request without a state are read up to this many characters in all.
-MAX_REPLAYED_LENGTH = 2_000
+# Without a state, the viewer's first message and this many of their latest are read again, up to
+# this many characters in all.
+MAX_REPLAYED_COUNT = 19
+MAX_REPLAYED_LENGTH = 1_500
 
 
-def compose_draft(context: ReplyContext, turn: Turn) -> Draft:
+def compose_draft(context: ReplyContext, turn: turns.Turn) -> Draft:
     match turn:
-        case SuggestionTurn():
+        case turns.SuggestionTurn():
             return compose_suggestions(context, turn)
-        case SceneTurn():
+        case turns.SceneTurn():
             return compose_guesses(context)
-        case QuestionTurn():
+        case turns.QuestionTurn():
             return compose_answer(context, turn)
-        case ListTurn():
+        case turns.ListTurn():
             return compose_list_reply(context, turn)
-        case ChatTurn():
+        case turns.ChatTurn():
             return compose_chat(context, turn)
 
 
@@ -69,7 +65,10 @@ def list_earlier_messages(request: AssistantRequest) -> list[ChatMessage]:
     """Return the messages before the last, led by the original request if they lack it."""
     is_included = any(message.text == request.original_request for message in request.messages)
     original = [] if is_included else [ChatMessage(role="user", text=request.original_request)]
-    return original + request.messages[:-1]
+    earlier = original + request.messages[:-1]
+    indices = [index for index, message in enumerate(earlier) if message.role == "user"]
+    skipped_indices = indices[1:-MAX_REPLAYED_COUNT]
+    return [message for index, message in enumerate(earlier) if index not in skipped_indices]
 
 
 @dataclass(frozen=True)
@@ -83,14 +82,14 @@ class AssistantEngine:
 
     def read_turn(
         self, request: AssistantRequest, reading: Reading | None = None
-    ) -> tuple[ReplyContext, Turn]:
-        """Apply the last message to the state, as `reading` or else as the classifiers read it."""
+    ) -> tuple[ReplyContext, turns.Turn]:
+        """Apply the last message to the state, as `reading` or else as the reader reads it."""
         finder = SubjectFinder(Viewer(self.catalogue.get_index(), request))
         conversation = self._restore_conversation(finder, request)
-        turn: Turn
+        turn: turns.Turn
         if request.is_state_edited:
-            conversation.state.shown_title_ids = []
-            turn = SuggestionTurn(is_follow_up=True)
+            conversation.state.shown_title_ids, conversation.state.request_text = [], ""
+            turn = turns.SuggestionTurn(is_follow_up=True)
         else:
             reading = reading or self.reader.read_message(request.messages[-1].text)
             turn = apply_reading(conversation, reading)
@@ -106,10 +105,10 @@ class AssistantEngine:
         conversation = Conversation(finder, ConversationState())
         messages = list_earlier_messages(request)
         lengths = [len(message.text) for message in messages if message.role == "user"]
-        max_length = (
-            MAX_REPLAYED_LENGTH // len(lengths) if sum(lengths) > MAX_REPLAYED_LENGTH else None
-        )
+        is_too_long = sum(lengths) > MAX_REPLAYED_LENGTH
+        max_length = MAX_REPLAYED_LENGTH // len(lengths) if is_too_long else None
         for message in messages:
+            yield_to_other_requests()
             if message.role == "user":
                 apply_reading(conversation, self.reader.read_message(message.text[:max_length]))
             else:

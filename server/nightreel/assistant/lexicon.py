@@ -45,8 +45,8 @@ class ContentTopic(Entry):
     is_adult: bool = True
 
 
-class Synonym(Entry):
-    descriptors: list[str] = Field(default_factory=list)
+class Company(Entry):
+    descriptor: str
 
 
 EntryType = TypeVar("EntryType", bound=Entry)
@@ -89,9 +89,8 @@ KINDS = Section(map(Kind.model_validate, _TABLES["kinds"]))
 ORIGINS = Section(map(Origin.model_validate, _TABLES["origins"]))
 CONTENT_TOPICS = Section(map(ContentTopic.model_validate, _TABLES["content_topics"]))
 AVAILABILITY_CHANGES = Section(map(Entry.model_validate, _TABLES["availability_changes"]))
-COMPANY = Section(map(Synonym.model_validate, _TABLES["company"]))
+COMPANY = Section(map(Company.model_validate, _TABLES["company"]))
 LIMIT_NAMES = Section(map(Entry.model_validate, _TABLES["limit_names"]))
-SYNONYMS = Section(map(Synonym.model_validate, read_toml("synonyms.toml")["synonyms"]))
 PLATFORMS = Section(
     Entry(
         id=platform.id,
@@ -109,7 +108,6 @@ WORD_CLASS_BY_KEY = {
 SECTION_BY_KEY = {
     key: section_name
     for section_name, keys in (
-        ("quality", SYNONYMS.entry_by_key),
         ("company", COMPANY.entry_by_key),
         ("content", CONTENT_TOPICS.entry_by_key),
         ("platform", PLATFORMS.entry_by_key),
@@ -122,7 +120,5 @@ SECTION_BY_KEY = {
 
 
 def find_content_topic(text: str) -> ContentTopic | None:
-    """A quality such as "jump scares" is no topic, although it holds the name of one."""
-    if SYNONYMS.find_exact_entry(text):
-        return CONTENT_TOPICS.find_exact_entry(text)
-    return CONTENT_TOPICS.find_entry(text)
+    topic = CONTENT_TOPICS.find_entry(text)
+    return topic if topic and (topic.scales or topic.notices) else None

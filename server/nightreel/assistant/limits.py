@@ -128,12 +128,8 @@ class LimitMasks:
         def rank_type(name: CriterionType) -> tuple[bool, bool, bool, int]:
             fit_count = int((self.combine_limits(name) & self.is_available).sum())
             own_count = int(self.mask_by_type[name].sum())
-            return (
-                fit_count > 0,
-                name not in PROTECTIVE_TYPES,
-                name not in {*SUBJECT_TYPES, "kind"},
-                -own_count,
-            )
+            is_detail = name not in {*SUBJECT_TYPES, "kind"}
+            return fit_count > 0, name not in PROTECTIVE_TYPES, is_detail, -own_count
 
         return max(self.mask_by_type, key=rank_type, default=None)
 
@@ -150,13 +146,9 @@ def build_limit_masks(viewer: Viewer, state: ConversationState) -> LimitMasks:
     titles = viewer.titles
     mask_by_type: dict[CriterionType, BoolArray] = {}
     for limit_type in dict.fromkeys(item.type for item in state.criteria if item.is_limit):
-        wanted, unwanted = (
-            [
-                build_criterion_mask(viewer, item)
-                for item in state.select_criteria(limit_type, is_negated=flag)
-            ]
-            for flag in (False, True)
-        )
+        criteria = [item for item in state.criteria if item.type == limit_type]
+        wanted = [build_criterion_mask(viewer, item) for item in criteria if not item.is_negated]
+        unwanted = [build_criterion_mask(viewer, item) for item in criteria if item.is_negated]
         is_wanted = np.any(wanted, axis=0) if wanted else ~titles.build_mask([])
         mask_by_type[limit_type] = is_wanted & ~np.any(unwanted, axis=0)
     if excludes_series(state):

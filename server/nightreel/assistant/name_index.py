@@ -11,16 +11,14 @@ from dataclasses import dataclass
 from rapidfuzz import fuzz, process
 
 from nightreel.assistant.terms import count_descriptions, extract_terms
-from nightreel.catalogue.names import build_name_key, normalize_name, split_words
+from nightreel.catalogue.names import build_name_key, normalize_name
+from nightreel.index.key_table import KeyTable, build_key_table
 
 MIN_TYPO_SIMILARITY = 86
 MIN_TYPO_LENGTH = 5
 MAX_YEAR_DIFFERENCE = 1
 # A single word that more descriptions use is too common to stand for a longer name.
 MAX_PARTIAL_WORD_COUNT = 20
-MAX_NAME_WORD_COUNT = 7
-MIN_LIST_COVERAGE = 0.8
-LIST_SEPARATOR_PATTERN = re.compile(r"[,/*]| - | and | or | vs\.? ")
 YEAR_PATTERN = re.compile(r"(?P<name>.+?)\W+(?:from )?(?P<year>(?:19|20)\d\d)\W*")
 
 
@@ -37,7 +35,7 @@ class NamedSubject:
 @dataclass(frozen=True)
 class NameIndex:
     years: list[int]
-    subjects_by_key: dict[str, list[int]]
+    subjects_by_key: KeyTable
     """Best known first."""
     well_known_keys_by_initial: dict[str, list[str]]
     well_known_lines: str
@@ -46,7 +44,7 @@ class NameIndex:
 
     def find_subjects(self, text: str) -> list[int]:
         """Return the subjects with that name, and that year if `text` ends with one."""
-        if subjects := self.subjects_by_key.get(build_name_key(text)):
+        if subjects := self.subjects_by_key.get_values(build_name_key(text)):
             return subjects
         if match := YEAR_PATTERN.fullmatch(text):
             year = int(match["year"])
@@ -56,25 +54,6 @@ class NameIndex:
                 index for index in subjects if abs(self.years[index] - year) <= MAX_YEAR_DIFFERENCE
             ][:1]
         return self._find_by_part(text) or self._find_misspelt(build_name_key(text))
-
-    def split_list(self, text: str) -> list[int]:
-        """Return the subjects of a run of names, or none unless they make up most of `text`."""
-        words = split_words(LIST_SEPARATOR_PATTERN.sub(" ", text))
-        subjects, start, matched_count = [], 0, 0
-        while start < len(words):
-            ends = range(min(start + MAX_NAME_WORD_COUNT, len(words)), start, -1)
-            found = (
-                (end, self.subjects_by_key.get(build_name_key(" ".join(words[start:end]))))
-                for end in ends
-            )
-            end, indices = next((pair for pair in found if pair[1]), (start + 1, None))
-            if indices:
-                subjects.append(indices[0])
-                matched_count += end - start
-            start = end
-        is_list = len(subjects) > 1 and matched_count >= MIN_LIST_COVERAGE * len(words)
-        has_separator = len(words) > MAX_NAME_WORD_COUNT or LIST_SEPARATOR_PATTERN.search(text)
-        return subjects if is_list and has_separator else []
 
     def _find_by_part(self, text: str) -> list[int]:
         """Find "My Neighbor Totoro" from "totoro"."""
@@ -92,7 +71,7 @@ class NameIndex:
         match = find_closest_key(key, self.well_known_keys_by_initial.get(key[:1], []))
         # "Toy Story 3" is not a misspelling of "Toy Story 2".
         is_same_number = match and re.findall(r"\d", match) == re.findall(r"\d", key)
-        return self.subjects_by_key[match] if match and is_same_number else []
+        return self.subjects_by_key.get_values(match) if match and is_same_number else []
 
 
 def find_closest_key(key: str, keys: Sequence[str]) -> str | None:
@@ -126,15 +105,10 @@ def build_name_index(subjects: Sequence[NamedSubject]) -> NameIndex:
         if not subject.is_well_known
         for name in (subject.name, *subject.other_names)
     ]
-    subjects_by_key: defaultdict[str, list[int]] = defaultdict(list)
-    for name, subject in well_known_names + other_names:
-        key = build_name_key(name)
-        if key and subject.index not in subjects_by_key[key]:
-            subjects_by_key[key].append(subject.index)
-
+    pairs = ((build_name_key(name), item.index) for name, item in well_known_names + other_names)
     return NameIndex(
         years=[subject.year for subject in sorted(subjects, key=lambda subject: subject.index)],
-        subjects_by_key=dict(subjects_by_key),
+        subjects_by_key=build_key_table((key, index) for key, index in pairs if key),
         well_known_keys_by_initial=group_by_initial(
             build_name_key(name) for name, _ in well_known_names
         ),

@@ -1,13 +1,11 @@
 """BM25 over what happens in each title: its whole text, and the guide's scenes one by one."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
 
 import numpy as np
 
-from nightreel.assistant.lexicon import SYNONYMS
 from nightreel.assistant.term_matrix import TermMatrix, build_count_matrix
 from nightreel.assistant.terms import extract_terms, get_term_weight
 from nightreel.index.arrays import FloatArray, IntArray
@@ -21,11 +19,10 @@ INDEXED_CAST_COUNT = 6
 
 @dataclass(frozen=True)
 class SceneMatch:
-    """Scores for each title, on a scale that grows with the square root of the query's length."""
+    """Scores for each subject, on a scale that grows with the square root of the query's length."""
 
     full_text: FloatArray
     full_text_coverage: FloatArray
-    note: FloatArray
     best_scene: FloatArray
     total_weight: float
 
@@ -38,14 +35,11 @@ class SceneMatch:
 @dataclass(frozen=True)
 class SceneIndex:
     full_texts: TermMatrix
-    notes: TermMatrix
-    """Whether the title's pitch, scenes or descriptors have the term."""
     scenes: TermMatrix
     title_index_by_scene: IntArray
 
     def match_description(self, description: str) -> SceneMatch:
         counts = Counter(extract_terms(description))
-        counts.update(list_implied_terms(description) - counts.keys())
         total_weight = max(sum(map(get_term_weight, counts)), 1)
         factors = {
             term: get_term_weight(term)
@@ -62,38 +56,21 @@ class SceneIndex:
         return SceneMatch(
             self.full_texts.compute_sum(factors),
             self.full_texts.compute_presence(factors) / np.float32(total_weight**0.5),
-            self.notes.compute_sum(factors),
             best_scene,
             total_weight,
         )
-
-
-def list_implied_terms(description: str) -> set[str]:
-    """Return the guide's terms for two-word phrases: "same day" implies "time loop", say."""
-    keys = map(" ".join, pairwise(extract_terms(description)))
-    synonyms = filter(None, map(SYNONYMS.entry_by_key.get, keys))
-    return {term for synonym in synonyms for term in extract_terms(synonym.id)}
 
 
 def list_scenes(record: TitleRecord) -> list[str]:
     return [record.note.pitch, *record.note.scenes] if record.note else []
 
 
-def list_note_texts(record: TitleRecord) -> list[str]:
-    note = record.note
-    return [*list_scenes(record), *note.descriptors, *note.spoiler_descriptors] if note else []
-
-
 def build_full_text(record: TitleRecord) -> str:
     people = [*record.directors, *record.cast[:INDEXED_CAST_COUNT]]
     texts = [record.name, record.overview, record.plot, *record.keywords, *people]
-    return " ".join(filter(None, texts + list_note_texts(record)))
-
-
-def build_presence_matrix(texts: Iterable[str]) -> TermMatrix:
-    matrix = build_count_matrix(texts)
-    matrix.weights.data[:] = 1
-    return matrix
+    texts += [*list_scenes(record), *record.descriptors]
+    texts += record.note.spoiler_descriptors if record.note else []
+    return " ".join(filter(None, texts))
 
 
 def build_bm25_matrix(records: Sequence[TitleRecord]) -> TermMatrix:
@@ -109,9 +86,10 @@ def build_bm25_matrix(records: Sequence[TitleRecord]) -> TermMatrix:
 
 def build_scene_index(records: Sequence[TitleRecord]) -> SceneIndex:
     scenes = [(index, text) for index, record in enumerate(records) for text in list_scenes(record)]
+    scene_matrix = build_count_matrix(text for _, text in scenes)
+    scene_matrix.weights.data[:] = 1
     return SceneIndex(
         full_texts=build_bm25_matrix(records),
-        notes=build_presence_matrix(" ".join(list_note_texts(record)) for record in records),
-        scenes=build_presence_matrix(text for _, text in scenes),
+        scenes=scene_matrix,
         title_index_by_scene=np.array([index for index, _ in scenes], dtype=np.int32),
     )

@@ -4,11 +4,12 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
-from nightreel.api.schemas import ApiModel, TitleId
+from nightreel.api.schemas import ApiModel
 
 MAX_CRITERION_COUNT = 30
 MAX_REMEMBERED_TITLE_COUNT = 300
 MAX_DESCRIPTION_LENGTH = 5000
+MAX_REQUEST_LENGTH = 1000
 MAX_FOCUS_COUNT = 8
 MAX_BOUND = 100_000
 
@@ -48,7 +49,12 @@ class ConversationState(ApiModel):
         max_length=MAX_CRITERION_COUNT,
         description="Limits of one type are alternatives, unless they are negated.",
     )
-    word_count: Bound = Field(default=0, description="Of the message that began the request.")
+    request_text: str = Field(
+        default="",
+        max_length=MAX_REQUEST_LENGTH,
+        description="The message that began the request, without its limits, titles and what it "
+        "rules out. It is emptied when the viewer drops a criterion.",
+    )
     scene_description: str | None = Field(
         default=None,
         max_length=MAX_DESCRIPTION_LENGTH,
@@ -67,12 +73,12 @@ class ConversationState(ApiModel):
     last_question: ShortText | None = Field(
         default=None, description="The intent that “and the third?” repeats."
     )
-    shown_title_ids: list[TitleId] = Field(
+    shown_title_ids: list[ShortText] = Field(
         default_factory=list,
         max_length=MAX_REMEMBERED_TITLE_COUNT,
         description="Shown for the active request, and so not repeated.",
     )
-    named_title_ids: list[TitleId] = Field(
+    named_title_ids: list[ShortText] = Field(
         default_factory=list,
         max_length=MAX_REMEMBERED_TITLE_COUNT,
         description="Named as seen, liked or disliked, and so never suggested.",

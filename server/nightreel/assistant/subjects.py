@@ -11,8 +11,6 @@ from nightreel.index.people import build_person_key, find_key_range
 from nightreel.index.subjects import PublicNote, SubjectTable
 from nightreel.recommendations.viewer import Viewer
 
-# A namesake with fewer votes is too obscure to mention.
-MIN_NAMESAKE_VOTE_COUNT = 50_000
 BEST_KNOWN_TITLE_COUNT = 2
 SUFFIX_PATTERN = re.compile(r"(['’]s| brothers| sisters)$", re.IGNORECASE)
 
@@ -33,10 +31,6 @@ class Subject:
         """Identifies the subject in every catalogue version."""
         return self.title.id if self.title else f"{self.name} ({self.year})"
 
-    @property
-    def moods(self) -> list[str]:
-        return self.title.moods if self.title else []
-
 
 @dataclass(frozen=True)
 class SubjectFinder:
@@ -50,12 +44,6 @@ class SubjectFinder:
     @property
     def names(self) -> NameIndex:
         return self.viewer.catalogue.assistant.names
-
-    @property
-    def latest_year(self) -> int:
-        """The year from which "recent" counts back."""
-        today = self.viewer.context.date
-        return min(int(self.viewer.titles.years.max(initial=0)) or today.year, today.year)
 
     def get_subject(self, index: int) -> Subject:
         if index not in self._subject_by_index:
@@ -83,27 +71,32 @@ class SubjectFinder:
             return self.get_subject(preferred[0])
         if not indices:
             return None
-        subject, *others = map(self.get_subject, indices[:2])
-        namesake_years = [
-            other.year
-            for other in others
-            if other.name == subject.name
-            and other.title
-            and (other.title.vote_count or 0) >= MIN_NAMESAKE_VOTE_COUNT
-        ]
-        return replace(subject, namesake_year=namesake_years[0]) if namesake_years else subject
+        subject = self.get_subject(indices[0])
+        namesake = self.find_namesake(subject) if len(indices) > 1 else None
+        return replace(subject, namesake_year=namesake.year if namesake else None)
+
+    def find_namesake(self, subject: Subject) -> Subject | None:
+        """Return another title of the same name that is well known enough to have a review."""
+        others = map(self.get_subject, self.names.find_subjects(subject.name)[:2])
+        namesakes = (item for item in others if item.name == subject.name and item.note.review)
+        return next((item for item in namesakes if item.index != subject.index), None)
 
     def find_person(self, text: str) -> str | None:
-        """Accept a full name, a famous surname, or a misspelling of either."""
+        """Accept a full name, one famous name, "Nic Cage", or a misspelling."""
         people = self.viewer.catalogue.people
-        key = build_person_key(SUFFIX_PATTERN.sub("", text))
-        if people.find_person(key.decode()) is None:
-            span = find_key_range(people.search_keys, key[:1], is_prefix=True)
-            famous_keys = people.search_keys[span].astype(str).tolist()
-            is_famous = key.decode() in famous_keys
-            key = key if is_famous else (find_closest_key(key.decode(), famous_keys) or "").encode()
-        indices = people.search_people(key.decode(), allows_partial_name=True)
-        return people.names.get_value(indices[0]).decode() if indices else None
+        key = build_person_key(SUFFIX_PATTERN.sub("", text)).decode()
+        index = people.find_person(key) if " " in key else None
+        if index is None and key:
+            first, _, rest = key.partition(" ")
+            span = find_key_range(people.search_keys, key[:2].encode(), is_prefix=True)
+            keys = [item.decode() for item in people.search_keys[span].tolist()]
+            # "Nic Cage" shortens a first name, and "Denzel" omits a surname.
+            start, end = (first, f" {rest} ") if rest else (f"{first} ", " ")
+            matches = {k for k in keys if f"{k} ".startswith(start) and f"{k} ".endswith(end)}
+            matches = matches or {find_closest_key(key, keys) or ""}
+            indices = people.search_person_indices[span][[item in matches for item in keys]]
+            index = max(indices.tolist(), key=people.vote_counts.__getitem__, default=None)
+        return None if index is None else people.names.get_value(index).decode()
 
     def is_indexed_phrase(self, text: str) -> bool:
         """Return whether some title's descriptors or text have every word of `text`."""

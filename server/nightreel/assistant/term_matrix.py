@@ -4,6 +4,7 @@ import math
 from array import array
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
+from itertools import count
 
 import numpy as np
 from scipy.sparse import csc_array, csr_array
@@ -11,12 +12,13 @@ from scipy.sparse import csc_array, csr_array
 from nightreel.assistant.terms import convert_to_terms
 from nightreel.catalogue.names import split_words
 from nightreel.index.arrays import FloatArray, IntArray
+from nightreel.index.key_table import KeyTable, build_key_table
 from nightreel.index.term_counts import count_terms
 
 
 @dataclass(frozen=True)
 class TermMatrix:
-    column_by_term: dict[str, int]
+    column_by_term: KeyTable
     weights: csc_array
 
     @property
@@ -24,8 +26,9 @@ class TermMatrix:
         return int(self.weights.shape[0])
 
     def _get_span(self, term: str) -> slice:
-        column = self.column_by_term.get(term)
-        return slice(0, 0) if column is None else slice(*self.weights.indptr[column : column + 2])
+        for column in self.column_by_term.get_values(term):
+            return slice(*self.weights.indptr[column : column + 2])
+        return slice(0, 0)
 
     def _scale_columns(self, factors: Mapping[str, float]) -> Iterator[tuple[IntArray, FloatArray]]:
         for term, factor in factors.items():
@@ -70,10 +73,12 @@ def build_term_matrix(rows: Iterable[Mapping[str, float]]) -> TermMatrix:
         np.array(offsets, np.int32),
     )
     shape = (len(offsets) - 1, len(column_by_term))
-    return TermMatrix(column_by_term, csr_array(arrays, shape=shape).tocsc())
+    return TermMatrix(
+        build_key_table(column_by_term.items()), csr_array(arrays, shape=shape).tocsc()
+    )
 
 
 def build_count_matrix(texts: Iterable[str]) -> TermMatrix:
     """Return how often each of `texts` has each term of `extract_terms`."""
     terms, counts = count_terms(map(split_words, texts), convert_to_terms)
-    return TermMatrix({term: column for column, term in enumerate(terms)}, counts.tocsc())
+    return TermMatrix(build_key_table(zip(terms, count())), counts.tocsc())

@@ -29,7 +29,6 @@ FORMAT_SOURCE_PATTERNS = (
     "guide/*.*",
     "assistant/*index.py",
     "assistant/term*.py",
-    "assistant/data/answer_counts.json",
     "assistant/data/term_weights.tsv",
     "catalogue/names.py",
     "catalogue/platforms.*",

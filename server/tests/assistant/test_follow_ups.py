@@ -5,16 +5,36 @@ from itertools import pairwise
 import pytest
 
 from tests.assistant.chat import SHOWN_CARD_COUNT, Chat
+from tests.builders import build_title
 
 
 def find_shown_maximum(reply, field):
     return max(title[field] for title in reply.card_titles[:SHOWN_CARD_COUNT])
 
 
-def test_constraints_carry_over_through_refinements(chat):
-    comedies, shorter, older, more = map(
-        chat.send_message, ["a comedy", "shorter", "older", "more"]
+@pytest.fixture
+def refined_replies(client, load_titles):
+    """The best-rated comedies are the longest and newest, so that no refinement runs out."""
+    load_titles(
+        *(
+            build_title(
+                f"{genre}-{minutes}-{year}",
+                genres=[genre],
+                runtimeMin=minutes,
+                year=year,
+                rating=round(minutes / 30 + (year - 1950) / 15, 1),
+                voteCount=100_000,
+            )
+            for genre in ("comedy", "drama")
+            for minutes in range(80, 140, 10)
+            for year in range(1960, 2020, 10)
+        )
     )
+    return list(map(Chat(client).send_message, ["a comedy", "shorter", "older", "more"]))
+
+
+def test_constraints_carry_over_through_refinements(refined_replies):
+    comedies, shorter, older, more = refined_replies
 
     for reply in (older, more):
         assert reply.all_cards_satisfy(
@@ -26,11 +46,10 @@ def test_constraints_carry_over_through_refinements(chat):
         )
 
 
-def test_no_shown_card_repeats(chat):
-    replies = map(chat.send_message, ["a comedy", "shorter", "older", "more"])
+def test_no_shown_card_repeats(refined_replies):
+    shown_ids = [item for reply in refined_replies for item in reply.card_ids[:SHOWN_CARD_COUNT]]
 
-    shown_ids = [item for reply in replies for item in reply.card_ids[:SHOWN_CARD_COUNT]]
-    assert len(shown_ids) == len(set(shown_ids)) > 9
+    assert len(shown_ids) == len(set(shown_ids)) == 12
 
 
 def test_an_ordinal_refers_to_the_latest_cards(chat):
@@ -82,7 +101,7 @@ def test_yes_accepts_the_offer_to_relax(chat):
     offer = chat.send_message("a western under an hour")
     reply = chat.send_message("yes please")
 
-    assert offer.text.endswith("Shall I drop the time limit (Under 60 minutes)?")
+    assert offer.text.endswith("Shall I drop “Under 60 minutes”?")
     assert reply.all_cards_satisfy(lambda title: "western" in title["genres"])
 
 

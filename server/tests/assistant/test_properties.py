@@ -9,10 +9,11 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from dev.sample import build_sample_feed
-from nightreel.assistant.lexicon import CONTENT_TOPICS, GENRES, KINDS, ORIGINS, SYNONYMS
+from nightreel.assistant.lexicon import CONTENT_TOPICS, GENRES, KINDS, ORIGINS
 from nightreel.guide.reader import read_notes
 from tests.assistant.chat import US_PLATFORM_IDS, Chat, create_catalogue, open_client
 from tests.builders import TODAY
+from training.meaning_samples import read_paraphrases
 
 SENTINEL = "xylosentinel"
 FEED = [
@@ -54,10 +55,8 @@ CONSTRAINT_LISTS = st.lists(
 )
 
 VOCABULARY = [
-    phrase
-    for section in (GENRES, KINDS, ORIGINS, CONTENT_TOPICS, SYNONYMS)
-    for phrase in section.entry_by_id
-]
+    phrase for section in (GENRES, KINDS, ORIGINS, CONTENT_TOPICS) for phrase in section.entry_by_id
+] + [phrase for phrase, _ in read_paraphrases()[::100]]
 # None of these lifts or replaces a limit.
 FOLLOW_UPS = st.sampled_from(
     [

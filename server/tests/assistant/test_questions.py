@@ -140,8 +140,14 @@ def test_the_next_message_adds_to_the_description(chat):
 
 
 def test_rejected_guesses_do_not_return(chat):
-    first = chat.send_message("what's that movie with the robot")
-    second = chat.send_message("None of those")
+    first_keys = chat.send_message("what's that movie with the robot").body["state"]["focusKeys"]
+    second_keys = chat.send_message("None of those").body["state"]["focusKeys"]
 
-    assert second.subject_ids
-    assert set(first.subject_ids).isdisjoint(second.subject_ids)
+    assert second_keys
+    assert set(first_keys).isdisjoint(second_keys)
+
+
+def test_a_scene_from_a_title_that_no_feed_has_is_named_from_the_guide(chat):
+    reply = chat.send_message("the one where a Scottish rebel with a blue face shouts freedom")
+
+    assert "Braveheart (1995)" in reply.text

@@ -31,6 +31,7 @@ from nightreel.assistant.understanding.eras import Era, YearReference, parse_era
         ("3+ hours", 180, None),
         ("nothing under two hours", 120, None),
         ("short", None, 100),
+        ("short one", None, 100),
         ("not too long", None, 100),
         ("long", 140, None),
     ],
@@ -105,6 +106,7 @@ def test_older_is_measured_against_the_titles_on_show():
         ("PG-13", 13),
         ("PG", 10),
         ("75 year old", None),
+        ("8th grade", 13),
     ],
 )
 def test_an_age_is_the_youngest_viewers(text, expected):

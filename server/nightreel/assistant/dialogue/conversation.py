@@ -2,22 +2,19 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from statistics import median_low
+from statistics import median_high, median_low
 
 from nightreel.assistant.dialogue.criteria import CriteriaBuilder
 from nightreel.assistant.dialogue.references import ReferenceResolver
-from nightreel.assistant.state import (
-    MAX_REMEMBERED_TITLE_COUNT,
-    ConversationState,
-    Criterion,
-)
+from nightreel.assistant.state import MAX_REMEMBERED_TITLE_COUNT, ConversationState, Criterion
 from nightreel.assistant.subjects import Subject, SubjectFinder
+from nightreel.assistant.understanding.eras import YearReference
 from nightreel.assistant.understanding.reading import Span
 
 
 def append_ids(title_ids: list[str], subjects: Sequence[Subject]) -> list[str]:
-    added_ids = [subject.title.id for subject in subjects if subject.title]
-    return list(dict.fromkeys(title_ids + added_ids))[-MAX_REMEMBERED_TITLE_COUNT:]
+    keys = [subject.key for subject in subjects]
+    return list(dict.fromkeys(title_ids + keys))[-MAX_REMEMBERED_TITLE_COUNT:]
 
 
 @dataclass
@@ -29,9 +26,8 @@ class Conversation:
 
     @property
     def resolver(self) -> ReferenceResolver:
-        return ReferenceResolver(
-            self.finder, self.cards, self.finder.find_by_keys(self.state.focus_keys)
-        )
+        focus = self.finder.find_by_keys(self.state.focus_keys)
+        return ReferenceResolver(self.finder, self.cards, focus)
 
     def record_cards(self, title_ids: list[str]) -> None:
         """Take note of the cards of one of the assistant's messages."""
@@ -48,16 +44,20 @@ class Conversation:
         self.cards = self.finder.find_by_keys(lists[-1] if lists else [])
         self.record_cards(latest)
 
-    def build_criteria(self, spans: Sequence[Span], min_probability: float = 0) -> list[Criterion]:
-        titles = [subject.title for subject in self.cards if subject.title]
-        runtimes = [title.runtime_min for title in titles if title.runtime_min]
-        limits = self.state.select_criteria("runtime")
+    def build_criteria(
+        self, spans: Sequence[Span], seeds: Sequence[Subject] = ()
+    ) -> list[Criterion]:
+        viewer, titles = self.finder.viewer, [card.title for card in self.cards if card.title]
+        films = [title for title in titles if title.kind != "series"]
+        runtimes = [title.runtime_min for title in films or titles if title.runtime_min]
+        advisories = [item.note.advisories for item in seeds or self.cards if item.note.advisories]
+        year = median_low([title.year for title in titles]) if titles else None
+        current_year, limits = viewer.context.date.year, self.state.select_criteria("runtime")
+        latest_year = int(viewer.titles.years.max(initial=0)) or current_year
         return CriteriaBuilder(
             find_person=self.finder.find_person,
-            current_year=self.finder.viewer.context.date.year,
-            latest_year=self.finder.latest_year,
-            typical_minutes=median_low(runtimes) if runtimes else None,
-            typical_year=median_low([title.year for title in titles]) if titles else None,
+            years=YearReference(current_year, min(latest_year, current_year), year),
+            typical_minutes=median_high(runtimes) if runtimes else None,
             maximum_minutes=limits[0].maximum if limits else None,
-            min_probability=min_probability,
+            advisories=advisories,
         ).build_criteria(list(spans))

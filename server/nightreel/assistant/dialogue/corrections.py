@@ -3,18 +3,25 @@
 from dataclasses import replace
 
 from nightreel.assistant.dialogue.conversation import Conversation
+from nightreel.assistant.dialogue.questions import SEASON_WORDS
 from nightreel.assistant.dialogue.turns import QUESTION_INTENTS
-from nightreel.assistant.lexicon import SYNONYMS
+from nightreel.assistant.lexicon import SECTION_BY_KEY
 from nightreel.assistant.subjects import Subject
-from nightreel.assistant.terms import count_descriptions, extract_terms
-from nightreel.assistant.understanding.reading import SUGGESTION_INTENTS, Reading, Span
+from nightreel.assistant.terms import build_phrase_key, count_descriptions, extract_terms
+from nightreel.assistant.understanding.features import load_known_phrases
+from nightreel.assistant.understanding.reading import (
+    SUGGESTION_INTENTS,
+    TITLE_LABELS,
+    Reading,
+    Span,
+)
 from nightreel.catalogue.names import build_name_key, split_words
 
 ELLIPSIS_WORDS = frozenset({"and", "what", "how", "about", "ok", "okay", "then", "so"})
 DETERMINERS = frozenset({"a", "an", "any", "some", "best"})
 MIN_SCENE_WORD_COUNT = 4
-MIN_SCENE_PROBABILITY = 0.1
-MIN_SCENE_COVERAGE = 0.8
+MIN_SCENE_PROBABILITY = 0.02
+MIN_SCENE_COVERAGE = 0.55
 
 
 def is_known_scene(conversation: Conversation, reading: Reading) -> bool:
@@ -41,11 +48,20 @@ def correct_intent(conversation: Conversation, reading: Reading) -> Reading:
         reading.intent == "refine" or (reading.intent == "recommend" and may_be_clue)
     ):
         return replace(reading, intent="identify")
+    shown = conversation.resolver.focus or conversation.cards
+    has_title = bool(reading.select_spans(*TITLE_LABELS))
+    if reading.intent == "premise" and may_be_clue and not (has_title or shown):
+        return replace(reading, intent="identify")
+    is_choice = reading.intent in ("refine", "more") and "which" in words[:3] and len(shown) > 1
+    if is_choice or (reading.intent == "why" and has_title and not shown):
+        return replace(reading, intent="opinion")
     is_content = conversation.state.last_question == "content"
     mentions = reading.select_spans("title", "ref", "avoid" if is_content else "ref")
     other_words = set(words).difference(*(split_words(span.text) for span in mentions))
     question = QUESTION_INTENTS.get(conversation.state.last_question or "")
-    if question and mentions and other_words and other_words <= ELLIPSIS_WORDS:
+    is_ellipsis = mentions and other_words and other_words <= ELLIPSIS_WORDS
+    is_about_season = "about" in words[:3] and not SEASON_WORDS.isdisjoint(words)
+    if question and (is_ellipsis or is_about_season):
         return replace(reading, intent=question)
     eras, focus = reading.select_spans("era"), conversation.resolver.focus
     if question and reading.intent in SUGGESTION_INTENTS and eras and len(focus) == 1:
@@ -65,32 +81,37 @@ def is_franchise_request(span: Span, subject: Subject) -> bool:
     return is_franchise and span.prefix.rpartition(" ")[2] in DETERMINERS
 
 
+def is_title_name(conversation: Conversation, text: str) -> bool:
+    """Tell "not The Notebook" from "no spiders", although both name titles."""
+    subject = conversation.finder.find_by_name(text)
+    is_famous = subject and subject.note.review and split_words(subject.name) == split_words(text)
+    is_written_as_name = text.istitle() or text.lower().startswith("the ")
+    return bool(is_famous) and is_written_as_name and build_phrase_key(text) not in SECTION_BY_KEY
+
+
+def is_person_name(conversation: Conversation, text: str, person: str) -> bool:
+    """The guide has subjects, such as Stephen King, to whom no credits do justice."""
+    if build_phrase_key(text) in load_known_phrases().class_by_descriptor:
+        return False
+    is_full_name = split_words(person) == split_words(text) and " " in person
+    return is_full_name or not conversation.finder.is_indexed_phrase(text)
+
+
 def correct_label(conversation: Conversation, span: Span) -> Span:
     """The tagger cannot always tell a title from a person or a subject, but the index can."""
-    first_word, _, rest = span.text.lower().partition(" ")
-    is_negated = first_word in ("no", "nothing") and not SYNONYMS.find_entry(span.text)
-    if span.label == "want" and is_negated and rest:
-        return replace(span, label="avoid", text=rest)
-    if (
-        span.label == "drop"
-        and not conversation.state.criteria
-        and conversation.finder.find_person(span.text)
-    ):
-        return replace(span, label="person")
-    if span.label == "want" and (person := conversation.finder.find_person(span.text)):
-        is_full_name = split_words(person) == split_words(span.text) and " " in person
-        is_unknown_word = (
-            not conversation.finder.is_indexed_phrase(span.text) and " " not in span.text
-        )
-        return replace(span, label="person") if is_full_name or is_unknown_word else span
-    if span.label not in ("title", "person"):
+    if span.label == "avoid" and is_title_name(conversation, span.text):
+        return replace(span, label="seen")
+    if span.label not in ("want", "title", "person"):
         return span
+    person = conversation.finder.find_person(span.text)
+    if span.label == "want":
+        is_name = person and is_person_name(conversation, span.text, person)
+        return replace(span, label="person") if is_name else span
     is_title = conversation.resolver.resolve_name(span.text)
-    is_person = conversation.finder.find_person(span.text)
     if is_title and is_franchise_request(span, is_title[0]):
         return replace(span, label="want")
-    if is_title and (span.label == "title" or not is_person):
+    if is_title and (span.label == "title" or not person):
         return replace(span, label="title")
-    if is_person:
+    if person:
         return replace(span, label="person")
     return replace(span, label="want") if is_everyday_phrase(span.text) else span

@@ -1,31 +1,22 @@
 """Turns the spans of a message into criteria."""
 
-from collections.abc import Callable
+import re
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 
-from nightreel.assistant.lexicon import (
-    AVAILABILITY_CHANGES,
-    COMPANY,
-    CONTENT_TOPICS,
-    GENRES,
-    KINDS,
-    ORIGINS,
-    PLATFORMS,
-    SYNONYMS,
-    find_content_topic,
-)
+from nightreel.assistant import lexicon
 from nightreel.assistant.state import Criterion, CriterionType
-from nightreel.assistant.terms import extract_terms, is_content_term
+from nightreel.assistant.terms import extract_terms
 from nightreel.assistant.understanding.ages import parse_age
 from nightreel.assistant.understanding.durations import Duration, parse_duration
 from nightreel.assistant.understanding.eras import Era, YearReference, parse_era
 from nightreel.assistant.understanding.reading import Span
+from nightreel.guide.schemas import Advisories
 from nightreel.prose import capitalise_first
 
+LEADING_FILLER_PATTERN = re.compile(r"^(?:(?:about|an?|the|some) )+(?=\w)", re.IGNORECASE)
 MILD_LEVEL = 1
 MODERATE_LEVEL = 2
-# A misread span spoils a reply. Limits that protect the viewer apply however doubtful.
-DOUBTED_LABELS = frozenset({"genre", "kind", "origin", "platform", "era", "person", "want"})
 SERIES = Criterion(type="kind", label="Series", value="series")
 TYPE_BY_SCOPE: dict[str, CriterionType] = {"total": "total_runtime", "seasons": "seasons"}
 
@@ -66,6 +57,7 @@ def describe_era(era: Era) -> str:
 
 
 def build_quality(text: str) -> Criterion:
+    text = LEADING_FILLER_PATTERN.sub("", text)
     return Criterion(type="quality", label=capitalise_first(text), value=text.lower())
 
 
@@ -74,22 +66,21 @@ def build_person(name: str) -> Criterion:
 
 
 def build_genre(genre_ids: str) -> Criterion:
-    entry = GENRES.entry_by_id.get(genre_ids)
+    entry = lexicon.GENRES.entry_by_id.get(genre_ids)
     label = entry.name if entry else genre_ids
     return Criterion(type="genre", label=capitalise_first(label), value=genre_ids)
 
 
 def read_genre(text: str) -> list[Criterion]:
     """A subgenre such as "folk horror" is its genre, and a quality too."""
-    entry = GENRES.find_entry(text)
-    if entry is None:
-        return [build_quality(text)]
-    is_subgenre = len(extract_terms(text)) > 1 and not GENRES.find_exact_entry(text)
-    return [build_genre(entry.id), *([build_quality(text)] if is_subgenre else [])]
+    entry = lexicon.GENRES.find_entry(text)
+    is_plain = len(extract_terms(text)) == 1 or lexicon.GENRES.find_exact_entry(text)
+    genres = [build_genre(entry.id)] if entry else []
+    return genres if genres and is_plain else [*genres, build_quality(text)]
 
 
 def read_kind(text: str) -> list[Criterion]:
-    entry = KINDS.find_entry(text)
+    entry = lexicon.KINDS.find_entry(text)
     if entry is None:
         return [build_quality(text)]
     kind = Criterion(type="kind", label=capitalise_first(entry.name), value=entry.kind or entry.id)
@@ -98,36 +89,30 @@ def read_kind(text: str) -> list[Criterion]:
 
 
 def read_origin(text: str) -> list[Criterion]:
-    entry = ORIGINS.find_entry(text)
-    if entry is None:
-        return [build_quality(text)]
-    return [Criterion(type="origin", label=entry.name, value=entry.id)]
+    entry = lexicon.ORIGINS.find_entry(text)
+    origin = entry and Criterion(type="origin", label=entry.name, value=entry.id)
+    return [origin or build_quality(text)]
 
 
 def read_platform(text: str) -> list[Criterion]:
-    entry = None if text.isdigit() else PLATFORMS.find_entry(text)
+    entry = None if text.isdigit() else lexicon.PLATFORMS.find_entry(text)
     return [Criterion(type="platform", label=f"On {entry.name}", value=entry.id)] if entry else []
 
 
 def read_age(text: str) -> list[Criterion]:
     age = parse_age(text)
-    if age is None:
-        return []
-    return [Criterion(type="age", label=f"Suits age {age}", maximum=age)]
+    return [] if age is None else [Criterion(type="age", label=f"Suits age {age}", maximum=age)]
 
 
 def read_company(text: str) -> list[Criterion]:
-    entry = COMPANY.find_entry(text)
+    entry = lexicon.COMPANY.find_entry(text)
     return [Criterion(type="company", label=entry.name, value=entry.id)] if entry else []
 
 
 def read_wanted_phrase(text: str) -> list[Criterion]:
-    if change := AVAILABILITY_CHANGES.find_exact_entry(text):
+    if change := lexicon.AVAILABILITY_CHANGES.find_exact_entry(text):
         return [Criterion.model_validate({"type": change.id, "label": change.name})]
-    is_meaningful = SYNONYMS.find_exact_entry(text) or any(
-        map(is_content_term, extract_terms(text))
-    )
-    return [build_quality(text)] if is_meaningful else []
+    return [build_quality(text)]
 
 
 def negate_criterion(criterion: Criterion, word: str = "No") -> Criterion:
@@ -138,16 +123,20 @@ def negate_criterion(criterion: Criterion, word: str = "No") -> Criterion:
     return criterion.model_copy(update={"label": label, "is_negated": True})
 
 
-def build_content_limit(topic_id: str, label: str) -> Criterion:
-    return Criterion(
-        type="content", label=label, value=topic_id, maximum=MILD_LEVEL, is_negated=True
-    )
+def build_content_limit(topic_id: str, label: str, level: int = MILD_LEVEL) -> Criterion:
+    return Criterion(type="content", label=label, value=topic_id, maximum=level, is_negated=True)
 
 
 def resolve_conflicts(criteria: list[Criterion]) -> list[Criterion]:
     """A value that is both wanted and ruled out was misread, or is "scary but not too scary"."""
+    banned = {item.value for item in criteria if item.is_negated and item.type == "genre"}
+    criteria = [
+        item for item in criteria if item.is_negated or banned.isdisjoint(item.value.split())
+    ]
     wanted = {item.value for item in criteria if not item.is_negated}
-    topics = {topic.id for value in wanted if (topic := CONTENT_TOPICS.find_exact_entry(value))}
+    topics = {
+        topic.id for value in wanted if (topic := lexicon.CONTENT_TOPICS.find_exact_entry(value))
+    }
     return [
         item.model_copy(update={"maximum": MODERATE_LEVEL})
         if item.value in topics and item.maximum
@@ -171,23 +160,18 @@ def join_kind_spans(spans: list[Span]) -> list[Span]:
 @dataclass(frozen=True)
 class CriteriaBuilder:
     find_person: Callable[[str], str | None]
-    current_year: int
-    latest_year: int
+    years: YearReference
     typical_minutes: int | None = None
-    typical_year: int | None = None
-    """The median runtime and year of the titles on show."""
+    """The median runtime of the titles on show."""
     maximum_minutes: int | None = None
     """The active limit, which a vague one does not loosen."""
-    min_probability: float = 0
-    """A span of `DOUBTED_LABELS` below it is ignored."""
+    advisories: Sequence[Advisories] = ()
+    """Of the titles than which "less scary" must be milder."""
 
     def build_criteria(self, spans: list[Span]) -> list[Criterion]:
         criteria: list[Criterion] = []
         for span in join_kind_spans(spans):
-            is_doubtful = span.label in DOUBTED_LABELS and span.probability < self.min_probability
-            found = [] if is_doubtful else self._read_span(span)
-            if is_doubtful and span.label in ("genre", "origin"):
-                found = [build_quality(span.text)]
+            found = self._read_span(span)
             is_compound = span.follows_span and criteria and found and span.label == "genre"
             if is_compound and criteria[-1].type == found[0].type == "genre":
                 # "A crime comedy" needs both genres, where "crime or comedy" needs either.
@@ -207,10 +191,7 @@ class CriteriaBuilder:
             case "avoid":
                 return [self._read_unwanted_phrase(span.text)]
             case "less":
-                if topic := CONTENT_TOPICS.find_exact_entry(span.text):
-                    label = f"Less {span.text.lower()}" if topic.scales else f"No {topic.name}"
-                    return [build_content_limit(topic.id, label)]
-                return [negate_criterion(build_quality(span.text), "Less")]
+                return [self._read_lesser_phrase(span.text)]
             case "low":
                 return [Criterion(type="company", label="Comforting", value="low spirits")]
         read_text = READER_BY_LABEL.get(span.label)
@@ -234,31 +215,33 @@ class CriteriaBuilder:
         return [limit, SERIES] if duration.scope in ("episode", "seasons") else [limit]
 
     def _read_era(self, span: Span) -> list[Criterion]:
-        era = parse_era(
-            span.text,
-            span.prefix,
-            YearReference(self.current_year, self.latest_year, self.typical_year),
-        )
+        era = parse_era(span.text, span.prefix, self.years)
         if era is None:
             return [build_quality(span.text)]
         label = describe_era(era)
         return [Criterion(type="era", label=label, minimum=era.first_year, maximum=era.last_year)]
 
+    def _read_lesser_phrase(self, text: str) -> Criterion:
+        topic = lexicon.find_content_topic(text)
+        if topic is None or not topic.scales:
+            return negate_criterion(build_quality(text), "Less")
+        levels = [getattr(item, scale) for item in self.advisories for scale in topic.scales]
+        level = max(min(levels, default=0) - 1, MILD_LEVEL)
+        return build_content_limit(topic.id, f"Less {text.lower()}", level)
+
     def _read_unwanted_phrase(self, text: str) -> Criterion:
         for section, read_text in (
-            (GENRES, read_genre),
-            (KINDS, read_kind),
-            (ORIGINS, read_origin),
-            (PLATFORMS, read_platform),
+            (lexicon.GENRES, read_genre),
+            (lexicon.KINDS, read_kind),
+            (lexicon.ORIGINS, read_origin),
+            (lexicon.PLATFORMS, read_platform),
         ):
             if section.find_exact_entry(text):
                 return negate_criterion(read_text(text)[0])
-        if topic := find_content_topic(text):
+        if topic := lexicon.find_content_topic(text):
             return build_content_limit(topic.id, f"No {topic.name}")
-        is_full_name = len(text.split()) > 1 or (
-            text[0].isupper() and not SYNONYMS.find_exact_entry(text)
-        )
-        if is_full_name and (name := self.find_person(text)):
+        name = self.find_person(text) if " " in text or text[0].isupper() else None
+        if name and text.lower() in name.lower():
             return negate_criterion(build_person(name))
         return negate_criterion(build_quality(text))
 

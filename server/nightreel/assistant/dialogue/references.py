@@ -39,11 +39,9 @@ class ReferenceResolver:
         return list(options[positions[0] :][:1])
 
     def resolve_name(self, text: str) -> list[Subject]:
-        """A title on show wins over its namesakes. A span may also hold several titles."""
+        """A title on show wins over its namesakes."""
         visible = {subject.index for subject in (*self.cards, *self.focus)}
-        if subject := self.finder.find_by_name(text, visible):
-            return [subject]
-        return list(map(self.finder.get_subject, self.finder.names.split_list(text)))
+        return list(filter(None, [self.finder.find_by_name(text, visible)]))
 
     def resolve_spans(self, spans: Sequence[Span]) -> Mentions:
         mentions = Mentions()
@@ -55,4 +53,7 @@ class ReferenceResolver:
             mentions.subjects += [subject for subject in subjects if subject.index not in indices]
             if not subjects and not is_reference:
                 mentions.unknown_names.append(span.text)
-        return mentions
+        # The tagger may have split a name.
+        found = " ".join(subject.name.lower() for subject in mentions.subjects)
+        unknown_names = [name for name in mentions.unknown_names if name.lower() not in found]
+        return Mentions(mentions.subjects, unknown_names)

@@ -24,6 +24,8 @@ class SuggestionTurn:
     is_viewer_low: bool = False
     named_subjects: Sequence[Subject] = ()
     unknown_names: Sequence[str] = ()
+    asks_for_crew: bool = False
+    """A person is named as a writer, composer or the like, which no feed records."""
 
 
 @dataclass(frozen=True)
@@ -32,13 +34,25 @@ class SceneTurn:
 
 
 @dataclass(frozen=True)
+class Topic:
+    """The content or quality that a question is about."""
+
+    text: str
+    is_wanted: bool
+
+
+@dataclass(frozen=True)
 class QuestionTurn:
     intent: QuestionIntent
     subjects: Sequence[Subject]
     unknown_names: Sequence[str]
     liked_subjects: Sequence[Subject]
-    topics: Sequence[str]
-    """The content or qualities asked about."""
+    disliked_subjects: Sequence[Subject]
+    topics: Sequence[Topic]
+    is_repeat: bool
+    """It refers back to the title of the previous question, which was of the same kind."""
+    is_time_short: bool
+    names_season: bool
     audience: Sequence[Criterion]
     visible_keys: Collection[str]
     """The subjects that were already on show, and so need no second card."""

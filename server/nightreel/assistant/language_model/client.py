@@ -12,6 +12,8 @@ from pydantic import BaseModel
 
 MAX_OUTPUT_TOKEN_COUNT = 700
 TEMPERATURE = 0.3
+# The client does not validate responses, so a malformed one raises any of the last four.
+CALL_ERRORS = (OpenAIError, TimeoutError, ValueError, LookupError, TypeError, AttributeError)
 
 Output = TypeVar("Output", bound=BaseModel)
 
@@ -40,15 +42,8 @@ class ModelClient:
         )
         try:
             return call.result(timeout_seconds)
-        except (
-            OpenAIError,
-            TimeoutError,
-            ValueError,
-            LookupError,
-            TypeError,
-            AttributeError,
-        ) as error:
-            # The client does not validate responses. An error's message may quote the conversation.
+        except CALL_ERRORS as error:
+            # An error's message may quote the conversation.
             logger.warning("The language model's call failed with %s.", type(error).__name__)
             return None
 

@@ -4,14 +4,8 @@ import time
 from dataclasses import dataclass, replace
 
 from nightreel.assistant.engine import AssistantEngine, build_reply, compose_draft
+from nightreel.assistant.language_model import prompts
 from nightreel.assistant.language_model.client import ModelClient
-from nightreel.assistant.language_model.prompts import (
-    READING_INSTRUCTIONS,
-    WORDED_CARD_COUNT,
-    WORDING_INSTRUCTIONS,
-    ModelReading,
-    ModelWording,
-)
 from nightreel.assistant.replies.draft import Card, Draft
 from nightreel.assistant.replies.wording import describe_premise
 from nightreel.assistant.schemas import AssistantReply, AssistantRequest
@@ -23,8 +17,8 @@ MAX_SENT_LENGTH = 1_500
 SENT_DESCRIPTOR_COUNT = 10
 
 
-def combine_readings(classified: Reading, model: ModelReading) -> Reading:
-    """The model may add to what the classifiers read, but can lift no limit and invent no words."""
+def combine_readings(classified: Reading, model: prompts.ModelReading) -> Reading:
+    """The model may add to what the engine read, but can lift no limit and invent no words."""
     if classified.intent == "distress":
         return classified
     text = classified.text.lower()
@@ -39,11 +33,8 @@ def combine_readings(classified: Reading, model: ModelReading) -> Reading:
             span.text.lower() in known or known in span.text.lower() for known in known_texts
         )
     ]
-    lifts_limits = model.intent in ("restart", "yes") or classified.intent in (
-        "restart",
-        "refine",
-        "more",
-    )
+    is_follow_up = classified.intent in ("restart", "refine", "more")
+    lifts_limits = is_follow_up or model.intent in ("restart", "yes")
     intent = classified.intent if lifts_limits else model.intent
     return Reading(classified.text, intent, (*classified.spans, *added_spans))
 
@@ -58,7 +49,7 @@ def describe_subject(subject: Subject) -> dict[str, object]:
     }
 
 
-def apply_wording(draft: Draft, wording: ModelWording) -> None:
+def apply_wording(draft: Draft, wording: prompts.ModelWording) -> None:
     # The phone may drop a card, which must leave no trace in the text.
     if not any(card.subject.name.lower() in wording.text.lower() for card in draft.cards):
         draft.sentences = [wording.text]
@@ -83,9 +74,9 @@ class LanguageModelAssistant:
             [criterion.label for criterion in request.state.criteria] if request.state else []
         )
         model_reading = self.client.request_output(
-            READING_INSTRUCTIONS,
+            prompts.READING_INSTRUCTIONS,
             {"messages": messages, "activeCriteria": criteria},
-            ModelReading,
+            prompts.ModelReading,
             deadline,
         )
         if model_reading is None:
@@ -105,11 +96,12 @@ class LanguageModelAssistant:
                 "request": messages[-1]["text"],
                 "criteria": [criterion.label for criterion in draft.chips],
                 "titles": [
-                    describe_subject(card.subject) for card in draft.cards[:WORDED_CARD_COUNT]
+                    describe_subject(card.subject)
+                    for card in draft.cards[: prompts.WORDED_CARD_COUNT]
                 ],
             }
             if wording := self.client.request_output(
-                WORDING_INSTRUCTIONS, data, ModelWording, deadline
+                prompts.WORDING_INSTRUCTIONS, data, prompts.ModelWording, deadline
             ):
                 apply_wording(draft, wording)
         return build_reply(draft, context.state)

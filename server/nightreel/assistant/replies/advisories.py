@@ -1,10 +1,12 @@
 """Answers a question about a title's content from the guide's advisories."""
 
+from collections.abc import Sequence
+
 from nightreel.assistant.dialogue.criteria import MODERATE_LEVEL
 from nightreel.assistant.dialogue.turns import QuestionTurn
 from nightreel.assistant.lexicon import ContentScale, ContentTopic, find_content_topic
-from nightreel.assistant.phrase_index import parse_phrase
-from nightreel.assistant.replies.reasons import find_matching_descriptor
+from nightreel.assistant.replies.draft import ReplyContext
+from nightreel.assistant.replies.qualities import judge_quality
 from nightreel.assistant.state import Criterion
 from nightreel.assistant.subjects import Subject
 from nightreel.guide.schemas import Advisories
@@ -18,14 +20,11 @@ NOUN_BY_SCALE: dict[ContentScale, str] = {
     "sex": "sexual content",
     "language": "swearing",
 }
-SAD_TAGS = frozenset({"tearjerk", "bleak"})
-SAD_MOODS = frozenset({"moving", "bittersweet", "dark"})
 
 
 def describe_levels(advisories: Advisories, scales: list[ContentScale]) -> str:
-    return join_names(
-        [f"{LEVEL_WORDS[getattr(advisories, scale)]} {NOUN_BY_SCALE[scale]}" for scale in scales]
-    )
+    words = [f"{LEVEL_WORDS[getattr(advisories, name)]} {NOUN_BY_SCALE[name]}" for name in scales]
+    return join_names(words)
 
 
 def summarise_content(name: str, advisories: Advisories) -> str:
@@ -37,7 +36,7 @@ def summarise_content(name: str, advisories: Advisories) -> str:
     return f"{name} has {describe_levels(advisories, scales)}."
 
 
-def answer_topic(name: str, advisories: Advisories, topic: ContentTopic) -> str:
+def describe_content(name: str, advisories: Advisories, topic: ContentTopic) -> str:
     if topic.scales:
         level = max(getattr(advisories, scale) for scale in topic.scales)
         lead = ("Rest easy.", "Only a little.", "A fair amount.", "Be warned.")[level]
@@ -47,49 +46,44 @@ def answer_topic(name: str, advisories: Advisories, topic: ContentTopic) -> str:
     return f"My notes flag no {topic.name} in {name}."
 
 
-def answer_quality(subject: Subject, text: str) -> str:
-    phrase = parse_phrase(text)
-    if subject.moods and not SAD_TAGS.isdisjoint(phrase.weight_by_tag):
-        moods = [mood for mood in subject.moods if mood in SAD_MOODS]
-        if moods:
-            return f"It may well be: I’d call {subject.name} {join_names(moods)}."
-        return f"I wouldn’t call {subject.name} a sad one: it’s {join_names(subject.moods)}."
-    if descriptor := find_matching_descriptor(subject, phrase):
-        return f"Yes: my notes on {subject.name} say “{descriptor}”."
-    return f"I don’t know about “{text}”: my notes on {subject.name} don’t say."
+def answer_topic(context: ReplyContext, subject: Subject, text: str) -> str | None:
+    topic, advisories = find_content_topic(text), subject.note.advisories
+    if topic and advisories:
+        return describe_content(subject.name, advisories, topic)
+    return judge_quality(context, subject, text)
 
 
-def answer_audience(name: str, advisories: Advisories, audience: Criterion) -> str:
-    if audience.maximum is not None:
+def answer_audience(subject: Subject, audience: Sequence[Criterion]) -> list[str]:
+    name, advisories = subject.name, subject.note.advisories
+    if advisories is None or not audience:
+        return []
+    age = min((item.maximum for item in audience if item.maximum is not None), default=None)
+    if age is not None:
         min_age = advisories.min_age
         advice = f"I’d say {name} suits {f'{min_age} and up' if min_age > 3 else 'any age'}"
-        if audience.maximum >= min_age:
-            return f"{advice}, so the age is no problem."
-        is_close = min_age - audience.maximum <= 1
-        return f"{'It’s borderline' if is_close else 'I wouldn’t'}: {advice}."
-    levels = describe_levels(advisories, ["sex", "language"])
+        if age >= min_age:
+            return [f"{advice}, so the age is no problem."]
+        return [f"{'It’s borderline' if min_age - age <= 1 else 'I wouldn’t'}: {advice}."]
+    levels = describe_levels(advisories, ["sex", "language", "violence"])
     if advisories.sex >= MODERATE_LEVEL:
-        return f"Only if neither of you blushes easily: {name} has {levels}."
-    return f"There’s little to blush at: {name} has {levels}."
+        return [f"Only if neither of you blushes easily: {name} has {levels}."]
+    return [f"There’s little to blush at: {name} has {levels}."]
 
 
-def answer_content_question(turn: QuestionTurn, subject: Subject) -> list[str]:
+def answer_content_question(
+    context: ReplyContext, turn: QuestionTurn, subject: Subject
+) -> list[str]:
     name, advisories = subject.name, subject.note.advisories
     if advisories is None:
         age_rating = subject.title and subject.title.age_rating
         rating = f" All I have is its age rating, {age_rating}." if age_rating else ""
         return [f"I don’t know: I have no content notes on {subject.name}.{rating}"]
-    sentences = []
-    for text in turn.topics:
-        topic = find_content_topic(text)
-        sentences.append(
-            answer_topic(name, advisories, topic) if topic else answer_quality(subject, text)
-        )
-    if turn.audience:
-        audience = min(turn.audience, key=lambda item: item.maximum or 99)
-        sentences.append(answer_audience(name, advisories, audience))
-    if not turn.topics and all(item.type == "age" for item in turn.audience):
+    answers = {topic.text: answer_topic(context, subject, topic.text) for topic in turn.topics}
+    sentences = [*filter(None, answers.values()), *answer_audience(subject, turn.audience)]
+    if unknown := join_names([f"“{text}”" for text, answer in answers.items() if not answer]):
+        sentences.append(f"I don’t know about {unknown}: my notes on {name} don’t say.")
+    if not any(answers.values()) and all(item.type == "age" for item in turn.audience):
         sentences.append(summarise_content("It" if sentences else name, advisories))
-    if not turn.topics and not turn.audience:
-        sentences.append(f"I’d say it suits {advisories.min_age} and up.")
+    if not turn.audience:
+        sentences.append(f"I’d say it suits {max(advisories.min_age, 3)} and up.")
     return list(dict.fromkeys(sentences))

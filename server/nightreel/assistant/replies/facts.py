@@ -3,6 +3,7 @@
 from collections.abc import Callable
 
 from nightreel.assistant.dialogue.criteria import format_duration, format_season_count
+from nightreel.assistant.replies.advisories import summarise_content
 from nightreel.assistant.replies.draft import ReplyContext
 from nightreel.assistant.replies.wording import describe_premise
 from nightreel.assistant.subjects import Subject
@@ -21,9 +22,8 @@ def state_director(subject: Subject) -> str | None:
 
 def state_year(subject: Subject) -> str:
     names = join_names(subject.title.directors[:3]) if subject.title else ""
-    return end_sentence(
-        f"{subject.name} came out in {subject.year}{f', from {names}' * bool(names)}"
-    )
+    credit = f", from {names}" if names else ""
+    return end_sentence(f"{subject.name} came out in {subject.year}{credit}")
 
 
 def state_cast(subject: Subject) -> str | None:
@@ -50,6 +50,8 @@ def state_rating(subject: Subject) -> str | None:
     if title is None or title.rating is None:
         return None
     certificate = f" Its age rating is {title.age_rating}." if title.age_rating else ""
+    if certificate and subject.note.advisories:
+        certificate += f" {summarise_content('It', subject.note.advisories)}"
     return f"Viewers give {title.name} {title.rating:.1f} out of 10.{certificate}"
 
 

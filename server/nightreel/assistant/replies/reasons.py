@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 
 from nightreel.assistant.dialogue.criteria import format_season_count
-from nightreel.assistant.phrase_index import Phrase
-from nightreel.assistant.ranking.preferences import list_wanted_phrases
+from nightreel.assistant.phrases import Phrase
+from nightreel.assistant.ranking.preferences import Preferences
 from nightreel.assistant.replies.draft import Card, ReplyContext
 from nightreel.assistant.replies.wording import describe_premise
 from nightreel.assistant.subjects import Subject
@@ -15,6 +15,7 @@ MAX_HIGHLIGHT_COUNT = 3
 MAX_SHARED_COUNT = 2
 MIN_TERM_SHARE = 0.5
 TERM_MATCH_WEIGHT = 0.7
+MIN_MATCH_WEIGHT = 0.35
 
 
 def find_matching_descriptor(subject: Subject, phrase: Phrase) -> str | None:
@@ -24,12 +25,14 @@ def find_matching_descriptor(subject: Subject, phrase: Phrase) -> str | None:
         key = build_phrase_key(descriptor)
         term_share = len(set(key.split()) & set(phrase.terms)) / max(len(phrase.terms), 1)
         is_partial_match = term_share >= MIN_TERM_SHARE
-        return phrase.weight_by_tag.get(key) or TERM_MATCH_WEIGHT * term_share * is_partial_match
+        term_score = TERM_MATCH_WEIGHT * term_share * is_partial_match
+        return max(phrase.weight_by_tag.get(key, 0), term_score)
 
     note = subject.note
-    labels = [*note.descriptors, *filter(None, [note.studio, note.franchise])]
-    best = max([*labels, *subject.moods], key=score_descriptor, default=None)
-    return best if best and score_descriptor(best) else None
+    moods = subject.title.moods if subject.title else []
+    labels = [*note.descriptors, *filter(None, [note.studio, note.franchise]), *moods]
+    best = max(labels, key=score_descriptor, default=None)
+    return best if best and score_descriptor(best) >= MIN_MATCH_WEIGHT else None
 
 
 def find_closest_subject(
@@ -52,9 +55,8 @@ def describe_limits(context: ReplyContext, subject: Subject) -> list[str]:
         return []
     for person in (criterion.value for criterion in state.select_criteria("person")):
         if person in title.directors + title.cast:
-            sentences.append(
-                end_sentence(f"{'From' if person in title.directors else 'With'} {person}")
-            )
+            credit = "From" if person in title.directors else "With"
+            sentences.append(end_sentence(f"{credit} {person}"))
     if title.kind == "series" and state.select_criteria("weekend", "total_runtime", "seasons"):
         if title.total_runtime_min:
             sentences.append(f"About {max(round(title.total_runtime_min / 60), 1)} hours in all.")
@@ -63,33 +65,32 @@ def describe_limits(context: ReplyContext, subject: Subject) -> list[str]:
     return sentences
 
 
-def build_card(context: ReplyContext, subject: Subject) -> Card:
-    finder, state = context.finder, context.state
-    phrases = [wanted.phrase for wanted in list_wanted_phrases(state)]
-    found = [find_matching_descriptor(subject, phrase) for phrase in phrases]
-    genres = {criterion.value for criterion in state.select_criteria("genre")}
-    matches = [item for item in dict.fromkeys(found) if item and item not in genres]
-    matches = list(map(finder.table.format_descriptor, matches[:MAX_HIGHLIGHT_COUNT]))
-    seeds = finder.find_by_keys([criterion.value for criterion in state.select_criteria("title")])
-    if seeds:
-        closest, suffix = find_closest_subject(context, subject, seeds, min_count=1), ""
-    else:
-        liked = [] if matches else map(finder.get_subject, context.viewer.liked_indices)
-        closest, suffix = find_closest_subject(context, subject, list(liked)), ", which you loved"
+def list_matches(context: ReplyContext, preferences: Preferences, subject: Subject) -> list[str]:
+    """Return the descriptors of `subject` that answer the wishes, and then the request's gist."""
+    found = [find_matching_descriptor(subject, item.phrase) for item in preferences.wanted]
+    by_key = {build_phrase_key(name): name for name in subject.note.descriptors}
+    weights = preferences.gist.weight_by_tag
+    found += map(by_key.get, sorted(weights, key=weights.__getitem__, reverse=True))
+    genres = {criterion.value for criterion in context.state.select_criteria("genre")}
+    return [name for name in dict.fromkeys(found) if name and name not in genres]
 
-    sentences, highlights = [], []
-    if closest:
-        other, shared = closest
-        matches = [match for match in matches if match not in shared][:1]
-        sentences.append(f"Like {other.name}{suffix}: {join_names(shared)}.")
-        highlights += shared
-    if not closest and not matches:
-        matches = list(
-            map(finder.table.format_descriptor, subject.note.descriptors[:MAX_SHARED_COUNT])
-        )
-    if matches:
-        matches[0] = capitalise_first(matches[0])
-        sentences.insert(0, f"{', '.join(matches)}.")
-        highlights += matches
-    sentences += [describe_premise(subject), *describe_limits(context, subject)]
-    return Card(subject, " ".join(filter(None, sentences)) or "It fits your limits.", highlights)
+
+def build_card(context: ReplyContext, preferences: Preferences, subject: Subject) -> Card:
+    finder = context.finder
+    matches = list_matches(context, preferences, subject)[:MAX_HIGHLIGHT_COUNT]
+    if preferences.seeds:
+        closest = find_closest_subject(context, subject, preferences.seeds, min_count=1)
+    else:
+        liked = [] if preferences.wanted else context.viewer.liked_indices
+        closest = find_closest_subject(context, subject, list(map(finder.get_subject, liked)))
+    matches = list(map(finder.table.format_descriptor, matches or subject.note.descriptors[:2]))
+    other, shared = closest or (None, [])
+    likeness = ""
+    if other:
+        matches = [name for name in matches if name not in shared][: bool(preferences.wanted)]
+        suffix = "" if preferences.seeds else ", which you loved"
+        likeness = f"Like {other.name}{suffix}: {join_names(shared)}."
+    matches[:1] = map(capitalise_first, matches[:1])
+    sentences = [f"{', '.join(matches)}." if matches else "", likeness, describe_premise(subject)]
+    reason = " ".join(filter(None, [*sentences, *describe_limits(context, subject)]))
+    return Card(subject, reason or "It fits your limits.", shared + matches)

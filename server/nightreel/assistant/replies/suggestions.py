@@ -2,40 +2,28 @@
 
 from nightreel.assistant.dialogue.criteria import MODERATE_LEVEL
 from nightreel.assistant.dialogue.turns import SuggestionTurn
-from nightreel.assistant.lexicon import CONTENT_TOPICS, PLATFORMS, SYNONYMS
+from nightreel.assistant.lexicon import CONTENT_TOPICS, PLATFORMS
 from nightreel.assistant.limits import LimitMasks, build_limit_masks
-from nightreel.assistant.ranking.suggestions import Ranking, rank_suggestions
-from nightreel.assistant.replies.advisories import LEVEL_WORDS
-from nightreel.assistant.replies.draft import Draft, ReplyContext
+from nightreel.assistant.meaning import load_meaning_model
+from nightreel.assistant.ranking.preferences import Preferences, read_preferences
+from nightreel.assistant.ranking.suggestions import CHECKED_CARD_COUNT, Ranking, rank_suggestions
+from nightreel.assistant.replies.draft import Card, Draft, ReplyContext
+from nightreel.assistant.replies.qualities import describe_traits
 from nightreel.assistant.replies.reasons import build_card
 from nightreel.assistant.replies.wording import describe_namesake, describe_unknown_names
 from nightreel.assistant.resources import read_toml
-from nightreel.assistant.state import Criterion, CriterionType
 from nightreel.assistant.subjects import Subject
 from nightreel.prose import join_names
 
 MAX_NAMED_SEED_COUNT = 2
-SEED_DESCRIPTOR_COUNT = 3
+REMARK_RANK_LIMIT = 3
 REMARK_BY_SUBJECT: dict[str, str] = read_toml("remarks.toml")
-NAME_BY_LIMIT_TYPE: dict[CriterionType, str] = {
-    "runtime": "time limit",
-    "total_runtime": "time limit",
-    "seasons": "time limit",
-    "weekend": "time limit",
-    "origin": "language",
-    "person": "name",
-    "age": "age limit",
-    "content": "content limit",
-    "arrival": "arrival date",
-    "departure": "leaving date",
-}
 
 
 def describe_seeds(context: ReplyContext, seeds: list[Subject]) -> str:
     seed = seeds[0]
     if len(seeds) == 1 and seed.note.descriptors:
-        descriptors = seed.note.descriptors[:SEED_DESCRIPTOR_COUNT]
-        traits = ", ".join(map(context.finder.table.format_descriptor, descriptors))
+        traits = describe_traits(context, seed)
         return context.choose_wording(
             f"Ah, {seed.name}: {traits}. Here’s where I’d go next{{name}}.",
             f"Nothing is quite {seed.name} ({traits}), but I know where to look{{name}}.",
@@ -48,40 +36,38 @@ def describe_seeds(context: ReplyContext, seeds: list[Subject]) -> str:
     )
 
 
-def find_remark(criteria: list[Criterion]) -> str:
-    for criterion in sorted(criteria, key=lambda item: item.is_limit):
-        synonym = SYNONYMS.find_exact_entry(criterion.value)
-        value = synonym.id if synonym and not criterion.is_limit else criterion.value
-        key = f"{criterion.type} {value}"
-        if remark := REMARK_BY_SUBJECT.get(key) or REMARK_BY_SUBJECT.get(criterion.type):
-            return remark
-    return ""
+def find_remark(context: ReplyContext, preferences: Preferences, cards: list[Card]) -> str:
+    """A remark on an inferred quality needs most of the first cards to have that quality."""
+    names = [name for card in cards[:CHECKED_CARD_COUNT] for name in card.subject.note.descriptors]
+    inferred = list(load_meaning_model().infer_descriptors(preferences.gist.vector))
+    rank_limit = REMARK_RANK_LIMIT if context.state.select_criteria("quality") else 0
+    keys = [f"quality {name}" for name in inferred[:rank_limit] if names.count(name) > 1]
+    for item in sorted(context.state.criteria, key=lambda item: item.is_limit):
+        keys += [] if item.is_negated else [f"{item.type} {item.value}", item.type]
+    return next(filter(None, map(REMARK_BY_SUBJECT.get, keys)), "")
 
 
 def compose_opening(
-    context: ReplyContext, turn: SuggestionTurn, seeds: list[Subject], ranking: Ranking
+    context: ReplyContext, turn: SuggestionTurn, seeds: list[Subject], ranking: Ranking, remark: str
 ) -> list[str]:
     choose_wording = context.choose_wording
-    criteria = [item for item in context.state.criteria if not item.is_negated]
     if turn.is_viewer_low:
         return [choose_wording("I’m sorry to hear it{name}. Leave the evening to me.")]
     if turn.is_repeat:
         return [choose_wording("Plenty more where that came from.", "Let’s try another shelf.")]
     if turn.is_follow_up:
-        return [
-            choose_wording("Of course. Here’s another look.", "Noted. See what you make of this.")
-        ]
+        return [choose_wording("Of course. Here’s another look.", "Noted. Try this for size.")]
     if seeds:
         return [describe_seeds(context, seeds)]
     lead = choose_wording("Here’s what I’d put on{name}.", "I’d start here{name}.")
     if ranking.occasion_remark:
         return [ranking.occasion_remark, lead]
-    if criteria:
-        return [find_remark(criteria), lead]
+    if any(not item.is_negated for item in context.state.criteria):
+        return [remark, lead]
     if context.viewer.liked_indices:
         return ["I’ve gone by what you’ve loved.", lead]
-    if context.state.criteria:
-        return ["Understood.", lead]
+    if context.state.criteria or context.state.request_text:
+        return [lead]
     return ["Dealer’s choice, then.", lead, "Give me a mood and I’ll get closer."]
 
 
@@ -89,16 +75,16 @@ def describe_checks(context: ReplyContext, turn: SuggestionTurn, ranking: Rankin
     state, sentences = context.state, []
     if turn.unknown_names:
         sentences += [describe_unknown_names(turn.unknown_names), "I’ve gone by the rest."]
+    if turn.asks_for_crew:
+        sentences.append("My credits list only directors and casts.")
     if len(turn.named_subjects) == 1:
         subject = turn.named_subjects[0]
         sentences.append(describe_namesake(subject))
         if subject.title is None:
-            sentences.append(
-                f"{subject.name} isn’t in the catalogue, so I’ve gone by my notes on it."
-            )
+            sentences.append(f"{subject.name} isn’t in the catalogue, so I’ve gone by my notes.")
     if ranking.unmatched_phrases:
         phrases = join_names([f"“{text}”" for text in ranking.unmatched_phrases[:2]])
-        sentences.append(f"I can’t vouch for {phrases}, so this is as near as I can get.")
+        sentences.append(f"My notes don’t mention {phrases}, so I’ve gone by the spirit of it.")
     if turn.is_repeat:
         return sentences
     limits = state.select_criteria("content", is_negated=True)
@@ -106,10 +92,8 @@ def describe_checks(context: ReplyContext, turn: SuggestionTurn, ranking: Rankin
     if flagged := join_names([topic.name for topic in topics if topic.notices]):
         sentences.append(f"I’ve left out whatever my notes flag for {flagged}.")
     if graded := join_names([topic.name for topic in topics if topic.scales]):
-        level = LEVEL_WORDS[
-            min(max(max(limit.maximum or 1, 1) for limit in limits), MODERATE_LEVEL)
-        ]
-        sentences.append(f"Any {graded} should be {level} at most.")
+        is_mild = all((limit.maximum or 0) < MODERATE_LEVEL for limit in limits)
+        sentences.append(f"Any {graded} should be {'mild' if is_mild else 'moderate'} at most.")
     return sentences
 
 
@@ -137,8 +121,8 @@ def compose_shortfall(context: ReplyContext, masks: LimitMasks) -> Draft:
     state.relaxable_type = limit_type = masks.find_relaxable_type()
     if limit_type is None:
         return Draft("recommend", [cause], chips=state.criteria)
-    labels = ", ".join(item.label for item in state.criteria if item.type == limit_type)
-    offer = f"Shall I drop the {NAME_BY_LIMIT_TYPE.get(limit_type, limit_type)} ({labels})?"
+    labels = join_names([f"“{item.label}”" for item in state.criteria if item.type == limit_type])
+    offer = f"Shall I drop {labels}?"
     return Draft(
         "recommend", [cause, offer], prompts=["Yes, please", "Start over"], chips=state.criteria
     )
@@ -157,14 +141,18 @@ def compose_suggestions(context: ReplyContext, turn: SuggestionTurn) -> Draft:
         candidates = masks.combine_limits() & masks.is_available
     if not candidates.any():
         return compose_shortfall(context, masks)
-    seeds = context.finder.find_by_keys([item.value for item in state.select_criteria("title")])
-    ranking = rank_suggestions(context.finder, state, candidates, context.proposed_indices)
+    preferences = read_preferences(context.finder, state)
+    seeds = preferences.seeds
+    ranking = rank_suggestions(
+        context.finder, state, preferences, candidates, context.proposed_indices
+    )
     subjects = map(context.finder.get_subject, ranking.title_indices)
+    cards = [build_card(context, preferences, subject) for subject in subjects]
     return Draft(
         "similar" if seeds else "recommend",
-        compose_opening(context, turn, seeds, ranking),
+        compose_opening(context, turn, seeds, ranking, find_remark(context, preferences, cards)),
         caveats=describe_checks(context, turn, ranking),
-        cards=[build_card(context, subject) for subject in subjects],
+        cards=cards,
         subjects=seeds,
         prompts=list_prompts(context),
         chips=state.criteria,

@@ -4,9 +4,11 @@ import re
 from collections.abc import Sequence
 
 from nightreel.assistant.replies.draft import ReplyContext
+from nightreel.assistant.resources import read_toml
 from nightreel.assistant.subjects import Subject
 from nightreel.prose import join_names
 
+WORDINGS: dict[str, dict[str, list[str]]] = read_toml("wordings.toml")
 MAX_PREMISE_LENGTH = 160
 SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{3}[.!?])\s")
 
@@ -42,5 +44,5 @@ def describe_access(context: ReplyContext, subject: Subject) -> str:
     return ""
 
 
-def format_title_prompt(prefix: str, subject: Subject) -> str:
-    return f"{prefix} {subject.name} ({subject.year})"
+def format_likeness_prompt(subject: Subject) -> str:
+    return f"Something like {subject.name} ({subject.year})"

@@ -6,6 +6,7 @@ from nightreel.assistant.understanding.numbers import normalise_numbers
 
 ADULT_AGE = 18
 DEFAULT_CHILD_AGE = 8
+FIRST_SCHOOL_AGE = 5
 AGE_BY_WORD_START = {
     "bab": 2, "toddler": 3, "preschool": 4, "little": 5, "small": 5, "young": 6, "tween": 11,
     "preteen": 11, "teen": 14, "adult": ADULT_AGE, "grown": ADULT_AGE, "mature": ADULT_AGE,
@@ -18,8 +19,9 @@ def parse_age(text: str) -> int | None:
     text = normalise_numbers(text)
     words = text.split()
     units_per_year = 12 if "month" in text else 1
+    school_offset = FIRST_SCHOOL_AGE if "grade" in text else 0
     ages = (
-        [int(number) // units_per_year for number in re.findall(r"\d+", text)]
+        [int(number) // units_per_year + school_offset for number in re.findall(r"\d+", text)]
         or [AGE_BY_RATING[word] for word in words if word in AGE_BY_RATING]
         or [
             age

@@ -66,7 +66,7 @@ def build_bounds(scope: DurationScope, value: int, words: list[str], is_negated:
 
 def parse_duration(text: str, prefix: str, typical_minutes: int | None) -> Duration:
     """`typical_minutes` is the runtime of the titles on show, to which "shorter" refers."""
-    text = normalise_numbers(text)
+    text = normalise_numbers(text.removesuffix(" one"))
     words = [*prefix.split()[-3:], *text.split()]
     is_negated = not NEGATIONS.isdisjoint(words)
     if "weekend" in words or "days" in words:

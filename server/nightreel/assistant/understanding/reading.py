@@ -1,5 +1,6 @@
 """What a message says. `training/README.md` defines each intent and label."""
 
+import re
 from dataclasses import dataclass
 from typing import Literal
 
@@ -16,6 +17,10 @@ SpanLabel = Literal[
 ]  # fmt: skip
 
 TITLE_LABELS: tuple[SpanLabel, ...] = ("title", "seen", "disliked")
+# The meaning model would take these spans for wishes.
+NON_WISH_LABELS: tuple[SpanLabel, ...] = (
+    *TITLE_LABELS, "ref", "person", "same", "platform", "time", "avoid", "less", "drop",
+)  # fmt: skip
 SUGGESTION_INTENTS: frozenset[MessageIntent] = frozenset({"recommend", "restart", "refine"})
 
 
@@ -27,7 +32,6 @@ class Span:
     """The words between the previous span or punctuation mark and this span."""
     follows_span: bool = False
     """Only spaces or a hyphen separate it from the previous span."""
-    probability: float = 1
 
 
 @dataclass(frozen=True)
@@ -39,3 +43,8 @@ class Reading:
 
     def select_spans(self, *labels: SpanLabel) -> list[Span]:
         return [span for span in self.spans if span.label in labels]
+
+    def remove_spans(self, *labels: SpanLabel) -> str:
+        """Return the text without those spans."""
+        texts = "|".join(re.escape(span.text) for span in self.select_spans(*labels))
+        return re.sub(rf"(?<!\w)(?:{texts})(?!\w)", "", self.text)

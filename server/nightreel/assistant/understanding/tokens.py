@@ -53,10 +53,8 @@ def mark_phrases(words: Sequence[str], class_by_phrase: Mapping[str, str]) -> li
             if found_class := class_by_phrase.get(phrase):
                 length, phrase_class = count, found_class
         if phrase_class:
-            first_index, last_index = indices[start], indices[start + length - 1]
-            marks[first_index : last_index + 1] = [f"I{phrase_class}"] * (
-                last_index + 1 - first_index
-            )
+            first_index, end_index = indices[start], indices[start + length - 1] + 1
+            marks[first_index:end_index] = [f"I{phrase_class}"] * (end_index - first_index)
             marks[first_index] = f"{'S' if length == 1 else 'B'}{phrase_class}"
         start += max(length, 1)
     return marks
