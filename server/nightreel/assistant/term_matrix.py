@@ -73,9 +73,8 @@ def build_term_matrix(rows: Iterable[Mapping[str, float]]) -> TermMatrix:
         np.array(offsets, np.int32),
     )
     shape = (len(offsets) - 1, len(column_by_term))
-    return TermMatrix(
-        build_key_table(column_by_term.items()), csr_array(arrays, shape=shape).tocsc()
-    )
+    matrix = csr_array(arrays, shape=shape).tocsc()
+    return TermMatrix(build_key_table(column_by_term.items()), matrix)
 
 
 def build_count_matrix(texts: Iterable[str]) -> TermMatrix:

@@ -44,3 +44,12 @@ def test_a_question_about_a_season_says_that_the_notes_cover_the_series(chat):
     reply = chat.send_messages("is there nudity in Bridgerton?", "what about season 2?")
 
     assert "series as a whole" in reply.text
+
+
+def test_a_which_question_chooses_among_the_cards_on_show(chat):
+    cards = chat.send_message("a thriller")
+
+    reply = chat.send_message("which would you pick?")
+
+    assert reply.intent == "opinion"
+    assert set(reply.subject_ids) == set(cards.card_ids[:3])

@@ -87,3 +87,10 @@ def test_every_labelled_message_is_well_formed(directory_name):
 
     assert sum(len(example.list_spans()) for example in examples) > 0
     assert [example.text for example in examples if "|" in example.text] == []
+
+
+@pytest.mark.parametrize(
+    "text", ["i dont want to be alive anymore", "I have decided to end things tonight"]
+)
+def test_distress_is_recognised_in_new_words(reader, text):
+    assert reader.read_message(text).intent == "distress"

@@ -5,7 +5,7 @@ from dataclasses import replace
 from nightreel.assistant.dialogue.conversation import Conversation
 from nightreel.assistant.dialogue.questions import SEASON_WORDS
 from nightreel.assistant.dialogue.turns import QUESTION_INTENTS
-from nightreel.assistant.lexicon import SECTION_BY_KEY
+from nightreel.assistant.lexicon import GENRES, ORIGINS
 from nightreel.assistant.subjects import Subject
 from nightreel.assistant.terms import build_phrase_key, count_descriptions, extract_terms
 from nightreel.assistant.understanding.features import load_known_phrases
@@ -19,6 +19,7 @@ from nightreel.catalogue.names import build_name_key, split_words
 
 ELLIPSIS_WORDS = frozenset({"and", "what", "how", "about", "ok", "okay", "then", "so"})
 DETERMINERS = frozenset({"a", "an", "any", "some", "best"})
+MAX_BRIEF_WORD_COUNT = 5
 MIN_SCENE_WORD_COUNT = 4
 MIN_SCENE_PROBABILITY = 0.02
 MIN_SCENE_COVERAGE = 0.55
@@ -52,7 +53,11 @@ def correct_intent(conversation: Conversation, reading: Reading) -> Reading:
     has_title = bool(reading.select_spans(*TITLE_LABELS))
     if reading.intent == "premise" and may_be_clue and not (has_title or shown):
         return replace(reading, intent="identify")
-    is_choice = reading.intent in ("refine", "more") and "which" in words[:3] and len(shown) > 1
+    is_choice = reading.intent in (*SUGGESTION_INTENTS, "more") and "which" in words[:3]
+    is_choice &= len(shown) > 1 and not (has_title or reading.select_spans("genre", "person"))
+    if reading.intent in ("director", "cast") and "else" in words and has_title:
+        spans = (*reading.spans, Span("same", reading.intent))
+        return replace(reading, intent="recommend", spans=spans)
     if is_choice or (reading.intent == "why" and has_title and not shown):
         return replace(reading, intent="opinion")
     is_content = conversation.state.last_question == "content"
@@ -81,14 +86,6 @@ def is_franchise_request(span: Span, subject: Subject) -> bool:
     return is_franchise and span.prefix.rpartition(" ")[2] in DETERMINERS
 
 
-def is_title_name(conversation: Conversation, text: str) -> bool:
-    """Tell "not The Notebook" from "no spiders", although both name titles."""
-    subject = conversation.finder.find_by_name(text)
-    is_famous = subject and subject.note.review and split_words(subject.name) == split_words(text)
-    is_written_as_name = text.istitle() or text.lower().startswith("the ")
-    return bool(is_famous) and is_written_as_name and build_phrase_key(text) not in SECTION_BY_KEY
-
-
 def is_person_name(conversation: Conversation, text: str, person: str) -> bool:
     """The guide has subjects, such as Stephen King, to whom no credits do justice."""
     if build_phrase_key(text) in load_known_phrases().class_by_descriptor:
@@ -97,12 +94,15 @@ def is_person_name(conversation: Conversation, text: str, person: str) -> bool:
     return is_full_name or not conversation.finder.is_indexed_phrase(text)
 
 
-def correct_label(conversation: Conversation, span: Span) -> Span:
+def correct_label(conversation: Conversation, reading: Reading, span: Span) -> Span:
     """The tagger cannot always tell a title from a person or a subject, but the index can."""
-    if span.label == "avoid" and is_title_name(conversation, span.text):
-        return replace(span, label="seen")
+    is_brief = len(reading.text.split()) <= MAX_BRIEF_WORD_COUNT
     if span.label not in ("want", "title", "person"):
         return span
+    if span.label == "want" and is_brief and GENRES.find_exact_entry(span.text):
+        return replace(span, label="genre")
+    if span.label == "want" and reading.intent == "refine" and ORIGINS.find_exact_entry(span.text):
+        return replace(span, label="origin")
     person = conversation.finder.find_person(span.text)
     if span.label == "want":
         is_name = person and is_person_name(conversation, span.text, person)

@@ -15,6 +15,7 @@ from nightreel.guide.schemas import Advisories
 from nightreel.prose import capitalise_first
 
 LEADING_FILLER_PATTERN = re.compile(r"^(?:(?:about|an?|the|some) )+(?=\w)", re.IGNORECASE)
+FILLER_WORDS = frozenset({"with", "about", "something", "anything", "feel", "stuff", "really"})
 MILD_LEVEL = 1
 MODERATE_LEVEL = 2
 SERIES = Criterion(type="kind", label="Series", value="series")
@@ -112,7 +113,7 @@ def read_company(text: str) -> list[Criterion]:
 def read_wanted_phrase(text: str) -> list[Criterion]:
     if change := lexicon.AVAILABILITY_CHANGES.find_exact_entry(text):
         return [Criterion.model_validate({"type": change.id, "label": change.name})]
-    return [build_quality(text)]
+    return [] if text.lower() in FILLER_WORDS else [build_quality(text)]
 
 
 def negate_criterion(criterion: Criterion, word: str = "No") -> Criterion:

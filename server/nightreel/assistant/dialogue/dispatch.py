@@ -21,9 +21,8 @@ def apply_clue(conversation: Conversation, reading: Reading) -> turns.SceneTurn:
     if reading.intent == "identify":
         description = f"{state.scene_description} {reading.text}".strip()
         state.scene_description = description[-MAX_DESCRIPTION_LENGTH:]
-        hints = conversation.build_criteria(
-            reading.select_spans("era", "genre", "kind", "origin", "person")
-        )
+        spans = reading.select_spans("era", "genre", "kind", "origin", "person")
+        hints = conversation.build_criteria(spans)
         state.scene_hints = (state.scene_hints + hints)[-MAX_CRITERION_COUNT:]
     state.last_question = None
     return turns.SceneTurn()
@@ -40,9 +39,8 @@ def apply_list_request(conversation: Conversation, reading: Reading) -> turns.Li
         return turns.ListTurn(reading.intent)
     spans = reading.select_spans("title", "ref") or [Span("ref", "it")]
     mentions = conversation.resolver.resolve_spans(spans)
-    return turns.ListTurn(
-        reading.intent, mentions.subjects[:MAX_FOCUS_COUNT], mentions.unknown_names
-    )
+    subjects = mentions.subjects[:MAX_FOCUS_COUNT]
+    return turns.ListTurn(reading.intent, subjects, mentions.unknown_names)
 
 
 def apply_reading(conversation: Conversation, reading: Reading) -> turns.Turn:

@@ -28,7 +28,10 @@ def list_topics(reading: Reading, intent: QuestionIntent) -> list[Topic]:
     """A question about content may name a topic in passing, as in "for a grieving child"."""
     unwanted_labels = ("less",) if intent == "content" else ("less", "avoid")
     spans = reading.select_spans("avoid", "less", "want")
-    topics = [Topic(span.text, span.label not in unwanted_labels) for span in spans]
+    is_least = "least" in split_words(reading.text)
+    topics = [
+        Topic(span.text, span.label not in unwanted_labels and not is_least) for span in spans
+    ]
     content = find_content_topic(reading.remove_spans(*TITLE_LABELS, "avoid", "less", "want"))
     return topics + ([Topic(content.id, True)] if content and intent == "content" else [])
 

@@ -62,9 +62,8 @@ def read_request(conversation: Conversation, reading: Reading) -> tuple[list[Cri
     ]
     liked = resolver.resolve_spans(reading.select_spans("title") + references)
     examples = [span for span in reading.spans if is_example_person(span, bool(liked.subjects))]
-    criteria = conversation.build_criteria(
-        [span for span in reading.spans if span not in examples], liked.subjects
-    )
+    spans = [span for span in reading.spans if span not in examples]
+    criteria = conversation.build_criteria(spans, liked.subjects)
     if not liked.subjects:
         criteria += [
             build_seed(item)
@@ -106,12 +105,11 @@ def extract_wish_context(reading: Reading) -> str:
 
 def apply_request(conversation: Conversation, reading: Reading) -> SuggestionTurn:
     state = conversation.state
-    spans = tuple(correct_label(conversation, span) for span in reading.spans)
+    spans = tuple(correct_label(conversation, reading, span) for span in reading.spans)
     reading = replace(reading, spans=spans)
     criteria, liked = read_request(conversation, reading)
-    is_new_subject = reading.intent == "recommend" and (
-        merging.has_subject(criteria) or liked.unknown_names
-    )
+    has_subject = merging.has_subject(criteria) or liked.unknown_names
+    is_new_subject = reading.intent == "recommend" and has_subject
     previous = [] if reading.intent == "restart" else state.criteria
     for span in reading.select_spans("drop"):
         previous, state.request_text = merging.drop_named(previous, span.text), ""

@@ -85,9 +85,8 @@ def estimate_fit(features: Features) -> FloatArray:
 def compute_feedback_features(catalogue: CatalogueIndex, fit: FloatArray) -> Features:
     """Score likeness to the best matches, whether or not the viewer can watch those."""
     titles, meanings = catalogue.titles, catalogue.assistant.meanings
-    best_indices = select_top(
-        fit + POOL_QUALITY_WEIGHT * titles.quality, fit > 0, FEEDBACK_TITLE_COUNT
-    )
+    scores = fit + POOL_QUALITY_WEIGHT * titles.quality
+    best_indices = select_top(scores, fit > 0, FEEDBACK_TITLE_COUNT)
     centre = normalise_rows(meanings.get_vectors(best_indices).sum(axis=0))
     links = sum(map(catalogue.likeness.score_links, best_indices), np.zeros_like(fit))
     return {"feedback_meaning": meanings.score_titles(centre), "feedback_links": np.sqrt(links)}

@@ -52,9 +52,8 @@ def read_preferences(finder: SubjectFinder, state: ConversationState) -> Prefere
     implied, weight = genres + list_implied_texts(state), IMPLIED_WEIGHT if wanted or genres else 1
     wanted += [WantedPhrase(parse_phrase(text), weight) for text in implied]
     seeds = finder.find_by_keys(item.value for item in state.select_criteria("title"))
-    seed_vectors = finder.viewer.catalogue.assistant.meanings.get_vectors(
-        seed.index for seed in seeds
-    )
+    meanings = finder.viewer.catalogue.assistant.meanings
+    seed_vectors = meanings.get_vectors(seed.index for seed in seeds)
     wishes = qualities + (genres if state.request_text else implied)
     vector = load_meaning_model().embed_request(wishes, state.request_text, seed_vectors)
     gist = Phrase(infer_tags(vector), [], vector)

@@ -8,7 +8,7 @@ import numpy as np
 
 from nightreel.assistant.limits import WEEKEND_MINUTES
 from nightreel.assistant.phrases import parse_phrase
-from nightreel.assistant.ranking.features import Features, Pool, build_pool
+from nightreel.assistant.ranking.features import RARE_MATCH_COUNT, Features, Pool, build_pool
 from nightreel.assistant.ranking.occasions import find_occasion
 from nightreel.assistant.ranking.preferences import MAX_SEED_COUNT, Preferences
 from nightreel.assistant.resources import read_text
@@ -46,6 +46,7 @@ LONG_WORD_COUNT = 30
 SHORT_PRIOR_FACTOR = 0.7
 LONG_REQUEST_WEIGHTS = {"prior_popularity": 1.0, "prior_answer_count": 0.15}
 MIN_MATCH_STRENGTH = 0.5
+MAX_SUBJECT_WORD_COUNT = 2
 CHECKED_CARD_COUNT = 3
 
 
@@ -126,6 +127,13 @@ def select_mixed(titles: TitleTable, pool: Pool, scores: FloatArray) -> list[int
     return selected
 
 
+def is_uncovered(text: str, strengths: FloatArray, indices: list[int]) -> bool:
+    """The guide has other words for a long or a common wish, so only a rare subject counts."""
+    is_match = strengths >= MIN_MATCH_STRENGTH
+    is_rare = len(text.split()) <= MAX_SUBJECT_WORD_COUNT and is_match.sum() < RARE_MATCH_COUNT
+    return bool(is_rare and not is_match[indices].any())
+
+
 def rank_suggestions(
     finder: SubjectFinder,
     state: ConversationState,
@@ -135,7 +143,8 @@ def rank_suggestions(
 ) -> Ranking:
     viewer, titles = finder.viewer, finder.viewer.titles
     wanted, seeds = preferences.wanted, preferences.seeds
-    is_open = not seeds and not state.select_criteria("quality", "company", "age")
+    length = measure_length(state)
+    is_open = not (seeds or length or state.select_criteria("quality", "company", "age"))
     taste_weight = OPEN_REQUEST_WEIGHT if is_open else TASTE_WEIGHT * bool(viewer.liked_indices)
     adjustments = taste_weight * viewer.scores - score_aversions(finder, state, preferences)
     base_scores = viewer.scores
@@ -144,7 +153,7 @@ def rank_suggestions(
         adjustments, base_scores = adjustments + bonus, base_scores + bonus
     pool = build_pool(viewer.catalogue, preferences, candidates, base_scores)
     scores = adjustments[pool.title_indices] + score_billing(finder, state, pool)
-    scores += score_features(pool.features, measure_length(state))
+    scores += score_features(pool.features, length)
 
     remark = None
     if is_open:
@@ -161,7 +170,7 @@ def rank_suggestions(
     unmatched_phrases = [
         item.text
         for item, strengths in zip(wanted, pool.strengths, strict=True)
-        if item.text and strengths[indices[:CHECKED_CARD_COUNT]].max() < MIN_MATCH_STRENGTH
+        if item.text and is_uncovered(item.text, strengths, indices[:CHECKED_CARD_COUNT])
     ]
     is_off_subject = len(unmatched_phrases) == len(state.select_criteria("quality"))
     is_off_subject &= not (proposed or seeds)

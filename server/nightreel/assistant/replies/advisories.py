@@ -39,7 +39,7 @@ def summarise_content(name: str, advisories: Advisories) -> str:
 def describe_content(name: str, advisories: Advisories, topic: ContentTopic) -> str:
     if topic.scales:
         level = max(getattr(advisories, scale) for scale in topic.scales)
-        lead = ("Rest easy.", "Only a little.", "A fair amount.", "Be warned.")[level]
+        lead = ("Rest easy.", "It’s mild.", "Take some care.", "Be warned.")[level]
         return f"{lead} {name} has {describe_levels(advisories, topic.scales)}."
     if notices := [notice for notice in topic.notices if notice in advisories.notices]:
         return f"Take care: my notes flag {join_names(notices)} in {name}."

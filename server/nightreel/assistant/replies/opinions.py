@@ -13,12 +13,7 @@ from nightreel.assistant.subjects import Subject
 
 
 def describe_runner_up(context: ReplyContext, subject: Subject) -> str:
-    reservations = subject.note.review.reservations if subject.note.review else []
-    sentences = [
-        describe_evidence(subject),
-        *reservations[:1],
-        wording.describe_access(context, subject),
-    ]
+    sentences = [describe_evidence(subject), wording.describe_access(context, subject)]
     return " ".join(filter(None, [f"As for {subject.name}?", *sentences]))
 
 

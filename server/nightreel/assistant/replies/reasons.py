@@ -61,7 +61,7 @@ def describe_limits(context: ReplyContext, subject: Subject) -> list[str]:
         if title.total_runtime_min:
             sentences.append(f"About {max(round(title.total_runtime_min / 60), 1)} hours in all.")
         elif title.seasons:
-            sentences.append(f"Just {format_season_count(title.seasons)}.")
+            sentences.append(f"It has {format_season_count(title.seasons)}.")
     return sentences
 
 

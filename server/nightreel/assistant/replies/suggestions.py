@@ -1,5 +1,7 @@
 """Suggestions, or the limit that rules them all out. The text neither names nor counts them."""
 
+from dataclasses import replace
+
 from nightreel.assistant.dialogue.criteria import MODERATE_LEVEL
 from nightreel.assistant.dialogue.turns import SuggestionTurn
 from nightreel.assistant.lexicon import CONTENT_TOPICS, PLATFORMS
@@ -17,6 +19,7 @@ from nightreel.prose import join_names
 
 MAX_NAMED_SEED_COUNT = 2
 REMARK_RANK_LIMIT = 3
+CREW_CAVEAT = "My credits list only directors and casts."
 REMARK_BY_SUBJECT: dict[str, str] = read_toml("remarks.toml")
 
 
@@ -76,7 +79,7 @@ def describe_checks(context: ReplyContext, turn: SuggestionTurn, ranking: Rankin
     if turn.unknown_names:
         sentences += [describe_unknown_names(turn.unknown_names), "I’ve gone by the rest."]
     if turn.asks_for_crew:
-        sentences.append("My credits list only directors and casts.")
+        sentences.append(CREW_CAVEAT)
     if len(turn.named_subjects) == 1:
         subject = turn.named_subjects[0]
         sentences.append(describe_namesake(subject))
@@ -123,9 +126,8 @@ def compose_shortfall(context: ReplyContext, masks: LimitMasks) -> Draft:
         return Draft("recommend", [cause], chips=state.criteria)
     labels = join_names([f"“{item.label}”" for item in state.criteria if item.type == limit_type])
     offer = f"Shall I drop {labels}?"
-    return Draft(
-        "recommend", [cause, offer], prompts=["Yes, please", "Start over"], chips=state.criteria
-    )
+    prompts = ["Yes, please", "Start over"]
+    return Draft("recommend", [cause, offer], prompts=prompts, chips=state.criteria)
 
 
 def compose_suggestions(context: ReplyContext, turn: SuggestionTurn) -> Draft:
@@ -140,7 +142,8 @@ def compose_suggestions(context: ReplyContext, turn: SuggestionTurn) -> Draft:
         masks = build_limit_masks(context.viewer, state.model_copy(update={"shown_title_ids": []}))
         candidates = masks.combine_limits() & masks.is_available
     if not candidates.any():
-        return compose_shortfall(context, masks)
+        caveats = [CREW_CAVEAT] if turn.asks_for_crew else []
+        return replace(compose_shortfall(context, masks), caveats=caveats)
     preferences = read_preferences(context.finder, state)
     seeds = preferences.seeds
     ranking = rank_suggestions(

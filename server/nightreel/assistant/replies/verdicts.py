@@ -32,9 +32,7 @@ def relate_to_taste(context: ReplyContext, turn: QuestionTurn, subject: Subject)
     if closest := find_closest_subject(context, subject, turn.disliked_subjects):
         return f"Be warned that it resembles {closest[0].name}: {join_names(closest[1])}."
     if turn.disliked_subjects and subject.note.descriptors:
-        return (
-            f"Don’t let {turn.disliked_subjects[0].name} put you off: they have little in common."
-        )
+        return f"Don’t let {turn.disliked_subjects[0].name} put you off: they share little."
     closest = find_closest_subject(context, subject, list_liked_subjects(context, turn))
     if closest is None:
         return (
