@@ -66,7 +66,7 @@ class GuideNote(GuideModel):
     language: LanguageCode | None = None
     advisories: Advisories
     review: GuideReview | None = None
-    scenes: list[Sentence] = Field(default_factory=list, max_length=5)
+    scenes: list[Sentence] = Field(default_factory=list, max_length=10)
     """For matching only: no response holds them."""
     alternative_names: list[str] = Field(default_factory=list)
     franchise: str | None = None
