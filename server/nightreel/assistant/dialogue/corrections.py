@@ -23,12 +23,17 @@ MAX_BRIEF_WORD_COUNT = 5
 MIN_SCENE_WORD_COUNT = 4
 MIN_SCENE_PROBABILITY = 0.02
 MIN_SCENE_COVERAGE = 0.55
+# The corpus has many more long requests than long recollections, which the network so underrates.
+MIN_POST_WORD_COUNT = 25
+MIN_POST_PROBABILITY = 0.005
 
 
 def is_known_scene(conversation: Conversation, reading: Reading) -> bool:
     """A bare scene can read like a wish for a subject, until the guide has that very scene."""
-    is_long_enough = len(extract_terms(reading.text)) >= MIN_SCENE_WORD_COUNT
-    if reading.scene_probability < MIN_SCENE_PROBABILITY or not is_long_enough:
+    word_count = len(extract_terms(reading.text))
+    if word_count >= MIN_POST_WORD_COUNT:
+        return reading.scene_probability >= MIN_POST_PROBABILITY
+    if reading.scene_probability < MIN_SCENE_PROBABILITY or word_count < MIN_SCENE_WORD_COUNT:
         return False
     scenes = conversation.finder.viewer.catalogue.assistant.scenes
     return scenes.match_description(reading.text).coverage >= MIN_SCENE_COVERAGE
