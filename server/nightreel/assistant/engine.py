@@ -46,9 +46,7 @@ def build_reply(draft: Draft, state: ConversationState) -> AssistantReply:
         intent=draft.intent,
         text=" ".join(filter(None, draft.sentences + draft.caveats)),
         cards=[
-            AssistantCard(
-                title_id=card.subject.key, reason=card.reason, highlights=list(card.highlights)
-            )
+            AssistantCard(title_id=card.subject.key, reason=card.reason, highlights=card.highlights)
             for card in draft.cards
         ],
         subject_title_ids=[title.id for title in subject_titles],

@@ -45,9 +45,8 @@ def build_runtime_mask(titles: TitleTable, criterion: Criterion) -> BoolArray:
 
 
 def build_weekend_mask(titles: TitleTable, _criterion: Criterion) -> BoolArray:
-    is_short = (titles.total_runtimes <= WEEKEND_MINUTES) | (
-        titles.season_counts <= WEEKEND_SEASON_COUNT
-    )
+    is_short = titles.total_runtimes <= WEEKEND_MINUTES
+    is_short |= titles.season_counts <= WEEKEND_SEASON_COUNT
     return titles.kinds.build_mask(["series"]) & is_short
 
 

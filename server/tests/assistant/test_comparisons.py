@@ -53,3 +53,13 @@ def test_a_which_question_chooses_among_the_cards_on_show(chat):
 
     assert reply.intent == "opinion"
     assert set(reply.subject_ids) == set(cards.card_ids[:3])
+
+
+def test_the_age_in_a_question_limits_the_alternatives(chat):
+    reply = chat.send_messages(
+        "is Pulp Fiction ok for a 9 year old?", "what could he watch instead"
+    )
+
+    assert reply.all_cards_satisfy(
+        lambda title: NOTE_BY_NAME[title["name"]].advisories.min_age <= 9
+    )

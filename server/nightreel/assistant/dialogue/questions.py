@@ -1,6 +1,7 @@
 """Finds what a question is about."""
 
 from nightreel.assistant.dialogue.conversation import Conversation
+from nightreel.assistant.dialogue.merging import merge_criteria
 from nightreel.assistant.dialogue.turns import QuestionIntent, QuestionTurn, Topic
 from nightreel.assistant.lexicon import find_content_topic
 from nightreel.assistant.state import MAX_FOCUS_COUNT
@@ -29,9 +30,7 @@ def list_topics(reading: Reading, intent: QuestionIntent) -> list[Topic]:
     unwanted_labels = ("less",) if intent == "content" else ("less", "avoid")
     spans = reading.select_spans("avoid", "less", "want")
     is_least = "least" in split_words(reading.text)
-    topics = [
-        Topic(span.text, span.label not in unwanted_labels and not is_least) for span in spans
-    ]
+    topics = [Topic(span.text, not (is_least or span.label in unwanted_labels)) for span in spans]
     content = find_content_topic(reading.remove_spans(*TITLE_LABELS, "avoid", "less", "want"))
     return topics + ([Topic(content.id, True)] if content and intent == "content" else [])
 
@@ -54,6 +53,9 @@ def apply_question(
     visible_keys = {subject.key for subject in (*conversation.cards, *resolver.focus)}
     if subjects:
         conversation.state.focus_keys, conversation.state.last_question = keys, intent
+    audience = conversation.build_criteria(reading.select_spans("age", "company"))
+    ages = [item for item in audience if item.type == "age"]
+    conversation.state.criteria = merge_criteria(conversation.state.criteria, ages)
     liked, disliked = (
         [item for item in resolver.resolve_spans(others).subjects if item not in subjects]
         for others in (reading.select_spans("title", "seen"), reading.select_spans("disliked"))
@@ -68,6 +70,6 @@ def apply_question(
         is_repeat=is_same and len(keys) == 1 and not reading.select_spans("title"),
         is_time_short=bool(reading.select_spans("time")),
         names_season=not SEASON_WORDS.isdisjoint(words),
-        audience=conversation.build_criteria(reading.select_spans("age", "company")),
+        audience=audience,
         visible_keys=visible_keys,
     )

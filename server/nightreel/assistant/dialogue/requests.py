@@ -17,6 +17,7 @@ from nightreel.catalogue.names import split_words
 CAST_WORDS = frozenset(
     {"actor", "actress", "actors", "cast", "star", "stars", "lead", "guy", "woman"}
 )
+ALTERNATIVE_WORDS = frozenset({"instead", "like", "similar"})
 CREDIT_WORDS = frozenset({"with", "by", "starring", "from", "featuring"})
 CREW_WORDS = frozenset({"written", "wrote", "writer", "score", "scored", "shot", "produced"})
 LIKENESS_WORDS = frozenset({"similar", "style", "vein", "esque", "vibe", "feel", "energy"})
@@ -81,13 +82,10 @@ def read_request(conversation: Conversation, reading: Reading) -> tuple[list[Cri
             merging.has_subject(criteria) or not conversation.cards
         )
         criteria += map(build_seed, liked.subjects + (seen if is_example else []))
-    # After a question about a title, "something else" means something else of its kind.
-    is_alternative = reading.intent in ("refine", "more") or "instead" in split_words(reading.text)
-    if (
-        is_alternative
-        and state.last_question
-        and not merging.has_subject(state.criteria + criteria)
-    ):
+    # After a question or a guess, "something else" means something else of that title's kind.
+    is_alike = not ALTERNATIVE_WORDS.isdisjoint(split_words(reading.text))
+    is_alternative = resolver.focus and (is_alike or reading.intent in ("refine", "more"))
+    if is_alternative and not merging.has_subject(state.criteria + criteria):
         sources = list(resolver.focus[:1])
         criteria += map(build_seed, sources)
     disliked = resolver.resolve_spans(reading.select_spans("disliked")).subjects

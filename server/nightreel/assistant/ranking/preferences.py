@@ -35,7 +35,7 @@ class Preferences:
 
 def list_implied_texts(state: ConversationState) -> list[str]:
     groups = (COMPANY.entry_by_id.get(item.value) for item in state.select_criteria("company"))
-    texts = [group.descriptor for group in groups if group]
+    texts = [group.descriptor for group in groups if group and not state.select_criteria("quality")]
     age = min((item.maximum or 0 for item in state.select_criteria("age")), default=None)
     if age is not None and age <= MAX_CHILD_AGE:
         texts.append("for young kids" if age <= MAX_YOUNG_CHILD_AGE else "family-friendly")

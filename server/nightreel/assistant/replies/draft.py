@@ -36,7 +36,7 @@ class ReplyContext:
 class Card:
     subject: Subject
     reason: str
-    highlights: Sequence[str] = ()
+    highlights: list[str] = field(default_factory=list)
 
 
 @dataclass

@@ -23,6 +23,7 @@ from nightreel.assistant.understanding.tokens import Token, split_tokens
 from nightreel.index.arrays import FloatArray
 
 OUTSIDE_TAG = "O"
+PROPER_PART_PATTERN = re.compile(r"\d|\d{4}|[A-Z][a-z]{2,}")
 YEAR_PATTERN = re.compile(r"\(\d{4}\)")
 # A long message has asides, and taking one for a filter costs more than missing a filter, whose
 # words still count towards the score.
@@ -68,11 +69,11 @@ def choose_tags(tags: Sequence[str], probabilities: FloatArray, tokens: list[Tok
 
 
 def extend_titles(tags: list[str], tokens: list[Token]) -> list[str]:
-    """Run a title on over a following number or capital, and over a year in brackets."""
+    """Run a title on over a following digit, year or capital, and over a year in brackets."""
     tags = list(tags)
     for index, token in enumerate(tokens[1:], start=1):
         label, following = tags[index - 1][2:], "".join(item.word for item in tokens[index:][:3])
-        is_proper = token.word.isdigit() or (token.text.istitle() and len(token.text) > 2)
+        is_proper = bool(PROPER_PART_PATTERN.fullmatch(token.text))
         is_untagged_part = is_proper and tags[index] == OUTSIDE_TAG and tokens[index - 1].is_word
         count = 3 if YEAR_PATTERN.fullmatch(following) else int(is_untagged_part)
         if label in TITLE_LABELS:
