@@ -13,6 +13,7 @@ from nightreel.guide.schemas import ContentNotice
 
 MIN_TYPO_SIMILARITY = 82
 MIN_TYPO_LENGTH = 5
+MAX_SEARCHED_WORD_COUNT = 40
 
 ContentScale = Literal["violence", "gore", "scares", "sex", "language"]
 
@@ -67,7 +68,7 @@ class Section(Generic[EntryType]):
 
     def find_entry(self, text: str) -> EntryType | None:
         """Return the entry of the longest phrase in `text`, or else of a misspelt word."""
-        stems = build_phrase_key(text).split()
+        stems = build_phrase_key(text).split()[:MAX_SEARCHED_WORD_COUNT]
         for length in range(len(stems), 0, -1):
             for start in range(len(stems) - length + 1):
                 if entry := self.entry_by_key.get(" ".join(stems[start : start + length])):

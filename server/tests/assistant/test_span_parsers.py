@@ -2,6 +2,7 @@
 
 import pytest
 
+from nightreel.assistant.lexicon import MAX_SEARCHED_WORD_COUNT, find_content_topic
 from nightreel.assistant.understanding.ages import parse_age
 from nightreel.assistant.understanding.durations import parse_duration
 from nightreel.assistant.understanding.eras import Era, YearReference, parse_era
@@ -111,3 +112,8 @@ def test_older_is_measured_against_the_titles_on_show():
 )
 def test_an_age_is_the_youngest_viewers(text, expected):
     assert parse_age(text) == expected
+
+
+def test_the_lexicon_searches_only_the_start_of_a_long_text():
+    assert find_content_topic("gore " + "1 " * MAX_SEARCHED_WORD_COUNT).id == "gore"
+    assert find_content_topic("1 " * MAX_SEARCHED_WORD_COUNT + "gore") is None
